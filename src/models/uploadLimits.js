@@ -1,0 +1,8 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_PHOTO_COUNT = 10;
+export const MAX_PHOTOS_TOTAL_BYTES = 14 * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_LONG_SIDE_PIXELS = 2000;
+
+export const MAX_PDF_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_PDF_PAGE_COUNT = 30;
