@@ -1,0 +1,52 @@
+import { AnalysisError } from '../../../src/models/errorCodes.js';
+
+/** A box that leaves the page by more than this fraction is on another scale, such as pixels. */
+const MAX_BOX_OVERSHOOT = 0.05;
+
+function clampValue(value, minimum, maximum) {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+function clipBoundingBox(boundingBox) {
+  if (!boundingBox) return null;
+  const { x, y, width, height } = boundingBox;
+  const edges = [x, y, x + width, y + height];
+  if (!edges.every((edge) => edge >= -MAX_BOX_OVERSHOOT && edge <= 1 + MAX_BOX_OVERSHOOT)) return null;
+
+  const [left, top, right, bottom] = edges.map((edge) => clampValue(edge, 0, 1));
+  if (right <= left || bottom <= top) return null;
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Lowers the model's status where its own answer contradicts it, and never raises it. */
+function getExtractionStatus(field, hasValidPage) {
+  if (field.extractionStatus === 'illegible' || field.text.trim() === '') return 'illegible';
+  return field.extractionStatus === 'clear' && hasValidPage ? 'clear' : 'uncertain';
+}
+
+/** A misplaced box or page costs that value its highlight, not the user the whole reading. */
+function repairField(field, pageCount) {
+  const pageNumber = clampValue(Math.round(field.pageNumber) || 1, 1, pageCount);
+  const hasValidPage = pageNumber === field.pageNumber;
+  const extractionStatus = getExtractionStatus(field, hasValidPage);
+  return {
+    text: extractionStatus === 'illegible' ? '' : field.text,
+    pageNumber,
+    extractionStatus,
+    boundingBox: hasValidPage ? clipBoundingBox(field.boundingBox) : null,
+  };
+}
+
+/** Parses the model's JSON into a transcript, which the route then validates. */
+export function parseModelOutput(jsonText, pageCount) {
+  function reviveValue(key, value) {
+    const isField = typeof value?.text === 'string';
+    return isField ? repairField(value, pageCount) : value;
+  }
+
+  try {
+    return { ...JSON.parse(jsonText, reviveValue), pageCount };
+  } catch (error) {
+    throw new AnalysisError('invalid_reader_output', "the model's output is not JSON", { cause: error });
+  }
+}

@@ -1,0 +1,58 @@
+import { DEFAULT_UNIT_STANDARDS } from '../../src/models/areaUnits.js';
+import { buildDeedSummary } from '../../src/models/deed/buildDeedSummary.js';
+import { AnalysisError } from '../../src/models/errorCodes.js';
+import { BYTES_PER_MEGABYTE } from '../../src/models/uploadLimits.js';
+import { createAddressLimit } from '../limits/createAddressLimit.js';
+import { createCapacityLimit } from '../limits/createCapacityLimit.js';
+import { createModelCallLimit } from '../limits/createModelCallLimit.js';
+import { validateTranscript } from '../readers/validateTranscript.js';
+import { runWithTimeout } from '../runWithTimeout.js';
+import { createPdfValidator } from '../uploads/createPdfValidator.js';
+import { getMaxBodyByteCount, receiveUpload } from '../uploads/receiveUpload.js';
+import { validateUpload } from '../uploads/validateUpload.js';
+
+/** Fastify's `request.signal` does not serve here: it also aborts when a healthy upload ends. */
+function createDisconnectSignal(reply) {
+  const controller = new AbortController();
+  reply.raw.on('close', () => {
+    if (!reply.raw.writableFinished) controller.abort(new AnalysisError('invalid_request', 'the client disconnected'));
+  });
+  return controller.signal;
+}
+
+export function addAnalyzeRoute(app, { config, reader }) {
+  const capacityLimit = createCapacityLimit({
+    maxRequestCount: reader.maxConcurrentReadCount,
+    maxByteCount: config.uploadBudgetMegabytes * BYTES_PER_MEGABYTE,
+  });
+  const modelCallLimit = createModelCallLimit(app, {
+    dailyLimit: config.dailyModelCallLimit,
+    hasProvider: reader.info.provider !== null,
+  });
+  const pdfValidator = createPdfValidator();
+  app.addHook('onClose', pdfValidator.close);
+
+  async function summarizeUpload(request, upload, signal) {
+    const deedDocument = await validateUpload(upload, { pdfValidator, signal });
+    signal.throwIfAborted();
+    await modelCallLimit.consumeCall(request);
+    const transcript = validateTranscript(await reader.readDeed(deedDocument, { signal }));
+    return buildDeedSummary(transcript, DEFAULT_UNIT_STANDARDS);
+  }
+
+  app.post('/analyze', { onRequest: createAddressLimit(app, config.rateLimitMax) }, async (request, reply) => {
+    const disconnectSignal = createDisconnectSignal(reply);
+    await modelCallLimit.assertCallAvailable(request);
+    const releaseSlot = capacityLimit.acquireSlot(getMaxBodyByteCount(request));
+    try {
+      const upload = await receiveUpload(request, { stallTimeoutMs: config.uploadStallTimeoutMs });
+      return await runWithTimeout((signal) => summarizeUpload(request, upload, signal), {
+        operationName: 'reading the document',
+        signal: disconnectSignal,
+        timeoutMs: config.readerTimeoutMs,
+      });
+    } finally {
+      releaseSlot();
+    }
+  });
+}
