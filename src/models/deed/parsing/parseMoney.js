@@ -1,0 +1,50 @@
+import { parseMoneyDigits } from './parseDigits.js';
+import { readQuantities } from './readQuantities.js';
+import { tokenizeAmount } from './tokenizeAmount.js';
+
+const PAISA_PER_TAKA = 100;
+const MONEY_UNITS = ['taka', 'paisa', null];
+
+/** Returns each sum in taka, with paisa added to the taka before them. A sum that cannot be read is null. */
+function listSums(quantities) {
+  const sums = [];
+  for (const { value, unit } of quantities) {
+    if (unit === 'paisa') {
+      const taka = sums.length > 0 ? sums.pop() : 0;
+      sums.push(taka === null || value === null ? null : (taka * PAISA_PER_TAKA + value) / PAISA_PER_TAKA);
+    } else {
+      sums.push(value);
+    }
+  }
+  return sums;
+}
+
+/** Words that break into different sums have a misread word between them, so none of the sums is the amount. */
+function readWordsTaka(quantities) {
+  const distinctSums = [...new Set(listSums(quantities))];
+  return distinctSums.length === 1 ? distinctSums[0] : null;
+}
+
+function findDoubtCode(digitQuantities, digitSums, wordsTaka) {
+  if (new Set(digitSums).size > 1) return 'several_amounts';
+  if (digitSums.length > 0 && wordsTaka !== null) return digitSums[0] === wordsTaka ? null : 'words_mismatch';
+  return digitQuantities.some(({ value, hasStrayNeighbor }) => !value || hasStrayNeighbor) ? 'partly_read' : null;
+}
+
+/**
+ * Parses a sum of money as a deed writes it: ১২,৫০,০০০/- (বারো লক্ষ পঞ্চাশ হাজার) টাকা. Digits outrank words.
+ * @returns {{ amountTaka: number | null, wordsTaka: number | null, isCorroborated: boolean,
+ *   doubtCode: 'words_mismatch' | 'several_amounts' | 'partly_read' | null }}
+ */
+export function parseMoney(text) {
+  const quantities = readQuantities(tokenizeAmount(text), parseMoneyDigits).filter(({ unit }) =>
+    MONEY_UNITS.includes(unit),
+  );
+  const digitQuantities = quantities.filter((quantity) => quantity.notation === 'digits');
+  const digitSums = listSums(digitQuantities).filter(Boolean);
+  const wordsTaka = readWordsTaka(quantities.filter((quantity) => quantity.notation === 'words'));
+
+  const amountTaka = digitSums[0] ?? wordsTaka;
+  const doubtCode = amountTaka === null ? null : findDoubtCode(digitQuantities, digitSums, wordsTaka);
+  return { amountTaka, wordsTaka, isCorroborated: doubtCode === null && digitSums[0] === wordsTaka, doubtCode };
+}

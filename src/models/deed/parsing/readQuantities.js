@@ -1,0 +1,108 @@
+import { evaluateNumberTokens } from './evaluateNumberTokens.js';
+import { parseDigits } from './parseDigits.js';
+import { NUMBER_WORD_TYPES } from './tokenizeAmount.js';
+
+const BANGLA_WORD = /^[\u0981-\u09e3]{2,}/; // বিক্রীত, but not a stray letter or sign
+
+function isNumberToken(token) {
+  return token.type === 'digits' || NUMBER_WORD_TYPES.includes(token.type);
+}
+
+function hasDigits(tokens) {
+  return tokens.some((token) => token.type === 'digits');
+}
+
+/** Digits join a modifier or a scale (সাড়ে ৩, ১২ লক্ষ ৫০ হাজার). Other words after digits repeat the number. */
+function isNumberContinued(numberTokens, token) {
+  const previousType = numberTokens[numberTokens.length - 1].type;
+  if (token.type === 'digits') {
+    return previousType === 'modifier' || (previousType === 'scale' && hasDigits(numberTokens));
+  }
+  if (hasDigits(numberTokens)) return token.type === 'scale';
+  // An unknown word may be a misread number word. As part of the number, it leaves the number without a value.
+  return isNumberToken(token) || token.type === 'unknown';
+}
+
+function findNumberEnd(tokens, startIndex) {
+  let endIndex = startIndex + 1;
+  while (endIndex < tokens.length && isNumberContinued(tokens.slice(startIndex, endIndex), tokens[endIndex])) {
+    endIndex += 1;
+  }
+  return endIndex;
+}
+
+/** Words after an unknown word may have lost their beginning, and words that end inside a bracket are cut off. */
+function isWordsFragment(before, after) {
+  const isCutOff = before?.type === 'open_bracket' && (after === undefined || after.type === 'digits');
+  return isCutOff || before?.type === 'unknown';
+}
+
+function createQuantity(notation, text, value) {
+  return { notation, text, value, unit: null, isRestatement: false, hasStrayNeighbor: false };
+}
+
+function readQuantity(tokens, startIndex, endIndex, parseNumeral) {
+  const numberTokens = tokens.slice(startIndex, endIndex);
+  const [before, after] = [tokens[startIndex - 1], tokens[endIndex]];
+  const value = evaluateNumberTokens(
+    numberTokens.map((token) =>
+      token.type === 'digits' ? { type: 'cardinal', value: parseNumeral(token.text) } : token,
+    ),
+  );
+  const text = numberTokens.map((token) => token.text).join(' ');
+
+  if (hasDigits(numberTokens)) {
+    return {
+      ...createQuantity('digits', text, value),
+      isRestatement: before?.type === 'restatement' || before?.type === 'open_bracket',
+      hasStrayNeighbor: after?.type === 'unknown' || (before?.type === 'unknown' && !BANGLA_WORD.test(before.text)),
+    };
+  }
+  return {
+    ...createQuantity('words', text, isWordsFragment(before, after) ? null : value),
+    isRestatement: before?.type === 'restatement',
+  };
+}
+
+/** An unknown word before a unit is a misread number. Directly after another unit, it continues a compound amount. */
+function createMisreadQuantity(token, before, previousQuantity) {
+  const notation = before?.type === 'unit' && previousQuantity ? previousQuantity.notation : 'words';
+  return createQuantity(notation, token.text, null);
+}
+
+/**
+ * Returns each number in tokens with the unit written after it. value is null for a number that is malformed or
+ * may be incomplete, so that a part of a number never stands for the whole.
+ * @returns {{ notation: 'digits' | 'words', text: string, value: number | null, unit: string | null,
+ *   isRestatement: boolean, hasStrayNeighbor: boolean }[]}
+ */
+export function readQuantities(tokens, parseNumeral = parseDigits) {
+  const quantities = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const token = tokens[index];
+    const endIndex = isNumberToken(token) ? findNumberEnd(tokens, index) : index + 1;
+    if (isNumberToken(token)) {
+      quantities.push(readQuantity(tokens, index, endIndex, parseNumeral));
+    } else if (token.type === 'unknown' && tokens[endIndex]?.type === 'unit') {
+      quantities.push(createMisreadQuantity(token, tokens[index - 1], quantities.at(-1)));
+    } else if (token.type === 'unit') {
+      // In ০.০৫ (পাঁচ শতক) একর, the second unit belongs to the number before the last.
+      const owner = quantities.slice(-2).findLast((quantity) => quantity.unit === null);
+      if (owner) owner.unit = token.unit;
+    }
+    index = endIndex;
+  }
+  return quantities;
+}
+
+/** Gives a number with no unit the unit of its repetition: in ৬ (ছয়) শতাংশ, both numbers are in শতাংশ. */
+export function shareUnits(quantities) {
+  return quantities.map((quantity, index) => {
+    if (quantity.unit !== null) return quantity;
+    const repetition = [quantities[index + 1], quantities[index - 1]].find(
+      (neighbor) => neighbor?.unit && neighbor.notation !== quantity.notation,
+    );
+    return { ...quantity, unit: repetition?.unit ?? null };
+  });
+}

@@ -1,0 +1,46 @@
+import { findVocabularyToken } from './amountVocabulary.js';
+import { foldSpelling } from './foldSpelling.js';
+
+export const NUMBER_WORD_TYPES = ['cardinal', 'modifier', 'scale', 'point'];
+
+const JOINABLE_TYPES = [...NUMBER_WORD_TYPES, 'unit'];
+const MAX_JOINED_WORD_LENGTH = 48;
+const FRACTION_BY_SIGN = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4', '⅓': ' 1/3', '⅔': ' 2/3', '⁄': '/' };
+
+const FRACTION_SIGN = /[½¼¾⅓⅔⁄]/g; // the ½ of 4½
+const TWO_WORD_UNIT_START = /(বর্গ|স্কয়ার|সাহি|সাই)[ -]/g; // "বর্গ " in বর্গ ফুট
+const FRACTION = /(?:\d+ )?\d+ ?\/ ?\d+/; // 04 1/2
+const NUMERAL = /\.?\d+(?:[.,]\d+|, \d{2,3}(?![\d.]))*/; // 12,50,000 or .0525
+const WORD = /[\u0981\u0982\u0985-\u09e3]+|[a-z]+/; // শতাংশ
+const SIGN = /[()[\]{}%?*_+…\u09f4-\u09f9]/; // a bracket, a percent sign, a mark for unread text, or an ana sign such as ৶
+const LEXEME = new RegExp([FRACTION, NUMERAL, WORD, SIGN].map((pattern) => pattern.source).join('|'), 'g');
+const DIGIT = /\d/; // 7
+
+/** Splits দুইশতবাষট্টি into its words. Returns null unless the vocabulary covers every letter. */
+function splitJoinedWord(word) {
+  const wholeToken = findVocabularyToken(word);
+  if (wholeToken) return [{ ...wholeToken, text: word }];
+  if (word.length > MAX_JOINED_WORD_LENGTH) return null;
+
+  for (let length = word.length - 1; length > 0; length -= 1) {
+    const text = word.slice(0, length);
+    const token = findVocabularyToken(text);
+    const remainingTokens = token && JOINABLE_TYPES.includes(token.type) && splitJoinedWord(word.slice(length));
+    if (remainingTokens) return [{ ...token, text }, ...remainingTokens];
+  }
+  return null;
+}
+
+/**
+ * Splits the text of an amount into tokens. A token's text is folded, with Latin digits. Its type is 'digits',
+ * 'unknown', or a type of amountVocabulary.js. Punctuation that carries no meaning, such as /-, gives no token.
+ * @returns {{ type: string, text: string, value?: number, unit?: string }[]}
+ */
+export function tokenizeAmount(text) {
+  const foldedText = foldSpelling(text.replace(FRACTION_SIGN, (sign) => FRACTION_BY_SIGN[sign]));
+  const lexemes = foldedText.replace(TWO_WORD_UNIT_START, '$1').match(LEXEME) ?? [];
+  return lexemes.flatMap((lexeme) => {
+    if (DIGIT.test(lexeme)) return { type: 'digits', text: lexeme };
+    return splitJoinedWord(lexeme) ?? { type: 'unknown', text: lexeme };
+  });
+}
