@@ -20,15 +20,26 @@ export const fieldSchema = z.object({
 
 const optionalFieldSchema = fieldSchema.nullable();
 
+/**
+ * An entry's index in the original transcript, or null for an entry that the user added. Only corrections set it,
+ * when they add to or remove from the entry's list. Without it, the entry is at its original index.
+ */
+const originalIndexSchema = z.number().int().min(0).nullable().optional();
+
 const partySchema = z.object({
   name: fieldSchema,
   relation: optionalFieldSchema,
   address: optionalFieldSchema,
   share: optionalFieldSchema,
+  originalIndex: originalIndexSchema,
 });
 
 /** A dag or khatian. surveyLabel is as written (আর.এস, সাবেক), or empty where the deed names no survey. */
-const surveyNumberSchema = z.object({ surveyLabel: z.string(), number: fieldSchema });
+const surveyNumberSchema = z.object({
+  surveyLabel: z.string(),
+  number: fieldSchema,
+  originalIndex: originalIndexSchema,
+});
 
 const landSchema = z.object({
   district: optionalFieldSchema,
@@ -42,6 +53,7 @@ const landSchema = z.object({
   allottee: optionalFieldSchema,
   dags: z.array(surveyNumberSchema),
   khatians: z.array(surveyNumberSchema),
+  originalIndex: originalIndexSchema,
 });
 
 export const termSchema = z.object({ term: z.string(), meaningBn: z.string() });

@@ -1,3 +1,4 @@
+import { DEFAULT_UNIT_STANDARDS } from '../../areaUnits.js';
 import { convertToDecimal, getStandardName, isRegionalUnit } from './writtenUnits.js';
 
 /** Deeds write areas to one অযুতাংশ, which is 0.01 decimal. */
@@ -11,6 +12,10 @@ export function roundArea(amountDecimal) {
   return Number(amountDecimal.toPrecision(12));
 }
 
+export function sumAreas(amountsDecimal) {
+  return roundArea(amountsDecimal.reduce((sum, amountDecimal) => sum + amountDecimal, 0));
+}
+
 /** Returns the largest difference that rounding explains between amountDecimal and another statement of it. */
 export function getAreaTolerance(amountDecimal, isAcrossStandards) {
   return ROUNDING_TOLERANCE_DECIMAL + (isAcrossStandards ? amountDecimal * REGIONAL_TOLERANCE_RATIO : 0);
@@ -21,27 +26,33 @@ export function isSameArea(left, right) {
   return Math.abs(left.amountDecimal - right.amountDecimal) <= tolerance;
 }
 
-function createStatement(parts, unitStandards) {
+/** Returns the sum of the parts in decimals, or null when a part has no value or no known size. */
+export function sumParts(parts, unitStandards) {
   const amounts = parts.map(({ value, unit }) =>
     value === null ? null : convertToDecimal(value, unit, unitStandards),
   );
+  return amounts.includes(null) ? null : sumAreas(amounts);
+}
+
+/** Statements use the default standards, so that a setting changes an area's size but never how its text is read. */
+function createStatement(parts) {
   return {
     parts,
-    amountDecimal: amounts.includes(null) ? null : roundArea(amounts.reduce((sum, amount) => sum + amount, 0)),
+    amountDecimal: sumParts(parts, DEFAULT_UNIT_STANDARDS),
     standardName: parts.map((part) => getStandardName(part.unit)).find(Boolean) ?? null,
     isRegional: parts.some((part) => isRegionalUnit(part.unit)),
   };
 }
 
 /** ১ একর ২০ শতক is one compound area. ১ একর ১০০ শতক and ১ বিঘা ৩৩ শতক state one area twice. */
-function isCompoundPart(previous, quantity, unitStandards) {
+function isCompoundPart(previous, quantity) {
   if (quantity.isRestatement || !previous.unit || !quantity.unit || previous.unit === quantity.unit) return false;
 
-  const [previousArea, area] = [previous, quantity].map((part) => createStatement([part], unitStandards));
+  const [previousArea, area] = [previous, quantity].map((part) => createStatement([part]));
   // A part with no value takes the rest with it, so that the rest is not reported as the whole.
   if (previousArea.amountDecimal === null || area.amountDecimal === null) return true;
 
-  const isRemainder = area.amountDecimal < convertToDecimal(1, previous.unit, unitStandards);
+  const isRemainder = area.amountDecimal < convertToDecimal(1, previous.unit, DEFAULT_UNIT_STANDARDS);
   return Number.isInteger(previous.value) && isRemainder && (previous.value === 0 || !isSameArea(previousArea, area));
 }
 
@@ -49,11 +60,11 @@ function isCompoundPart(previous, quantity, unitStandards) {
  * Groups quantities of one notation into statements. A statement gives the whole area once, in one or several units.
  * @returns {{ parts: object[], amountDecimal: number | null, standardName: string | null, isRegional: boolean }[]}
  */
-export function listAreaStatements(quantities, unitStandards) {
+export function listAreaStatements(quantities) {
   const partLists = [];
   quantities.forEach((quantity, index) => {
-    if (index > 0 && isCompoundPart(quantities[index - 1], quantity, unitStandards)) partLists.at(-1).push(quantity);
+    if (index > 0 && isCompoundPart(quantities[index - 1], quantity)) partLists.at(-1).push(quantity);
     else partLists.push([quantity]);
   });
-  return partLists.map((parts) => createStatement(parts, unitStandards));
+  return partLists.map((parts) => createStatement(parts));
 }

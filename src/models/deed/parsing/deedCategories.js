@@ -31,14 +31,32 @@ export const DEED_TYPE_KEYWORDS = [
 /** Words that contain a keyword and mean something else. */
 const MISLEADING_WORDS = ['প্রত্যাহারযোগ্য', 'প্রত্যাহার অযোগ্য', 'বাতিলযোগ্য', 'বাতিল অযোগ্য', 'প্রদান', 'বিনিময়ে'];
 
+/** Every word that the title of an outright sale is made of. A word precedes the shorter words that it contains. */
+const SALE_TITLE_WORDS = [
+  ...['কবলা', 'কবালা', 'কোবালা', 'বিক্রয়ের', 'বিক্রয়', 'বিক্রির', 'বিক্রি', 'ক্রয়', 'খরিদা', 'সাফ', 'সাব', 'ছাফ', 'ছাপ'],
+  ...['খোশ', 'দলিল', 'পত্র', 'নামা', 'মিদং', 'কস্য', 'জমির', 'জমি', 'ভূমির', 'ভূমি', 'সম্পত্তির', 'সম্পত্তি', 'স্থাবর'],
+  ...['sale', 'deed', 'of'],
+];
+
 const getKeywordIndex = createLazyGetter(() => ({
+  saleTitleKeys: SALE_TITLE_WORDS.map(createMatchKey),
   misleadingKeys: MISLEADING_WORDS.map(createMatchKey),
   entries: DEED_TYPE_KEYWORDS.map(({ category, keywords }) => ({ category, keys: keywords.map(createMatchKey) })),
 }));
 
+function removeKeys(text, keys) {
+  return keys.reduce((remainder, key) => remainder.replaceAll(key, ' '), createMatchKey(text));
+}
+
 /** Returns one of DEED_CATEGORIES for a deed's type as written. An unknown type is 'other'. */
 export function getDeedCategory(deedTypeText) {
   const { misleadingKeys, entries } = getKeywordIndex();
-  const typeKey = misleadingKeys.reduce((text, key) => text.replaceAll(key, ' '), createMatchKey(deedTypeText));
+  const typeKey = removeKeys(deedTypeText, misleadingKeys);
   return entries.find(({ keys }) => keys.some((key) => typeKey.includes(key)))?.category ?? 'other';
+}
+
+/** An unknown word beside কবলা or বিক্রয় may be a misread কট or বায়না, and then the deed is not a sale. */
+export function isSaleWithUnknownQualifier(deedTypeText) {
+  const remainder = removeKeys(deedTypeText, getKeywordIndex().saleTitleKeys).trim();
+  return remainder !== '' && getDeedCategory(deedTypeText) === 'sale';
 }

@@ -1,4 +1,4 @@
-import { isSameArea, listAreaStatements, roundArea } from './areaStatements.js';
+import { isSameArea, listAreaStatements, roundArea, sumParts } from './areaStatements.js';
 import { readQuantities, shareUnits } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
 import { isRegionalUnit } from './writtenUnits.js';
@@ -62,10 +62,7 @@ function findDoubtCode(statement, digitStatements, wordStatements, isCorroborate
 
 function parseQuantities(quantities, unitStandards) {
   const [digitStatements, wordStatements] = ['digits', 'words'].map((notation) =>
-    listAreaStatements(
-      quantities.filter((quantity) => quantity.notation === notation),
-      unitStandards,
-    ),
+    listAreaStatements(quantities.filter((quantity) => quantity.notation === notation)),
   );
   const readDigits = digitStatements.filter(hasValue);
   const readWords = wordStatements.some(isMisread) ? [] : wordStatements.filter(hasValue);
@@ -90,10 +87,10 @@ function parseQuantities(quantities, unitStandards) {
     ? 'words_mismatch'
     : findDoubtCode(statement, digitStatements, readWords, isCorroborated);
   return {
-    amountDecimal: statement.amountDecimal,
+    amountDecimal: sumParts(statement.parts, unitStandards),
     standardName: statement.standardName,
     isRegional: statement.isRegional,
-    wordsDecimal: words?.amountDecimal ?? null,
+    wordsDecimal: words ? sumParts(words.parts, unitStandards) : null,
     isCorroborated: isCorroborated && doubtCode === null,
     doubtCode,
   };

@@ -1,0 +1,24 @@
+import { describeField, hasText, isAwaitingReview } from './describeField.js';
+import { listFields, mapFields } from './fieldPaths.js';
+import { listFindings } from './findings.js';
+import { getDeedCategory } from './parsing/deedCategories.js';
+import { calculateTotalArea } from './totalArea.js';
+
+/**
+ * Parses a transcript once, for the summary, the screens and the claim check. The result has the transcript's shape,
+ * with each field (also a null one) replaced by the result of describeField, and adds:
+ * - deedCategory, null when the deed's type was not read;
+ * - totalArea, from calculateTotalArea;
+ * - findings, from listFindings;
+ * - uncertainFields, the described fields that the user should compare with the original.
+ */
+export function describeDeed(transcript, unitStandards) {
+  const fields = mapFields(transcript, (field, fieldPath) => describeField(field, fieldPath, unitStandards));
+  const deedCategory = hasText(fields.deedType) ? getDeedCategory(fields.deedType.text) : null;
+  const deed = { ...fields, deedCategory, totalArea: calculateTotalArea({ ...fields, deedCategory }) };
+  return {
+    ...deed,
+    findings: transcript.documentKind === 'deed' ? listFindings(deed) : [],
+    uncertainFields: listFields(fields).filter(isAwaitingReview),
+  };
+}

@@ -1,0 +1,96 @@
+import { convertToBanglaDigits, formatMeasurement, formatNumber } from '../../numerals.js';
+import { hasAllottees } from '../categoryRules.js';
+import { hasText } from '../describeField.js';
+import { createMatchKey } from '../parsing/foldSpelling.js';
+import { createTextSegment, createValueSegment, fillTemplate, joinPhrases } from './segments.js';
+import { PHRASES } from './summarySentences.js';
+
+const MAX_LISTED_NAME_COUNT = 3;
+const MAX_LISTED_NUMBER_COUNT = 6;
+const AREA_DECIMAL_PLACE_COUNT = 3;
+const PAISA_DECIMAL_PLACE_COUNT = 2;
+
+/** Keeps one field of each text. Where one repetition is uncertain, that one is kept, so that its mark is shown. */
+export function listDistinctFields(fields) {
+  const fieldByKey = new Map();
+  for (const field of fields) {
+    const key = field.kind === 'identifier' ? field.text : createMatchKey(field.text);
+    if (!fieldByKey.has(key) || field.isUncertain) fieldByKey.set(key, field);
+  }
+  return [...fieldByKey.values()];
+}
+
+/** Returns at most maxCount items. The last one counts the fields that are left out, illegible ones included. */
+function abbreviateList(fields, maxCount, remainderTemplate) {
+  if (fields.length <= maxCount && fields.every(hasText)) return fields;
+  const listedFields = fields.filter(hasText).slice(0, maxCount - 1);
+  const text = remainderTemplate.replace('{count}', formatNumber(fields.length - listedFields.length));
+  return [...listedFields, { text, fieldPath: null, isUncertain: !fields.every(hasText) }];
+}
+
+function writeValue(field) {
+  return [createValueSegment(field.text, field)];
+}
+
+/** ক, খ ও গ. Only the last name takes the case ending. roleNoun stands in when no name was read. */
+export function writeNames(nameFields, roleNoun, inflectNoun = (noun) => noun) {
+  if (nameFields.length === 0) return [createTextSegment(inflectNoun(roleNoun) + PHRASES.nameNotFound)];
+  if (!nameFields.some(hasText)) return [createValueSegment(inflectNoun(roleNoun), nameFields[0])];
+
+  const items = abbreviateList(nameFields, MAX_LISTED_NAME_COUNT, PHRASES.morePeople);
+  const lastItem = items.at(-1);
+  const inflectedItems = [...items.slice(0, -1), { ...lastItem, text: inflectNoun(lastItem.text) }];
+  return joinPhrases(inflectedItems.map(writeValue), ', ', PHRASES.conjunction);
+}
+
+function writeMouzas(lands) {
+  const mouzas = listDistinctFields(lands.map((land) => land.mouza).filter((mouza) => mouza.status !== 'absent'));
+  if (!mouzas.some(hasText)) return [];
+  const items = abbreviateList(mouzas, MAX_LISTED_NAME_COUNT, PHRASES.moreItems);
+  return fillTemplate(PHRASES.mouzas, { names: joinPhrases(items.map(writeValue), ', ', PHRASES.conjunction) });
+}
+
+function writeDecimals(area, isTotal) {
+  const words = [
+    isTotal && PHRASES.total,
+    area.isRegional && PHRASES.approximately,
+    formatMeasurement(area.amountDecimal, AREA_DECIMAL_PLACE_COUNT, { shouldTrimZeros: true }),
+    PHRASES.decimalUnit,
+  ];
+  return [createValueSegment(words.filter(Boolean).join(' '), area)];
+}
+
+/** Prefers the sum of the rows, then the stated total, then a single row's area as written. */
+function writeArea({ deedCategory, lands, totalArea, statedTotalArea }) {
+  if (hasAllottees(deedCategory)) return [];
+  const hasSeveralRows = lands.length > 1;
+  if (totalArea) {
+    return writeDecimals({ ...totalArea, fieldPath: hasSeveralRows ? null : totalArea.fieldPaths[0] }, hasSeveralRows);
+  }
+  if (statedTotalArea.amountDecimal !== null) return writeDecimals(statedTotalArea, hasSeveralRows);
+  return lands.length === 1 && lands[0].transferredArea.isRegional ? writeValue(lands[0].transferredArea) : [];
+}
+
+/** শিমুলতলী মৌজার ৬.৫ শতাংশ জমি. */
+export function writeLand(deed) {
+  return joinPhrases([writeMouzas(deed.lands), writeArea(deed), [createTextSegment(PHRASES.land)]], ' ');
+}
+
+/** Returns the sentence of template, or no segments when the field has no amount. */
+export function writeMoneySentence(template, moneyField) {
+  const { amountTaka } = moneyField;
+  if (amountTaka === null) return [];
+  const digits = formatNumber(amountTaka, Number.isInteger(amountTaka) ? 0 : PAISA_DECIMAL_PLACE_COUNT);
+  return fillTemplate(template, { amount: [createValueSegment(`${digits} ${PHRASES.takaUnit}`, moneyField)] });
+}
+
+/** দাগ নম্বর: এস.এ ১২৮, আর.এস ২৬২। Returns no segments when no number was read. */
+export function writeSurveyNumberSentence(template, surveyNumbers) {
+  const labelledFields = surveyNumbers.map(({ surveyLabel, number }) => ({
+    ...number,
+    text: hasText(number) ? `${surveyLabel} ${convertToBanglaDigits(number.identifier)}`.trim() : '',
+  }));
+  if (!labelledFields.some(hasText)) return [];
+  const items = abbreviateList(listDistinctFields(labelledFields), MAX_LISTED_NUMBER_COUNT, PHRASES.moreItems);
+  return fillTemplate(template, { numbers: joinPhrases(items.map(writeValue), ', ') });
+}

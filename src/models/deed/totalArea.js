@@ -1,0 +1,32 @@
+import { hasAllottees } from './categoryRules.js';
+import { getAreaTolerance, sumAreas } from './parsing/areaStatements.js';
+
+function isStatedTotalDifferent(rowAreas, rowsDecimal, statedTotalArea) {
+  if (statedTotalArea.amountDecimal === null) return false;
+  const rowTolerances = rowAreas.map(({ amountDecimal, standardName }) =>
+    getAreaTolerance(amountDecimal, standardName !== statedTotalArea.standardName),
+  );
+  return Math.abs(rowsDecimal - statedTotalArea.amountDecimal) > sumAreas(rowTolerances);
+}
+
+/**
+ * Returns the sum of the rows' transferred areas, or null when a row has no area or the rows go to different parties.
+ * The sum is uncertain when a row is, or when the deed states another total.
+ * @returns {{ amountDecimal: number, isUncertain: boolean, isRegional: boolean, hasStatedTotalMismatch: boolean,
+ *   fieldPaths: string[] } | null}
+ */
+export function calculateTotalArea({ deedCategory, lands, statedTotalArea }) {
+  const rowAreas = lands.map((land) => land.transferredArea);
+  if (hasAllottees(deedCategory) || rowAreas.length === 0) return null;
+  if (rowAreas.some((area) => area.amountDecimal === null)) return null;
+
+  const amountDecimal = sumAreas(rowAreas.map((area) => area.amountDecimal));
+  const hasStatedTotalMismatch = isStatedTotalDifferent(rowAreas, amountDecimal, statedTotalArea);
+  return {
+    amountDecimal,
+    isUncertain: hasStatedTotalMismatch || rowAreas.some((area) => area.isUncertain),
+    isRegional: rowAreas.some((area) => area.isRegional),
+    hasStatedTotalMismatch,
+    fieldPaths: rowAreas.map((area) => area.fieldPath),
+  };
+}
