@@ -1,4 +1,4 @@
 import { startDevRelay } from './startDevRelay.js';
 
-const { url } = await startDevRelay({ port: process.env.PORT, environment: process.env });
+const { url } = await startDevRelay({ environment: process.env });
 console.log(`Relay: ${url}`);

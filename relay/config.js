@@ -43,8 +43,8 @@ const environmentSchema = z.object({
   READER_TIMEOUT_MS: positiveIntegerSchema.max(MAX_READER_TIMEOUT_MS).default(MAX_READER_TIMEOUT_MS),
   DEED_READER: z.enum(['ocr', 'gemini']).default('ocr'),
   OCR_WORKER_COUNT: positiveIntegerSchema.default(Math.min(availableParallelism(), 4)),
-  GEMINI_API_KEY: z.string().trim().optional(),
-  GEMINI_MODEL: z.string().trim().default('gemini-4-hydrogen'),
+  GEMINI_API_KEY: z.string().optional(),
+  GEMINI_MODEL: z.string().default('gemini-4-hydrogen'),
   GEMINI_BASE_URL: providerUrlSchema.default('https://generativelanguage.googleapis.com'),
 });
 
@@ -53,9 +53,10 @@ function isEncryptedOrLoopbackUrl(url) {
   return protocol === 'https:' || (protocol === 'http:' && isLoopbackHost(hostname));
 }
 
+/** A blank variable counts as unset. */
 function parseVariables(environment) {
-  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const trimmedEntries = Object.entries(environment).map(([name, value]) => [name, value.trim() || undefined]);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(trimmedEntries));
   if (error) throw new ConfigError(error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`).join('\n'));
   return data;
 }

@@ -1,3 +1,4 @@
+import { listFields } from '../../src/models/deed/fieldPaths.js';
 import { transcriptSchema } from '../../src/models/deed/transcriptSchema.js';
 import { AnalysisError } from '../../src/models/errorCodes.js';
 
@@ -7,6 +8,9 @@ export function validateTranscript(readerOutput) {
   if (error) {
     const [{ code, path }] = error.issues;
     throw new AnalysisError('invalid_reader_output', `the transcript has an issue ${code} at path '${path.join('.')}'`);
+  }
+  if (listFields(transcript).some((field) => field?.extractionStatus === 'user_confirmed')) {
+    throw new AnalysisError('invalid_reader_output', 'only the app may set extractionStatus user_confirmed');
   }
   if (transcript.documentKind === 'unreadable') {
     throw new AnalysisError('unreadable_document', 'the reader found no text that it can read');

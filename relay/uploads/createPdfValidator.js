@@ -7,6 +7,7 @@ import { runWithTimeout } from '../runWithTimeout.js';
 const HEADER_SEARCH_BYTE_COUNT = 1024;
 
 const PAGE_COUNT_TIMEOUT_MS = 10_000;
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
 
 function validatePdfBytes(pdfBytes) {
   if (pdfBytes.length > MAX_PDF_BYTES) {
@@ -21,19 +22,28 @@ function validatePdfBytes(pdfBytes) {
   }
 }
 
-/** Opens PDFs in worker threads, which an abort terminates, so that no PDF can block the event loop. */
-export function createPdfValidator() {
-  const pool = new Piscina({
+function createWorkerPool() {
+  return new Piscina({
     filename: new URL('./pdfPageCountWorker.js', import.meta.url).href,
     name: 'countPdfPages',
-    minThreads: 0,
+    // With a minimum of 0, Piscina would not replace a terminated worker for the tasks already queued.
+    minThreads: 1,
     maxThreads: 2,
-    idleTimeout: Infinity,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   });
+}
+
+/**
+ * Opens PDFs in worker threads, which an abort terminates, so that no PDF can block the event loop.
+ * The workers start with the first PDF.
+ */
+export function createPdfValidator() {
+  let pool;
 
   /** Returns the page count of a PDF that a reader may take. */
   async function validatePdf(pdfBytes, { signal }) {
     validatePdfBytes(pdfBytes);
+    pool ??= createWorkerPool();
     const { pageCount, refusal } = await runWithTimeout((taskSignal) => pool.run(pdfBytes, { signal: taskSignal }), {
       operationName: 'opening the PDF',
       signal,
@@ -50,5 +60,5 @@ export function createPdfValidator() {
     return pageCount;
   }
 
-  return { validatePdf, close: () => pool.destroy() };
+  return { validatePdf, close: async () => pool?.destroy() };
 }

@@ -18,9 +18,9 @@ function clipBoundingBox(boundingBox) {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
-/** Lowers the model's status where its own answer contradicts it, and never raises it. */
+/** A value that the model places on a page that was not sent may be invented. */
 function getExtractionStatus(field, hasValidPage) {
-  if (field.extractionStatus === 'illegible' || field.text.trim() === '') return 'illegible';
+  if (field.extractionStatus === 'illegible') return 'illegible';
   return field.extractionStatus === 'clear' && hasValidPage ? 'clear' : 'uncertain';
 }
 
@@ -28,11 +28,10 @@ function getExtractionStatus(field, hasValidPage) {
 function repairField(field, pageCount) {
   const pageNumber = clampValue(Math.round(field.pageNumber) || 1, 1, pageCount);
   const hasValidPage = pageNumber === field.pageNumber;
-  const extractionStatus = getExtractionStatus(field, hasValidPage);
   return {
-    text: extractionStatus === 'illegible' ? '' : field.text,
+    text: field.text,
     pageNumber,
-    extractionStatus,
+    extractionStatus: getExtractionStatus(field, hasValidPage),
     boundingBox: hasValidPage ? clipBoundingBox(field.boundingBox) : null,
   };
 }

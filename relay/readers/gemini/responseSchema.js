@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { fieldSchema, transcriptSchema } from '../../../src/models/deed/transcriptSchema.js';
 import { MAX_PDF_PAGE_COUNT } from '../../../src/models/uploadLimits.js';
 
-/** Only the app confirms a value or fills in one that is on no page. */
-function restrictFieldToReaderValues({ zodSchema, jsonSchema }) {
+/** Only the app's corrections set originalIndex, user_confirmed or a null pageNumber. */
+function removeAppOnlyValues({ zodSchema, jsonSchema }) {
+  delete jsonSchema.properties?.originalIndex;
   if (zodSchema !== fieldSchema) return;
   const readerStatuses = fieldSchema.shape.extractionStatus.exclude(['user_confirmed']).options;
   jsonSchema.properties.extractionStatus = { type: 'string', enum: readerStatuses };
@@ -13,7 +14,7 @@ function restrictFieldToReaderValues({ zodSchema, jsonSchema }) {
 function createResponseJsonSchema() {
   const jsonSchema = z.toJSONSchema(transcriptSchema.omit({ pageCount: true }), {
     metadata: z.registry().add(fieldSchema, { id: 'Field' }),
-    override: restrictFieldToReaderValues,
+    override: removeAppOnlyValues,
   });
   // $schema is not among the keywords that Gemini supports.
   delete jsonSchema.$schema;

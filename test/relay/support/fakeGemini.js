@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { createSampleTranscript } from './sampleTranscript.js';
+
+/** The shapes below follow the SDK's GenerateContentResponse type and Google's error format. */
+export function createTextResponse(text, finishReason = 'STOP') {
+  return { statusCode: 200, body: { candidates: [{ content: { role: 'model', parts: [{ text }] }, finishReason }] } };
+}
+
+export function createTranscriptResponse(overrides = {}) {
+  return createTextResponse(JSON.stringify(createSampleTranscript({ pageCount: undefined, ...overrides })));
+}
+
+export function createErrorResponse(statusCode, message = 'The request failed.') {
+  return { statusCode, body: { error: { code: statusCode, message } } };
+}
+
+/**
+ * Starts a loopback stand-in for the Gemini API that answers with `await getResponse()`.
+ * `requests` records what it received, and `environment` points a relay at it.
+ */
+export async function startFakeGemini(getResponse = createTranscriptResponse) {
+  const requests = [];
+  const server = http.createServer(async (request, response) => {
+    requests.push({
+      path: request.url,
+      headers: request.headers,
+      bodyBytes: await buffer(request),
+      isDisconnected: () => request.socket.destroyed,
+    });
+    const { statusCode, body } = await getResponse();
+    response.writeHead(statusCode, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  function stopServer() {
+    server.close();
+    server.closeAllConnections();
+  }
+
+  const environment = {
+    DEED_READER: 'gemini',
+    GEMINI_API_KEY: 'fake-api-key',
+    GEMINI_BASE_URL: `http://127.0.0.1:${server.address().port}`,
+  };
+  return { requests, environment, stop: stopServer };
+}
