@@ -2,6 +2,7 @@ import { hasConsideration } from './categoryRules.js';
 import { describeDeed } from './describeDeed.js';
 import { hasText } from './describeField.js';
 import { mapFields } from './fieldPaths.js';
+import { listDeedTerms } from './listDeedTerms.js';
 import { listSurveySeries } from './parsing/surveySeries.js';
 import { sanitizeTranscript } from './sanitizeTranscript.js';
 import { writeSummarySegments } from './summary/writeSummarySegments.js';
@@ -88,7 +89,7 @@ export function buildDeedSummary(readerTranscript, unitStandards) {
     considerationTaka: hasConsideration(deed.deedCategory) ? deed.consideration.amountTaka : null,
     summaryBn: summarySegments.map((segment) => segment.text).join(''),
     summarySegments,
-    terms: transcript.terms,
+    terms: listDeedTerms(deed, summarySegments),
     confidence: getConfidence(deed),
     findings: deed.findings.map(({ code, severity, fieldPaths }) => ({ code, severity, fieldPaths })),
     transcript: markUncertainFields(transcript, deed.uncertainFields),

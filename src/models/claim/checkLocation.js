@@ -1,0 +1,77 @@
+import { getFieldReason, OUTCOME_BY_REASON_CODE, selectBestReason, selectWorstReason } from './claimReasons.js';
+import { compareMouzaNames } from './compareNames.js';
+import { compareSurveyNumbers } from './compareSurveyNumbers.js';
+
+/** True when the deed may have schedule rows that were not read. */
+export function isScheduleIncomplete({ findings, hasSchedule, totalArea, statedTotalArea }) {
+  if (totalArea && statedTotalArea.amountDecimal !== null) {
+    return totalArea.hasStatedTotalMismatch && statedTotalArea.amountDecimal > totalArea.amountDecimal;
+  }
+  // Without a schedule, the only row is the summary table's, which covers all of the land.
+  return hasSchedule && findings.some((finding) => finding.code === 'pages_missing');
+}
+
+function createNumberCriterion(name, listName, claimedValues, survey) {
+  return {
+    name,
+    claimedValues,
+    compareRow: (row, identifier) => compareSurveyNumbers(row[listName], identifier, survey),
+    listDeedValues: (row) => row[listName].map(({ surveyLabel, number }) => ({ ...number, surveyLabel })),
+  };
+}
+
+function listCriteria({ mouzas, dagNumbers, khatianNumbers, survey }) {
+  const mouzaCriterion = {
+    name: 'mouza',
+    claimedValues: mouzas,
+    compareRow: (row, mouza) => getFieldReason(row.mouza, compareMouzaNames(row.mouza.text, mouza)),
+    listDeedValues: (row) => [row.mouza],
+  };
+  return [
+    mouzaCriterion,
+    createNumberCriterion('dagNumber', 'dags', dagNumbers, survey),
+    createNumberCriterion('khatianNumber', 'khatians', khatianNumbers, survey),
+  ].filter((criterion) => criterion.claimedValues.length > 0);
+}
+
+/** Looks for one claimed value in candidateRows, and returns the rows that it selects. */
+function findValue(deed, candidateRows, compareRow) {
+  const reasonCode = selectBestReason(candidateRows.map(compareRow));
+  const outcome = OUTCOME_BY_REASON_CODE[reasonCode];
+  if (outcome !== 'does_not_match') {
+    return { reasonCode, rows: candidateRows.filter((row) => OUTCOME_BY_REASON_CODE[compareRow(row)] === outcome) };
+  }
+  if (deed.lands.some((row) => compareRow(row) === 'same')) return { reasonCode: 'other_row', rows: candidateRows };
+  const isPossiblyUnread = reasonCode === 'not_in_deed' && isScheduleIncomplete(deed);
+  return { reasonCode: isPossiblyUnread ? 'schedule_incomplete' : reasonCode, rows: candidateRows };
+}
+
+/**
+ * Checks the mouza, the dags and the khatians in turn, each within the rows that the ones before it selected.
+ * @returns {{ items: object[], rows: object[], isRowKnown: boolean }} rows are the schedule rows that the claim can
+ *   be about. isRowKnown is false when the claim may be about only some of them, or about other land.
+ */
+export function checkLocation(deed, parsedClaim) {
+  const items = [];
+  let rows = deed.lands;
+  let isRowAmbiguous = false;
+
+  for (const criterion of listCriteria(parsedClaim)) {
+    const candidateRows = rows;
+    const results = criterion.claimedValues.map((value) =>
+      findValue(deed, candidateRows, (row) => criterion.compareRow(row, value)),
+    );
+    const reasonCode = selectWorstReason(results.map((result) => result.reasonCode));
+    rows = candidateRows.filter((row) => results.some((result) => result.rows.includes(row)));
+    items.push({ name: criterion.name, reasonCode, deedValues: rows.flatMap(criterion.listDeedValues) });
+
+    if (OUTCOME_BY_REASON_CODE[reasonCode] === 'cannot_tell' && candidateRows.length > 1) isRowAmbiguous = true;
+    // A dag identifies its rows even when the mouza's spelling is in doubt.
+    if (criterion.name === 'dagNumber' && reasonCode === 'same') isRowAmbiguous = false;
+  }
+
+  const isOtherLand = items.some(
+    ({ reasonCode }) => OUTCOME_BY_REASON_CODE[reasonCode] === 'does_not_match' || reasonCode === 'schedule_incomplete',
+  );
+  return { items, rows, isRowKnown: !isRowAmbiguous && !isOtherLand };
+}

@@ -1,0 +1,51 @@
+import { createMatchKey } from '../deed/parsing/foldSpelling.js';
+import { parseDigits } from '../deed/parsing/parseDigits.js';
+import { parseIdentifier } from '../deed/parsing/parseIdentifier.js';
+import { normalizeText } from '../textNormalization.js';
+
+const CLAIM_TEXT_NAMES = ['sellerName', 'mouza', 'dagNumber', 'khatianNumber', 'area'];
+
+const LIST_SEPARATOR = /[,;]|\s(?:ও|এবং)\s/; // the comma and the ও of "২৬২, ২৬৩ ও ২৭০"
+
+function splitList(text) {
+  return text
+    .split(LIST_SEPARATOR)
+    .map((item) => item.trim())
+    .filter((item) => createMatchKey(item) !== '');
+}
+
+/** Returns the values of a claim's texts. A malformed number is null. Names and numbers may be lists. */
+export function parseClaim(claim) {
+  return {
+    sellerNames: splitList(claim.sellerName),
+    mouzas: splitList(claim.mouza),
+    dagNumbers: splitList(claim.dagNumber).map(parseIdentifier),
+    khatianNumbers: splitList(claim.khatianNumber).map(parseIdentifier),
+    survey: claim.survey,
+    area: parseDigits(normalizeText(claim.area)) || null,
+    areaUnit: claim.areaUnit,
+  };
+}
+
+export function isClaimEmpty(claim) {
+  return CLAIM_TEXT_NAMES.every((textName) => claim[textName].trim() === '');
+}
+
+function isValidList(items) {
+  return items.length > 0 && !items.includes(null);
+}
+
+/** Returns an error code for each text of claim that is filled in and cannot be checked. */
+export function validateClaim(claim) {
+  const { sellerNames, mouzas, dagNumbers, khatianNumbers, area } = parseClaim(claim);
+  const errorCodes = {
+    sellerName: isValidList(sellerNames) ? null : 'name_invalid',
+    mouza: isValidList(mouzas) ? null : 'name_invalid',
+    dagNumber: isValidList(dagNumbers) ? null : 'identifier_invalid',
+    khatianNumber: isValidList(khatianNumbers) ? null : 'identifier_invalid',
+    area: area === null ? 'area_invalid' : null,
+  };
+  return Object.fromEntries(
+    Object.entries(errorCodes).filter(([textName, errorCode]) => errorCode && claim[textName].trim() !== ''),
+  );
+}
