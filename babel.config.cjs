@@ -1,1 +1,2 @@
-module.exports = { presets: ['babel-preset-expo'] };
+// Paper's plugin imports only the components in use.
+module.exports = { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };

@@ -1,0 +1,73 @@
+// Usage: npm run screenshots -- [--filter NAME_PREFIX] [--variant VARIANT]... [--output DIRECTORY]
+
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { startPreviewStack } from './preview/startPreviewStack.js';
+import { CALCULATOR_SCENARIOS } from './screenshots/calculatorScenarios.js';
+import { CAPTURE_SCENARIOS } from './screenshots/captureScenarios.js';
+import { HISTORY_SCENARIOS } from './screenshots/historyScenarios.js';
+import { RESULT_SCENARIOS } from './screenshots/resultScenarios.js';
+
+/** A scenario is { name, query, reachState(page) }. */
+const SCENARIOS = [...HISTORY_SCENARIOS, ...CAPTURE_SCENARIOS, ...RESULT_SCENARIOS, ...CALCULATOR_SCENARIOS];
+
+const LARGE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+const VARIANTS = {
+  '390-light': { viewport: LARGE_VIEWPORT, colorScheme: 'light' },
+  '390-dark': { viewport: LARGE_VIEWPORT, colorScheme: 'dark' },
+  '320-light': { viewport: SMALL_VIEWPORT, colorScheme: 'light' },
+  '320-dark': { viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
+  '390-large-text': { viewport: LARGE_VIEWPORT, colorScheme: 'light', fontScale: 2 },
+};
+const ANIMATION_DURATION_MS = 350;
+
+const { values: options } = parseArgs({
+  options: {
+    filter: { type: 'string', default: '' },
+    variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
+    output: { type: 'string', default: 'build/screenshots' },
+  },
+});
+
+/** Runs in the page. A browser has no system font scale, so this enlarges each text as a phone would. */
+function scaleTexts(fontScale) {
+  const textSizes = [...document.querySelectorAll('body *:not(svg *)')]
+    .map((element) => ({ element, style: getComputedStyle(element) }))
+    .filter(({ style }) => style.fontFamily.includes('NotoSansBengali'))
+    .map(({ element, style }) => ({ element, fontSize: style.fontSize, lineHeight: style.lineHeight }));
+  for (const { element, fontSize, lineHeight } of textSizes) {
+    element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+  }
+}
+
+async function captureScenario(openApp, { name, query = '', reachState }, variantName) {
+  const { fontScale = 1, ...contextOptions } = VARIANTS[variantName];
+  const { page, consoleErrors } = await openApp({
+    query: `${query}&fontScale=${fontScale}`,
+    deviceScaleFactor: 2,
+    ...contextOptions,
+  });
+  try {
+    await reachState(page);
+    await page.mouse.move(0, 0);
+    if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  } catch (error) {
+    consoleErrors.push(error.message);
+  }
+  await page.screenshot({ path: path.join(options.output, variantName, `${name}.png`) });
+  await page.close();
+  return consoleErrors;
+}
+
+const { openApp, stopStack } = await startPreviewStack();
+for (const scenario of SCENARIOS.filter(({ name }) => name.startsWith(options.filter))) {
+  const errorLists = await Promise.all(options.variant.map((name) => captureScenario(openApp, scenario, name)));
+  const errors = [...new Set(errorLists.flat())];
+  console.log([scenario.name, ...errors].join('\n  error: '));
+  if (errors.length > 0) process.exitCode = 1;
+}
+await stopStack();
+console.log(`Screenshots are in ${options.output}`);

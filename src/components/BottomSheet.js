@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../theme/themeHooks.js';
+import { RADIUS, SPACING } from '../theme/tokens.js';
+import { AppText } from './AppText.js';
+import { IconButton } from './IconButton.js';
+
+const MAX_SHEET_WIDTH = 560;
+
+/**
+ * A modal sheet that is open while it is mounted. Its content scrolls, and footer stays above the keyboard. It covers
+ * the snackbar and any screen pushed later, so show errors inside it and close it before navigating.
+ */
+export function BottomSheet({ title, badge, footer, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <View
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <View style={styles.titleRow}>
+              <AppText variant="title" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              {badge}
+            </View>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { flexGrow: 1, minHeight: SPACING.xl },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    borderTopLeftRadius: RADIUS.resultCard,
+    borderTopRightRadius: RADIUS.resultCard,
+    backgroundColor: colors.surface,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
+  titleRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+}));

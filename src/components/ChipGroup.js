@@ -1,0 +1,56 @@
+import { ScrollView, View } from 'react-native';
+import { Chip } from 'react-native-paper';
+import { createStylesHook } from '../theme/themeHooks.js';
+import { RADIUS, SPACING, TEXT_STYLES } from '../theme/tokens.js';
+
+/**
+ * A single choice. The chips wrap, or with isScrollable run off the screen's edge in one row.
+ * @param {{ value: string, label: string }[]} props.options
+ */
+export function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
+  const styles = useStyles();
+
+  const chips = (
+    <View role="group" aria-label={label} style={[styles.row, isScrollable ? styles.inset : styles.wrapping]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Chip
+            key={option.value}
+            mode="outlined"
+            selected={isSelected}
+            showSelectedCheck={false}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isSelected && styles.selectedChip]}
+            textStyle={[styles.label, isSelected && styles.selectedLabel]}
+          >
+            {option.label}
+          </Chip>
+        );
+      })}
+    </View>
+  );
+
+  if (!isScrollable) return chips;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  inset: { paddingHorizontal: SPACING.lg },
+  wrapping: { flexWrap: 'wrap' },
+  chip: { borderRadius: RADIUS.pill, borderColor: colors.outline, backgroundColor: colors.surface },
+  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { ...TEXT_STYLES.body, color: colors.text, marginVertical: SPACING.md, marginLeft: 10, marginRight: 14 },
+  selectedLabel: { ...TEXT_STYLES.bodyStrong, color: colors.onPrimary },
+}));

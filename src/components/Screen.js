@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../theme/themeHooks.js';
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../theme/tokens.js';
+
+// The space kept between the caret and the footer, so that a field's error message stays in view.
+const CARET_CLEARANCE = MIN_TOUCH_SIZE;
+
+/**
+ * Owns the safe area, the keyboard and scrolling. header stays above the content, and footer stays above the keyboard.
+ * A screen that brings its own virtualised list or viewer sets isScrollable to false.
+ */
+export function Screen({ header, footer, isScrollable = true, onScroll, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: footer ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      {header}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          onScroll={onScroll}
+          style={styles.body}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.footer, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.footerContent} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  scrollContent: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { borderTopWidth: BORDER_WIDTH.thin, borderTopColor: colors.outline, backgroundColor: colors.surface },
+  footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,48 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+import { RADIUS, SPACING } from '../theme/tokens.js';
+
+const FOOTER_CLEARANCE = 80;
+
+const SnackbarContext = createContext(null);
+
+/** Returns showSnackbar(text). */
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}
+
+export function SnackbarProvider({ children }) {
+  const [message, setMessage] = useState(null);
+
+  const showSnackbar = useCallback((text) => {
+    // A new key restarts the snackbar's timer.
+    setMessage((previousMessage) => ({ text, key: (previousMessage?.key ?? 0) + 1 }));
+    AccessibilityInfo.announceForAccessibility(text);
+  }, []);
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      {message && (
+        <KeyboardStickyView style={styles.overlay}>
+          <Snackbar
+            key={message.key}
+            visible
+            duration={Snackbar.DURATION_SHORT}
+            onDismiss={() => setMessage(null)}
+            style={styles.snackbar}
+          >
+            {message.text}
+          </Snackbar>
+        </KeyboardStickyView>
+      )}
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, bottom: FOOTER_CLEARANCE, pointerEvents: 'none' },
+  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.field },
+});

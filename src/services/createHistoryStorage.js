@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { analysisSchema } from '../models/history/analysisSchema.js';
+import { calcRecordSchema } from '../models/history/calcRecordSchema.js';
+import { createHistoryEntry, createUnreadableEntry } from '../models/history/historyEntry.js';
+import { readJson, writeToStore } from './storageFormat.js';
+
+const RECORD_KEY_PREFIX = 'record:';
+// Changing the number rebuilds the index, which a change to the shape of HistoryEntry requires.
+const INDEX_KEY_PREFIX = 'index1:';
+const TOMBSTONE_KEY_PREFIX = 'tombstone:';
+const DELETE_ALL_KEY = 'isDeletingAll';
+
+const recordSchema = z.union([calcRecordSchema, analysisSchema]);
+
+function selectIds(keys, prefix) {
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
+function runBestEffort(writeData) {
+  try {
+    writeData();
+  } catch {
+    // The next startup repeats the write, so its failure loses nothing.
+  }
+}
+
+/** The stored form of the history. Each sequence of writes leaves a valid store wherever the app is killed. */
+export function createHistoryStorage({ store, fileStore }) {
+  /** Returns null when the record is absent or fails validation. */
+  function readRecord(id) {
+    const { data: record } = recordSchema.safeParse(readJson(store, RECORD_KEY_PREFIX + id));
+    return record?.id === id ? record : null;
+  }
+
+  function writeEntry(record) {
+    const entry = createHistoryEntry(record);
+    runBestEffort(() => store.setString(INDEX_KEY_PREFIX + record.id, JSON.stringify(entry)));
+    return entry;
+  }
+
+  function readEntry(id) {
+    const entry = readJson(store, INDEX_KEY_PREFIX + id);
+    if (entry?.id === id) return entry;
+    const record = readRecord(id);
+    return record ? writeEntry(record) : createUnreadableEntry(id);
+  }
+
+  /** Returns the record's index entry. */
+  function writeRecord(record) {
+    const json = JSON.stringify(recordSchema.parse(record));
+    writeToStore(store, () => {
+      // A missing entry is rebuilt at startup, whereas a stale one would be trusted.
+      store.removeKey(INDEX_KEY_PREFIX + record.id);
+      store.setString(RECORD_KEY_PREFIX + record.id, json);
+    });
+    return writeEntry(record);
+  }
+
+  function finishDeletion(id) {
+    fileStore.deleteDirectory(id);
+    store.removeKey(INDEX_KEY_PREFIX + id);
+    store.removeKey(RECORD_KEY_PREFIX + id);
+    store.removeKey(TOMBSTONE_KEY_PREFIX + id);
+    store.compactStore();
+  }
+
+  function finishDeletingAll() {
+    fileStore.deleteAllDirectories();
+    store.resetStore();
+  }
+
+  // A deletion that is reported as failed is withdrawn, so that a later startup does not delete what the user still sees.
+  function runDeletion(tombstoneKey, deleteData) {
+    writeToStore(store, () => {
+      store.setString(tombstoneKey, 'true');
+      try {
+        deleteData();
+      } catch (error) {
+        store.removeKey(tombstoneKey);
+        throw error;
+      }
+    });
+  }
+
+  const deleteRecord = (id) => runDeletion(TOMBSTONE_KEY_PREFIX + id, () => finishDeletion(id));
+  const deleteAllRecords = () => runDeletion(DELETE_ALL_KEY, finishDeletingAll);
+
+  /** Finishes interrupted deletions, and returns the index with its missing entries rebuilt. */
+  function loadEntries() {
+    if (store.getString(DELETE_ALL_KEY)) runBestEffort(deleteAllRecords);
+    for (const id of selectIds(store.listKeys(), TOMBSTONE_KEY_PREFIX)) runBestEffort(() => deleteRecord(id));
+    return selectIds(store.listKeys(), RECORD_KEY_PREFIX).map(readEntry);
+  }
+
+  return { loadEntries, readRecord, writeRecord, deleteRecord, deleteAllRecords };
+}
