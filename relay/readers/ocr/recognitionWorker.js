@@ -1,41 +1,37 @@
-import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { createWorker, OEM } from 'tesseract.js';
-import { openPdfDocument } from '../../uploads/openPdfDocument.js';
+import { AnalysisError } from '../../../src/models/errorCodes.js';
+import { loadPageImage } from './imaging/loadPageImage.js';
+import { rectifyPage } from './imaging/rectifyPage.js';
+import { layOutPage } from './layout/layOutPage.js';
+import { createEngine } from './recognition/createEngine.js';
+import { recognizeStrip } from './recognition/recognizeStrip.js';
 
-const worker = await createWorker('ben', OEM.LSTM_ONLY, {
-  langPath: fileURLToPath(new URL('4.0.0_best_int', import.meta.resolve('@tesseract.js-data/ben'))),
-  cacheMethod: 'none',
-});
+const BLANK_LAYOUT = { blocks: [], marginLines: [], strips: [] };
 
-async function loadPage({ sourceType, file, pageIndex }) {
-  if (sourceType === 'photos') return sharp(file);
-  const pdf = await openPdfDocument(file);
-  const { data, width, height } = await pdf.getPage(pageIndex).render({ scale: 2.5, render: 'bitmap' });
-  pdf.destroy();
-  return sharp(data, { raw: { width, height, channels: 4 } });
+// The cache would keep pages in memory after their request has ended.
+sharp.cache(false);
+
+const engines = {
+  bangla: await createEngine({
+    language: 'ben',
+    inputHeight: 48,
+    directoryUrl: new URL('4.0.0_best_int', import.meta.resolve('@tesseract.js-data/ben')),
+  }),
+};
+
+/** Returns `{ layout }` or `{ failure }`, because a thrown AnalysisError would lose its errorCode between threads. */
+export async function preparePage(pageSource) {
+  try {
+    const page = rectifyPage(await loadPageImage(pageSource));
+    return { layout: page ? { ...layOutPage(page), sourceMapping: page.sourceMapping } : BLANK_LAYOUT };
+  } catch (error) {
+    if (!(error instanceof AnalysisError)) throw error;
+    return { failure: { errorCode: error.errorCode, message: error.message } };
+  }
 }
 
-export default async function recognizePage(task) {
-  const { data: image, info } = await (await loadPage(task)).png().toBuffer({ resolveWithObject: true });
-  const { data } = await worker.recognize(image, {}, { blocks: true });
-  const lines = data.blocks.flatMap((block) => block.paragraphs).flatMap((paragraph) => paragraph.lines);
-  const convertWord = ({ text, confidence, bbox }) => ({
-    text,
-    confidence,
-    isUncertain: confidence < 85,
-    boundingBox: {
-      x: bbox.x0 / info.width,
-      y: bbox.y0 / info.height,
-      width: (bbox.x1 - bbox.x0) / info.width,
-      height: (bbox.y1 - bbox.y0) / info.height,
-    },
-  });
-  return {
-    pageNumber: task.pageIndex + 1,
-    isLegible: lines.length > 0 && data.confidence > 55,
-    confidence: data.confidence,
-    blocks: lines.map((line) => ({ kind: 'line', words: line.words.map(convertWord) })),
-    marginLines: [],
-  };
+export async function recognizeStrips(strips) {
+  const wordsByStrip = [];
+  for (const strip of strips) wordsByStrip.push(await recognizeStrip(strip, engines));
+  return wordsByStrip;
 }

@@ -1,0 +1,63 @@
+import { group, sum } from 'd3-array';
+import { getWidth, uniteBoxes } from './box.js';
+
+/**
+ * @typedef {import('./box.js').Box} Run A box one pixel high.
+ * @typedef {import('./box.js').Box & { runs: Run[], area: number }} Component Pixels that touch, also diagonally.
+ */
+
+/** Returns the runs of pixels at or above threshold, in row order. */
+export function findRuns({ data, width, height }, threshold) {
+  const runs = [];
+  for (let y = 0; y < height; y += 1) {
+    const rowOffset = y * width;
+    for (let x = 0; x < width; x += 1) {
+      if (data[rowOffset + x] < threshold) continue;
+      const left = x;
+      while (x < width && data[rowOffset + x] >= threshold) x += 1;
+      runs.push({ left, top: y, right: x, bottom: y + 1 });
+    }
+  }
+  return runs;
+}
+
+/** Groups runs, given in row order, into components by union-find. */
+export function connectRuns(runs) {
+  const parentIndexes = Int32Array.from(runs.keys());
+
+  function findRootIndex(runIndex) {
+    let index = runIndex;
+    while (parentIndexes[index] !== index) {
+      parentIndexes[index] = parentIndexes[parentIndexes[index]];
+      index = parentIndexes[index];
+    }
+    return index;
+  }
+
+  const isPassed = (other, run) => other.bottom < run.top || (other.bottom === run.top && other.right < run.left);
+  let firstIndex = 0;
+  runs.forEach((run, runIndex) => {
+    while (isPassed(runs[firstIndex], run)) firstIndex += 1;
+    for (let index = firstIndex; runs[index].bottom === run.top && runs[index].left <= run.right; index += 1) {
+      parentIndexes[findRootIndex(runIndex)] = findRootIndex(index);
+    }
+  });
+
+  return Array.from(group(runs, (_, index) => findRootIndex(index)).values(), (componentRuns) => ({
+    ...uniteBoxes(componentRuns),
+    runs: componentRuns,
+    area: sum(componentRuns, getWidth),
+  }));
+}
+
+export function findComponents(plane, threshold) {
+  return connectRuns(findRuns(plane, threshold));
+}
+
+export function calculateMeanValue({ data, width }, { runs, area }) {
+  let total = 0;
+  for (const run of runs) {
+    for (let x = run.left; x < run.right; x += 1) total += data[run.top * width + x];
+  }
+  return total / area;
+}

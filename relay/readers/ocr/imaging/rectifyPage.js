@@ -1,0 +1,73 @@
+import { max, median } from 'd3-array';
+import { polygonContains } from 'd3-polygon';
+import { getCenterX, getCenterY, getHeight, getWidth } from './box.js';
+import { findComponents } from './components.js';
+import { estimateBackground } from './estimateBackground.js';
+import { createLineProjection, estimateLineDirection } from './estimateLineDirection.js';
+import { findPageCorners } from './findPageCorners.js';
+import { findPaperOutline } from './findPaperOutline.js';
+import { createHomography } from './homography.js';
+import { measureHeadlines } from './measureHeadlines.js';
+import { separateInk } from './separateInk.js';
+import { warpInk } from './warpInk.js';
+
+/** The height in pixels of a body letter on every rectified page. Layout distances are multiples of it. */
+export const LETTER_HEIGHT = 20;
+
+const MAX_RECTIFIED_SIDE_PIXELS = 4500;
+const MIN_INK_DARKNESS = 60;
+const MIN_TEXT_SIDE_PIXELS = 6;
+const MAX_TEXT_SIDE_FRACTION = 0.15;
+const MIN_TEXT_FILL_FRACTION = 0.15;
+const MIN_TEXT_COMPONENT_COUNT = 5;
+
+function findTextComponents(darkness, outline) {
+  const maxSidePixels = MAX_TEXT_SIDE_FRACTION * Math.max(darkness.width, darkness.height);
+  return findComponents(darkness, MIN_INK_DARKNESS).filter((component) => {
+    const width = getWidth(component);
+    const height = getHeight(component);
+    return (
+      Math.min(width, height) >= MIN_TEXT_SIDE_PIXELS &&
+      Math.max(width, height) <= maxSidePixels &&
+      component.area >= MIN_TEXT_FILL_FRACTION * width * height &&
+      polygonContains(outline, [getCenterX(component), getCenterY(component)])
+    );
+  });
+}
+
+function measurePeakDarkness({ data, width }, { runs }) {
+  return max(runs, (run) => data[run.top * width + Math.floor(getCenterX(run))]);
+}
+
+function calculateRectifiedSize([topLeft, topRight, bottomRight, bottomLeft], letterHeight) {
+  const measureDistance = (start, end) => Math.hypot(end[0] - start[0], end[1] - start[1]);
+  const width = (measureDistance(topLeft, topRight) + measureDistance(bottomLeft, bottomRight)) / 2;
+  const height = (measureDistance(topLeft, bottomLeft) + measureDistance(topRight, bottomRight)) / 2;
+  const scale = Math.min(LETTER_HEIGHT / letterHeight, MAX_RECTIFIED_SIDE_PIXELS / Math.max(width, height));
+  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+}
+
+/**
+ * Turns a page image into ink planes that are cropped to the sheet, upright, free of perspective and shadow, at full
+ * contrast and at the scale of LETTER_HEIGHT. `sourceMapping` leads back to the image. Returns null for a blank page.
+ */
+export function rectifyPage(image) {
+  const background = estimateBackground(image);
+  const ink = separateInk(image, background);
+  const outline = findPaperOutline(background, ink.darkness);
+  const components = findTextComponents(ink.darkness, outline);
+  if (components.length < MIN_TEXT_COMPONENT_COUNT) return null;
+
+  const lineDirection = estimateLineDirection(components);
+  const { letterHeight, isUpsideDown } = measureHeadlines(components, createLineProjection(lineDirection));
+  const corners = findPageCorners(outline, image, lineDirection);
+  const uprightCorners = isUpsideDown ? [...corners.slice(2), ...corners.slice(0, 2)] : corners;
+
+  const size = calculateRectifiedSize(uprightCorners, letterHeight);
+  const homography = createHomography(size, uprightCorners);
+  const gain = 255 / median(components, (component) => measurePeakDarkness(ink.darkness, component));
+  return {
+    ...warpInk(ink, homography, size, gain),
+    sourceMapping: { homography, sourceWidth: image.width, sourceHeight: image.height },
+  };
+}

@@ -1,0 +1,64 @@
+import { getHeight, getWidth, isWithinDistance } from '../imaging/box.js';
+import { connectRuns, findRuns } from '../imaging/components.js';
+import { transposePlane } from '../imaging/plane.js';
+import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
+import { MIN_HAIRLINE_DARKNESS, MIN_TEXT_DARKNESS } from './inkThresholds.js';
+
+/** Rules this close to each other meet. */
+export const RULE_JOINT_DISTANCE = 0.25 * LETTER_HEIGHT;
+
+const MIN_RUN_LENGTH = 1.6 * LETTER_HEIGHT;
+const MIN_LONE_RULE_LENGTH = 3.5 * LETTER_HEIGHT;
+const RIDGE_RADIUS = 4;
+const MIN_RIDGE_FRACTION = 0.7;
+const STEM_DEPTH = 7;
+const MAX_STEM_FRACTION = 0.2;
+
+/** A word's headline is long and thin too, but letters hang from it. */
+function isRuleRun({ data, width }, run) {
+  const length = getWidth(run);
+  if (length < MIN_RUN_LENGTH) return false;
+
+  let ridgeCount = 0;
+  let stemCount = 0;
+  for (let offset = run.top * width + run.left; offset < run.top * width + run.right; offset += 1) {
+    const flankDarkness = Math.max(data[offset - RIDGE_RADIUS * width] ?? 0, data[offset + RIDGE_RADIUS * width] ?? 0);
+    if (data[offset] > 1.5 * flankDarkness) ridgeCount += 1;
+    if (data[offset + STEM_DEPTH * width] >= MIN_TEXT_DARKNESS) stemCount += 1;
+  }
+  return (
+    ridgeCount >= MIN_RIDGE_FRACTION * length &&
+    (stemCount <= MAX_STEM_FRACTION * length || ridgeCount >= 0.95 * length)
+  );
+}
+
+function findHorizontalRules(darkness) {
+  return connectRuns(findRuns(darkness, MIN_HAIRLINE_DARKNESS).filter((run) => isRuleRun(darkness, run)));
+}
+
+function findVerticalRules(darkness) {
+  const transposeBox = ({ left, top, right, bottom }) => ({ left: top, top: left, right: bottom, bottom: right });
+  return findHorizontalRules(transposePlane(darkness)).map((rule) => ({
+    ...transposeBox(rule),
+    runs: rule.runs.map(transposeBox),
+  }));
+}
+
+/** A short stroke is a dash or a letter's stem, unless it joins two other rules. */
+function discardStrokes(rules, crossRules) {
+  return rules.filter(
+    (rule) =>
+      Math.max(getWidth(rule), getHeight(rule)) >= MIN_LONE_RULE_LENGTH ||
+      crossRules.filter((crossRule) => isWithinDistance(rule, crossRule, RULE_JOINT_DISTANCE)).length >= 2,
+  );
+}
+
+/** Returns the components of a page's table rules, frames and underlines. */
+export function findRules(darkness) {
+  const horizontalRules = findHorizontalRules(darkness);
+  const verticalRules = findVerticalRules(darkness);
+  return {
+    horizontalRules: discardStrokes(horizontalRules, verticalRules),
+    verticalRules: discardStrokes(verticalRules, horizontalRules),
+  };
+}
