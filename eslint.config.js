@@ -53,7 +53,7 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['test/{models,services,adapters,app,support}/**'],
+    files: ['test/{models,services,i18n,theme,adapters,app,support}/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

@@ -32,7 +32,11 @@ function createPhoneProject(platform) {
 export default {
   testTimeout: 60_000,
   projects: [
-    { displayName: 'logic', testEnvironment: 'node', testMatch: ['<rootDir>/test/{models,services}/**/*.test.js'] },
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/{models,services,i18n,theme}/**/*.test.js'],
+    },
     createPhoneProject('android'),
     createPhoneProject('ios'),
   ],
