@@ -5,13 +5,12 @@ import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { getStandardName } from '../deed/parsing/writtenUnits.js';
 import { isScheduleIncomplete } from './checkLocation.js';
 import { getNameReason } from './checkSeller.js';
-import { findSellerShare } from './findSellerShare.js';
+import { findSellerShare, WHOLE_SHARE } from './findSellerShare.js';
 
 /** People call 1.65 decimals a katha and 33 decimals a bigha, which is 0.18% less than 720 square feet gives. */
 const SPOKEN_ROUNDING_RATIO = 0.002;
 
 const AREA_FINDING_CODES = ['area_words_mismatch', 'area_total_mismatch', 'area_exceeds_dag'];
-const WHOLE_SHARE = { fraction: 1, reasonCode: null, shareFields: [] };
 
 function selectAllottedRows(rows, sellerNames) {
   if (sellerNames.length === 0) return rows.length === 1 ? rows : [];

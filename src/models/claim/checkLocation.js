@@ -11,6 +11,10 @@ export function isScheduleIncomplete({ findings, hasSchedule, totalArea, statedT
   return hasSchedule && findings.some((finding) => finding.code === 'pages_missing');
 }
 
+function isMismatch(reasonCode) {
+  return OUTCOME_BY_REASON_CODE[reasonCode] === 'does_not_match';
+}
+
 function createNumberCriterion(name, listName, claimedValues, survey) {
   return {
     name,
@@ -47,31 +51,50 @@ function findValue(deed, candidateRows, compareRow) {
 }
 
 /**
+ * Looks for each value of a criterion in candidateRows. earlierGroups holds the rows of each value checked before;
+ * each of them must keep a row, or one dag's khatian would pass for that of two dags.
+ */
+function checkCriterion(deed, criterion, candidateRows, earlierGroups) {
+  const results = criterion.claimedValues.map((value) =>
+    findValue(deed, candidateRows, (row) => criterion.compareRow(row, value)),
+  );
+  const reasonCode = selectWorstReason(results.map((result) => result.reasonCode));
+  const groups = results.map((result) => result.rows);
+  const rows = candidateRows.filter((row) => groups.some((group) => group.includes(row)));
+
+  const excludedRows = earlierGroups.filter((group) => !group.some((row) => rows.includes(row))).flat();
+  if (reasonCode !== 'same' || excludedRows.length === 0) return { reasonCode, rows, groups };
+
+  const excludedReason = selectBestReason(
+    excludedRows.flatMap((row) => criterion.claimedValues.map((value) => criterion.compareRow(row, value))),
+  );
+  return { reasonCode: isMismatch(excludedReason) ? 'other_row' : excludedReason, rows: candidateRows, groups };
+}
+
+/**
  * Checks the mouza, the dags and the khatians in turn, each within the rows that the ones before it selected.
- * @returns {{ items: object[], rows: object[], isRowKnown: boolean }} rows are the schedule rows that the claim can
- *   be about. isRowKnown is false when the claim may be about only some of them, or about other land.
+ * @returns {{ items: object[], rows: object[], rowGroups: object[][], isRowKnown: boolean }} rows are the schedule
+ *   rows that the claim can be about, and rowGroups divides them by claimed value. isRowKnown is false when the claim
+ *   may be about only some of them, or about other land.
  */
 export function checkLocation(deed, parsedClaim) {
   const items = [];
   let rows = deed.lands;
+  let rowGroups = [rows];
   let isRowAmbiguous = false;
 
   for (const criterion of listCriteria(parsedClaim)) {
-    const candidateRows = rows;
-    const results = criterion.claimedValues.map((value) =>
-      findValue(deed, candidateRows, (row) => criterion.compareRow(row, value)),
-    );
-    const reasonCode = selectWorstReason(results.map((result) => result.reasonCode));
-    rows = candidateRows.filter((row) => results.some((result) => result.rows.includes(row)));
-    items.push({ name: criterion.name, reasonCode, deedValues: rows.flatMap(criterion.listDeedValues) });
+    const { reasonCode, rows: selectedRows, groups } = checkCriterion(deed, criterion, rows, rowGroups);
+    items.push({ name: criterion.name, reasonCode, deedValues: selectedRows.flatMap(criterion.listDeedValues) });
 
-    if (OUTCOME_BY_REASON_CODE[reasonCode] === 'cannot_tell' && candidateRows.length > 1) isRowAmbiguous = true;
+    if (OUTCOME_BY_REASON_CODE[reasonCode] === 'cannot_tell' && rows.length > 1) isRowAmbiguous = true;
     // A dag identifies its rows even when the mouza's spelling is in doubt.
     if (criterion.name === 'dagNumber' && reasonCode === 'same') isRowAmbiguous = false;
+
+    rows = selectedRows;
+    rowGroups = [...rowGroups, ...groups].map((group) => group.filter((row) => selectedRows.includes(row)));
   }
 
-  const isOtherLand = items.some(
-    ({ reasonCode }) => OUTCOME_BY_REASON_CODE[reasonCode] === 'does_not_match' || reasonCode === 'schedule_incomplete',
-  );
-  return { items, rows, isRowKnown: !isRowAmbiguous && !isOtherLand };
+  const isOtherLand = items.some(({ reasonCode }) => isMismatch(reasonCode) || reasonCode === 'schedule_incomplete');
+  return { items, rows, rowGroups, isRowKnown: !isRowAmbiguous && !isOtherLand };
 }

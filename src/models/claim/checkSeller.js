@@ -41,7 +41,7 @@ function checkParty(deed, sellerName) {
 }
 
 /** In a partition or exchange every party gives and receives, so only a row's allottee owns that row. */
-function checkAllottee(deed, sellerName, { rows, isRowKnown }) {
+function checkAllottee(deed, sellerName, rows, isRowKnown) {
   const parties = [...deed.donors, ...deed.recipients];
   const allotteeReasons = rows.map((row) => getNameReason(row.allottee, sellerName));
   if (allotteeReasons.includes('same')) {
@@ -66,8 +66,10 @@ function listNameFields({ donors, recipients }, rows, role) {
 
 /** Checks that the deed makes each of today's sellers an owner. role says whose names deedValues holds. */
 export function checkSeller(deed, sellerNames, location) {
-  const results = sellerNames.map((sellerName) =>
-    hasAllottees(deed.deedCategory) ? checkAllottee(deed, sellerName, location) : checkParty(deed, sellerName),
+  const results = sellerNames.flatMap((sellerName) =>
+    hasAllottees(deed.deedCategory)
+      ? location.rowGroups.map((rows) => checkAllottee(deed, sellerName, rows, location.isRowKnown))
+      : checkParty(deed, sellerName),
   );
   const reasonCode = selectWorstReason(results.map((result) => result.reasonCode));
   const { role } = results.find((result) => result.reasonCode === reasonCode);

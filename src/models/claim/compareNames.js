@@ -22,6 +22,7 @@ const VARIABLE_NAME_PARTS = [
 ];
 
 const LATIN_LETTER = /[a-z]/; // the r of rokeya
+const PARTY_LABEL = /[^\s(]+\s+পক্ষ(?![\u0985-\u09e3])/; // ২য় পক্ষ
 
 const getWordSets = createLazyGetter(() => ({
   prefixes: new Set(HONORIFIC_PREFIXES.map(foldSpelling)),
@@ -31,7 +32,7 @@ const getWordSets = createLazyGetter(() => ({
 
 function listNameWords(name) {
   const { prefixes, suffixes } = getWordSets();
-  const words = listFoldedWords(name);
+  const words = listFoldedWords(name.replace(PARTY_LABEL, ''));
   while (words.length > 1 && prefixes.has(words[0])) words.shift();
   while (words.length > 1 && suffixes.has(words.at(-1))) words.pop();
   return words;

@@ -6,6 +6,14 @@ import { getNameReason } from './checkSeller.js';
 /** Three shares written as ০.৩৩ add up to 0.99. */
 const SHARE_SUM_TOLERANCE = 0.011;
 
+export const WHOLE_SHARE = { fraction: 1, reasonCode: null, shareFields: [] };
+
+/** An only owner with a share of ১/২ has a co-owner whom the reader missed. */
+function hasPartialShare(owner, unitStandards) {
+  const { fraction, amountDecimal } = parseShare(owner.share.text, unitStandards);
+  return fraction !== null && fraction < 1 && amountDecimal === null;
+}
+
 function isWhole(fractions) {
   if (fractions.includes(null)) return false;
   return Math.abs(fractions.reduce((sum, fraction) => sum + fraction, 0) - 1) <= SHARE_SUM_TOLERANCE;
@@ -46,8 +54,9 @@ export function findSellerShare(deed, sellerNames, unitStandards) {
   if ((sellers ?? owners).some((owner) => hasUnnamedOthers(owner.name.text))) {
     return createUnknownShare('shares_unknown');
   }
-  if (owners.length === 1 || sellers?.length === owners.length)
-    return { fraction: 1, reasonCode: null, shareFields: [] };
+  const isEveryOwnerSelling =
+    owners.length === 1 ? !hasPartialShare(owners[0], unitStandards) : sellers?.length === owners.length;
+  if (isEveryOwnerSelling) return WHOLE_SHARE;
 
   const fractions = resolveFractions(owners, deed.totalArea, unitStandards);
   if (fractions === null) return createUnknownShare('shares_unknown');

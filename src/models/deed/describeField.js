@@ -8,6 +8,9 @@ import { parseSheetCount } from './parsing/parseSheetCount.js';
 
 const ABSENT_FIELD = { text: '', pageNumber: null, extractionStatus: 'absent', boundingBox: null };
 
+/** These amounts are unusual, but they have one meaning. */
+const CONFIRMABLE_DOUBT_CODES = ['below_one_decimal', 'point_missing'];
+
 /** Each parser returns a doubtCode and the values of its kind. */
 const PARSER_BY_KIND = {
   area(text, unitStandards) {
@@ -33,7 +36,9 @@ const PARSER_BY_KIND = {
 function getDoubtCode({ text, extractionStatus }, fieldPath, parserDoubtCode) {
   if (text === '') return null;
   // A confirmation vouches for the characters. It does not give one meaning to text that has two.
-  if (extractionStatus === 'user_confirmed') return parserDoubtCode === 'below_one_decimal' ? null : parserDoubtCode;
+  if (extractionStatus === 'user_confirmed') {
+    return CONFIRMABLE_DOUBT_CODES.includes(parserDoubtCode) ? null : parserDoubtCode;
+  }
   return fieldPath === 'deedType' && isSaleWithUnknownQualifier(text) ? 'partly_read' : parserDoubtCode;
 }
 

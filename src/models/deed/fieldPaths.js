@@ -26,6 +26,9 @@ const KIND_BY_FIELD_NAME = {
   quote: 'text',
 };
 
+/** The lists whose entries hold fields. */
+const LIST_NAMES = ['donors', 'recipients', 'lands', 'dags', 'khatians', 'priorDeeds', 'clauses'];
+
 /** An entry cannot exist without these: a party's name, a dag's or khatian's number, a clause's quote. */
 export const REQUIRED_FIELD_NAMES = ['name', 'number', 'quote'];
 
@@ -69,7 +72,7 @@ export function mapFields(node, mapField, pathPrefix = '') {
   for (const key of Object.keys(node)) {
     if (key in KIND_BY_FIELD_NAME) {
       copy[key] = mapField(node[key], pathPrefix + key);
-    } else if (Array.isArray(node[key])) {
+    } else if (LIST_NAMES.includes(key)) {
       copy[key] = node[key].map((entry, index) => mapFields(entry, mapField, `${pathPrefix}${key}.${index}.`));
     }
   }
@@ -80,6 +83,6 @@ export function mapFields(node, mapField, pathPrefix = '') {
 export function listFields(node) {
   return Object.keys(node).flatMap((key) => {
     if (key in KIND_BY_FIELD_NAME) return [node[key]];
-    return Array.isArray(node[key]) ? node[key].flatMap(listFields) : [];
+    return LIST_NAMES.includes(key) ? node[key].flatMap(listFields) : [];
   });
 }

@@ -4,7 +4,7 @@ import { createMatchKey, listFoldedWords } from '../deed/parsing/foldSpelling.js
 import { findGlossaryEntries } from './findGlossaryEntries.js';
 import { listGlossaryEntries, listSpellingKeys } from './glossary.js';
 
-const LETTERS_PER_ALLOWED_TYPO = 4;
+const LETTERS_PER_ALLOWED_TYPO = 3;
 
 function joinWords(text) {
   return ` ${listFoldedWords(text).join(' ')}`;
@@ -19,7 +19,7 @@ const getSearchRecords = createLazyGetter(() =>
 );
 
 function isMisspelling(queryKey, key) {
-  const maxDistance = Math.floor(queryKey.length / LETTERS_PER_ALLOWED_TYPO);
+  const maxDistance = Math.round(queryKey.length / LETTERS_PER_ALLOWED_TYPO);
   return Math.abs(queryKey.length - key.length) <= maxDistance && distance(queryKey, key) <= maxDistance;
 }
 
@@ -38,17 +38,17 @@ function listEntriesByMeaning(query) {
 
 /**
  * Returns the entries for query, best first: the terms that it spells or contains, terms that start with it, terms
- * that contain it, near spellings when there are none of those, and meanings that mention it. An empty query gives all.
+ * that contain it, and meanings that mention it; or else near spellings. An empty query gives every entry.
  */
 export function searchGlossary(query) {
   const queryKey = createMatchKey(query);
   if (queryKey === '') return listGlossaryEntries();
 
-  const termMatches = [
+  const matches = new Set([
     ...findGlossaryEntries(query, { shouldIncludeHomonyms: true }),
     ...listEntriesByKey((key) => key.startsWith(queryKey)),
     ...listEntriesByKey((key) => key.includes(queryKey)),
-  ];
-  const nearMatches = termMatches.length > 0 ? [] : listEntriesByKey((key) => isMisspelling(queryKey, key));
-  return [...new Set([...termMatches, ...nearMatches, ...listEntriesByMeaning(query)])];
+    ...listEntriesByMeaning(query),
+  ]);
+  return matches.size > 0 ? [...matches] : listEntriesByKey((key) => isMisspelling(queryKey, key));
 }

@@ -12,18 +12,23 @@ const RESTATEMENT_WORDS = ['বা', 'অথবা', 'অর্থাৎ', 'ত�
 /** Words that stand in or next to an amount and do not change it. */
 const FILLER_WORDS = [
   ...['মং', 'মবলগ', 'মবলক', 'মো', 'মোং', 'মোয়াজি', 'মওয়াজি', 'মোট', 'সর্বমোট', 'একুনে', 'সাকুল্য', 'সাকুল্যে'],
-  ...['মাত্র', 'অংকে', 'অঙ্কে', 'কমবেশি', 'কমবেশ', 'প্রায়', 'পরিমাণ', 'স্থানীয়', 'মাপে', 'ও', 'এবং', 'এর', 'ইহার'],
+  ...['মাত্র', 'অংকে', 'অঙ্কে', 'কমবেশি', 'কমবেশ', 'প্রায়', 'পরিমাণ', 'স্থানীয়', 'মাপে', 'ও', 'এবং'],
   ...['জমি', 'জমির', 'ভূমি', 'ভূমির', 'সম্পত্তি', 'মূল্য', 'পণমূল্য', 'নগদ', 'অংশ', 'হিস্যা', 'tk', 'only'],
 ];
 
-const UNIT_CASE_ENDINGS = ['', 'ের', 'র', 'ে', 'য়'];
+const GENITIVE_WORDS = ['এর', 'ইহার', 'উহার'];
+const GENITIVE_ENDINGS = ['ের', 'র'];
+const UNIT_CASE_ENDINGS = ['', 'ে', 'য়', ...GENITIVE_ENDINGS];
 
 function listUnitEntries() {
-  return Object.entries(UNIT_SPELLINGS).map(([unit, spellings]) => ({
-    type: 'unit',
-    unit,
-    spellings: spellings.flatMap((spelling) => UNIT_CASE_ENDINGS.map((ending) => spelling + ending)),
-  }));
+  return Object.entries(UNIT_SPELLINGS).flatMap(([unit, spellings]) =>
+    UNIT_CASE_ENDINGS.map((ending) => ({
+      type: 'unit',
+      unit,
+      isGenitive: GENITIVE_ENDINGS.includes(ending),
+      spellings: spellings.map((spelling) => spelling + ending),
+    })),
+  );
 }
 
 const getTokenBySpelling = createLazyGetter(() => {
@@ -37,13 +42,14 @@ const getTokenBySpelling = createLazyGetter(() => {
     { type: 'connector', spellings: PART_CONNECTORS },
     { type: 'restatement', spellings: RESTATEMENT_WORDS },
     { type: 'filler', spellings: FILLER_WORDS },
+    { type: 'filler', isGenitive: true, spellings: GENITIVE_WORDS },
     { type: 'open_bracket', spellings: ['(', '[', '{'] },
     { type: 'close_bracket', spellings: [')', ']', '}'] },
   ];
   return new Map(entries.flatMap(({ spellings, ...token }) => spellings.map((word) => [foldSpelling(word), token])));
 });
 
-/** @returns {{ type: string, value?: number, unit?: string } | undefined} */
+/** @returns {{ type: string, value?: number, unit?: string, isGenitive?: boolean } | undefined} */
 export function findVocabularyToken(foldedWord) {
   return getTokenBySpelling().get(foldedWord);
 }

@@ -1,13 +1,16 @@
 import { isSameArea, listAreaStatements, roundArea, sumParts } from './areaStatements.js';
-import { readQuantities, shareUnits } from './readQuantities.js';
+import { isNumberToken, readQuantities, shareUnits } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
 import { isRegionalUnit } from './writtenUnits.js';
 
-const DECIMALS_PER_ACRE = 100;
+/** An acre figure is spoken as a count of decimals or of অযুতাংশ. */
+const SPOKEN_ACRE_FACTORS = [100, 10000];
 const SHARE_OR_AREA_UNITS = ['ganda', 'kada', 'kranti'];
-const ACRE_SUBDIVISIONS = ['decimal', 'sahasrangsho', 'ajutangsho'];
+const UNITS_BELOW_DECIMAL = ['sahasrangsho', 'ajutangsho'];
 
 const ACRE_FIGURE = /^0*\.\d{4}$/; // 0.3300
+const ACRES_WITHOUT_POINT = /^\d{2,}$/; // 21, which is .21 without its point
+const DECIMALS_WITHOUT_POINT = /^0\d{2,}$/; // 0650, which is 06.50 without its point
 
 function hasValue(statement) {
   return statement.amountDecimal !== null;
@@ -20,17 +23,23 @@ function isMisread(statement) {
 /** An acre figure is often labelled with the unit that it is spoken in: ০.৩৩০০ শতাংশ, or ০.০৬ (ছয়) শতাংশ. */
 function isMislabelledAcreFigure(quantity, quantities) {
   const { notation, text, value, unit } = quantity;
-  if (notation !== 'digits' || !value || value >= 1 || !ACRE_SUBDIVISIONS.includes(unit)) return false;
-  if (ACRE_FIGURE.test(text) || unit !== 'decimal') return true;
-  return quantities.some((other) => other.unit === unit && other.value === roundArea(value * DECIMALS_PER_ACRE));
+  if (notation !== 'digits' || !value || value >= 1) return false;
+  if (UNITS_BELOW_DECIMAL.includes(unit) || (unit === 'decimal' && ACRE_FIGURE.test(text))) return true;
+
+  const spokenValues = SPOKEN_ACRE_FACTORS.map((factor) => roundArea(value * factor));
+  const isSpokenInSameUnit = quantities.some((other) => other.unit === unit && spokenValues.includes(other.value));
+  return isSpokenInSameUnit && (unit === 'decimal' || unit === 'acre');
 }
 
-/** Returns the tokens of Y in "X কাতে Y", or all tokens where the text states no such part. */
+/** Returns the tokens of Y in "X শতাংশের Y" or "X তন্মধ্যে Y", or all tokens where the text states no such part. */
 function selectTransferredPart(tokens) {
-  const connectorIndex = tokens.findLastIndex((token) => token.type === 'connector');
-  if (connectorIndex === -1) return tokens;
-  const sides = [tokens.slice(0, connectorIndex), tokens.slice(connectorIndex + 1)];
-  return sides.every((side) => readQuantities(side).length > 0) ? sides[1] : tokens;
+  const connectorIndex = tokens.findLastIndex(
+    (token, index) =>
+      (token.type === 'connector' || token.isGenitive) &&
+      tokens.slice(0, index).some(isNumberToken) &&
+      tokens.slice(index).some(isNumberToken),
+  );
+  return connectorIndex === -1 ? tokens : tokens.slice(connectorIndex + 1);
 }
 
 /** Digits outrank words, and a unit of fixed size outranks a regional one. */
@@ -47,17 +56,31 @@ function isContradictedByDigits(wordStatement, digitStatements) {
   return comparableStatements.length > 0 && !comparableStatements.some((other) => isSameArea(other, wordStatement));
 }
 
+/** A decimal point is the easiest mark to lose or to imagine, and it changes an area a hundredfold. */
+function findMagnitudeDoubt(parts) {
+  const [{ text, value, unit }] = parts;
+  if (unit === 'decimal' && value < 1 && text.includes('.')) return 'below_one_decimal';
+  if (unit === 'decimal' && DECIMALS_WITHOUT_POINT.test(text)) return 'point_missing';
+  return unit === 'acre' && parts.length === 1 && ACRES_WITHOUT_POINT.test(text) ? 'point_missing' : null;
+}
+
+/** "৮ শতাংশ ও ৮ শতাংশ" is two plots. One area is not written twice in digits of the same unit. */
+function hasRepeatedUnit(digitStatements) {
+  const units = digitStatements.filter(hasValue).map(({ parts }) => parts.map((part) => part.unit).join());
+  return new Set(units).size < units.length;
+}
+
 function findDoubtCode(statement, digitStatements, wordStatements, isCorroborated) {
   const [firstPart] = statement.parts;
   const statements = [...digitStatements, ...wordStatements].filter(hasValue);
+  const hasOtherArea = statements.some((other) => !isSameArea(statement, other));
   const hasMixedUnits = statement.isRegional && statement.parts.some((part) => part.unit === 'decimal');
   if (SHARE_OR_AREA_UNITS.includes(firstPart.unit)) return 'share_or_area';
-  if (hasMixedUnits || statements.some((other) => !isSameArea(statement, other))) return 'several_amounts';
+  if (hasMixedUnits || hasOtherArea || hasRepeatedUnit(digitStatements)) return 'several_amounts';
   if (isCorroborated) return null;
 
   if (digitStatements.some(isMisread) || statement.parts.some((part) => part.hasStrayNeighbor)) return 'partly_read';
-  const isBelowOneDecimal = firstPart.unit === 'decimal' && firstPart.value < 1 && firstPart.text.includes('.');
-  return isBelowOneDecimal ? 'below_one_decimal' : null;
+  return findMagnitudeDoubt(statement.parts);
 }
 
 function parseQuantities(quantities, unitStandards) {

@@ -4,7 +4,7 @@ import { NUMBER_WORD_TYPES } from './tokenizeAmount.js';
 
 const BANGLA_WORD = /^[\u0981-\u09e3]{2,}/; // বিক্রীত, but not a stray letter or sign
 
-function isNumberToken(token) {
+export function isNumberToken(token) {
   return token.type === 'digits' || NUMBER_WORD_TYPES.includes(token.type);
 }
 
@@ -31,9 +31,9 @@ function findNumberEnd(tokens, startIndex) {
   return endIndex;
 }
 
-/** Words after an unknown word may have lost their beginning, and words that end inside a bracket are cut off. */
-function isWordsFragment(before, after) {
-  const isCutOff = before?.type === 'open_bracket' && (after === undefined || after.type === 'digits');
+/** Words after an unknown word may have lost their start. A repetition that nothing closes may have lost its end. */
+function isWordsFragment(tokens, before, after) {
+  const isCutOff = after === undefined ? hasDigits(tokens) : after.type === 'digits';
   return isCutOff || before?.type === 'unknown';
 }
 
@@ -59,7 +59,7 @@ function readQuantity(tokens, startIndex, endIndex, parseNumeral) {
     };
   }
   return {
-    ...createQuantity('words', text, isWordsFragment(before, after) ? null : value),
+    ...createQuantity('words', text, isWordsFragment(tokens, before, after) ? null : value),
     isRestatement: before?.type === 'restatement',
   };
 }

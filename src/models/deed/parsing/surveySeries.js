@@ -9,17 +9,16 @@ export const SURVEY_SPELLINGS = {
   BS: ['বি.এস', 'বি.আর.এস', 'B.S', 'B.R.S'],
 };
 
+/** The digital survey has no series, although its name ends like ডি.এস. */
+const DIGITAL_SURVEY_SPELLINGS = ['বি.ডি.এস', 'B.D.S'];
+
 /** Longest first, so that বি আর এস is not read as আর এস. */
 const SPELLING_WORD_COUNTS = [3, 2, 1];
 
-const getSeriesByKey = createLazyGetter(
-  () =>
-    new Map(
-      Object.entries(SURVEY_SPELLINGS).flatMap(([series, spellings]) =>
-        spellings.map((spelling) => [createMatchKey(spelling), series]),
-      ),
-    ),
-);
+const getSeriesByKey = createLazyGetter(() => {
+  const entries = [...Object.entries(SURVEY_SPELLINGS), [null, DIGITAL_SURVEY_SPELLINGS]];
+  return new Map(entries.flatMap(([series, spellings]) => spellings.map((text) => [createMatchKey(text), series])));
+});
 
 /** Returns every series that a label names: two for সি.এস ও এস.এ, and none for সাবেক, হাল, সিটি or নামজারি. */
 export function listSurveySeries(surveyLabel) {

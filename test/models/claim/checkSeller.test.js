@@ -1,0 +1,115 @@
+import {
+  createField,
+  createIllegibleField,
+  createLand,
+  createParty,
+  createSurveyNumber,
+  createUncertainField,
+} from '../../support/transcriptBuilders.js';
+import { checkClaimItem } from './checkClaimItem.js';
+
+function checkSeller(sellerName, transcriptOverrides) {
+  return checkClaimItem('sellerName', { sellerName }, transcriptOverrides);
+}
+
+describe("the seller's name against the recipient's", () => {
+  test.each([
+    ['রোকেয়া বেগম', 'রোকেয়া বেগম', 'matches', 'seller_is_recipient'],
+    ['মোছাঃ রোকে\u09dfা  বেগম', 'মোসাম্মৎ রোকেয়া বেগম', 'matches', 'seller_is_recipient'],
+    ['মো. জসিমউদ্দীন সাহেব', 'আলহাজ্ব মোঃ জসিম উদ্দিন', 'matches', 'seller_is_recipient'],
+    ['রোকেয়া', 'রোকেয়া বেগম', 'cannot_tell', 'similar_name'],
+    ['রোকেয়া খাতুন', 'রোকেয়া বেগম', 'cannot_tell', 'similar_name'],
+    ['রফিকুল ইসলাম', 'শফিকুল ইসলাম', 'cannot_tell', 'similar_name'],
+    ['আব্দুস সাত্তার', 'আঃ ছাত্তার', 'cannot_tell', 'similar_name'],
+    ['Rokeya Begum', 'রোকেয়া বেগম', 'cannot_tell', 'different_script'],
+    ['জামাল হোসেন', 'রোকেয়া বেগম গং', 'cannot_tell', 'unnamed_parties'],
+    ['সালমা বেগম', 'রোকেয়া বেগম', 'does_not_match', 'not_in_deed'],
+    ['আব্দুল করিম', 'আব্দুল জব্বার', 'does_not_match', 'not_in_deed'],
+  ])('%s against %s: %s, %s', (sellerName, recipientName, outcome, reasonCode) => {
+    expect(checkSeller(sellerName, { recipients: [createParty(recipientName)] })).toMatchObject({
+      outcome,
+      reasonCode,
+    });
+  });
+
+  test.each([
+    ['same_but_uncertain', [createUncertainField('রোকেয়া বেগম')]],
+    ['seller_is_recipient', [createField('রোকেয়া বেগম', 'user_confirmed')]],
+    ['value_uncertain', ['জামাল হোসেন', createIllegibleField()]],
+    ['value_missing', []],
+  ])('the certainty of the names gives %s', (reasonCode, names) => {
+    const recipients = names.map((name) => createParty(name));
+
+    expect(checkSeller('রোকেয়া বেগম', { recipients }).reasonCode).toBe(reasonCode);
+  });
+
+  test('each of several sellers must be a recipient', () => {
+    const recipients = [createParty('রোকেয়া বেগম'), createParty('জামাল হোসেন')];
+
+    expect(checkSeller('জামাল হোসেন ও রোকেয়া বেগম', { recipients }).outcome).toBe('matches');
+    expect(checkSeller('রোকেয়া বেগম, সুবল দাস', { recipients }).outcome).toBe('does_not_match');
+  });
+});
+
+describe('the kind of deed', () => {
+  test("a sale's donor is not a match, and is shown as the donor", () => {
+    expect(checkSeller('হাশেম আলী')).toMatchObject({
+      outcome: 'cannot_tell',
+      reasonCode: 'seller_is_donor',
+      role: 'donor',
+      deedValues: [{ text: 'মোঃ হাশেম আলী', fieldPath: 'donors.0.name' }],
+    });
+  });
+
+  test.each([
+    ['হেবা', 'matches', 'seller_is_recipient'],
+    ['দানপত্র', 'matches', 'seller_is_recipient'],
+    ['বায়নানামা', 'does_not_match', 'ownership_not_transferred'],
+    ['বন্ধকী দলিল', 'does_not_match', 'ownership_not_transferred'],
+    ['আমমোক্তারনামা', 'does_not_match', 'ownership_not_transferred'],
+    ['অছিয়তনামা', 'does_not_match', 'ownership_not_transferred'],
+    ['ইজারা', 'does_not_match', 'ownership_not_transferred'],
+    ['নাদাবি', 'cannot_tell', 'prior_deed_needed'],
+    ['ভ্রম সংশোধন', 'cannot_tell', 'prior_deed_needed'],
+    ['সোলেনামা', 'cannot_tell', 'deed_type_unknown'],
+    [null, 'cannot_tell', 'deed_type_unknown'],
+  ])('the recipient of %s: %s, %s', (deedType, outcome, reasonCode) => {
+    expect(checkSeller('রোকেয়া বেগম', { deedType })).toMatchObject({ outcome, reasonCode });
+  });
+
+  test('the recipient of an uncertain sale is not a match', () => {
+    expect(checkSeller('রোকেয়া বেগম', { deedType: createUncertainField('সাফ কবলা') }).reasonCode).toBe(
+      'deed_type_unknown',
+    );
+  });
+
+  test.each(['বায়নানামা', 'বন্ধকী দলিল', 'আমমোক্তারনামা'])('the donor of %s is not a match', (deedType) => {
+    expect(checkSeller('হাশেম আলী', { deedType })).toMatchObject({
+      outcome: 'cannot_tell',
+      reasonCode: 'donor_remains_owner',
+    });
+  });
+});
+
+describe('a partition', () => {
+  const lands = [
+    createLand({ allottee: 'মোঃ হাশেম আলী' }),
+    createLand({ allottee: 'রোকেয়া বেগম (২য় পক্ষ)', dags: [createSurveyNumber('আর.এস', '৩০০')] }),
+    createLand({ allottee: 'প্রথম পক্ষ', dags: [createSurveyNumber('আর.এস', '৪০০')] }),
+  ];
+
+  test.each([
+    ['হাশেম আলী', '২৬২', 'matches', 'seller_is_allottee'],
+    ['হাশেম আলী', '', 'matches', 'seller_is_allottee'],
+    ['রোকেয়া বেগম', '৩০০', 'matches', 'seller_is_allottee'],
+    ['রোকেয়া বেগম', '২৬২', 'does_not_match', 'allotted_to_other'],
+    ['রোকেয়া বেগম', '২৬২, ৩০০', 'does_not_match', 'allotted_to_other'],
+    ['সুবল দাস', '২৬২', 'does_not_match', 'not_in_deed'],
+    ['রোকেয়া বেগম', '৪০০', 'cannot_tell', 'allottee_unknown'],
+    ['রোকেয়া বেগম', '৯৯৯', 'cannot_tell', 'row_unknown'],
+  ])('%s offering dag "%s": %s, %s', (sellerName, dagNumber, outcome, reasonCode) => {
+    const item = checkClaimItem('sellerName', { sellerName, dagNumber }, { deedType: 'বণ্টননামা', lands });
+
+    expect(item).toMatchObject({ outcome, reasonCode });
+  });
+});

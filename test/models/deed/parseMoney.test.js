@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { CARDINAL_SPELLINGS } from '../../../src/models/deed/parsing/numberWords.js';
+import { parseMoney } from '../../../src/models/deed/parsing/parseMoney.js';
+import { formatNumber } from '../../../src/models/numerals.js';
+import { garbleWord, spellNumber } from './spellNumber.js';
+
+const PROPERTY_OPTIONS = { seed: 16, numRuns: 300 };
+const takaAmounts = fc.integer({ min: 1, max: 2000000000 });
+
+test.each([
+  ['১২,৫০,০০০/-', 1250000],
+  ['মং ৭,২০,০০০/= (সাত লক্ষ বিশ হাজার) টাকা মাত্র', 720000],
+  ['৬,৫০.০০০/=', 650000],
+  ['৬.৫০.০০০', 650000],
+  ['৫০.০০০ টাকা', 50000],
+  ['১২, ৫০, ০০০ টাকা', 1250000],
+  ['৳ ১২,৫০,০০০.০০', 1250000],
+  ['Tk.1,250,000', 1250000],
+  ['1250000', 1250000],
+  ['১৩.২৫ টাকা', 13.25],
+  ['২ টাকা ৬০ পয়সা', 2.6],
+  ['১২ লক্ষ ৫০ হাজার টাকা', 1250000],
+  ['১২.৫ লাখ', 1250000],
+  ['সাড়ে তিন লাখ টাকায়', 350000],
+  ['দেড় কোটি টাকা', 15000000],
+  ['বারশত পঞ্চাশ টাকা', 1250],
+  ['দুই লক্ষ সাড়ে তিন হাজার', 203500],
+  ['পাঁচশো টাকা', 500],
+])('%s is certainly %d taka', (text, amountTaka) => {
+  expect(parseMoney(text)).toMatchObject({ amountTaka, doubtCode: null });
+});
+
+test('reports the digits when the words differ', () => {
+  expect(parseMoney('৭,২০,০০০/- (আট লক্ষ বিশ হাজার) টাকা')).toEqual({
+    amountTaka: 720000,
+    wordsTaka: 820000,
+    isCorroborated: false,
+    doubtCode: 'words_mismatch',
+  });
+});
+
+test.each([
+  ['are cut off inside a bracket', '৭,২০,০০০/- (সাত লক্ষ বিশ'],
+  ['are cut off after a label', '৭,২০,০০০/- (কথায় সাত লক্ষ'],
+  ['are cut off before their unit', '৭,২০,০০০/- টাকা কথায় সাত লক্ষ'],
+  ['have lost a word', '৭,২০,০০০/- (সাত লক্ষ হাজার) টাকা'],
+  ['have a digit for a letter', '৭,২০,০০০/- (সাত লক্ষ বিশ হা9ার) টাকা'],
+])('ignores words that %s', (_, text) => {
+  expect(parseMoney(text)).toMatchObject({ amountTaka: 720000, wordsTaka: null });
+});
+
+test.each([
+  ['৭,২০,০০ (সাত লক্ষ বিশ হাজার) টাকা', 720000, 'partly_read'],
+  ['১২ লহ্ম টাকা', 12, 'partly_read'],
+  ['৫,০০,০০০ টাকা ও ২,০০,০০০ টাকা', 500000, 'several_amounts'],
+])('%s gives %d with the doubt %s', (text, amountTaka, doubtCode) => {
+  expect(parseMoney(text)).toMatchObject({ amountTaka, doubtCode });
+});
+
+test.each(['', 'টাকা', '১২,৫০,০০/-', 'হাজার টাকা', 'দুই হাজার তিন লক্ষ', '৬ শতাংশ'])('"%s" has no value', (text) => {
+  expect(parseMoney(text).amountTaka).toBeNull();
+});
+
+test('reads each number from 1 to 99 in words', () => {
+  const values = Array.from({ length: 99 }, (_, index) => index + 1);
+
+  expect(values.map((value) => parseMoney(spellNumber(value)).amountTaka)).toEqual(values);
+});
+
+test('no spelling of a number collides with another word of the vocabulary', () => {
+  const collidingSpellings = CARDINAL_SPELLINGS.flatMap((spellings, value) =>
+    spellings.filter((spelling) => parseMoney(spelling).wordsTaka !== value),
+  );
+
+  expect(collidingSpellings).toEqual([]);
+});
+
+test('lakh-grouped digits agree with their words', () => {
+  const property = fc.property(takaAmounts, (amountTaka) => {
+    const money = parseMoney(`${formatNumber(amountTaka)}/- (${spellNumber(amountTaka)}) টাকা মাত্র`);
+    expect(money).toMatchObject({ amountTaka, isCorroborated: true });
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('words with a garbled word have no value', () => {
+  const property = fc.property(takaAmounts, fc.nat(), (amountTaka, wordIndex) => {
+    expect(parseMoney(`${garbleWord(spellNumber(amountTaka), wordIndex)} টাকা`).amountTaka).toBeNull();
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
