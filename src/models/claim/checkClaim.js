@@ -26,6 +26,19 @@ function listShownValues({ name, deedValues }) {
   return presentValues.filter((_, index) => keys.indexOf(keys[index]) === index);
 }
 
+function completeItem(item, claim, { deedCategory }) {
+  // A correction deed holds the wrong values as well as the right ones, so a match with it proves nothing.
+  const isUnprovenMatch = deedCategory === 'correction' && OUTCOME_BY_REASON_CODE[item.reasonCode] === 'matches';
+  const reasonCode = isUnprovenMatch ? 'prior_deed_needed' : item.reasonCode;
+  return {
+    ...item,
+    reasonCode,
+    outcome: OUTCOME_BY_REASON_CODE[reasonCode],
+    claimedText: claim[item.name].trim(),
+    deedValues: listShownValues(item),
+  };
+}
+
 /**
  * Compares a claim that passes validateClaim with a deed. There is one item for each text that is filled in, most
  * urgent first, and the overall outcome is the first item's. An item's name is its property in claimSchema, and its
@@ -44,12 +57,7 @@ export function checkClaim(claim, transcript, unitStandards) {
     ...(parsedClaim.sellerNames.length > 0 ? [checkSeller(deed, parsedClaim.sellerNames, location)] : []),
     ...location.items,
     ...(parsedClaim.area === null ? [] : [checkArea(deed, parsedClaim, location, unitStandards)]),
-  ].map((item) => ({
-    ...item,
-    outcome: OUTCOME_BY_REASON_CODE[item.reasonCode],
-    claimedText: claim[item.name].trim(),
-    deedValues: listShownValues(item),
-  }));
+  ].map((item) => completeItem(item, claim, deed));
 
   const sortedItems = OUTCOMES_BY_URGENCY.flatMap((outcome) => items.filter((item) => item.outcome === outcome));
   return { outcome: sortedItems[0]?.outcome ?? null, items: sortedItems };

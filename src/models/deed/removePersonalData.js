@@ -16,7 +16,7 @@ const SMART_CARD_NUMBER = `${DIGIT}{3} ${DIGIT}{3} ${DIGIT}{4}`; // 123 456 7890
 
 /** A national ID, phone number or date of birth with its label and the comma before it: ", মোবাইল: ০১৭১২৩৪৫৬৭৮". */
 const PERSONAL_DATA = new RegExp(
-  String.raw`[,;]?\s*(?:${[
+  String.raw`[,;]?\s{0,3}(?:${[
     `(?:${ID_LABEL}|${PHONE_LABEL})${LABEL_END}${SPACED_NUMBER}`,
     `(?:${BIRTH_LABEL})${LABEL_END}(?:${NUMERIC_DATE}|${WORDED_DATE})${ERA}`,
     `(?<!${DIGIT})(?:${LONG_NUMBER}|${MOBILE_NUMBER}|${SMART_CARD_NUMBER})(?!${DIGIT})`,

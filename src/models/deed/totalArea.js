@@ -22,9 +22,11 @@ export function calculateTotalArea({ deedCategory, lands, statedTotalArea }) {
 
   const amountDecimal = sumAreas(rowAreas.map((area) => area.amountDecimal));
   const hasStatedTotalMismatch = isStatedTotalDifferent(rowAreas, amountDecimal, statedTotalArea);
+  // A correction deed may list the wrong schedule as well as the right one.
+  const hasSupersededRows = deedCategory === 'correction' && rowAreas.length > 1;
   return {
     amountDecimal,
-    isUncertain: hasStatedTotalMismatch || rowAreas.some((area) => area.isUncertain),
+    isUncertain: hasStatedTotalMismatch || hasSupersededRows || rowAreas.some((area) => area.isUncertain),
     isRegional: rowAreas.some((area) => area.isRegional),
     hasStatedTotalMismatch,
     fieldPaths: rowAreas.map((area) => area.fieldPath),

@@ -6,6 +6,9 @@ const COMMON_ENDINGS = ['কে', 'টি', 'টির', 'গণ', 'গণের
 const ENDINGS_AFTER_CONSONANT = ['ে', 'ের', 'েরা', ...COMMON_ENDINGS];
 const ENDINGS_AFTER_VOWEL = ['র', 'য়', 'তে', 'রা', ...COMMON_ENDINGS];
 
+/** Everyday words that look like an inflected term: পনের is not পণের, and মায়ের is not from মায়. */
+const FALSE_INFLECTIONS = ['পনের', 'মায়ে', 'মায়ের', 'মায়েরা'];
+
 const FINAL_VOWEL = /[\u0985-\u0994\u09be-\u09cc]$/; // the া of মৌজা
 
 const getEndingSets = createLazyGetter(() => ({
@@ -53,7 +56,7 @@ export function findGlossaryEntries(text, { shouldIncludeHomonyms = false } = {}
   const entries = new Set();
   let index = 0;
   while (index < words.length) {
-    const match = findLongestMatch(words, index);
+    const match = FALSE_INFLECTIONS.includes(words[index]) ? null : findLongestMatch(words, index);
     if (match && (shouldIncludeHomonyms || !match.entry.isHomonym)) entries.add(match.entry);
     index = match?.endIndex ?? index + 1;
   }

@@ -43,6 +43,12 @@ test('cannot tell anything from a deed with no parties and no land', () => {
   expect(items.map((item) => item.reasonCode)).toEqual(Array(5).fill('value_missing'));
 });
 
+test('nothing matches a correction deed, which also holds the wrong values', () => {
+  const { items } = checkAgainstSale(TRUE_CLAIM, { deedType: 'ভ্রম সংশোধন' });
+
+  expect(items.map((item) => item.reasonCode)).toEqual(Array(5).fill('prior_deed_needed'));
+});
+
 test('a claim of spaces is empty', () => {
   expect(isClaimEmpty({ ...EMPTY_CLAIM, mouza: ' ', survey: 'RS' })).toBe(true);
   expect(isClaimEmpty({ ...EMPTY_CLAIM, mouza: 'শিমুলতলী' })).toBe(false);

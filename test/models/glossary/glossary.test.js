@@ -40,6 +40,7 @@ describe('findGlossaryEntries', () => {
 
   test.each([
     ['longer words', 'হালিমা তালুকদার বাংলাদেশের নালিতাবাড়ীতে দাগনভূঞা সাংবাদিক'],
+    ['words that look like inflected terms', 'মায়ের পনের বছর'],
     ['names that are also terms', 'রুহুল আমিন, অলি আহমদ ও পাখি বেগম'],
     ['everyday words that are also terms', 'টাকা জমা দিয়ে কাগজ আনা হয়'],
   ])('finds nothing in %s', (_, text) => {

@@ -31,11 +31,15 @@ function isMislabelledAcreFigure(quantity, quantities) {
   return isSpokenInSameUnit && (unit === 'decimal' || unit === 'acre');
 }
 
+function isPartConnector(token, previousToken) {
+  return token.type === 'connector' || (token.isGenitive && (token.type === 'unit' || previousToken?.type === 'unit'));
+}
+
 /** Returns the tokens of Y in "X শতাংশের Y" or "X তন্মধ্যে Y", or all tokens where the text states no such part. */
 function selectTransferredPart(tokens) {
   const connectorIndex = tokens.findLastIndex(
     (token, index) =>
-      (token.type === 'connector' || token.isGenitive) &&
+      isPartConnector(token, tokens[index - 1]) &&
       tokens.slice(0, index).some(isNumberToken) &&
       tokens.slice(index).some(isNumberToken),
   );

@@ -19,14 +19,18 @@ function readNumber(text) {
   return quantities.length === 1 ? quantities[0].value : null;
 }
 
+function divideNumbers(numerator, denominator) {
+  return numerator && denominator ? numerator / denominator : null;
+}
+
 /** তিন ভাগের এক ভাগ, or এক তৃতীয়াংশ. */
 function parseWordedFraction(foldedText) {
   const match = DENOMINATOR_FIRST_FRACTION.exec(foldedText);
-  if (match) return readNumber(match[2]) / readNumber(match[1]);
+  if (match) return divideNumbers(readNumber(match[2]), readNumber(match[1]));
 
   for (const [word, denominator] of Object.entries(DENOMINATOR_BY_WORD)) {
     const wordIndex = foldedText.indexOf(foldSpelling(word));
-    if (wordIndex !== -1) return readNumber(foldedText.slice(0, wordIndex)) / denominator;
+    if (wordIndex !== -1) return divideNumbers(readNumber(foldedText.slice(0, wordIndex)), denominator);
   }
   return null;
 }
@@ -35,7 +39,7 @@ function parseWordedFraction(foldedText) {
 function parseNumericFraction(foldedText) {
   const quantities = shareUnits(readQuantities(tokenizeAmount(foldedText)));
   const [first] = quantities;
-  if (!first) return null;
+  if (!first || first.value === null) return null;
   if (first.text.includes('/') && first.value <= 1 && !(first.unit in TIL_PER_SHARE_UNIT)) return first.value;
   if (PERCENT_UNITS.includes(first.unit) || foldedText.includes(foldSpelling(PERCENT_PREFIX))) return first.value / 100;
   if (first.unit === null) return first.value;
@@ -53,7 +57,7 @@ function parseNumericFraction(foldedText) {
 export function parseShare(text, unitStandards) {
   const foldedText = foldSpelling(text);
   const fractions = [parseWordedFraction(foldedText), parseNumericFraction(foldedText)];
-  const fraction = fractions.find((value) => value > 0 && value <= 1) ?? null;
+  const fraction = fractions.find((value) => value !== null && value > 0 && value <= 1) ?? null;
   const { amountDecimal } = parseArea(text, unitStandards);
   const hasEqualShareWord = EQUAL_SHARE_WORDS.some((word) => ` ${foldedText}`.includes(` ${foldSpelling(word)}`));
   return { fraction, amountDecimal, isEqualShare: hasEqualShareWord && fraction === null && amountDecimal === null };
