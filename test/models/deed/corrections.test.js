@@ -46,6 +46,7 @@ describe('validateFieldText', () => {
     [DAG_PATH, '২৬২, ২৬৩', 'identifier_invalid'],
     [DAG_PATH, ' 262/1 ', null],
     [AREA_PATH, 'অনেক', 'area_invalid'],
+    [AREA_PATH, '৬,৫ কাঠা', 'area_invalid'],
     [AREA_PATH, '৬.৫', 'area_unit_missing'],
     [AREA_PATH, '০.৩৩০০ শতাংশ', 'area_ambiguous'],
     [AREA_PATH, '৫ গন্ডা', 'area_ambiguous'],

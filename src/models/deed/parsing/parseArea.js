@@ -1,12 +1,13 @@
 import { isSameArea, listAreaStatements, roundArea, sumParts } from './areaStatements.js';
 import { isNumberToken, readQuantities, shareUnits } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
-import { isRegionalUnit } from './writtenUnits.js';
 
 /** An acre figure is spoken as a count of decimals or of অযুতাংশ. */
 const SPOKEN_ACRE_FACTORS = [100, 10000];
 const SHARE_OR_AREA_UNITS = ['ganda', 'kada', 'kranti'];
 const UNITS_BELOW_DECIMAL = ['sahasrangsho', 'ajutangsho'];
+
+const NO_AREA = { amountDecimal: null, standardName: null, wordsDecimal: null, isCorroborated: false, doubtCode: null };
 
 const ACRE_FIGURE = /^0*\.\d{4}$/; // 0.3300
 const ACRES_WITHOUT_POINT = /^\d{2,}$/; // 21, which is .21 without its point
@@ -96,16 +97,7 @@ function parseQuantities(quantities, unitStandards) {
   const hasWordsMismatch = readWords.some((words) => isContradictedByDigits(words, readDigits));
   const statement = selectStatement(readDigits, readWords, hasWordsMismatch);
   if (!statement?.amountDecimal) {
-    const isRegional = quantities.some((quantity) => isRegionalUnit(quantity.unit));
-    const isShare = quantities.some((quantity) => quantity.unit === 'ana');
-    return {
-      amountDecimal: null,
-      standardName: null,
-      isRegional: isRegional && !isShare,
-      wordsDecimal: null,
-      isCorroborated: false,
-      doubtCode: null,
-    };
+    return { ...NO_AREA, isRegional: quantities.some(({ unit, value }) => unit === 'unknownRegional' && value > 0) };
   }
 
   const isCorroborated = [readDigits, readWords].every((list) => list.some((other) => isSameArea(statement, other)));

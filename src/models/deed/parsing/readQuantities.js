@@ -100,7 +100,8 @@ export function readQuantities(tokens, parseNumeral = parseDigits) {
 export function shareUnits(quantities) {
   return quantities.map((quantity, index) => {
     if (quantity.unit !== null) return quantity;
-    const repetition = [quantities[index + 1], quantities[index - 1]].find(
+    const next = quantities.slice(index + 1).find((other) => other.unit || other.notation === quantity.notation);
+    const repetition = [next, quantities[index - 1]].find(
       (neighbor) => neighbor?.unit && neighbor.notation !== quantity.notation,
     );
     return { ...quantity, unit: repetition?.unit ?? null };
