@@ -1,18 +1,45 @@
 import { z } from 'zod';
-import { unitStandardsSchema } from '../areaUnits.js';
+import { PRIMARY_AREA_UNITS, unitStandardsSchema } from '../areaUnits.js';
+import { conversionInputsSchema } from '../calculations/conversion.js';
+import { plotInputsSchema } from '../plot/plotCalculation.js';
+import { ownersSchema, shareInputsSchema } from '../shares/shareCalculation.js';
+
+/**
+ * What a calculator computes. A CalcRecord is a Calculation with an id, a label and createdAt.
+ * @typedef {object} Calculation
+ * @property {'area' | 'convert' | 'anaGanda'} kind
+ * @property {Record<string, number | string>} inputs
+ * @property {Record<string, number>} outputs At full precision.
+ * @property {{ kathaSqft: number, kaniDecimal: number }} unitStandards
+ * @property {{ name: string, tilCount: number }[]} [owners] Only for a holding shared among several owners.
+ */
 
 export const CALCULATION_KINDS = ['area', 'convert', 'anaGanda'];
 
-const OUTPUT_NAMES = ['sqft', 'decimal', 'katha', 'bigha', 'acre', 'shareFraction'];
+const areaOutputsSchema = z.strictObject(
+  Object.fromEntries(PRIMARY_AREA_UNITS.map((unit) => [unit, z.number().positive()])),
+);
 
-/** outputs keep full precision. owners is present only for a holding shared among several owners. */
-export const calcRecordSchema = z.strictObject({
+const baseSchema = z.strictObject({
   id: z.string().min(1),
-  kind: z.enum(CALCULATION_KINDS),
   label: z.string(),
   createdAt: z.iso.datetime(),
-  inputs: z.record(z.string(), z.union([z.number(), z.string()])),
-  outputs: z.partialRecord(z.enum(OUTPUT_NAMES), z.number()),
   unitStandards: unitStandardsSchema,
-  owners: z.array(z.object({ name: z.string(), tilCount: z.number().int().positive() })).optional(),
 });
+
+export const calcRecordSchema = z.discriminatedUnion('kind', [
+  baseSchema.extend({ kind: z.literal('area'), inputs: plotInputsSchema, outputs: areaOutputsSchema }),
+  baseSchema.extend({ kind: z.literal('convert'), inputs: conversionInputsSchema, outputs: areaOutputsSchema }),
+  baseSchema
+    .extend({
+      kind: z.literal('anaGanda'),
+      inputs: shareInputsSchema,
+      outputs: areaOutputsSchema.partial().extend({ shareFraction: z.number().positive() }),
+      owners: ownersSchema.optional(),
+    })
+    .refine(({ inputs, owners }) => inputs.mode !== 'owners' || owners, 'inputs.mode owners requires owners')
+    .refine(
+      ({ inputs, outputs }) => !inputs.wholeDecimal || outputs.decimal,
+      'inputs.wholeDecimal requires outputs.decimal',
+    ),
+]);

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { createAreaOutputs } from '../calculations/createAreaOutputs.js';
+import { convertShareToTil, MAX_VALUE_BY_SHARE_UNIT, SHARE_UNITS, TIL_PER_WHOLE } from './shareUnits.js';
+
+/** single: one ana-ganda share into land. reverse: another notation into ana-ganda. owners: several shares. */
+export const SHARE_MODES = ['single', 'reverse', 'owners'];
+
+const positiveNumber = z.number().positive();
+const shareShape = Object.fromEntries(
+  SHARE_UNITS.map((unit) => [unit, z.int().min(0).max(MAX_VALUE_BY_SHARE_UNIT[unit])]),
+);
+const reverseSchema = z.strictObject({ mode: z.literal('reverse'), wholeDecimal: positiveNumber.optional() });
+
+export const shareInputsSchema = z.union([
+  z.strictObject({ mode: z.literal('single'), wholeDecimal: positiveNumber, ...shareShape }),
+  z.strictObject({ mode: z.literal('owners'), wholeDecimal: positiveNumber }),
+  reverseSchema.extend({ notation: z.literal('area'), wholeDecimal: positiveNumber, partDecimal: positiveNumber }),
+  reverseSchema.extend({ notation: z.literal('fraction'), numerator: positiveNumber, denominator: positiveNumber }),
+  reverseSchema.extend({ notation: z.literal('proportion'), proportion: positiveNumber }),
+]);
+
+export const ownersSchema = z.array(z.strictObject({ name: z.string(), tilCount: z.int().positive() })).min(1);
+
+/** Returns [dividend, divisor], so that an area is divided only once, after the multiplication. */
+function getShareRatio(inputs, owners) {
+  if (inputs.mode === 'single') return [convertShareToTil(inputs), TIL_PER_WHOLE];
+  if (inputs.mode === 'owners') return [owners.reduce((sum, owner) => sum + owner.tilCount, 0), TIL_PER_WHOLE];
+  if (inputs.notation === 'area') return [inputs.partDecimal, inputs.wholeDecimal];
+  if (inputs.notation === 'fraction') return [inputs.numerator, inputs.denominator];
+  return [inputs.proportion, 1];
+}
+
+/**
+ * owners is given in the owners mode only. Without inputs.wholeDecimal, the only output is shareFraction.
+ * @returns {Calculation}
+ */
+export function createShareCalculation(inputs, unitStandards, owners) {
+  const [dividend, divisor] = getShareRatio(inputs, owners);
+  const areaOutputs = inputs.wholeDecimal
+    ? createAreaOutputs((dividend * inputs.wholeDecimal) / divisor, 'decimal', unitStandards)
+    : {};
+  const outputs = { shareFraction: dividend / divisor, ...areaOutputs };
+  return { kind: 'anaGanda', inputs, outputs, unitStandards, ...(owners && { owners }) };
+}
