@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeAnalyzer } from '../../dev/standIns/createFakeAnalyzer.js';
 import { createMemoryStore } from '../../dev/standIns/createMemoryStore.js';
+import { createFakeDevice } from './createFakeDevice.js';
 
+/** Passing the same adapters to a second App, or to createServices again, restarts the app on the same phone. */
 export function createTestAdapters(overrides = {}) {
   return {
+    ...createFakeDevice(),
     settingsStore: createMemoryStore(),
     historyStore: createMemoryStore(),
-    fileStore: { deleteDirectory() {}, deleteAllDirectories() {} },
+    deedAnalyzer: createFakeAnalyzer(),
     clipboard: { copyText: jest.fn(async () => {}) },
     shareSheet: { shareText: jest.fn(async () => {}) },
-    createId: randomUUID,
+    linking: { openSettings: jest.fn(async () => {}) },
+    createId: () => randomUUID(),
     ...overrides,
   };
 }
