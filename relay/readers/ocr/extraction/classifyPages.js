@@ -1,0 +1,89 @@
+import { extractDeedNumber } from './header/extractDeedNumber.js';
+import { extractDeedType, listTitles } from './header/extractDeedType.js';
+import { findNameMention } from './names/findNameMention.js';
+import { parseDeed } from './parseDeed.js';
+import { findPartyGroups } from './parties/extractParties.js';
+import { BREAK, hasTag, includesTag } from './tokens/token.js';
+import { splitBefore } from './tokens/tokenRanges.js';
+import { PROSE_TAGS, ROLE_TAGS } from './vocabulary/tagGroups.js';
+
+const TITLE_LINE_COUNT = 7;
+const MAX_TITLE_TOKEN_COUNT = 12;
+const MIN_DEED_SECTION_COUNT = 3;
+const DEED_SECTION_KINDS = [
+  'history',
+  'shares',
+  'schedule',
+  'boundaries',
+  'payment',
+  'map',
+  'corrections',
+  'affidavit',
+  'signatures',
+];
+
+function listTitleLines(tokens) {
+  return splitBefore(tokens, (token) => token.breakBefore !== BREAK.none)
+    .slice(0, TITLE_LINE_COUNT)
+    .filter((line) => line.length <= MAX_TITLE_TOKEN_COUNT && !line[0].tableRow && !includesTag(line, ...PROSE_TAGS));
+}
+
+/** Returns 'khatian' or 'other' for a page that is titled as another kind of paper, and otherwise null. */
+function findPaperKind({ tokens, sections, frontMatter }) {
+  if (listTitles(frontMatter).length > 0) return null;
+  const titleTokens = listTitleLines(sections[0].tokens).flat();
+  const isDeedText = includesTag(tokens, 'schedule', 'boundary', ...ROLE_TAGS);
+  if (includesTag(titleTokens, 'otherPaper')) return 'other';
+  const hasOwnerColumn = includesTag(tokens, 'owner') && includesTag(tokens, 'share');
+  return includesTag(titleTokens, 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
+}
+
+/** Returns what identifies the deed that a page opens, or null for any later page. */
+function readOpening(page) {
+  const deedNumber = extractDeedNumber({ ...page, sections: [], marginTokens: [] });
+  const hasType =
+    listTitles(page.frontMatter).length > 0 ||
+    includesTag(page.frontMatter, 'nature') ||
+    includesTag(page.tokens, 'formulaEnd');
+  const names = findPartyGroups(page).flatMap((group) => group.persons.map((person) => person.name));
+  const evidenceCount = [deedNumber !== null, hasType, names.length > 0].filter(Boolean).length;
+  return evidenceCount >= 2 ? { deedNumber, names, tokens: page.tokens } : null;
+}
+
+/** A page photographed twice, or a title repeated on each sheet, opens the same deed again. */
+function isAnotherDeed(opening, firstOpening) {
+  const numbers = [opening, firstOpening].map(({ deedNumber }) => deedNumber);
+  if (numbers.every((number) => number?.extractionStatus === 'clear')) return numbers[0].text !== numbers[1].text;
+  return firstOpening.names.length > 1 && opening.names.some((name) => !findNameMention(firstOpening.tokens, name));
+}
+
+function isDeed(deed) {
+  if (!deed.tokens.some((token) => hasTag(token, 'mouza', 'dag', 'khatian', 'land'))) return false;
+  const partyGroupCount = findPartyGroups(deed).length;
+  const sectionKinds = new Set(
+    deed.sections.map(({ kind }) => kind).filter((kind) => DEED_SECTION_KINDS.includes(kind)),
+  );
+  if (partyGroupCount >= 2 || sectionKinds.size >= MIN_DEED_SECTION_COUNT) return true;
+  return (
+    extractDeedType(deed) !== null &&
+    (partyGroupCount > 0 || sectionKinds.has('schedule') || includesTag(deed.frontMatter, 'summary'))
+  );
+}
+
+/**
+ * Decides what kind of document the tokenized pages are. A khatian, receipt or certificate sent with a deed is a
+ * supporting paper: it is left out of `deed`, and does not make the upload several deeds.
+ * @returns {{ documentKind: string, deed: object }}
+ */
+export function classifyPages(pages) {
+  const parsedPages = pages.map((page) => parseDeed([page]));
+  const paperKinds = parsedPages.map(findPaperKind);
+  const deedPages = parsedPages.filter((_, index) => paperKinds[index] === null);
+  const deed = parseDeed(deedPages);
+
+  const [firstOpening, ...laterOpenings] = deedPages.map(readOpening).filter(Boolean);
+  if (laterOpenings.some((opening) => isAnotherDeed(opening, firstOpening)))
+    return { documentKind: 'multiple_deeds', deed };
+  if (isDeed(deed) && (paperKinds[0] === null || firstOpening)) return { documentKind: 'deed', deed };
+  return { documentKind: paperKinds.includes('khatian') ? 'khatian' : 'other', deed };
+}

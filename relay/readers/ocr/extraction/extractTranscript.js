@@ -1,0 +1,51 @@
+import { getDeedCategory } from '../../../../src/models/deed/parsing/deedCategories.js';
+import { createEmptyTranscript } from '../../../../src/models/deed/transcriptSchema.js';
+import { findGlossaryEntries } from '../../../../src/models/glossary/findGlossaryEntries.js';
+import { classifyPages } from './classifyPages.js';
+import { extractDeedDate } from './header/extractDeedDate.js';
+import { extractDeedNumber } from './header/extractDeedNumber.js';
+import { extractDeedType } from './header/extractDeedType.js';
+import { extractPayments } from './header/extractPayments.js';
+import { extractPriorDeeds } from './header/extractPriorDeeds.js';
+import { extractRegistryOffice } from './header/extractRegistryOffice.js';
+import { extractSheetCount } from './header/extractSheetCount.js';
+import { extractAttorney } from './parties/extractAttorney.js';
+import { extractParties, findPartyGroups } from './parties/extractParties.js';
+import { extractLands } from './schedule/extractLands.js';
+import { includesTag, joinText } from './tokens/token.js';
+import { tokenizePage } from './tokens/tokenizePage.js';
+
+function extractDeedValues(deed) {
+  const deedType = extractDeedType(deed);
+  const deedCategory = getDeedCategory(deedType?.text ?? '');
+  const partyGroups = findPartyGroups(deed);
+  return {
+    isCertifiedCopy: includesTag(
+      [...deed.frontMatter, ...deed.marginTokens, ...deed.sections.at(-1).tokens],
+      'certifiedCopy',
+    ),
+    deedType,
+    deedNumber: extractDeedNumber(deed),
+    deedDate: extractDeedDate(deed),
+    registryOffice: extractRegistryOffice(deed),
+    statedSheetCount: extractSheetCount(deed),
+    ...extractPayments(deed, deedCategory),
+    ...extractParties(deed, partyGroups, deedCategory),
+    attorney: extractAttorney(deed, partyGroups),
+    ...extractLands(deed, partyGroups, deedCategory),
+    priorDeeds: extractPriorDeeds(deed),
+    terms: findGlossaryEntries(joinText(deed.tokens)).map(({ term, meaningBn }) => ({ term, meaningBn })),
+  };
+}
+
+/** Turns the RecognizedPage of each uploaded page into a DeedTranscript. */
+export function extractTranscript(recognizedPages) {
+  const pageCount = recognizedPages.length;
+  const legiblePages = recognizedPages.filter((page) => page.isLegible);
+  const { documentKind, deed } = classifyPages(legiblePages.map(tokenizePage));
+  if (documentKind === 'deed') return { ...createEmptyTranscript('deed', pageCount), ...extractDeedValues(deed) };
+
+  // The pages that could not be read may be a handwritten deed with printed papers behind it.
+  const isDeedPossible = documentKind !== 'multiple_deeds' && legiblePages.length < pageCount;
+  return createEmptyTranscript(isDeedPossible ? 'unreadable' : documentKind, pageCount);
+}

@@ -1,0 +1,61 @@
+import { createField, createIllegibleField, isReadClearly } from '../createField.js';
+import { BREAK, hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
+import { findRunEnd, listNeighbors, listPreceding, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import { listDeedNumberIndexes } from './deedCitations.js';
+
+const CITING_SECTION_KINDS = ['history', 'citedDeed', 'attorney', 'attachments'];
+const MAX_REGISTER_DISTANCE = 16;
+
+function isCited(tokens, index) {
+  return includesTag(listNeighbors(tokens, index, MAX_REGISTER_DISTANCE), 'past', 'firstPerson', 'erroneous');
+}
+
+/** The office's endorsement gives the number with the book and volume, anywhere on the deed. */
+function listEndorsedNumbers(tokens) {
+  const banglaNumbers = listDeedNumberIndexes(tokens)
+    .filter((index) =>
+      includesTag(tokens.slice(Math.max(0, index - MAX_REGISTER_DISTANCE), index + MAX_REGISTER_DISTANCE), 'register'),
+    )
+    .filter((index) => !isCited(tokens, index));
+  const englishNumbers = listTagIndexes(tokens, 'registrationNumber').map((index) =>
+    skipTags(tokens, index + 1, 'sign'),
+  );
+  return [...banglaNumbers, ...englishNumbers].map((index) => tokens[index]).filter((token) => hasTag(token, 'number'));
+}
+
+/** Returns the label and the unreadable marks after it, where the office has filled in the number by hand. */
+function findHandwrittenNumber(tokens) {
+  for (const index of listTagIndexes(tokens, 'numberSign')) {
+    if (!hasTag(listPreceding(tokens, index, 1)[0], 'deed')) continue;
+    const isMark = (token) =>
+      token.breakBefore !== BREAK.paragraph && (hasTag(token, 'sign', 'number', 'itemNumber') || isUnknownWord(token));
+    const marks = tokens.slice(index + 1, findRunEnd(tokens, index + 1, isMark));
+    if (!isReadClearly(marks)) return [tokens[index - 1], tokens[index], ...marks];
+  }
+  return null;
+}
+
+/** Returns the tokens that state this deed's own number, in the header or the office's endorsement. */
+export function listOwnDeedNumbers({ sections, frontMatter, marginTokens }) {
+  const headerNumbers = listDeedNumberIndexes(frontMatter)
+    .filter((index) => !isCited(frontMatter, index))
+    .map((index) => frontMatter[index]);
+  const endorsedNumbers = [
+    ...sections.filter(({ kind }) => !CITING_SECTION_KINDS.includes(kind)),
+    { tokens: marginTokens },
+  ].flatMap((section) => listEndorsedNumbers(section.tokens));
+  return [...new Set([...headerNumbers, ...endorsedNumbers])];
+}
+
+export function extractDeedNumber(deed) {
+  const numbers = listOwnDeedNumbers(deed);
+  if (numbers.length === 0) {
+    const handwrittenNumber = findHandwrittenNumber(deed.frontMatter);
+    return handwrittenNumber && createIllegibleField(handwrittenNumber);
+  }
+  const clearNumbers = numbers.filter((number) => isReadClearly([number]));
+  const selected = clearNumbers[0] ?? numbers[0];
+  const isRepeated = numbers.some((number) => number !== selected && number.key === selected.key);
+  const isContradicted = clearNumbers.some((number) => number.key !== selected.key);
+  return createField([selected], (clearNumbers.length > 0 || isRepeated) && !isContradicted);
+}

@@ -1,0 +1,90 @@
+import { getDeedCategory } from '../../../../../src/models/deed/parsing/deedCategories.js';
+import { createField, isReadClearly } from '../createField.js';
+import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord, joinText } from '../tokens/token.js';
+import { findRunEnd, findRunStart, listTagIndexes, skipTags, splitBefore } from '../tokens/tokenRanges.js';
+import { PROSE_TAGS, ROLE_TAGS, VALUE_TAGS } from '../vocabulary/tagGroups.js';
+
+const TITLE_TAGS = ['deedType', 'titleWord', 'deed', 'land'];
+const NON_TITLE_TAGS = [
+  ...ROLE_TAGS,
+  ...PROSE_TAGS,
+  ...VALUE_TAGS,
+  'numberSign',
+  'price',
+  'description',
+  'schedule',
+  'nature',
+];
+
+function trimToWords(tokens) {
+  const isOutside = (token) => !hasTag(token, 'word');
+  const words = tokens.slice(findRunEnd(tokens, 0, isOutside), findRunStart(tokens, tokens.length, isOutside));
+  const closingBracket = tokens.findLast((token) => hasTag(token, 'closeBracket'));
+  return includesTag(words, 'openBracket') && closingBracket && !words.includes(closingBracket)
+    ? [...words, closingBracket]
+    : words;
+}
+
+function isTitle(tokens) {
+  const words = tokens.filter((token) => hasTag(token, 'word'));
+  const titleWordCount = words.filter((token) => hasTag(token, ...TITLE_TAGS)).length;
+  const hasTypeWord = includesTag(words, 'deedType') || getDeedCategory(joinText(words)) !== 'other';
+  return titleWordCount >= words.length / 2 && hasTypeWord && !includesTag(tokens, ...NON_TITLE_TAGS);
+}
+
+/** Returns each line that holds a deed's name and little else. */
+export function listTitles(tokens) {
+  return splitBefore(tokens, (token) => token.breakBefore !== BREAK.none)
+    .filter((line) => !line[0].tableRow && isTitle(line))
+    .map(trimToWords);
+}
+
+/** দলিলের প্রকৃতি: সাফ কবলা */
+function listLabelledTypes(tokens) {
+  return listTagIndexes(tokens, 'nature').map((labelIndex) => {
+    const startIndex = skipTags(tokens, labelIndex + 1, 'sign');
+    const isInValue = (token, index) =>
+      (index === startIndex || isContinuation(token)) &&
+      (isUnknownWord(token) || hasTag(token, 'deedType', 'titleWord', 'colon', 'openBracket', 'closeBracket'));
+    return trimToWords(tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInValue)));
+  });
+}
+
+/** Returns each run of title words, with the tokens on either side of it. */
+function listTitleRuns(tokens) {
+  const isInRun = (token) => hasTag(token, ...TITLE_TAGS) || token?.text === '-';
+  return [...tokens.keys()]
+    .filter((index) => isInRun(tokens[index]) && !isInRun(tokens[index - 1]))
+    .map((startIndex) => {
+      const endIndex = findRunEnd(tokens, startIndex, isInRun);
+      return {
+        run: trimToWords(tokens.slice(startIndex, endIndex)),
+        before: tokens[startIndex - 1],
+        after: tokens[endIndex],
+      };
+    })
+    .filter(({ run }) => includesTag(run, 'deedType'));
+}
+
+/** The type comes only from where the deed names itself. A heba mentions many sales, and a sale denies any mortgage. */
+export function extractDeedType({ tokens, frontMatter }) {
+  const runs = listTitleRuns(tokens);
+  const selectRuns = (isSelected) => runs.filter(isSelected).map(({ run }) => run);
+  const statements = [
+    ...listLabelledTypes(frontMatter).filter((value) => includesTag(value, 'deedType')),
+    ...listTitles(frontMatter).slice(0, 1),
+    ...selectRuns(({ after }) => hasTag(after, 'formulaEnd')),
+  ];
+  const selfReferences = selectRuns(({ before, run }) => hasTag(before, 'thisDeed') && !hasTag(run[0], 'land'));
+  const candidates = [...statements, ...listTitleRuns(frontMatter).map(({ run }) => run), ...selfReferences];
+  if (candidates.length === 0) return null;
+
+  const category = getDeedCategory(joinText(candidates[0]));
+  const hasCategory = (candidate) => getDeedCategory(joinText(candidate)) === category;
+  const agreeingCandidates = candidates.filter(hasCategory);
+  const selected = statements.filter(hasCategory).find(isReadClearly) ?? candidates[0];
+  const isRepeated = agreeingCandidates.some((candidate) => !candidate.some((token) => selected.includes(token)));
+  const isStatedClearly =
+    statements.length > 0 && isReadClearly(selected.filter((token) => !hasTag(token, ...TITLE_TAGS)));
+  return createField(selected, statements.every(hasCategory) && (isStatedClearly || isRepeated));
+}

@@ -1,0 +1,85 @@
+import { hasAllottees, hasConsideration } from '../../../../../src/models/deed/categoryRules.js';
+import { markUncertain } from '../createField.js';
+import { selectAmount } from '../selectAmount.js';
+import { hasTag, includesTag, isContinuation } from '../tokens/token.js';
+import {
+  findRunEnd,
+  findRunStart,
+  listFollowing,
+  listNeighbors,
+  listPreceding,
+  listTagIndexes,
+} from '../tokens/tokenRanges.js';
+import { listPriorCitations } from './extractPriorDeeds.js';
+
+const PURPOSE_TAGS = ['otherMoney', 'advance', 'valuation', 'price'];
+const PRECEDING_TOKEN_COUNT = 10;
+const FOLLOWING_TOKEN_COUNT = 4;
+const QUALIFIER_TOKEN_COUNT = 3;
+
+/** The label nearest to the sum decides, together with its qualifiers: অবশিষ্ট মূল্য is a balance, not the price. */
+function findPurposeBefore(tokens, index) {
+  const preceding = listPreceding(tokens, index, PRECEDING_TOKEN_COUNT);
+  const label = preceding.slice(findRunStart(preceding, preceding.length, (token) => !hasTag(token, 'money')));
+  const labelIndex = label.findLastIndex((token) => hasTag(token, ...PURPOSE_TAGS));
+  const isQualifier = (token, otherIndex) =>
+    hasTag(token, 'word') &&
+    !hasTag(token, 'total', 'land') &&
+    labelIndex - otherIndex < QUALIFIER_TOKEN_COUNT &&
+    isContinuation(label[otherIndex + 1]);
+  const phrase = label.slice(findRunStart(label, Math.max(0, labelIndex), isQualifier), labelIndex + 1);
+  return PURPOSE_TAGS.find((tag) => includesTag(phrase, tag));
+}
+
+function findPurposeAfter(tokens, index) {
+  const following = listFollowing(tokens, index, FOLLOWING_TOKEN_COUNT);
+  const isInPhrase = (token) =>
+    isContinuation(token) && hasTag(token, 'word') && !hasTag(token, 'connector', 'conjunction');
+  const phrase = following.slice(0, findRunEnd(following, 0, isInPhrase));
+  return PURPOSE_TAGS.find((tag) =>
+    hasTag(
+      phrase.find((token) => hasTag(token, ...PURPOSE_TAGS)),
+      tag,
+    ),
+  );
+}
+
+/** Returns each sum of money that is not part of an earlier deed's story, with what it is for. */
+function listSums(deed) {
+  const citedNumbers = new Set(listPriorCitations(deed).map((citation) => citation.number));
+  const frontMatterTokens = new Set(deed.frontMatter);
+  return deed.sections.flatMap(({ kind, heading, tokens }) =>
+    listTagIndexes(tokens, 'money')
+      .filter(
+        (index) => !listNeighbors(tokens, index, 2 * PRECEDING_TOKEN_COUNT).some((token) => citedNumbers.has(token)),
+      )
+      .map((index, sumIndex) => {
+        const isUnderPriceHeading = kind === 'payment' && sumIndex === 0 && includesTag(heading, 'price');
+        const purpose = findPurposeBefore(tokens, index) ?? findPurposeAfter(tokens, index);
+        return {
+          token: tokens[index],
+          purpose: purpose ?? (isUnderPriceHeading ? 'price' : null),
+          isLabelled: isUnderPriceHeading || frontMatterTokens.has(tokens[index]),
+        };
+      }),
+  );
+}
+
+function selectSum(sums, purpose) {
+  const matches = sums.filter((sum) => sum.purpose === purpose);
+  const orderedSums = [...matches.filter((sum) => sum.isLabelled), ...matches.filter((sum) => !sum.isLabelled)];
+  return selectAmount(orderedSums.map((sum) => sum.token));
+}
+
+/** Returns the price and the advance: never the stamp's value, a fee, a rent, a rate, a balance or a valuation. */
+export function extractPayments(deed, deedCategory) {
+  if (!hasConsideration(deedCategory) || hasAllottees(deedCategory))
+    return { consideration: null, advancePayment: null };
+
+  const sums = listSums(deed);
+  const isPriceExpected = ['sale', 'sale_agreement', 'mortgage'].includes(deedCategory);
+  return {
+    consideration: selectSum(sums, 'price') ?? (isPriceExpected ? markUncertain(selectSum(sums, null)) : null),
+    advancePayment: deedCategory === 'sale_agreement' ? selectSum(sums, 'advance') : null,
+  };
+}

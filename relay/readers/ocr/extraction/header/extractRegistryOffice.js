@@ -1,0 +1,27 @@
+import { createField } from '../createField.js';
+import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
+import { findRunEnd, findRunStart, listTagIndexes, skipTags, trimSigns } from '../tokens/tokenRanges.js';
+
+const OFFICE_NAME_TAGS = ['registry', 'office', 'comma', 'colon', 'district', 'direction', 'landClass'];
+
+function isOfficeNamePart(token) {
+  return isUnknownWord(token) || hasTag(token, ...OFFICE_NAME_TAGS);
+}
+
+function readOfficeName(tokens, officeIndex) {
+  const valueIndex = skipTags(tokens, officeIndex + 1, 'nameLabel', 'colon');
+  const isOnLine = (token) => token.breakBefore === BREAK.none || (token.breakBefore === BREAK.wrap && token.tableRow);
+  // Without a label, the place precedes the word for office: চান্দিনা সাব রেজিস্ট্রি অফিস.
+  const startIndex =
+    valueIndex > officeIndex + 1
+      ? valueIndex
+      : findRunStart(tokens, officeIndex, (token, index) => isOfficeNamePart(token) && isOnLine(tokens[index + 1]));
+  const isInName = (token, index) => isOfficeNamePart(token) && (index === startIndex || isOnLine(token));
+  return trimSigns(tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInName)));
+}
+
+/** Only the front matter counts, because the history names the offices of earlier deeds. */
+export function extractRegistryOffice({ frontMatter }) {
+  const names = listTagIndexes(frontMatter, 'office').map((index) => readOfficeName(frontMatter, index));
+  return createField(names.find((name) => name.some(isUnknownWord)) ?? []);
+}

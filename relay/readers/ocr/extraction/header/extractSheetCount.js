@@ -1,0 +1,41 @@
+import { parseSheetCount } from '../../../../../src/models/deed/parsing/parseSheetCount.js';
+import { createField } from '../createField.js';
+import { hasTag, includesTag, isContinuation, joinText } from '../tokens/token.js';
+import { findRunEnd, findRunStart, listNeighbors, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+
+const COUNT_TAGS = ['number', 'numberWord', 'openBracket', 'closeBracket', 'counter'];
+const CONTEXT_TOKEN_COUNT = 8;
+const MAX_SHEET_COUNT = 99;
+
+/** ৩ (তিন) ফর্দে লিখিত */
+function readCountBefore(tokens, sheetIndex) {
+  const isInCount = (token, index) =>
+    hasTag(token, ...COUNT_TAGS) && isContinuation(tokens[index + 1]) && !hasTag(tokens[index + 1], 'number');
+  return tokens.slice(findRunStart(tokens, sheetIndex, isInCount), sheetIndex + 1);
+}
+
+/** মোট ফর্দ সংখ্যা: ৫ */
+function readCountAfter(tokens, sheetIndex) {
+  if (!hasTag(tokens[sheetIndex - 1], 'total') && !hasTag(tokens[sheetIndex + 1], 'count')) return [];
+  const startIndex = skipTags(tokens, sheetIndex + 1, 'count', 'colon');
+  const isInCount = (token, index) => hasTag(token, ...COUNT_TAGS) && (index === startIndex || isContinuation(token));
+  return tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInCount));
+}
+
+function isPlausibleCount(tokens) {
+  const count = parseSheetCount(joinText(tokens));
+  return count > 0 && count <= MAX_SHEET_COUNT;
+}
+
+/** Returns the number of sheets that the deed says it has. The pages of the office's volume are not its sheets. */
+export function extractSheetCount({ tokens }) {
+  const counts = listTagIndexes(tokens, 'sheet')
+    .filter((index) => {
+      const context = listNeighbors(tokens, index, CONTEXT_TOKEN_COUNT);
+      return includesTag(context, 'total', 'thisDeed')
+        ? !includesTag(context, 'connector')
+        : !includesTag(context, 'register', 'attachment', 'replacement');
+    })
+    .flatMap((index) => [readCountAfter(tokens, index), readCountBefore(tokens, index)]);
+  return createField(counts.find(isPlausibleCount) ?? []);
+}

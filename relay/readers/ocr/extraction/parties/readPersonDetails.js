@@ -1,0 +1,45 @@
+import { BREAK, hasTag, includesTag } from '../tokens/token.js';
+import { findRunEnd, listTagIndexes, skipTags, trimSigns } from '../tokens/tokenRanges.js';
+import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
+import { findNameEnd } from './findPersons.js';
+
+const MAX_ADDRESS_TOKEN_COUNT = 45;
+const NON_ADDRESS_TAGS = [
+  ...[...RELATION_TAGS, ...ROLE_TAGS, ...PROSE_TAGS, 'mother', 'personalDetail', 'share', 'fullStop', 'itemNumber'],
+  ...['date', 'functionWord', 'addressee', 'attorney', 'representative', 'signature', 'nameLabel', 'photo'],
+];
+
+/** A house or postal number is shorter. A longer one may be a national ID or phone number whose label was misread. */
+const LONG_NUMBER = /(?:\d\D?){6}/; // 01712-345678
+
+function isJoint(tokens, labelIndex) {
+  return (
+    includesTag(tokens.slice(Math.max(0, labelIndex - 2), labelIndex), 'jointly') ||
+    tokens[labelIndex].key.startsWith('সর্ব')
+  );
+}
+
+/** Returns the father or husband who is named first, with the label. isJoint means that earlier persons share them. */
+export function readRelation(tokens) {
+  for (const labelIndex of listTagIndexes(tokens, ...RELATION_TAGS)) {
+    const nameIndex = skipTags(tokens, labelIndex, ...RELATION_TAGS, 'nameLabel', 'sign');
+    const name = trimSigns(tokens.slice(nameIndex, findNameEnd(tokens, nameIndex)));
+    if (name.length > 0)
+      return { label: tokens.slice(labelIndex, nameIndex), name, isJoint: isJoint(tokens, labelIndex) };
+  }
+  return null;
+}
+
+/** Returns the first address, without a leading ঠিকানা. isJoint means that earlier persons share it. */
+export function readAddress(tokens) {
+  const labelIndex = tokens.findIndex((token) => hasTag(token, ...ADDRESS_TAGS));
+  if (labelIndex === -1) return null;
+  const startIndex = tokens[labelIndex].key === 'ঠিকানা' ? skipTags(tokens, labelIndex + 1, 'sign') : labelIndex;
+  const endIndex = findRunEnd(tokens, startIndex, (token, index) => {
+    const isConnected =
+      index === startIndex || token.breakBefore < BREAK.column || hasTag(token, ...ADDRESS_TAGS, 'colon');
+    const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !LONG_NUMBER.test(token.key);
+    return isConnected && isAddressPart && index - startIndex < MAX_ADDRESS_TOKEN_COUNT;
+  });
+  return { tokens: trimSigns(tokens.slice(startIndex, endIndex)), isJoint: isJoint(tokens, labelIndex) };
+}

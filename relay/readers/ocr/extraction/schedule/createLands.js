@@ -1,0 +1,55 @@
+import { createEmptyLand } from '../../../../../src/models/deed/transcriptSchema.js';
+import { createField } from '../createField.js';
+import { parseAmount } from '../selectAmount.js';
+import { listFacts } from './groupRows.js';
+
+/** A schedule states these once, and they hold for each later row until it states them again. */
+const INHERITED_KINDS = ['district', 'upazila', 'mouza', 'jlNo', 'allottee'];
+
+function listSurveyNumbers(facts, kind) {
+  const entries = listFacts(facts, kind).map(({ surveyLabel, field }) => ({ surveyLabel, number: field }));
+  const isRepeated = (entry, index) =>
+    entries
+      .slice(0, index)
+      .some((other) => other.number.text === entry.number.text && ['', other.surveyLabel].includes(entry.surveyLabel));
+  return entries.filter((entry, index) => !isRepeated(entry, index));
+}
+
+function createAreaField(area, isInDoubt = false) {
+  return area ? createField([area.token], parseAmount(area.token).isClear && !isInDoubt) : null;
+}
+
+function createLand({ facts, whole, transferred, isTransferInDoubt }, previousLand) {
+  const land = {
+    ...createEmptyLand(),
+    landClass: listFacts(facts, 'landClass')[0]?.field ?? null,
+    dagArea: createAreaField(whole),
+    transferredArea: createAreaField(transferred, isTransferInDoubt),
+    dags: listSurveyNumbers(facts, 'dag'),
+    khatians: listSurveyNumbers(facts, 'khatian'),
+  };
+  for (const kind of INHERITED_KINDS) land[kind] = listFacts(facts, kind).at(-1)?.field ?? previousLand[kind];
+  if (land.mouza?.text !== previousLand.mouza?.text && previousLand.mouza) {
+    return { ...land, jlNo: listFacts(facts, 'jlNo').at(-1)?.field ?? null };
+  }
+  return land.khatians.length > 0 ? land : { ...land, khatians: previousLand.khatians };
+}
+
+/** Turns rows into the transcript's lands. A place or khatian given only after the rows holds for all of them. */
+export function createLands(rows) {
+  const lands = [];
+  for (const row of rows) lands.push(createLand(row, lands.at(-1) ?? createEmptyLand()));
+
+  const findFirst = (name) => lands.find((land) => land[name] !== null)?.[name] ?? null;
+  const firstKhatians = lands.find((land) => land.khatians.length > 0)?.khatians ?? [];
+  return lands
+    .filter((_, index) => !rows[index].isContextOnly)
+    .map((land) => ({
+      ...land,
+      district: land.district ?? findFirst('district'),
+      upazila: land.upazila ?? findFirst('upazila'),
+      mouza: land.mouza ?? findFirst('mouza'),
+      khatians:
+        land.khatians.length > 0 || rows.filter((row) => !row.isContextOnly).length > 1 ? land.khatians : firstKhatians,
+    }));
+}

@@ -1,0 +1,101 @@
+import { createField, isReadClearly } from '../createField.js';
+import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
+import { findRunStart, listPreceding, splitBefore } from '../tokens/tokenRanges.js';
+import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
+
+const NUMBER_SEPARATOR = /[,.]/; // the dot of ৬৭.৬৮
+
+function listSurveys(tokens) {
+  return tokens.filter((token) => hasTag(token, ...SURVEY_TAGS));
+}
+
+/** বি.এস নামজারি খতিয়ান is a mutation khatian, which is numbered apart from the survey's own. */
+function formatSurveyLabel(surveys) {
+  const mutations = surveys.filter((token) => hasTag(token, 'mutation'));
+  const separator = surveys.every((token) => hasTag(token, 'survey')) ? ' ও ' : ' ';
+  return (mutations.length > 0 ? mutations : surveys).map((token) => token.text).join(separator);
+}
+
+/** Returns the surveys before a noun (আর.এস খতিয়ান), or else the one in the জরিপ column of its table row. */
+function listNounSurveys(tokens, nounIndex) {
+  const isInLabel = (token, index) =>
+    hasTag(
+      token,
+      ...SURVEY_TAGS,
+      'surveyWord',
+      'conjunction',
+      'dot',
+      'slash',
+      'colon',
+      'openBracket',
+      'closeBracket',
+    ) && isContinuation(tokens[index + 1]);
+  const startIndex = findRunStart(tokens, nounIndex, isInLabel);
+  const isPreviousBracket = hasTag(tokens[startIndex], 'openBracket') && hasTag(tokens[startIndex - 1], 'number');
+  const surveys = isPreviousBracket ? [] : listSurveys(tokens.slice(startIndex, nounIndex));
+  if (surveys.length > 0) return surveys;
+
+  const line = listPreceding(tokens, nounIndex);
+  const firstValueIndex = line.findIndex((token) => hasTag(token, 'khatian', 'dag'));
+  const lineLabel = firstValueIndex === -1 ? line : line.slice(0, firstValueIndex);
+  return includesTag(lineLabel, 'surveyWord') ? listSurveys(lineLabel).slice(-1) : [];
+}
+
+/** Splits a list into items of one number. A survey in brackets, or after নং at the list's end, follows its number. */
+function splitItems(list, hasLabelAfter) {
+  const lastNumberIndex = list.findLastIndex((token) => hasTag(token, 'number'));
+  return splitBefore(list, (token, index, item) => {
+    const isTrailingSurvey = hasTag(list[index - 1], 'openBracket') || (hasLabelAfter && index > lastNumberIndex);
+    const hasOwnNumber =
+      hasTag(list[index - 1], 'openBracket') && includesTag(list.slice(index + 1, index + 3), 'number');
+    return (
+      includesTag(item, 'number') &&
+      (hasTag(token, 'number') || (hasTag(token, ...SURVEY_TAGS) && (!isTrailingSurvey || hasOwnNumber)))
+    );
+  }).filter((item) => includesTag(item, 'number'));
+}
+
+/** "১২,১৩" is two numbers, and so is "১২/১৩" under the label "এস.এ/আর.এস". A dot may be either a comma or noise. */
+function splitNumber(number, isPaired) {
+  const texts = number.text.split(isPaired ? '/' : NUMBER_SEPARATOR).filter(Boolean);
+  const isClear = isReadClearly([number]) && !number.text.includes('.');
+  return texts.map((text) => createField([{ ...number, text }], isClear));
+}
+
+/** A word that OCR doubts, where the survey's name would stand, may be that name misread. */
+function isSurveyMisread(tokens, index) {
+  const wordIndex = findRunStart(tokens, index, (token) => hasTag(token, 'dot', 'colon')) - 1;
+  const word = tokens[wordIndex];
+  return isUnknownWord(word) && tokens[wordIndex + 1].breakBefore === BREAK.none && !isReadClearly([word]);
+}
+
+/** Gives each number in tokens[startIndex, endIndex) the survey that it belongs to. */
+export function labelNumbers(tokens, { nounIndex, startIndex, endIndex }) {
+  const hasLabelAfter = nounIndex >= endIndex;
+  const list = tokens.slice(startIndex, endIndex);
+  const items = splitItems(list, hasLabelAfter);
+  const nounSurveys = hasLabelAfter ? [] : listNounSurveys(tokens, nounIndex);
+  const hasSlashedLabel = includesTag(
+    [...tokens.slice(Math.max(0, startIndex - 5), startIndex), ...(items[0] ?? [])],
+    'slash',
+  );
+
+  let surveys = nounSurveys;
+  const numbers = items.flatMap((item) => {
+    if (listSurveys(item).length > 0) surveys = listSurveys(item);
+    const token = item.find((itemToken) => hasTag(itemToken, 'number'));
+    const isPaired = items.length === 1 && surveys.length > 1 && hasSlashedLabel;
+    return splitNumber(token, isPaired).map((field) => ({ token, field, surveys }));
+  });
+
+  const isRespective =
+    (hasSlashedLabel || includesTag(list, 'respectively')) &&
+    numbers.every((number) => number.surveys === surveys) &&
+    numbers.length === surveys.length;
+  const isLabelInDoubt = isSurveyMisread(tokens, hasLabelAfter ? startIndex : nounIndex);
+  return numbers.map(({ token, field, surveys: numberSurveys }, index) => ({
+    token,
+    surveyLabel: formatSurveyLabel(isRespective ? [surveys[index]] : numberSurveys),
+    field: numberSurveys.length === 0 && isLabelInDoubt ? { ...field, extractionStatus: 'uncertain' } : field,
+  }));
+}

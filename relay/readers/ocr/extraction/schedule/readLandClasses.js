@@ -1,0 +1,35 @@
+import { createField } from '../createField.js';
+import { hasTag, isContinuation, isUnknownWord } from '../tokens/token.js';
+import { findRunEnd, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+
+const MAX_CLASS_TOKEN_COUNT = 4;
+
+/** শ্রেণী: ভিটা ও চাতাল */
+function readLabelledClass(tokens, labelIndex) {
+  const startIndex = skipTags(tokens, labelIndex + 1, 'colon');
+  const isClassWord = (token) => isUnknownWord(token) || hasTag(token, 'landClass');
+  const isInClass = (token, index) =>
+    (index === startIndex || isContinuation(token)) &&
+    index - startIndex < MAX_CLASS_TOKEN_COUNT &&
+    (isClassWord(token) || (hasTag(token, 'conjunction') && isClassWord(tokens[index + 1])));
+  return tokens[labelIndex].caseEnding === ''
+    ? tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInClass))
+    : [];
+}
+
+/** "নাল ৫৮ শতক", "নাল জমি" or "নাল শ্রেণির" */
+function isUnlabelledClass(tokens, index) {
+  return hasTag(tokens[index + 1], 'area', 'land', 'classLabel') || hasTag(tokens[index - 1], 'area', 'dag');
+}
+
+/** Finds each class of land, as { kind, token, field }. */
+export function readLandClasses(tokens) {
+  const labelledClasses = listTagIndexes(tokens, 'classLabel').map((index) => readLabelledClass(tokens, index));
+  const labelledTokens = new Set(labelledClasses.flat());
+  const unlabelledClasses = listTagIndexes(tokens, 'landClass')
+    .filter((index) => !labelledTokens.has(tokens[index]) && isUnlabelledClass(tokens, index))
+    .map((index) => [tokens[index]]);
+  return [...labelledClasses, ...unlabelledClasses]
+    .filter((words) => words.length > 0)
+    .map((words) => ({ kind: 'landClass', token: words[0], field: createField(words) }));
+}

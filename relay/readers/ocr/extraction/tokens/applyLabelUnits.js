@@ -1,0 +1,56 @@
+import { BREAK, hasTag, includesTag, isContinuation } from './token.js';
+import { findRunEnd, findRunStart } from './tokenRanges.js';
+
+const AREA_LABEL_TAGS = ['quantity', 'total', 'transferred', 'received', 'land', 'areaUnit'];
+const OTHER_LABEL_TAGS = ['numberSign', 'price', 'register', 'classLabel'];
+
+/** Returns the words of the label that ends in a colon before tokens[index]. */
+function listLabelTokens(tokens, index) {
+  if (!hasTag(tokens[index - 1], 'colon') && tokens[index].breakBefore !== BREAK.column) return [];
+  const isInLabel = (token, tokenIndex) =>
+    !hasTag(token, 'number', 'comma', 'fullStop') &&
+    (tokenIndex === index - 1 || tokens[tokenIndex + 1].breakBefore < BREAK.column);
+  const startIndex = findRunStart(tokens, index, isInLabel);
+  // After a number, the run begins with that number's own unit and not with a label.
+  return hasTag(tokens[startIndex - 1], 'number') && isContinuation(tokens[startIndex])
+    ? []
+    : tokens.slice(startIndex, index);
+}
+
+/** True for a unit that belongs to no number: the শতাংশ of "পরিমাণ (শতাংশ)" or of "জমির পরিমাণ শতাংশে". */
+function isDeclaredUnit(tokens, index) {
+  const previous = tokens[findRunStart(tokens, index, (token) => hasTag(token, 'sign')) - 1];
+  return hasTag(tokens[index], 'areaUnit') && hasTag(previous, 'quantity', 'land');
+}
+
+function findLabelUnit(label, declaredUnit) {
+  const unit = label.findLast((token) => hasTag(token, 'areaUnit', 'moneyUnit'));
+  if (unit) return unit;
+  const lastWord = label.findLast((token) => hasTag(token, 'word'));
+  return hasTag(lastWord, ...AREA_LABEL_TAGS) && !includesTag(label, ...OTHER_LABEL_TAGS) ? declaredUnit : undefined;
+}
+
+/** Repeats a unit that only a label or column header gives after the number: "জমি (একর): ০.১২" ends in একর. */
+export function applyLabelUnits(tokens) {
+  const unitByLastIndex = new Map();
+  let declaredUnit;
+  tokens.forEach((token, index) => {
+    if (isDeclaredUnit(tokens, index)) declaredUnit = token;
+    if (!hasTag(token, 'number')) return;
+
+    const unit = findLabelUnit(listLabelTokens(tokens, index), declaredUnit);
+    if (!unit) return;
+    if (hasTag(unit, 'areaUnit')) declaredUnit = unit;
+    const isInValue = (other) =>
+      isContinuation(other) &&
+      hasTag(other, 'number', 'numberWord', 'openBracket', 'closeBracket', 'unit', 'moneySign');
+    const endIndex = findRunEnd(tokens, index + 1, isInValue);
+    if (!includesTag(tokens.slice(index, endIndex), 'unit')) unitByLastIndex.set(endIndex - 1, unit);
+  });
+
+  return tokens.flatMap((token, index) => {
+    if (!unitByLastIndex.has(index)) return token;
+    // The unit has no words, so that the field's box covers the number alone.
+    return [token, { ...unitByLastIndex.get(index), words: [], hasSpaceBefore: true, breakBefore: BREAK.none }];
+  });
+}

@@ -1,0 +1,32 @@
+import { hasTag, isContinuation, mergeTokens, replaceGroups } from './token.js';
+import { findRunEnd } from './tokenRanges.js';
+
+const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'numberWord'];
+
+const NUMERIC_DATE = /^\d{1,2}([./-])\d{1,2}\1(?:\d{2}|\d{4})$/; // 09/02/2013
+const WORDED_DATE = /^(?:\d{1,2} month \d{4}|\d{4} \d{1,2} month|\d{4} month \d{1,2})$/; // 17 month 1385
+const COUNTED_DATE = /^\d{1,2}দিবস\d{1,2}মাস\d{4}$/; // the key of ৭ দিবস ৬ মাস ২০০৮
+
+function findNextPart(tokens, index) {
+  return findRunEnd(tokens, index + 1, (token) => hasTag(token, ...FILLER_TAGS));
+}
+
+function readDate(tokens, startIndex) {
+  const token = tokens[startIndex];
+  if (!hasTag(token, 'number')) return null;
+  if (NUMERIC_DATE.test(token.key)) return { token: { ...token, tags: ['date'] }, endIndex: startIndex + 1 };
+
+  const middleIndex = findNextPart(tokens, startIndex);
+  const lastIndex = findNextPart(tokens, middleIndex);
+  if (lastIndex >= tokens.length || !tokens.slice(startIndex + 1, lastIndex + 1).every(isContinuation)) return null;
+
+  const parts = [token, tokens[middleIndex], tokens[lastIndex]];
+  const pattern = parts.map((part) => (hasTag(part, 'month') ? 'month' : part.key)).join(' ');
+  const date = mergeTokens(tokens.slice(startIndex, lastIndex + 1), ['date']);
+  return WORDED_DATE.test(pattern) || COUNTED_DATE.test(date.key) ? { token: date, endIndex: lastIndex + 1 } : null;
+}
+
+/** Merges each date of either calendar into one token with the tag 'date'. */
+export function groupDates(tokens) {
+  return replaceGroups(tokens, readDate);
+}

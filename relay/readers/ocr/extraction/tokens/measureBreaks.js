@@ -1,0 +1,40 @@
+import { BREAK } from './token.js';
+
+/** A line that had room for the next word within this part of the longest line was ended by the writer. */
+const FULL_LINE_RATIO = 0.88;
+
+/** Justified text stretches a space to about two characters. */
+const MIN_COLUMN_GAP_CHARACTER_COUNT = 4;
+
+/** Returns the distance across the page that the words cover in the direction of reading. */
+function measureExtent(words, { position, size }) {
+  const starts = words.map(({ boundingBox }) => boundingBox[position]);
+  const ends = words.map(({ boundingBox }) => boundingBox[position] + boundingBox[size]);
+  return Math.max(...ends) - Math.min(...starts);
+}
+
+/** Boxes are fractions of the page as uploaded, so the lines of a sideways photo run along y. */
+export function measurePage(lines) {
+  const [horizontal, vertical] = [
+    { position: 'x', size: 'width' },
+    { position: 'y', size: 'height' },
+  ].map((axis) => ({ axis, fullLength: Math.max(0, ...lines.map((line) => measureExtent(line.words, axis))) }));
+  const { axis, fullLength } = horizontal.fullLength >= vertical.fullLength ? horizontal : vertical;
+
+  const characterWidths = lines
+    .flatMap((line) => line.words.map((word) => word.boundingBox[axis.size] / word.text.length))
+    .sort((left, right) => left - right);
+  return { axis, fullLength, characterWidth: characterWidths[Math.floor(characterWidths.length / 2)] };
+}
+
+export function measureLineBreak(previousLine, line, { axis, fullLength }) {
+  if (!previousLine) return BREAK.paragraph;
+  const filledLength = measureExtent(previousLine.words, axis) + line.words[0].boundingBox[axis.size];
+  return filledLength < fullLength * FULL_LINE_RATIO ? BREAK.paragraph : BREAK.wrap;
+}
+
+export function measureWordBreak(previousWord, word, { axis, characterWidth }) {
+  const wordsLength = previousWord.boundingBox[axis.size] + word.boundingBox[axis.size];
+  const gap = measureExtent([previousWord, word], axis) - wordsLength;
+  return gap > characterWidth * MIN_COLUMN_GAP_CHARACTER_COUNT ? BREAK.column : BREAK.none;
+}

@@ -1,0 +1,63 @@
+import { NUMBER_WORD_TYPES, tokenizeAmount } from '../../../../../src/models/deed/parsing/tokenizeAmount.js';
+import { findExactMatch, findTolerantMatch, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
+import { hasTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
+
+const TAG_BY_UNIT = { taka: 'moneyUnit', paisa: 'moneyUnit', ana: 'shareUnit', til: 'shareUnit', percent: 'shareUnit' };
+const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
+const FINITE_VERB =
+  /(?:লাম|িতেছি|িতেছেন|িতেছে|যাছি|যাছেন|যাছে|েছেন|েছে|েছি|বেন|িবে|িবেক|িলেন)$|^(?:হইল|হইবে|হলো|হল|হবে|হয|রহিল|গেল|আছে|আছি|আছেন|করেন|করি|করিব|হইলেন|হলেন|করলেন)$/; // the key of করিলাম
+
+/** Returns the tags for the part that a word plays in an amount. */
+function listAmountTags(text) {
+  const parts = tokenizeAmount(text);
+  const { type, unit } = parts.at(-1) ?? {};
+  if (type === 'unit') return ['unit', TAG_BY_UNIT[unit] ?? 'areaUnit'];
+  if (NUMBER_WORD_TYPES.includes(type)) return parts.length === 1 ? ['numberWord', type] : ['numberWord'];
+  return type === 'connector' || type === 'restatement' ? [type] : [];
+}
+
+/** Returns the longest entry that starts at startIndex. One sign may stand between its words: সি.এস, সার-সংক্ষেপ. */
+function findPhrase(tokens, startIndex) {
+  let phrase = null;
+  let key = '';
+  let index = startIndex;
+  do {
+    const match = findExactMatch(key + tokens[index].key);
+    // A word of its own is not a case ending: পিতা কে. এম. হাসান.
+    if (match && match.stem.length > key.length) phrase = { ...match, endIndex: index + 1 };
+    key += tokens[index].key;
+    index += hasTag(tokens[index + 1], 'dot', 'comma', 'colon') ? 2 : 1;
+  } while (isVocabularyPrefix(key) && hasTag(tokens[index], 'word') && isContinuation(tokens[index]));
+  return phrase;
+}
+
+function createGroup(tokens, startIndex, { endIndex, tags, caseEnding = '' }) {
+  return { token: { ...mergeTokens(tokens.slice(startIndex, endIndex), ['word', ...tags]), caseEnding }, endIndex };
+}
+
+function readTaggedWord(tokens, index) {
+  const token = tokens[index];
+  if (token.text === '%') return createGroup(tokens, index, { endIndex: index + 1, tags: listAmountTags('%') });
+  if (!hasTag(token, 'word', 'number')) return null;
+
+  const phrase = findPhrase(tokens, index);
+  if (phrase?.endIndex > index + 1) return createGroup(tokens, index, phrase);
+  if (hasTag(token, 'number')) return null;
+
+  const pairTags = TWO_WORD_UNIT_START.test(token.key) ? listAmountTags(joinText(tokens.slice(index, index + 2))) : [];
+  if (pairTags.includes('unit')) return createGroup(tokens, index, { endIndex: index + 2, tags: pairTags });
+
+  if (FINITE_VERB.test(token.key)) {
+    return createGroup(tokens, index, { endIndex: index + 1, tags: ['verb', ...(phrase?.tags ?? [])] });
+  }
+
+  const amountTags = listAmountTags(token.text);
+  const match =
+    phrase ?? (amountTags.length > 0 ? null : findTolerantMatch(token.key, hasTag(tokens[index + 1], 'colon')));
+  return createGroup(tokens, index, { ...match, endIndex: index + 1, tags: [...amountTags, ...(match?.tags ?? [])] });
+}
+
+/** Adds the vocabulary's tags to each word, and merges the words of a phrase into one token. */
+export function tagWords(tokens) {
+  return replaceGroups(tokens, readTaggedWord);
+}

@@ -1,0 +1,65 @@
+/**
+ * A token is a word, number or sign, or several of them that form one phrase, date or amount.
+ * @typedef {object} Token
+ * @property {string} text As recognized.
+ * @property {string} key The text in the form used for matching, with Latin digits.
+ * @property {string[]} tags The token's type, and the vocabulary's tags for it.
+ * @property {string} caseEnding The ের of দাগের; empty in the nominative.
+ * @property {object[]} words The recognized words that hold the token, each with its pageNumber.
+ * @property {boolean} hasSpaceBefore
+ * @property {number} breakBefore One of BREAK.
+ * @property {object} [tableRow] Identifies the row, for a token under a table's column headers.
+ */
+
+/** What separates a token from the one before it, weakest first. */
+export const BREAK = { none: 0, wrap: 1, column: 2, paragraph: 3 };
+
+export function hasTag(token, ...tags) {
+  return token !== undefined && token.tags.some((tag) => tags.includes(tag));
+}
+
+export function includesTag(tokens, ...tags) {
+  return tokens.some((token) => hasTag(token, ...tags));
+}
+
+/** True for a word that is not in the vocabulary. */
+export function isUnknownWord(token) {
+  return hasTag(token, 'word') && token.tags.length === 1;
+}
+
+/** The position after the last token counts as the start of a line. */
+export function isLineStart(token) {
+  return token === undefined || token.breakBefore === BREAK.wrap || token.breakBefore === BREAK.paragraph;
+}
+
+/** True when the token continues the text before it, on the same line or after a wrap. */
+export function isContinuation(token) {
+  return token !== undefined && token.breakBefore <= BREAK.wrap;
+}
+
+export function joinText(tokens) {
+  return tokens.map((token, index) => (index > 0 && token.hasSpaceBefore ? ` ${token.text}` : token.text)).join('');
+}
+
+export function mergeTokens(tokens, tags) {
+  return {
+    ...tokens[0],
+    text: joinText(tokens),
+    key: tokens.map((token) => token.key).join(''),
+    tags,
+    caseEnding: tokens.at(-1).caseEnding,
+    words: [...new Set(tokens.flatMap((token) => token.words))],
+  };
+}
+
+/** Replaces each group that readGroup(tokens, index) finds, as { token, endIndex }, with its token. */
+export function replaceGroups(tokens, readGroup) {
+  const groupedTokens = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const group = readGroup(tokens, index) ?? { token: tokens[index], endIndex: index + 1 };
+    groupedTokens.push(group.token);
+    index = group.endIndex;
+  }
+  return groupedTokens;
+}

@@ -1,0 +1,66 @@
+import { BREAK, hasTag } from './token.js';
+
+/** Bounds every search for a sentence's ends, so that text without punctuation still takes linear time. */
+const MAX_SENTENCE_TOKEN_COUNT = 60;
+
+/** Returns the index of the first token from startIndex on for which isIncluded(token, index) is false. */
+export function findRunEnd(tokens, startIndex, isIncluded) {
+  let index = startIndex;
+  while (index < tokens.length && isIncluded(tokens[index], index)) index += 1;
+  return index;
+}
+
+/** Returns the start of the run of tokens that ends before endIndex and for which isIncluded(token, index) is true. */
+export function findRunStart(tokens, endIndex, isIncluded) {
+  let index = endIndex;
+  while (index > 0 && isIncluded(tokens[index - 1], index - 1)) index -= 1;
+  return index;
+}
+
+export function skipTags(tokens, startIndex, ...tags) {
+  return findRunEnd(tokens, startIndex, (token) => hasTag(token, ...tags));
+}
+
+export function listTagIndexes(tokens, ...tags) {
+  return [...tokens.keys()].filter((index) => hasTag(tokens[index], ...tags));
+}
+
+/** Splits items before each one for which isStart(item, index, currentGroup) is true. */
+export function splitBefore(items, isStart) {
+  const groups = [];
+  items.forEach((item, index) => {
+    if (index === 0 || isStart(item, index, groups.at(-1))) groups.push([]);
+    groups.at(-1).push(item);
+  });
+  return groups;
+}
+
+export function trimSigns(tokens) {
+  const isSign = (token) => hasTag(token, 'sign');
+  return tokens.slice(findRunEnd(tokens, 0, isSign), findRunStart(tokens, tokens.length, isSign));
+}
+
+export function isSentenceStart(tokens, index) {
+  const token = tokens[index];
+  return token.breakBefore === BREAK.paragraph || hasTag(token, 'itemNumber') || hasTag(tokens[index - 1], 'fullStop');
+}
+
+export function splitSentences(tokens) {
+  return splitBefore(tokens, (_, index) => isSentenceStart(tokens, index));
+}
+
+/** Returns at most maxCount tokens that precede tokens[index] in its sentence. */
+export function listPreceding(tokens, index, maxCount = MAX_SENTENCE_TOKEN_COUNT) {
+  const isIncluded = (_, otherIndex) => index - otherIndex <= maxCount && !isSentenceStart(tokens, otherIndex + 1);
+  return tokens.slice(findRunStart(tokens, index, isIncluded), index);
+}
+
+/** Returns at most maxCount tokens that follow tokens[index] in its sentence. */
+export function listFollowing(tokens, index, maxCount = MAX_SENTENCE_TOKEN_COUNT) {
+  const isIncluded = (_, otherIndex) => otherIndex - index <= maxCount && !isSentenceStart(tokens, otherIndex);
+  return tokens.slice(index + 1, findRunEnd(tokens, index + 1, isIncluded));
+}
+
+export function listNeighbors(tokens, index, maxCount) {
+  return [...listPreceding(tokens, index, maxCount), ...listFollowing(tokens, index, maxCount)];
+}

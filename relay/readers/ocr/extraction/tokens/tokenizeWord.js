@@ -1,0 +1,46 @@
+import { normalizeText } from '../../../../../src/models/textNormalization.js';
+import { createWordKey, findExactMatch } from '../vocabulary/matchVocabulary.js';
+import { JOINED_WORD_ENDINGS } from '../vocabulary/wordSpellings.js';
+import { BREAK } from './token.js';
+
+const SIGNS_BY_TAG = {
+  colon: [':', 'ঃ', '-', '–', '—', '='],
+  comma: [',', ';'],
+  fullStop: ['।', '৷', '|', '॥'],
+  dot: ['.'],
+  slash: ['/'],
+  openBracket: ['(', '[', '{'],
+  closeBracket: [')', ']', '}'],
+  quote: ['"', "'", '“', '”', '‘', '’'],
+};
+
+const NUMBER = /(?:(?<![\p{L}\p{M}.])\.)?\p{Nd}+(?:[.,/-]\p{Nd}+)*(?:\/[ক-ঘ](?![\p{L}\p{M}]))?|[½¼¾]/u; // .০৫২৫, ৭০/১, ১১৫/ক
+const LETTERS = /(?:(?!ঃ)[\p{L}\p{M}]|\u200c|\u200d)+/u; // নাম in নামঃ
+const MONEY_SIGN = /\/[-=–—]|৳/u; // the /- of ৫০০/-
+const LEXEME = new RegExp(`(${NUMBER.source})|(${LETTERS.source})|(${MONEY_SIGN.source})|\\S`, 'gu');
+const JOINED_WORD = new RegExp(`^(.{2,}?)((?:${JOINED_WORD_ENDINGS.join('|')}).*)$`); // দাগ and নং in দাগনং
+
+function splitJoinedWord(text) {
+  const parts = JOINED_WORD.exec(text)?.slice(1);
+  const isKnown = (part) => findExactMatch(createWordKey(part)) !== null;
+  return parts?.every(isKnown) && !isKnown(text) ? parts : [text];
+}
+
+function readLexemes([text, number, letters, moneySign]) {
+  if (number) return { text, key: normalizeText(text), tags: ['number'] };
+  if (letters) return splitJoinedWord(text).map((part) => ({ text: part, key: createWordKey(part), tags: ['word'] }));
+  if (moneySign) return { text, key: '', tags: ['moneySign'] };
+  const signTags = Object.keys(SIGNS_BY_TAG).filter((tag) => SIGNS_BY_TAG[tag].includes(text));
+  return { text, key: '', tags: ['sign', ...signTags] };
+}
+
+/** Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. */
+export function tokenizeWord(word, breakBefore) {
+  return [...word.text.matchAll(LEXEME)].flatMap(readLexemes).map((lexeme, index) => ({
+    ...lexeme,
+    caseEnding: '',
+    words: [word],
+    hasSpaceBefore: index === 0,
+    breakBefore: index === 0 ? breakBefore : BREAK.none,
+  }));
+}
