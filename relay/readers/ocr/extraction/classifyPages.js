@@ -2,7 +2,7 @@ import { extractDeedNumber } from './header/extractDeedNumber.js';
 import { extractDeedType, listTitles } from './header/extractDeedType.js';
 import { findNameMention } from './names/findNameMention.js';
 import { parseDeed } from './parseDeed.js';
-import { findPartyGroups } from './parties/extractParties.js';
+import { findPartyGroups } from './parties/findPartyGroups.js';
 import { BREAK, hasTag, includesTag } from './tokens/token.js';
 import { splitBefore } from './tokens/tokenRanges.js';
 import { PROSE_TAGS, ROLE_TAGS } from './vocabulary/tagGroups.js';

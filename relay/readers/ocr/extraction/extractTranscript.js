@@ -1,7 +1,9 @@
 import { getDeedCategory } from '../../../../src/models/deed/parsing/deedCategories.js';
 import { createEmptyTranscript } from '../../../../src/models/deed/transcriptSchema.js';
 import { findGlossaryEntries } from '../../../../src/models/glossary/findGlossaryEntries.js';
+import { applyCorrections } from './applyCorrections.js';
 import { classifyPages } from './classifyPages.js';
+import { extractClauses } from './clauses/extractClauses.js';
 import { extractDeedDate } from './header/extractDeedDate.js';
 import { extractDeedNumber } from './header/extractDeedNumber.js';
 import { extractDeedType } from './header/extractDeedType.js';
@@ -10,16 +12,18 @@ import { extractPriorDeeds } from './header/extractPriorDeeds.js';
 import { extractRegistryOffice } from './header/extractRegistryOffice.js';
 import { extractSheetCount } from './header/extractSheetCount.js';
 import { extractAttorney } from './parties/extractAttorney.js';
-import { extractParties, findPartyGroups } from './parties/extractParties.js';
+import { extractParties } from './parties/extractParties.js';
+import { findPartyGroups } from './parties/findPartyGroups.js';
 import { extractLands } from './schedule/extractLands.js';
 import { includesTag, joinText } from './tokens/token.js';
 import { tokenizePage } from './tokens/tokenizePage.js';
 
-function extractDeedValues(deed) {
+function extractDeed(deed, pageCount) {
   const deedType = extractDeedType(deed);
   const deedCategory = getDeedCategory(deedType?.text ?? '');
   const partyGroups = findPartyGroups(deed);
-  return {
+  const transcript = {
+    ...createEmptyTranscript('deed', pageCount),
     isCertifiedCopy: includesTag(
       [...deed.frontMatter, ...deed.marginTokens, ...deed.sections.at(-1).tokens],
       'certifiedCopy',
@@ -34,8 +38,10 @@ function extractDeedValues(deed) {
     attorney: extractAttorney(deed, partyGroups),
     ...extractLands(deed, partyGroups, deedCategory),
     priorDeeds: extractPriorDeeds(deed),
+    clauses: extractClauses(deed),
     terms: findGlossaryEntries(joinText(deed.tokens)).map(({ term, meaningBn }) => ({ term, meaningBn })),
   };
+  return applyCorrections(transcript, deed, deedCategory);
 }
 
 /** Turns the RecognizedPage of each uploaded page into a DeedTranscript. */
@@ -43,7 +49,7 @@ export function extractTranscript(recognizedPages) {
   const pageCount = recognizedPages.length;
   const legiblePages = recognizedPages.filter((page) => page.isLegible);
   const { documentKind, deed } = classifyPages(legiblePages.map(tokenizePage));
-  if (documentKind === 'deed') return { ...createEmptyTranscript('deed', pageCount), ...extractDeedValues(deed) };
+  if (documentKind === 'deed') return extractDeed(deed, pageCount);
 
   // The pages that could not be read may be a handwritten deed with printed papers behind it.
   const isDeedPossible = documentKind !== 'multiple_deeds' && legiblePages.length < pageCount;

@@ -7,7 +7,7 @@ const DETAIL_LABEL_TAGS = [...RELATION_TAGS, ...ADDRESS_TAGS, 'mother', 'persona
 const NON_NAME_TAGS = [
   ...[...DETAIL_LABEL_TAGS, ...ROLE_TAGS, ...PROSE_TAGS, 'nameLabel', 'functionWord', 'conjunction', 'kinship', 'deed'],
   ...['addressee', 'attorney', 'representative', 'signature', 'notApplicable', 'numberSign', 'description', 'nonParty'],
-  ...['dateLabel', 'mouza', 'land', 'photo', 'ditto', 'thisDeed', 'today'],
+  ...['dateLabel', 'office', 'mouza', 'land', 'photo', 'ditto', 'thisDeed', 'today'],
 ];
 
 function isNameWord(token) {
@@ -75,8 +75,9 @@ function isPersonName(tokens, startIndex, endIndex) {
     ];
   const isEntryStart = hasTag(previous, 'itemNumber', 'addressee', 'attorney', ...ROLE_TAGS);
   if (hasTag(label, 'address') && !isEntryStart) return false;
-  if (hasTag(nextLabel, ...RELATION_TAGS)) return true;
-  if (includesTag(name, 'organization')) return isEntryStart || isSentenceStart(tokens, startIndex);
+  if (hasTag(nextLabel, ...RELATION_TAGS)) return ['', 'র'].includes(nextLabel.caseEnding);
+  if (includesTag(name, 'organization'))
+    return isEntryStart || hasTag(previous, 'verb') || isSentenceStart(tokens, startIndex);
   return (
     isEntryStart &&
     (includesTag(name, 'honorific', 'unnamedOthers') ||

@@ -3,8 +3,9 @@ import { findRunEnd } from '../tokens/tokenRanges.js';
 import { ORDINAL_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 const MARKER_TAGS = [...ROLE_TAGS, 'addressee'];
+const DETAIL_TAGS = ['nameLabel', 'address', 'description'];
 const CONNECTING_TAGS = [
-  ...['slash', 'colon', 'comma', 'quote', 'openBracket', 'closeBracket', 'restatement', 'conjunction'],
+  ...['slash', 'colon', 'comma', 'openBracket', 'closeBracket', 'restatement', 'conjunction'],
   ...['deed', 'deedType', 'titleWord', 'headingWord', 'price', 'land', 'attorney'],
 ];
 
@@ -19,7 +20,7 @@ function getExplicitRole(marker, previous) {
 /** দাতার নাম introduces a party. দাতার স্বাক্ষর, দাতার পুত্র and গ্রহীতাকে only mention one. */
 function isIntroduction(marker, next) {
   const lastRole = marker.findLast((token) => hasTag(token, ...MARKER_TAGS));
-  return lastRole.caseEnding === '' || hasTag(next, 'nameLabel', 'address', 'description');
+  return lastRole.caseEnding === '' || hasTag(next, ...DETAIL_TAGS);
 }
 
 /**
@@ -39,7 +40,13 @@ export function findRoleMarkers(tokens) {
       const ordinal = marker.find((token) => hasTag(token, ...ORDINAL_TAGS));
       const isOwner = includesTag(marker, 'owner');
       const role = getExplicitRole(marker, tokens[startIndex - 1]) ?? (isOwner ? 'donor' : null);
-      markers.push({ role, ordinal, startIndex, endIndex });
+      markers.push({
+        role,
+        ordinal,
+        isHeading: isContinuation(tokens[endIndex]) && hasTag(tokens[endIndex], ...DETAIL_TAGS),
+        startIndex,
+        endIndex,
+      });
     }
     startIndex = endIndex - 1;
   }

@@ -30,6 +30,10 @@ function listEntries(tokens) {
   });
 }
 
+export function listPersons(tokens) {
+  return listEntries(tokens).filter((entry) => entry.name);
+}
+
 function isListInterrupted({ precedingTokens }) {
   return precedingTokens.length > MAX_DETAIL_TOKEN_COUNT || includesTag(precedingTokens, 'verb', 'narrativeOpening');
 }
@@ -58,7 +62,7 @@ export function groupParties(tokens) {
       return;
     }
     const { role, ordinal } = entry;
-    if (unlabelledPersons.length > 0 && entry.precedingTokens.length <= MAX_DETAIL_TOKEN_COUNT) {
+    if (!entry.isHeading && unlabelledPersons.length > 0 && entry.precedingTokens.length <= MAX_DETAIL_TOKEN_COUNT) {
       groups.push({ role, ordinal, persons: unlabelledPersons });
     } else if (isLeadingMarker(entries[index + 1])) {
       openGroup = { role, ordinal, persons: [] };

@@ -5,12 +5,16 @@ import { findNameEnd } from './findPersons.js';
 
 const MAX_ADDRESS_TOKEN_COUNT = 45;
 const NON_ADDRESS_TAGS = [
-  ...[...RELATION_TAGS, ...ROLE_TAGS, ...PROSE_TAGS, 'mother', 'personalDetail', 'share', 'fullStop', 'itemNumber'],
+  ...[...RELATION_TAGS, ...ROLE_TAGS, ...PROSE_TAGS, 'mother', 'share', 'fullStop', 'itemNumber'],
   ...['date', 'functionWord', 'addressee', 'attorney', 'representative', 'signature', 'nameLabel', 'photo'],
 ];
 
 /** A house or postal number is shorter. A longer one may be a national ID or phone number whose label was misread. */
 const LONG_NUMBER = /(?:\d\D?){6}/; // 01712-345678
+
+export function mayHoldPersonalData(token) {
+  return hasTag(token, 'personalDetail') || (hasTag(token, 'number') && LONG_NUMBER.test(token.key));
+}
 
 function isJoint(tokens, labelIndex) {
   return (
@@ -38,7 +42,7 @@ export function readAddress(tokens) {
   const endIndex = findRunEnd(tokens, startIndex, (token, index) => {
     const isConnected =
       index === startIndex || token.breakBefore < BREAK.column || hasTag(token, ...ADDRESS_TAGS, 'colon');
-    const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !LONG_NUMBER.test(token.key);
+    const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !mayHoldPersonalData(token);
     return isConnected && isAddressPart && index - startIndex < MAX_ADDRESS_TOKEN_COUNT;
   });
   return { tokens: trimSigns(tokens.slice(startIndex, endIndex)), isJoint: isJoint(tokens, labelIndex) };

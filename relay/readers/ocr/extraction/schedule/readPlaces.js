@@ -55,7 +55,7 @@ function readLabelledPlaces(tokens, labelIndex, previousEndIndex) {
   );
 
   const isNominative = labels[0].caseEnding === '' || hasTag(labels[1], 'nameLabel');
-  const valueIndex = skipTags(tokens, labelEnd, 'colon', 'quote');
+  const valueIndex = skipTags(tokens, labelEnd, 'colon');
   const nameIndex = hasTag(tokens[valueIndex + 1], 'numberSign') ? valueIndex + 2 : valueIndex;
   const { names, endIndex } = readNameList(tokens, nameIndex, kinds.length);
   if (isNominative && names.length > 0 && !hasTag(tokens[labelEnd - 1], 'comma')) {

@@ -26,6 +26,7 @@ export const HEADING_RULES = [
   { kind: 'attorney', required: [['attorney', 'representative']], excluded: ['recipient'], runIn: PARTY_DETAIL_TAGS },
   { kind: 'attorney', required: [['representative']], runIn: PARTY_DETAIL_TAGS },
   { kind: 'parties', required: [ROLE_TAGS], runIn: PARTY_DETAIL_TAGS },
+  { kind: 'unknownPersons', required: [['nameLabel'], ['address']], excluded: ['father', 'mother'], isNumbered: true },
   { kind: 'totalArea', required: [['quantity'], ['land', 'transferred']] },
   { kind: 'payment', required: [['price', 'payment']], runIn: ['payment', 'description'] },
   { kind: 'citedDeed', required: [['deedType'], ['description', 'numberSign']], runIn: ['description'] },
@@ -35,5 +36,5 @@ export const HEADING_RULES = [
 /** A heading may hold these besides the tags that the rules name. */
 export const HEADING_FILLER_TAGS = [
   ...['headingWord', 'titleWord', 'deed', 'conjunction', 'restatement', 'nameLabel', 'dateLabel', 'inDigits'],
-  ...['inWords', 'received', 'total', 'execution', 'slash', 'comma', 'quote', 'openBracket', 'closeBracket'],
+  ...['inWords', 'received', 'total', 'execution', 'slash', 'comma', 'openBracket', 'closeBracket'],
 ];

@@ -41,7 +41,7 @@ function readClosedHeading(tokens, startIndex, isNumbered) {
   if (isSentenceEnd || otherWordCount > maxOtherWordCount || includesTag(heading, ...PROSE_TAGS, ...VALUE_TAGS))
     return null;
   const rule = findRule(heading, false);
-  return rule ? { kind: rule.kind, heading } : null;
+  return rule && (isNumbered || !rule.isNumbered) ? { kind: rule.kind, heading } : null;
 }
 
 /** Reads a heading that runs into its text, as in a certified copy. It ends in the nominative: not তফসিলের জমিতে. */

@@ -22,7 +22,7 @@ function isLabelCell({ tokens }) {
   );
 }
 
-function isHeaderRow(row) {
+export function isHeaderRow(row) {
   const cells = row.filter((cell) => cell.tokens.length > 0);
   const labelCount = cells.filter(isLabelCell).length;
   const hasClearNumber = cells.some(({ tokens }) =>

@@ -6,11 +6,16 @@ const FULL_LINE_RATIO = 0.88;
 /** Justified text stretches a space to about two characters. */
 const MIN_COLUMN_GAP_CHARACTER_COUNT = 4;
 
-/** Returns the distance across the page that the words cover in the direction of reading. */
-function measureExtent(words, { position, size }) {
+/** Returns where the words start and end on the axis of reading. */
+export function measureSpan(words, { position, size }) {
   const starts = words.map(({ boundingBox }) => boundingBox[position]);
   const ends = words.map(({ boundingBox }) => boundingBox[position] + boundingBox[size]);
-  return Math.max(...ends) - Math.min(...starts);
+  return { start: Math.min(...starts), end: Math.max(...ends) };
+}
+
+function measureExtent(words, axis) {
+  const { start, end } = measureSpan(words, axis);
+  return end - start;
 }
 
 /** Boxes are fractions of the page as uploaded, so the lines of a sideways photo run along y. */

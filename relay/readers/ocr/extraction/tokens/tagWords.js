@@ -3,9 +3,10 @@ import { findExactMatch, findTolerantMatch, isVocabularyPrefix } from '../vocabu
 import { hasTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
 
 const TAG_BY_UNIT = { taka: 'moneyUnit', paisa: 'moneyUnit', ana: 'shareUnit', til: 'shareUnit', percent: 'shareUnit' };
+const LABEL_ENDING_KEYS = ['নং', 'নম্বর', 'নাম'];
+
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
-const FINITE_VERB =
-  /(?:লাম|িতেছি|িতেছেন|িতেছে|যাছি|যাছেন|যাছে|েছেন|েছে|েছি|বেন|িবে|িবেক|িলেন)$|^(?:হইল|হইবে|হলো|হল|হবে|হয|রহিল|গেল|আছে|আছি|আছেন|করেন|করি|করিব|হইলেন|হলেন|করলেন)$/; // the key of করিলাম
+const FINITE_VERB_ENDING = /(?:[িইেরখ]লাম|(?:তে|যা|ে)(?:ছি|ছেন|ছে)|[িইরকো](?:বে|বেন|বেক)(?:না)?|[িইর]লেন)$/; // the key of করিলাম
 
 /** Returns the tags for the part that a word plays in an amount. */
 function listAmountTags(text) {
@@ -31,6 +32,13 @@ function findPhrase(tokens, startIndex) {
   return phrase;
 }
 
+/** A word before a colon, নং or নাম is a label, unless it is the end of a longer word or an abbreviation. */
+function isInLabelPosition(tokens, index) {
+  const [token, next, afterNext] = tokens.slice(index, index + 3);
+  const isBeforeColon = hasTag(next, 'colon') && (next.text !== '-' || afterNext?.hasSpaceBefore);
+  return token.key.length > 2 && token.hasSpaceBefore && (isBeforeColon || LABEL_ENDING_KEYS.includes(next?.key));
+}
+
 function createGroup(tokens, startIndex, { endIndex, tags, caseEnding = '' }) {
   return { token: { ...mergeTokens(tokens.slice(startIndex, endIndex), ['word', ...tags]), caseEnding }, endIndex };
 }
@@ -47,13 +55,13 @@ function readTaggedWord(tokens, index) {
   const pairTags = TWO_WORD_UNIT_START.test(token.key) ? listAmountTags(joinText(tokens.slice(index, index + 2))) : [];
   if (pairTags.includes('unit')) return createGroup(tokens, index, { endIndex: index + 2, tags: pairTags });
 
-  if (FINITE_VERB.test(token.key)) {
+  if (FINITE_VERB_ENDING.test(token.key)) {
     return createGroup(tokens, index, { endIndex: index + 1, tags: ['verb', ...(phrase?.tags ?? [])] });
   }
 
   const amountTags = listAmountTags(token.text);
   const match =
-    phrase ?? (amountTags.length > 0 ? null : findTolerantMatch(token.key, hasTag(tokens[index + 1], 'colon')));
+    phrase ?? (amountTags.length > 0 ? null : findTolerantMatch(token.key, isInLabelPosition(tokens, index)));
   return createGroup(tokens, index, { ...match, endIndex: index + 1, tags: [...amountTags, ...(match?.tags ?? [])] });
 }
 

@@ -1,5 +1,6 @@
 import { applyLabelUnits } from './applyLabelUnits.js';
-import { flattenTable } from './flattenTable.js';
+import { findUnruledTables } from './findUnruledTables.js';
+import { flattenTable, isHeaderRow } from './flattenTable.js';
 import { groupAmounts } from './groupAmounts.js';
 import { groupDates } from './groupDates.js';
 import { groupItemNumbers } from './groupItemNumbers.js';
@@ -10,31 +11,31 @@ import { BREAK } from './token.js';
 import { tokenizeWord } from './tokenizeWord.js';
 import { splitBefore } from './tokenRanges.js';
 
-/** In a table cell or the margin, lines are too short to tell a paragraph's end from a wrap. */
-function tokenizeNarrowLines(lines, pageNumber) {
-  const tokens = lines.flatMap(({ words }) =>
-    words.flatMap((word, index) => tokenizeWord({ ...word, pageNumber }, index === 0 ? BREAK.wrap : BREAK.none)),
-  );
+/** Without pageMetrics every line is a wrap: in a cell or the margin, lines are too short to show a paragraph's end. */
+function measureBreak(lines, lineIndex, wordIndex, pageMetrics) {
+  if (!pageMetrics) return wordIndex === 0 ? BREAK.wrap : BREAK.none;
+  const line = lines[lineIndex];
+  if (wordIndex === 0) return measureLineBreak(lines[lineIndex - 1], line, pageMetrics);
+  return measureWordBreak(line.words[wordIndex - 1], line.words[wordIndex], pageMetrics);
+}
+
+function tokenizeLines(lines, pageNumber, pageMetrics) {
+  const tokens = [];
+  let breakBefore = BREAK.none;
+  lines.forEach((line, lineIndex) => {
+    line.words.forEach((word, wordIndex) => {
+      breakBefore = Math.max(breakBefore, measureBreak(lines, lineIndex, wordIndex, pageMetrics));
+      const wordTokens = tokenizeWord({ ...word, pageNumber }, breakBefore);
+      tokens.push(...wordTokens);
+      // A speck gives no token, so its break passes to the next word.
+      if (wordTokens.length > 0) breakBefore = BREAK.none;
+    });
+  });
   return tagWords(tokens);
 }
 
-function tokenizeBodyLines(lines, pageNumber, pageMetrics) {
-  const tokens = lines.flatMap((line, lineIndex) =>
-    line.words.flatMap((word, index) => {
-      const breakBefore =
-        index === 0
-          ? measureLineBreak(lines[lineIndex - 1], line, pageMetrics)
-          : measureWordBreak(line.words[index - 1], word, pageMetrics);
-      return tokenizeWord({ ...word, pageNumber }, breakBefore);
-    }),
-  );
-  return tagWords(tokens);
-}
-
-function tokenizeTable({ rows }, pageNumber) {
-  return flattenTable(
-    rows.map((row) => row.map((cell) => ({ ...cell, tokens: tokenizeNarrowLines(cell.lines, pageNumber) }))),
-  );
+function tokenizeRow(row, pageNumber) {
+  return row.map((cell) => ({ ...cell, tokens: tokenizeLines(cell.lines, pageNumber) }));
 }
 
 function groupValues(tokens) {
@@ -42,15 +43,16 @@ function groupValues(tokens) {
 }
 
 /** Turns a RecognizedPage into tagged tokens in reading order, with dates and amounts as single tokens. */
-export function tokenizePage({ pageNumber, blocks, marginLines }) {
-  const contentBlocks = removeNonContentLines(blocks);
+export function tokenizePage({ pageNumber, blocks: recognizedBlocks, marginLines }) {
+  const contentBlocks = removeNonContentLines(recognizedBlocks);
   const pageMetrics = measurePage(contentBlocks.filter((block) => block.kind === 'line'));
-  const blockGroups = splitBefore(
-    contentBlocks,
-    (block, _, group) => block.kind === 'table' || group[0].kind === 'table',
+  const blocks = findUnruledTables(contentBlocks, pageMetrics, (row) => isHeaderRow(tokenizeRow(row, pageNumber)));
+
+  const isGroupStart = (block, _, group) => block.kind === 'table' || group[0].kind === 'table';
+  const tokens = splitBefore(blocks, isGroupStart).flatMap((group) =>
+    group[0].kind === 'table'
+      ? flattenTable(group[0].rows.map((row) => tokenizeRow(row, pageNumber)))
+      : tokenizeLines(group, pageNumber, pageMetrics),
   );
-  const tokens = blockGroups.flatMap((group) =>
-    group[0].kind === 'table' ? tokenizeTable(group[0], pageNumber) : tokenizeBodyLines(group, pageNumber, pageMetrics),
-  );
-  return { tokens: groupValues(tokens), marginTokens: groupValues(tokenizeNarrowLines(marginLines, pageNumber)) };
+  return { tokens: groupValues(tokens), marginTokens: groupValues(tokenizeLines(marginLines, pageNumber)) };
 }

@@ -11,7 +11,7 @@ const SIGNS_BY_TAG = {
   slash: ['/'],
   openBracket: ['(', '[', '{'],
   closeBracket: [')', ']', '}'],
-  quote: ['"', "'", '“', '”', '‘', '’'],
+  percent: ['%'],
 };
 
 const NUMBER = /(?:(?<![\p{L}\p{M}.])\.)?\p{Nd}+(?:[.,/-]\p{Nd}+)*(?:\/[ক-ঘ](?![\p{L}\p{M}]))?|[½¼¾]/u; // .০৫২৫, ৭০/১, ১১৫/ক
@@ -31,10 +31,10 @@ function readLexemes([text, number, letters, moneySign]) {
   if (letters) return splitJoinedWord(text).map((part) => ({ text: part, key: createWordKey(part), tags: ['word'] }));
   if (moneySign) return { text, key: '', tags: ['moneySign'] };
   const signTags = Object.keys(SIGNS_BY_TAG).filter((tag) => SIGNS_BY_TAG[tag].includes(text));
-  return { text, key: '', tags: ['sign', ...signTags] };
+  return signTags.length > 0 ? { text, key: '', tags: ['sign', ...signTags] } : [];
 }
 
-/** Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. */
+/** Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. Quotes and specks give none. */
 export function tokenizeWord(word, breakBefore) {
   return [...word.text.matchAll(LEXEME)].flatMap(readLexemes).map((lexeme, index) => ({
     ...lexeme,

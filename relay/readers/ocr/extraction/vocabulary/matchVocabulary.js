@@ -1,19 +1,24 @@
 import { distance } from 'fastest-levenshtein';
 import { createMatchKey } from '../../../../../src/models/deed/parsing/foldSpelling.js';
 import { LABEL_SPELLINGS } from './labelSpellings.js';
+import { NAME_WORDS } from './nameWords.js';
 import { CASE_ENDINGS, NOMINATIVE_ENDINGS, WORD_SPELLINGS } from './wordSpellings.js';
 
-/** Shorter words have real neighbours at one edit: the label সাকিন and the name সাকিব. */
-const MIN_LENGTH_FOR_ONE_EDIT = 6;
-const MIN_LENGTH_FOR_TWO_EDITS = 11;
-const MIN_LENGTH_BEFORE_COLON = 4;
+/** The lengths from which a label tolerates one edit and two. Shorter labels have real words as neighbours. */
+const MIN_LENGTH_BY_EDIT = [6, 11];
+const MIN_SUSPECT_LENGTH_BY_EDIT = [3, 7];
 
-const NUKTA = /\u09bc/g; // the dot of য়
+/** Signs that OCR confuses or drops. */
+const FOLDED_SIGNS = { ঋ: 'খ', 'ৌ': 'ো', 'ৃ': 'ু', '়': '' };
+
+const FOLDABLE_SIGN = new RegExp(Object.keys(FOLDED_SIGNS).join('|'), 'g'); // the ৌ of মৌজা
 const DOUBLED_CONSONANT_AFTER_REPH = /র্(.)্\1/g; // the র্ব্ব of পূর্ব্বে
 
-/** Returns the form in which words are compared. It ignores old doubled consonants and the nukta, which OCR drops. */
+/** Returns the form in which words are compared. It also ignores the doubled consonants of old spelling. */
 export function createWordKey(text) {
-  return createMatchKey(text).replace(NUKTA, '').replace(DOUBLED_CONSONANT_AFTER_REPH, 'র্$1');
+  return createMatchKey(text)
+    .replace(FOLDABLE_SIGN, (sign) => FOLDED_SIGNS[sign])
+    .replace(DOUBLED_CONSONANT_AFTER_REPH, 'র্$1');
 }
 
 export function listWordKeys(commaSeparatedSpellings) {
@@ -29,7 +34,12 @@ function indexTagsByKey(spellingsByTag) {
 }
 
 const TAGS_BY_KEY = indexTagsByKey({ ...LABEL_SPELLINGS, ...WORD_SPELLINGS });
-const LABEL_KEYS = [...indexTagsByKey(LABEL_SPELLINGS).keys()];
+const NAME_KEYS = new Set(NAME_WORDS.map(createWordKey));
+const LABELS = [...indexTagsByKey(LABEL_SPELLINGS).keys()].map((key) => ({
+  key,
+  maxEditCount: countAllowedEdits(key, false),
+  maxSuspectEditCount: countAllowedEdits(key, true),
+}));
 const KEY_PREFIXES = new Set([...TAGS_BY_KEY.keys()].flatMap((key) => [...key].map((_, end) => key.slice(0, end))));
 const ENDINGS = NOMINATIVE_ENDINGS.flatMap((nominativeEnding) =>
   CASE_ENDINGS.map((caseEnding) => ({ key: createWordKey(nominativeEnding + caseEnding), caseEnding })),
@@ -53,21 +63,27 @@ export function findExactMatch(key) {
   return match ? { ...match, tags: TAGS_BY_KEY.get(match.stem) } : null;
 }
 
-function isMisreadingOf(stem, labelKey, minLength) {
-  if (labelKey.length < minLength) return false;
-  const maxEditCount = labelKey.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  return Math.abs(stem.length - labelKey.length) <= maxEditCount && distance(stem, labelKey) <= maxEditCount;
+function countAllowedEdits(labelKey, isSuspect) {
+  const minLengths = isSuspect ? MIN_SUSPECT_LENGTH_BY_EDIT : MIN_LENGTH_BY_EDIT;
+  return minLengths.filter((minLength) => labelKey.length >= minLength).length;
 }
 
-/** As findExactMatch, for a label with a misread letter. A colon after the word is evidence that it is a label. */
-export function findTolerantMatch(key, isBeforeColon) {
-  const minLength = isBeforeColon ? MIN_LENGTH_BEFORE_COLON : MIN_LENGTH_FOR_ONE_EDIT;
-  if (key.length < minLength - 1) return null;
-  const matches = listStems(key).flatMap(({ stem, caseEnding }) =>
-    LABEL_KEYS.filter((labelKey) => isMisreadingOf(stem, labelKey, minLength)).map((labelKey) => ({
-      editCount: distance(stem, labelKey),
-      match: { stem: labelKey, caseEnding, tags: TAGS_BY_KEY.get(labelKey) },
-    })),
-  );
-  return matches.sort((left, right) => left.editCount - right.editCount)[0]?.match ?? null;
+/**
+ * As findExactMatch, for a label with misread letters. isSuspect allows more of them, for a word
+ * that stands where a label would. A known name is never a label.
+ */
+export function findTolerantMatch(key, isSuspect) {
+  if (NAME_KEYS.has(key)) return null;
+  let best = null;
+  for (const { stem, caseEnding } of listStems(key)) {
+    for (const label of LABELS) {
+      const maxEditCount = isSuspect ? label.maxSuspectEditCount : label.maxEditCount;
+      if (maxEditCount === 0 || Math.abs(stem.length - label.key.length) > maxEditCount) continue;
+      const editCount = distance(stem, label.key);
+      if (editCount <= maxEditCount && editCount < (best?.editCount ?? Infinity)) {
+        best = { editCount, stem: label.key, caseEnding, tags: TAGS_BY_KEY.get(label.key) };
+      }
+    }
+  }
+  return best;
 }

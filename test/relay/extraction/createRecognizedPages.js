@@ -1,0 +1,74 @@
+import { parseDeedText } from '../../../scripts/corpus/parseDeedText.js';
+
+const DEFAULT_LINE_LENGTH = 84;
+const LINE_HEIGHT = 1 / 250;
+const COLUMN_GAP_LENGTH = 6;
+const PAGE_LENGTH = 400;
+const UNCERTAIN_MARK = '?';
+
+/** Lays out monospaced lines from the top of a page. Offsets and lengths count characters. */
+function createTypesetter(lineLength) {
+  let lineIndex = 0;
+
+  function createWord(text, offset) {
+    const isUncertain = text.endsWith(UNCERTAIN_MARK);
+    return {
+      text: isUncertain ? text.slice(0, -1) : text,
+      confidence: isUncertain ? 60 : 96,
+      isUncertain,
+      boundingBox: {
+        x: offset / PAGE_LENGTH,
+        y: lineIndex * LINE_HEIGHT,
+        width: text.length / PAGE_LENGTH,
+        height: LINE_HEIGHT,
+      },
+    };
+  }
+
+  function createLine(text) {
+    lineIndex += 1;
+    return { kind: 'line', words: [...text.matchAll(/\S+/g)].map((match) => createWord(match[0], match.index)) };
+  }
+
+  function createWrappedLines(text) {
+    const lineTexts = [];
+    for (const word of text.split(' ').filter(Boolean)) {
+      const hasRoom = lineTexts.length > 0 && lineTexts.at(-1).length + word.length < lineLength;
+      lineTexts.push(hasRoom ? `${lineTexts.pop()} ${word}` : word);
+    }
+    return lineTexts.map(createLine);
+  }
+
+  function createColumnLines(rows) {
+    const getColumnLength = (index) => Math.max(...rows.map((row) => row[index]?.text.length ?? 0)) + COLUMN_GAP_LENGTH;
+    return rows.map((row) => createLine(row.map(({ text }, index) => text.padEnd(getColumnLength(index))).join('')));
+  }
+
+  function createTableRow(row) {
+    return row.map(({ text, columnSpan }, index) => ({
+      lines: createWrappedLines(text),
+      columnIndex: row.slice(0, index).reduce((sum, cell) => sum + cell.columnSpan, 0),
+      columnSpan,
+      rowSpan: 1,
+    }));
+  }
+
+  return function createBlocks({ type, text, rows }) {
+    if (type === 'table') return [{ kind: 'table', rows: rows.map(createTableRow) }];
+    return type === 'columns' ? createColumnLines(rows) : createWrappedLines(text);
+  };
+}
+
+/** Turns text in the format of deed.txt into what OCR would return for it. A word that ends in ? is uncertain. */
+export function createRecognizedPages(source, { lineLength = DEFAULT_LINE_LENGTH } = {}) {
+  return parseDeedText(source).map(({ blocks }, index) => {
+    const createBlocks = createTypesetter(lineLength);
+    return {
+      pageNumber: index + 1,
+      isLegible: blocks.length > 0,
+      confidence: 90,
+      blocks: blocks.filter(({ type }) => type !== 'marginNote').flatMap(createBlocks),
+      marginLines: blocks.filter(({ type }) => type === 'marginNote').flatMap(createBlocks),
+    };
+  });
+}
