@@ -55,11 +55,11 @@ const OUTLINE_GETTER_BY_SHAPE = {
 /**
  * Returns a plot's vertices, clockwise and in feet, with x to the east and y to the south. sideNames[index] starts at
  * vertices[index]. Until the measurements fix the shape, the outline is a generic one.
- * @returns {{ vertices: { x: number, y: number }[], sideNames: string[], diagonalIndexes: number[] | null }}
+ * @returns {{ vertices: { x, y }[], sideNames: string[], diagonalIndexes: number[] | null, isToScale: boolean }}
  */
 export function getPlotOutline(inputs) {
   const { shape, diagonalStart } = inputs;
-  const isShapeFixed = isValidPlot(inputs) && !isPlotEstimate(inputs);
+  const isToScale = isValidPlot(inputs) && !isPlotEstimate(inputs);
   const genericInputs = { shape, diagonalStart, lengthUnit: 'foot', ...GENERIC_SIDES_BY_SHAPE[shape] };
-  return OUTLINE_GETTER_BY_SHAPE[shape](isShapeFixed ? inputs : genericInputs);
+  return { ...OUTLINE_GETTER_BY_SHAPE[shape](isToScale ? inputs : genericInputs), isToScale };
 }

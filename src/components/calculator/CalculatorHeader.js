@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { createStylesHook } from '../../theme/themeHooks.js';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens.js';
+import { AppText } from '../AppText.js';
+import { ScreenHeader } from '../ScreenHeader.js';
+
+const MAX_SHORT_RESULT_LENGTH = 24;
+
+/** The screen's header. pinnedResult covers the title instead of adding a row, so that the form does not move. */
+export function CalculatorHeader({ title, pinnedResult }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <ScreenHeader title={title} />
+      {pinnedResult && (
+        <View style={styles.result}>
+          <AppText
+            variant={pinnedResult.length > MAX_SHORT_RESULT_LENGTH ? 'bodyStrong' : 'title'}
+            color="onResultCard"
+          >
+            {pinnedResult}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  // A result that wraps past the header is drawn over the form.
+  header: { zIndex: 1 },
+  result: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: MIN_TOUCH_SIZE + SPACING.xs,
+    right: SPACING.lg,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.resultCard,
+  },
+}));

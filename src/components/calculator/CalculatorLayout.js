@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { formatStandardsNote } from '../../i18n/calculations/formatStandards.js';
+import { getUnitStandards } from '../../models/settings.js';
+import { ROUTES } from '../../routes/routeNames.js';
+import { Button } from '../Button.js';
+import { Screen } from '../Screen.js';
+import { ActionNote } from './ActionNote.js';
+import { CalculationFooter } from './CalculationFooter.js';
+import { CalculatorHeader } from './CalculatorHeader.js';
+import { LeaveGuard } from './LeaveGuard.js';
+import { SaveCalculationSheet } from './SaveCalculationSheet.js';
+import { StandardsChangeNotice } from './StandardsChangeNotice.js';
+
+// Past this offset the header starts to cover the result card's caption, which may say that the result is an estimate.
+const PIN_SCROLL_OFFSET = 20;
+
+/**
+ * What the three calculators share: the result kept in view, saving, sharing, and the standards in use. calculation and
+ * report are null while the form is incomplete or invalid. sourceRecord is the record being recalculated, if any.
+ */
+export function CalculatorLayout({ kind, calculation, report, sourceRecord, shouldConfirmLeave = false, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unitStandards = getUnitStandards(useSettings());
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
+  const [savedJson, setSavedJson] = useState('');
+  useAnnouncement(report?.headline);
+
+  const calculationJson = JSON.stringify(calculation);
+  const isSaved = calculationJson === savedJson;
+  const pinnedResult = isScrolled || isKeyboardVisible ? report?.headline : null;
+
+  const footer = (
+    <CalculationFooter calculation={calculation}>
+      <Button
+        label={isSaved ? t('calculator.saved') : t('calculator.save')}
+        icon={isSaved ? 'check' : undefined}
+        isDisabled={!calculation || isSaved}
+        onPress={() => setIsSaveSheetOpen(true)}
+      />
+    </CalculationFooter>
+  );
+
+  return (
+    <>
+      <Screen
+        header={<CalculatorHeader title={t(`calculator.titles.${kind}`)} pinnedResult={pinnedResult} />}
+        footer={footer}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > PIN_SCROLL_OFFSET)}
+      >
+        {sourceRecord && <StandardsChangeNotice record={sourceRecord} unitStandards={unitStandards} />}
+        {children}
+        <ActionNote
+          text={formatStandardsNote({ kind, unitStandards })}
+          actionLabel={t('calculator.changeStandards')}
+          onPress={() => navigation.navigate(ROUTES.settings)}
+        />
+      </Screen>
+      {isSaveSheetOpen && (
+        <SaveCalculationSheet
+          calculation={calculation}
+          initialLabel={sourceRecord?.label}
+          onSaved={() => setSavedJson(calculationJson)}
+          onClose={() => setIsSaveSheetOpen(false)}
+        />
+      )}
+      <LeaveGuard isEnabled={shouldConfirmLeave && !isSaved} />
+    </>
+  );
+}

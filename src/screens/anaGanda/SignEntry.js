@@ -1,0 +1,66 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { ErrorText } from '../../components/ErrorText.js';
+import { IconButton } from '../../components/IconButton.js';
+import { TextField } from '../../components/TextField.js';
+import { formatInputError } from '../../i18n/calculations/formatInputError.js';
+import { editShareTexts } from '../../models/shares/shareTexts.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens.js';
+import { SignKeypad } from './SignKeypad.js';
+
+/**
+ * A share's signs and their keypad. onUpdate receives a function from the previous ShareTexts to the next. The error is
+ * below the keys, so that they do not move between two presses.
+ */
+export function SignEntry({ signs, error, onUpdate }) {
+  const { t } = useTranslation();
+
+  const appendSign = useCallback(
+    (sign) => onUpdate((shareTexts) => editShareTexts(shareTexts, 'signs', shareTexts.signs + sign)),
+    [onUpdate],
+  );
+
+  function replaceSigns(text) {
+    onUpdate((shareTexts) => editShareTexts(shareTexts, 'signs', text));
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.fieldRow}>
+        <TextField
+          label={t('shares.signs')}
+          placeholder={t('shares.signsPlaceholder')}
+          enterKeyHint="done"
+          value={signs}
+          hasError={Boolean(error)}
+          onChangeText={replaceSigns}
+          style={styles.field}
+        />
+        <IconButton
+          icon="backspace-outline"
+          label={t('shares.deleteSign')}
+          isDisabled={signs === ''}
+          onPress={() => replaceSigns(signs.slice(0, -1).trimEnd())}
+          style={styles.deleteButton}
+        />
+      </View>
+      <SignKeypad onPressKey={appendSign} />
+      {error ? (
+        <ErrorText message={formatInputError(error)} />
+      ) : (
+        <AppText variant="caption" color="secondaryText">
+          {t('shares.signsHint')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  fieldRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  field: { flex: 1 },
+  deleteButton: { minHeight: MIN_TOUCH_SIZE + SPACING.xs },
+});

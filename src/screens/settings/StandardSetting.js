@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { ErrorText } from '../../components/ErrorText.js';
+import { SectionHeader } from '../../components/SectionHeader.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { DEFAULT_UNIT_STANDARDS } from '../../models/areaUnits.js';
+import { CustomStandardSheet } from './CustomStandardSheet.js';
+import { describeStandard } from './describeStandard.js';
+import { RadioRow } from './RadioRow.js';
+import { useSettingsWrite } from './useSettingsWrite.js';
+
+/** The choice between the usual size of a regional unit and the user's own. standardName is kathaSqft or kaniDecimal. */
+export function StandardSetting({ standardName }) {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { saveSettings, writeErrorMessage } = useSettingsWrite();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const title = t(`settings.standardTitles.${standardName}`);
+  const value = settings[standardName];
+  const defaultValue = DEFAULT_UNIT_STANDARDS[standardName];
+  const isCustom = value !== defaultValue;
+  const defaultTexts = describeStandard(standardName, defaultValue, settings.decimals);
+  const currentTexts = describeStandard(standardName, value, settings.decimals);
+
+  return (
+    <>
+      <SectionHeader title={title} />
+      <View role="radiogroup" aria-label={title}>
+        <Card isList>
+          <RadioRow
+            label={defaultTexts.size}
+            description={t('settings.defaultStandard', defaultTexts)}
+            isSelected={!isCustom}
+            onPress={() => saveSettings({ [standardName]: defaultValue })}
+          />
+          <RadioRow
+            hasChevron
+            label={t(`settings.customStandards.${standardName}`)}
+            description={
+              isCustom ? `${currentTexts.size} · ${currentTexts.equivalent}` : t(`settings.customHints.${standardName}`)
+            }
+            isSelected={isCustom}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </Card>
+      </View>
+      {writeErrorMessage && <ErrorText message={writeErrorMessage} />}
+      {isSheetOpen && (
+        <CustomStandardSheet
+          standardName={standardName}
+          initialValue={isCustom ? value : undefined}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
