@@ -12,6 +12,9 @@ import { addInfoRoute } from './routes/info.js';
 /** Ends an upload that trickles without ever stalling. 20 MB fits in it at 190 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 15 * 60 * 1000;
 
+/** Closes a silent connection, which would block shutdown. It exceeds every timeout in the configuration. */
+const IDLE_CONNECTION_TIMEOUT_MS = 90_000;
+
 /** Without this, a keep-alive connection that was busy when shutdown began would delay it until its idle timeout. */
 function endConnectionsAtShutdown(app) {
   let isClosing = false;
@@ -34,6 +37,7 @@ export async function buildApp({ config, reader }) {
     trustProxy: config.trustedProxies,
     logger: createLoggerOptions(config.logLevel),
     requestTimeout: UPLOAD_TIMEOUT_MS,
+    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
     // Fastify's own responses in these two cases have no errorCode.
     frameworkErrors: sendError,
     return503OnClosing: false,

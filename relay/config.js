@@ -4,7 +4,8 @@ import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
 import { isLoopbackHost } from './isLoopbackHost.js';
 
-const MAX_READER_TIMEOUT_MS = 85_000;
+/** The app waits 90 s for a response. */
+const MAX_TIMEOUT_MS = 85_000;
 
 export class ConfigError extends Error {
   name = 'ConfigError';
@@ -37,10 +38,10 @@ const environmentSchema = z.object({
   RATE_LIMIT_MAX: positiveIntegerSchema.default(30),
   DAILY_MODEL_CALL_LIMIT: positiveIntegerSchema.default(1000),
   // The minimum admits the largest PDF with its multipart framing.
-  UPLOAD_BUDGET_MEGABYTES: positiveIntegerSchema.min(21).default(64),
+  UPLOAD_BUDGET_MEGABYTES: positiveIntegerSchema.min(21).default(48),
   // Longer than the app's 45 s, so that the user sees the app's own message about a stalled upload.
-  UPLOAD_STALL_TIMEOUT_MS: positiveIntegerSchema.max(600_000).default(50_000),
-  READER_TIMEOUT_MS: positiveIntegerSchema.max(MAX_READER_TIMEOUT_MS).default(MAX_READER_TIMEOUT_MS),
+  UPLOAD_STALL_TIMEOUT_MS: positiveIntegerSchema.max(MAX_TIMEOUT_MS).default(50_000),
+  READER_TIMEOUT_MS: positiveIntegerSchema.max(MAX_TIMEOUT_MS).default(MAX_TIMEOUT_MS),
   DEED_READER: z.enum(['ocr', 'gemini']).default('ocr'),
   OCR_WORKER_COUNT: positiveIntegerSchema.default(Math.min(availableParallelism(), 4)),
   GEMINI_API_KEY: z.string().optional(),

@@ -3,7 +3,13 @@ import { MAX_PDF_BYTES, MAX_PHOTO_COUNT } from '../../src/models/uploadLimits.js
 
 const MAX_MULTIPART_FRAMING_BYTES = 64 * 1024;
 const MAX_BODY_BYTES = MAX_PDF_BYTES + MAX_MULTIPART_FRAMING_BYTES;
-const MULTIPART_LIMITS = { fields: 1, fieldSize: 100, files: MAX_PHOTO_COUNT, fileSize: MAX_BODY_BYTES };
+
+const MULTIPART_OPTIONS = {
+  limits: { fields: 1, fieldSize: 100, files: MAX_PHOTO_COUNT, fileSize: MAX_BODY_BYTES },
+  // The whole body is buffered anyway, and backpressure would let refused uploads starve an admitted one.
+  highWaterMark: MAX_BODY_BYTES,
+  fileHwm: MAX_BODY_BYTES,
+};
 
 function createBodySizeError(byteCount) {
   return new AnalysisError('upload_too_large', `byteCount ${byteCount} exceeds MAX_BODY_BYTES ${MAX_BODY_BYTES}`);
@@ -24,14 +30,21 @@ function convertMultipartError(error) {
   return new AnalysisError('invalid_request', 'the body is not multipart/form-data with one sourceType and files');
 }
 
-async function readParts(request) {
-  const upload = { sourceType: undefined, files: [] };
-  for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
-    if (part.type === 'field' && part.fieldname === 'sourceType') upload.sourceType = part.value;
-    else if (part.type === 'file' && part.fieldname === 'files') upload.files.push(await part.toBuffer());
-    else throw new AnalysisError('invalid_request', 'a part is neither the field sourceType nor a file named files');
+/** Appends a list of chunks to `chunkLists` for each file, and returns the value of sourceType. */
+async function readParts(request, chunkLists) {
+  let sourceType;
+  for await (const part of request.parts(MULTIPART_OPTIONS)) {
+    if (part.type === 'field' && part.fieldname === 'sourceType') {
+      sourceType = part.value;
+    } else if (part.type === 'file' && part.fieldname === 'files') {
+      const chunks = [];
+      chunkLists.push(chunks);
+      for await (const chunk of part.file) chunks.push(chunk);
+    } else {
+      throw new AnalysisError('invalid_request', 'a part is neither the field sourceType nor a file named files');
+    }
   }
-  return upload;
+  return sourceType;
 }
 
 /** `failurePromise` rejects when the body stalls or grows too large. Multipart's own size limit is per file. */
@@ -60,15 +73,19 @@ function monitorBody(bodyStream, stallTimeoutMs) {
 
 /** Reads the multipart body into memory. Returns `{ sourceType, files }`, neither of them validated. */
 export async function receiveUpload(request, { stallTimeoutMs }) {
-  const uploadPromise = readParts(request);
+  const chunkLists = [];
+  const sourceTypePromise = readParts(request, chunkLists);
   const { failurePromise, stopMonitoring } = monitorBody(request.raw, stallTimeoutMs);
   try {
-    return await Promise.race([uploadPromise, failurePromise]);
+    const sourceType = await Promise.race([sourceTypePromise, failurePromise]);
+    return { sourceType, files: chunkLists.map((chunks) => Buffer.concat(chunks)) };
   } catch (error) {
     // A phone reads the response only after it has sent the whole body, so the rest is read and discarded.
     request.raw.unpipe().resume();
     throw convertMultipartError(error);
   } finally {
     stopMonitoring();
+    // The parser of a refused upload lives as long as its connection, which the upload budget no longer counts.
+    for (const chunks of chunkLists) chunks.length = 0;
   }
 }

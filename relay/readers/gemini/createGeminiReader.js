@@ -54,6 +54,14 @@ function createContents(deedDocument) {
   return [{ role: 'user', parts: [...createPageParts(deedDocument), requestPart] }];
 }
 
+/**
+ * A redirect would send the deed and the key to another host. With `window: null` as well, fetch keeps no second copy
+ * of the body for resending it.
+ */
+function fetchWithoutRedirects(url, options) {
+  return fetch(url, { ...options, redirect: 'error', window: null });
+}
+
 /** The SDK's message quotes the provider's response, so it is never passed on. */
 function throwProviderError(cause) {
   if (!(cause instanceof ApiError)) {
@@ -82,7 +90,7 @@ function getCompleteText(response) {
 /** Reads printed and handwritten deeds with one model call each. It never retries. */
 export function createGeminiReader({ apiKey, model, baseUrl }) {
   // Every option that selects a backend is explicit, so that the SDK's own variables cannot redirect a deed.
-  const client = new GoogleGenAI({ apiKey, enterprise: false, httpOptions: { baseUrl } });
+  const client = new GoogleGenAI({ apiKey, enterprise: false, httpOptions: { baseUrl, fetch: fetchWithoutRedirects } });
 
   async function readDeed(deedDocument, { signal }) {
     const response = await client.models

@@ -7,15 +7,16 @@ function clampValue(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-function clipBoundingBox(boundingBox) {
+function fitBoxToPage(boundingBox) {
   if (!boundingBox) return null;
   const { x, y, width, height } = boundingBox;
   const edges = [x, y, x + width, y + height];
   if (!edges.every((edge) => edge >= -MAX_BOX_OVERSHOOT && edge <= 1 + MAX_BOX_OVERSHOOT)) return null;
 
-  const [left, top, right, bottom] = edges.map((edge) => clampValue(edge, 0, 1));
-  if (right <= left || bottom <= top) return null;
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  const left = Math.max(x, 0);
+  const top = Math.max(y, 0);
+  const fittedBox = { x: left, y: top, width: Math.min(width, 1 - left), height: Math.min(height, 1 - top) };
+  return fittedBox.width > 0 && fittedBox.height > 0 ? fittedBox : null;
 }
 
 /** A value that the model places on a page that was not sent may be invented. */
@@ -32,7 +33,7 @@ function repairField(field, pageCount) {
     text: field.text,
     pageNumber,
     extractionStatus: getExtractionStatus(field, hasValidPage),
-    boundingBox: hasValidPage ? clipBoundingBox(field.boundingBox) : null,
+    boundingBox: hasValidPage ? fitBoxToPage(field.boundingBox) : null,
   };
 }
 

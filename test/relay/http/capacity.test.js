@@ -2,22 +2,31 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { createBlockedReader, createFakeReader } from '../support/fakeReaders.js';
 import {
   disconnectRequest,
   encodeSamplePhoto,
+  encodeUpload,
   formatOutcome,
   openRequest,
   postSamplePhoto,
   postUpload,
   readResponse,
+  removeContentLength,
 } from '../support/relayRequests.js';
 import { createNonTerminatingPdf } from '../support/sampleFiles.js';
 import { startTestRelay } from '../support/startRelay.js';
 import { waitUntil } from '../support/waitUntil.js';
 
+const MEGABYTE = 1024 * 1024;
+
 const { headers, body } = await encodeSamplePhoto();
-const TWENTY_MEGABYTE_HEADERS = { ...headers, 'content-length': 20 * 1024 * 1024 };
+const oversizedRequest = removeContentLength(
+  await encodeUpload({ sourceType: 'pdf', files: [Buffer.alloc(21 * MEGABYTE)] }),
+);
+const TWENTY_MEGABYTE_HEADERS = { ...headers, 'content-length': 20 * MEGABYTE };
 
 /** Resolves when the relay has received the first part of a request that is never completed. */
 async function startPartialUpload(relay, requestHeaders = headers) {
@@ -25,6 +34,13 @@ async function startPartialUpload(relay, requestHeaders = headers) {
   request.write(body.subarray(0, 400));
   await once(relay.app.server, 'request');
   return request;
+}
+
+function measureLiveBufferMegabytes() {
+  setFlagsFromString('--expose-gc');
+  // The second collection waits for the first to finish freeing its buffers.
+  runInNewContext('gc(); gc();');
+  return process.memoryUsage().arrayBuffers / MEGABYTE;
 }
 
 test('refuses a request with 503 and Retry-After before its body is sent when every slot is in use', async (t) => {
@@ -46,6 +62,17 @@ test('refuses only the requests that exceed the remaining upload budget', async 
   assert.equal(formatOutcome(await readResponse(openRequest(relay, TWENTY_MEGABYTE_HEADERS))), '503 relay_busy');
   assert.equal(formatOutcome(await postSamplePhoto(relay)), '200');
   await disconnectRequest(admittedRequest);
+});
+
+test('frees the memory of a refused upload whose connection stays open', async (t) => {
+  const request = openRequest(await startTestRelay(t), oversizedRequest.headers);
+  const initialMegabytes = measureLiveBufferMegabytes();
+
+  request.write(oversizedRequest.body);
+  assert.equal(formatOutcome(await readResponse(request)), '413 upload_too_large');
+
+  assert.ok(measureLiveBufferMegabytes() - initialMegabytes < 5);
+  request.destroy();
 });
 
 test('frees the slot of a stalled upload', async (t) => {

@@ -12,7 +12,6 @@ import {
 import { startRelayProcess } from '../support/relayProcess.js';
 import { encodeUpload, postBody, removeContentLength } from '../support/relayRequests.js';
 import { createJpeg, createPdf, padFile } from '../support/sampleFiles.js';
-import { createField } from '../support/sampleTranscript.js';
 
 const MARKER = 'PRIVATE';
 const CLIENT_ADDRESS = '203.0.113.77';
@@ -71,7 +70,7 @@ test('the OCR relay puts no upload, file name or address in a log or a file', as
 
 test("the Gemini relay puts neither the model's output nor its key in a log or a file", async (t) => {
   const responses = [
-    createTranscriptResponse({ registryOffice: createField(MARKER) }),
+    createTranscriptResponse({ registryOffice: MARKER }),
     createTranscriptResponse({ documentKind: MARKER }),
     createTextResponse(MARKER),
     createErrorResponse(400, MARKER),

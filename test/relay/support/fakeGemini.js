@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { createSampleTranscript } from './sampleTranscript.js';
+import { createTranscript } from '../../support/transcriptBuilders.js';
 
 /** The shapes below follow the SDK's GenerateContentResponse type and Google's error format. */
 export function createTextResponse(text, finishReason = 'STOP') {
@@ -9,7 +9,7 @@ export function createTextResponse(text, finishReason = 'STOP') {
 }
 
 export function createTranscriptResponse(overrides = {}) {
-  return createTextResponse(JSON.stringify(createSampleTranscript({ pageCount: undefined, ...overrides })));
+  return createTextResponse(JSON.stringify(createTranscript({ pageCount: undefined, ...overrides })));
 }
 
 export function createErrorResponse(statusCode, message = 'The request failed.') {
@@ -29,8 +29,8 @@ export async function startFakeGemini(getResponse = createTranscriptResponse) {
       bodyBytes: await buffer(request),
       isDisconnected: () => request.socket.destroyed,
     });
-    const { statusCode, body } = await getResponse();
-    response.writeHead(statusCode, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+    const { statusCode, headers, body } = await getResponse();
+    response.writeHead(statusCode, { 'content-type': 'application/json', ...headers }).end(JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

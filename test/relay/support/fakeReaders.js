@@ -1,7 +1,7 @@
-import { createSampleTranscript } from './sampleTranscript.js';
+import { createTranscript } from '../../support/transcriptBuilders.js';
 
 /** A reader that answers at once. `calls` records what it was given. */
-export function createFakeReader({ getTranscript = () => createSampleTranscript(), ...overrides } = {}) {
+export function createFakeReader({ getTranscript = () => createTranscript(), ...overrides } = {}) {
   const calls = [];
   return {
     info: { reader: 'fake', supportsHandwriting: false, provider: null },
@@ -21,7 +21,7 @@ export function createFakeReader({ getTranscript = () => createSampleTranscript(
 export function createBlockedReader(overrides = {}) {
   let unblock;
   const transcriptPromise = new Promise((resolve) => {
-    unblock = () => resolve(createSampleTranscript());
+    unblock = () => resolve(createTranscript());
   });
   return createFakeReader({ getTranscript: () => transcriptPromise, unblock, ...overrides });
 }
