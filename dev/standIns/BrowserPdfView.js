@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { readBlob } from './readBlob.js';
 
@@ -30,13 +30,16 @@ async function renderPage(uri, pageNumber) {
 }
 
 /** Draws one page of a PDF with PDFium. Unlike the phone's view, it does not scroll or zoom. */
-export function BrowserPdfView({ uri, pageNumber = 1, onLoad, onPageChange, onError, style }) {
+export function BrowserPdfView({ ref, uri, pageNumber = 1, onLoad, onError, style }) {
   const [imageUri, setImageUri] = useState(null);
+  const [requestedPageNumber, setRequestedPageNumber] = useState(null);
+  const currentPageNumber = requestedPageNumber ?? pageNumber;
 
-  const showPage = useEffectEvent((page) => {
+  useImperativeHandle(ref, () => ({ showPage: setRequestedPageNumber }));
+
+  const drawPage = useEffectEvent((page) => {
     setImageUri(page.imageUri);
     onLoad?.(page.pageCount);
-    onPageChange?.(pageNumber);
   });
   const reportError = useEffectEvent((error) => {
     onError?.(error.message.includes('Password required') ? 'pdf_encrypted' : 'file_corrupt');
@@ -44,14 +47,14 @@ export function BrowserPdfView({ uri, pageNumber = 1, onLoad, onPageChange, onEr
 
   useEffect(() => {
     let isCurrent = true;
-    renderPage(uri, pageNumber).then(
-      (page) => isCurrent && showPage(page),
+    renderPage(uri, currentPageNumber).then(
+      (page) => isCurrent && drawPage(page),
       (error) => isCurrent && reportError(error),
     );
     return () => {
       isCurrent = false;
     };
-  }, [uri, pageNumber]);
+  }, [uri, currentPageNumber]);
 
   return (
     <View style={style}>

@@ -2,6 +2,7 @@ import { listPhotoPaths } from '../models/history/listPhotoPaths.js';
 import { createDraftStorage } from './createDraftStorage.js';
 import { createPdfImporter } from './createPdfImporter.js';
 import { createPhotoImporter } from './createPhotoImporter.js';
+import { ImportError } from './ImportError.js';
 
 /**
  * Edits the pages of an analysis that has no result. An analysisId need not be stored yet: its draft exists from its
@@ -28,8 +29,16 @@ export function createDraftEditor({ adapters, historyRepository, settingsReposit
     return enqueueImport(analysisId, () => photoImporter.pickPhotos(analysisId));
   }
 
-  function capturePhoto(analysisId, takePicture) {
-    return enqueueImport(analysisId, () => photoImporter.capturePhoto(analysisId, takePicture));
+  /** takePicture resolves with a temporary URI. It is not queued, because it may never settle once the camera closes. */
+  async function capturePhoto(analysisId, takePicture) {
+    const uri = await takePicture().catch((cause) => {
+      throw new ImportError('capture_failed', 'the camera returned no picture', { cause });
+    });
+    try {
+      await enqueueImport(analysisId, () => photoImporter.addPhotos(analysisId, [uri]));
+    } finally {
+      fileStore.deleteTemporaryFile(uri);
+    }
   }
 
   function rotatePage(analysisId, filePath) {

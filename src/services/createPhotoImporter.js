@@ -56,14 +56,6 @@ export function createPhotoImporter({ adapters, draftStorage, historyRepository 
     await addPhotos(analysisId, uris);
   }
 
-  /** takePicture resolves with the URI of a temporary file. */
-  async function capturePhoto(analysisId, takePicture) {
-    const uri = await takePicture().catch((cause) => {
-      throw new ImportError('capture_failed', 'the camera returned no picture', { cause });
-    });
-    await addPhotos(analysisId, [uri]);
-  }
-
   /** Turns a page a quarter clockwise. It gets a new path, because image views cache by URI. */
   function rotatePage(analysisId, filePath) {
     return importImage(analysisId, fileStore.getFileUri(analysisId, filePath), {
@@ -72,5 +64,5 @@ export function createPhotoImporter({ adapters, draftStorage, historyRepository 
     });
   }
 
-  return { addPhotos, pickPhotos, capturePhoto, rotatePage };
+  return { addPhotos, pickPhotos, rotatePage };
 }

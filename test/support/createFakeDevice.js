@@ -1,4 +1,4 @@
-import { createElement, useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { createElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { createFakeDisk } from './createFakeDisk.js';
 
 // Host elements stand in for native views, so that service tests load this file without React Native.
@@ -26,14 +26,16 @@ function createFakeCamera(device) {
 
 /** A PDF's file has a pageCount, an errorCode, or isStalled when it never loads. */
 function createFakePdfView(disk) {
-  return function PdfView({ uri, pageNumber = 1, onLoad, onPageChange, onError }) {
+  return function PdfView({ ref, uri, pageNumber = 1, onLoad, onPageChange, onError }) {
+    const [requestedPageNumber, setRequestedPageNumber] = useState(null);
+    useImperativeHandle(ref, () => ({ showPage: setRequestedPageNumber }));
     const loadPdf = useEffectEvent(() => {
       const { pageCount = 3, errorCode, isStalled } = disk.readFile(uri);
       if (errorCode) onError?.(errorCode);
       else if (!isStalled) onLoad?.(pageCount);
     });
     useEffect(() => loadPdf(), [uri]);
-    return renderHostView('pdf-view', { uri, pageNumber, onPageChange });
+    return renderHostView('pdf-view', { uri, pageNumber: requestedPageNumber ?? pageNumber, onPageChange });
   };
 }
 

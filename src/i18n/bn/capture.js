@@ -1,1 +1,96 @@
-export const capture = {};
+export const source = {
+  title: 'দলিল বিশ্লেষণ',
+  takePhoto: 'ছবি তুলুন',
+  photoLimit: 'সর্বোচ্চ {{maxPageCount, number}} পাতা',
+  pickFile: 'PDF / ছবি বাছুন',
+  pdfLimit: 'PDF: {{maxMegabytes, number}} MB, {{maxPageCount, number}} পাতা',
+  pickPdf: 'PDF ফাইল',
+  pickPdfHint: 'পুরো দলিলের একটি ফাইল',
+  pickPhotos: 'গ্যালারির ছবি',
+  pickPhotosHint: 'প্রথম পাতা থেকে পরপর বাছুন',
+  emptyTitle: 'এখনো কোনো পাতা নেই',
+  emptyMessage: 'দলিলের প্রতিটি পাতার একটি করে ছবি দিন, অথবা PDF বাছুন।',
+  photoCount: 'পাতা {{pageCount, number}}/{{maxPageCount, number}}',
+  reorderHint: 'চেপে ধরে ক্রম বদলান',
+  importing: 'পাতা গোছানো হচ্ছে',
+  missingPhoto: 'ছবি নেই',
+  moveEarlier: 'আগে নিন',
+  moveLater: 'পরে নিন',
+  rotate: 'ঘোরান',
+  view: 'দেখুন',
+  remove: 'বাদ দিন',
+  removeTitle: 'পাতা {{pageNumber, number}} বাদ দেবেন?',
+  removeMessage: 'ছবিটি অ্যাপ থেকে মুছে যাবে। পরে লাগলে আবার তুলতে বা বাছতে হবে।',
+  pdfTitle: 'দলিলের PDF',
+  checkingPdf: 'পাতা গোনা হচ্ছে',
+  missingPdf: 'অ্যাপে রাখা PDF-টি আর নেই। ফাইলটি আবার বাছুন।',
+  pdfDetails: '{{pageCount, number}} পাতা · {{megabytes}} MB',
+  pdfNote: 'PDF-এর সঙ্গে ছবি যোগ করা যায় না। ছবি দিলে PDF-টি বাদ যাবে।',
+  photosKept: 'আগের ছবিগুলো খসড়া হিসেবে ইতিহাসে রাখা আছে',
+  cameraDeniedTitle: 'ক্যামেরার অনুমতি লাগবে',
+  cameraDeniedMessage: 'দলিলের পাতার ছবি তুলতে ক্যামেরা লাগে। সেটিংসে গিয়ে অনুমতি দিন, অথবা ফোনে থাকা PDF বা ছবি বাছুন।',
+  openSettings: 'সেটিংস খুলুন',
+  checklistTitle: 'এই পাতাগুলো অবশ্যই দিন',
+  checklist: {
+    firstPage: 'প্রথম পাতা, যেখানে দলিল নম্বর আছে',
+    parties: 'দাতা ও গ্রহীতার নামের পাতা',
+    schedule: 'তফসিল: দাগ, খতিয়ান ও জমির পরিমাণ',
+  },
+  uploadNote: 'পড়ার জন্য পাতাগুলো সুরক্ষিত সংযোগে পাঠানো হবে',
+  analyze: 'বিশ্লেষণ করুন',
+};
+
+export const importErrors = {
+  storageTitle: 'পাতা রাখা যায়নি',
+  too_many_photos: {
+    title: '{{maxPageCount, number}}টি পাতা হয়ে গেছে',
+    message: 'আরও পাতা থাকলে কম দরকারি পাতা বাদ দিন, অথবা পুরো দলিলের PDF দিন।',
+  },
+  image_unreadable: {
+    title: 'কোনো একটি ছবি খোলা যায়নি',
+    message: 'যে ছবি খোলা যায়নি, সেটি নেওয়া হয়নি। সেই পাতার ছবি আবার তুলুন বা অন্য ছবি বাছুন।',
+  },
+  capture_failed: { title: 'ছবি তোলা যায়নি', message: 'ফোন স্থির রেখে আবার তুলুন। আগের পাতাগুলো ঠিক আছে।' },
+  picker_failed: {
+    title: 'ফাইল আনা যায়নি',
+    message: 'ফাইলটি ফোনে নামানো আছে কি না আর ফোনে জায়গা আছে কি না দেখে আবার বাছুন।',
+  },
+  pdf_too_large: {
+    title: 'PDF-টি অনেক বড়',
+    message: 'PDF সর্বোচ্চ {{maxMegabytes, number}} MB হতে পারে। ছোট PDF বাছুন, অথবা দরকারি পাতাগুলোর ছবি দিন।',
+  },
+  pdf_too_long: {
+    title: 'PDF-এ পাতা অনেক বেশি',
+    message:
+      'এতে {{pageCount, number}}টি পাতা আছে, নেওয়া যায় সর্বোচ্চ {{maxPageCount, number}}টি। কম পাতার PDF বাছুন, অথবা দরকারি পাতাগুলোর ছবি দিন।',
+  },
+  pdf_encrypted: { title: 'PDF-এ পাসওয়ার্ড দেওয়া আছে', message: 'পাসওয়ার্ড ছাড়া PDF বাছুন, অথবা পাতাগুলোর ছবি দিন।' },
+  file_corrupt: { title: 'PDF খোলা যায়নি', message: 'ফাইলটি নষ্ট, অথবা এটি PDF নয়। অন্য ফাইল বাছুন বা পাতাগুলোর ছবি দিন।' },
+  pdf_timeout: { title: 'PDF খুলতে অনেক দেরি হচ্ছে', message: 'আবার বাছুন, অথবা দরকারি পাতাগুলোর ছবি দিন।' },
+};
+
+export const camera = {
+  title: 'পাতা {{pageNumber, number}}-এর ছবি',
+  fullTitle: 'ছবি তোলা শেষ',
+  framingHint: 'পুরো পাতাটি ঘরের ভেতরে রাখুন, ছায়া যেন না পড়ে',
+  turnTorchOn: 'আলো জ্বালান',
+  turnTorchOff: 'আলো নেভান',
+  shutter: 'এই পাতার ছবি তুলুন',
+  lastPhoto: 'শেষ ছবিটি দেখুন',
+  photoCount: '{{pageCount, number}}টি পাতা তোলা হয়েছে',
+  photoPosition: '{{pageCount, number}}/{{maxPageCount, number}}',
+  finish: 'শেষ',
+  unavailableTitle: 'ক্যামেরা চালু হয়নি',
+  unavailableMessage: 'ক্যামেরা চালানো অন্য অ্যাপ বন্ধ করে আবার আসুন, অথবা ফিরে গিয়ে ছবি বাছুন।',
+};
+
+export const viewer = {
+  title: 'মূল দলিল',
+  pagePosition: 'পাতা {{pageNumber, number}}/{{pageCount, number}}',
+  previousPage: 'আগের পাতা',
+  nextPage: 'পরের পাতা',
+  zoomHint: 'বড় করতে পরপর দুইবার চাপ দিন',
+  missingPhoto: 'এই পাতার ছবি ফোনে আর নেই',
+  missingTitle: 'ফাইলটি খোলা যাচ্ছে না',
+  missingMessage: 'অ্যাপে রাখা ফাইলটি মুছে গেছে বা নষ্ট হয়েছে। কাগজের দলিলের সঙ্গে মিলিয়ে নিন, অথবা পাতাগুলো আবার দিন।',
+};
