@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/themeHooks.js';
 import { RADIUS, SPACING } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
+import { SheetModal } from './SheetModal.js';
 
 const MAX_SHEET_WIDTH = 560;
 
@@ -18,16 +18,9 @@ export function BottomSheet({ title, badge, footer, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <SheetModal onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -54,7 +47,7 @@ export function BottomSheet({ title, badge, footer, onClose, children }) {
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 
