@@ -14,50 +14,41 @@ function formatDags({ dag, hasMoreDags }) {
   return hasMoreDags ? i18n.t('analysisRow.dags', { dagNumber }) : i18n.t('analysisRow.dag', { dagNumber });
 }
 
-/** Returns the title of a deed that the user has not named, from getDeedOverview: দাগ ২৬২, শিমুলতলী. */
-export function formatDeedTitle(deedOverview) {
-  const parts = [formatDags(deedOverview), formatOverviewValue(deedOverview.mouza)];
-  return parts.filter(Boolean).join(', ') || i18n.t('analysisRow.untitledDeed');
+function formatDefaultTitle({ documentKind, deed }) {
+  if (deed) {
+    const parts = [formatDags(deed), formatOverviewValue(deed.mouza)];
+    return parts.filter(Boolean).join(', ') || i18n.t('analysisRow.untitledDeed');
+  }
+  if (!documentKind) return i18n.t('analysisRow.newDeed');
+  return documentKind === 'khatian' ? i18n.t('analysisRow.khatian') : i18n.t('analysisRow.otherDocument');
 }
 
-function describeDeedRow({ deed, pageCount }, decimalPlaceCount) {
-  const { deedType, area, hasUncertainFields } = deed;
+/** Returns the user's title for an analysis's HistoryEntry, or else one that follows its result: দাগ ২৬২, শিমুলতলী. */
+export function formatAnalysisTitle(entry) {
+  return entry.title || formatDefaultTitle(entry.overview);
+}
+
+function formatSubtitle({ status, errorCode, pageCount, deed }, decimalPlaceCount) {
+  if (status === 'failed') return i18n.t(`analysisErrors.${errorCode}.title`);
+  if (status !== 'done') return i18n.t(`analysisRow.subtitles.${status}`, { pageCount });
+  if (!deed) return i18n.t('notADeed.title');
+
+  const { deedType, area } = deed;
   const areaText = area && appendUncertainMark(formatDeedArea(area, decimalPlaceCount), area.isUncertain);
-  return {
-    title: formatDeedTitle(deed),
-    subtitle:
-      [formatOverviewValue(deedType), areaText].filter(Boolean).join(' · ') ||
-      i18n.t('common.pageCount', { pageCount }),
-    badge: hasUncertainFields ? { label: i18n.t('deedValues.uncertain'), tone: 'warning' } : null,
-  };
+  const parts = [formatOverviewValue(deedType), areaText];
+  return parts.filter(Boolean).join(' · ') || i18n.t('common.pageCount', { pageCount });
 }
 
-function describeNonDeedRow({ documentKind }) {
-  return {
-    title: documentKind === 'khatian' ? i18n.t('analysisRow.khatian') : i18n.t('analysisRow.otherDocument'),
-    subtitle: i18n.t('notADeed.title'),
-    badge: null,
-  };
-}
-
-function describeUnfinishedRow({ status, errorCode, pageCount }) {
-  return {
-    title: i18n.t('analysisRow.newDeed'),
-    subtitle:
-      status === 'failed'
-        ? i18n.t(`analysisErrors.${errorCode}.title`)
-        : i18n.t(`analysisRow.subtitles.${status}`, { pageCount }),
-    badge: { label: i18n.t(`analysisRow.badges.${status}`), tone: TONE_BY_STATUS[status] },
-  };
-}
-
-function describeOverview(overview, decimalPlaceCount) {
-  if (overview.status !== 'done') return describeUnfinishedRow(overview);
-  return overview.deed ? describeDeedRow(overview, decimalPlaceCount) : describeNonDeedRow(overview);
+function createBadge({ status, deed }) {
+  if (status !== 'done') return { label: i18n.t(`analysisRow.badges.${status}`), tone: TONE_BY_STATUS[status] };
+  return deed?.hasFieldsToReview ? { label: i18n.t('deedValues.uncertain'), tone: 'warning' } : null;
 }
 
 /** Returns the { title, subtitle, badge } of an analysis's HistoryEntry. badge is { label, tone } or null. */
 export function describeAnalysis(entry, decimalPlaceCount) {
-  const description = describeOverview(entry.overview, decimalPlaceCount);
-  return { ...description, title: entry.title || description.title };
+  return {
+    title: formatAnalysisTitle(entry),
+    subtitle: formatSubtitle(entry.overview, decimalPlaceCount),
+    badge: createBadge(entry.overview),
+  };
 }

@@ -1,14 +1,19 @@
-import { UNCERTAIN_MARK } from '../models/deed/summary/summarySentences.js';
+import { getCertainCategory } from '../models/deed/categoryRules.js';
+import { hasAmount, hasText } from '../models/deed/describeField.js';
+import { getFieldName } from '../models/deed/fieldPaths.js';
 import { formatTakaAmount } from '../models/deed/formatTakaAmount.js';
+import { UNCERTAIN_MARK } from '../models/deed/summary/summarySentences.js';
 import { convertToBanglaDigits } from '../models/numerals.js';
 import { formatArea } from './formatArea.js';
 import { i18n } from './i18n.js';
+
+const DIRECTION_SEPARATOR = /[,;।\s]+(?=(?:উত্তরে|দক্ষিণে|পূর্বে|পশ্চিমে)[\s:ঃ-])/g; // the "; " of রাস্তা; দক্ষিণে: খাল
 
 export function appendUncertainMark(text, isUncertain) {
   return isUncertain ? text + UNCERTAIN_MARK : text;
 }
 
-export function formatTaka(amountTaka) {
+function formatTaka(amountTaka) {
   return i18n.t('deedValues.taka', { amount: formatTakaAmount(amountTaka) });
 }
 
@@ -22,25 +27,29 @@ export function formatDeedArea({ amountDecimal, isRegional }, decimalPlaceCount)
 export function formatFieldValue(field, decimalPlaceCount) {
   if (field.status === 'absent') return i18n.t('deedValues.absent');
   if (field.status === 'illegible') return i18n.t('deedValues.illegible');
-  if (field.kind === 'area' && field.amountDecimal !== null) return formatDeedArea(field, decimalPlaceCount);
-  if (field.kind === 'money' && field.amountTaka !== null) return formatTaka(field.amountTaka);
+  if (hasAmount(field)) {
+    return field.kind === 'area' ? formatDeedArea(field, decimalPlaceCount) : formatTaka(field.amountTaka);
+  }
+  if (getFieldName(field.fieldPath) === 'boundaries') return field.text.replace(DIRECTION_SEPARATOR, '\n');
   return field.kind === 'text' ? field.text : convertToBanglaDigits(field.identifier || field.text);
 }
 
-/** As formatFieldValue, with (অস্পষ্ট) after an uncertain value. */
+/** As formatFieldValue, after the field's surveyLabel if it has one, and with its uncertainty: আর.এস ২৬২ (অস্পষ্ট). */
 export function formatMarkedFieldValue(field, decimalPlaceCount) {
-  const isMarked = field.isUncertain && field.status !== 'illegible';
-  return appendUncertainMark(formatFieldValue(field, decimalPlaceCount), isMarked);
+  const value = [field.surveyLabel, formatFieldValue(field, decimalPlaceCount)].filter(Boolean).join(' ');
+  return appendUncertainMark(value, field.isUncertain && field.status !== 'illegible');
 }
 
-/** Formats a dag or khatian with its survey and its uncertainty: আর.এস ২৬২ (অস্পষ্ট). */
-export function formatSurveyNumber({ surveyLabel, number }) {
-  return `${surveyLabel} ${formatMarkedFieldValue(number)}`.trim();
+/** Returns a described deed's type as written, with its plain name: সাফ কবলা · বিক্রয় দলিল. */
+export function formatDeedType(deed) {
+  const writtenType = formatMarkedFieldValue(deed.deedType);
+  if (!hasText(deed.deedType)) return `${i18n.t('fieldLabels.deedType')} ${writtenType}`;
+  const plainName = i18n.t(`deedCategories.${getCertainCategory(deed)}.name`);
+  return writtenType.includes(plainName) ? writtenType : `${writtenType} · ${plainName}`;
 }
 
-/** standardName is 'kathaSqft' or 'kaniDecimal'. */
+/** Says which standard converted an area: ১ কাঠা = ৭২০ বর্গফুট ধরে হিসাব. standardName is a key of unitStandards. */
 export function formatUnitStandard(standardName, unitStandards) {
-  return standardName === 'kathaSqft'
-    ? i18n.t('unitStandards.katha', unitStandards)
-    : i18n.t('unitStandards.kani', unitStandards);
+  const standard = i18n.t(standardName === 'kathaSqft' ? 'unitStandards.katha' : 'unitStandards.kani', unitStandards);
+  return i18n.t('lands.standard', { standard });
 }

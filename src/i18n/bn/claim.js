@@ -1,1 +1,62 @@
-export const claim = {};
+export { claimReasons } from './claimReasons.js';
+
+export const claim = {
+  title: 'তথ্য মিলিয়ে দেখুন',
+  introduction: 'বিক্রেতা আপনাকে যা বলেছেন, তা লিখুন। যেটুকু জানেন, সেটুকু লিখলেই চলবে।',
+  fields: {
+    sellerName: 'এখন যিনি বিক্রি করছেন, তাঁর নাম',
+    mouza: 'মৌজার নাম',
+    dagNumber: 'দাগ নম্বর',
+    khatianNumber: 'খতিয়ান নম্বর',
+    area: 'জমির পরিমাণ',
+  },
+  listHint: 'একাধিক নাম বা নম্বর হলে মাঝে কমা দিন।',
+  survey: 'নম্বরগুলো কোন জরিপের',
+  surveys: { unknown: 'জানি না', CS: 'সি.এস', SA: 'এস.এ', RS: 'আর.এস', BS: 'বি.এস' },
+  areaUnit: 'জমির একক',
+  errors: {
+    empty: 'মিলিয়ে দেখার জন্য অন্তত একটি ঘরে লিখুন।',
+    invalid: 'লাল লেখা দেখে ঘরগুলো ঠিক করুন।',
+    name_invalid: 'নামটি অক্ষরে লিখুন।',
+    identifier_invalid: 'নম্বরটি এভাবে লিখুন: ২৬২ বা ৭০/১। একাধিক হলে মাঝে কমা দিন।',
+    area_invalid: 'শূন্যের বেশি একটি সংখ্যা লিখুন, যেমন ৬.৫। একক নিচে বেছে নিন।',
+  },
+  compare: 'মিলিয়ে দেখুন',
+  edit: 'তথ্য বদলান',
+  items: {
+    sellerName: 'এখনকার বিক্রেতা',
+    mouza: 'মৌজা',
+    dagNumber: 'দাগ',
+    khatianNumber: 'খতিয়ান',
+    area: 'জমির পরিমাণ',
+  },
+  claimed: 'বলেছেন',
+  inDeed: 'দলিলে',
+  roles: { recipient: 'দলিলের গ্রহীতা', donor: 'দলিলের দাতা', allottee: 'দলিলে যিনি পেয়েছেন', party: 'দলিলের পক্ষরা' },
+  sellerShare: 'বিক্রেতার অংশে {{area}}',
+  statedShare: 'অংশ: {{share}}',
+  viewSource: 'মূল লেখা দেখুন',
+  outcomes: { matches: 'মিলেছে', does_not_match: 'মেলেনি', cannot_tell: 'নিশ্চিত নয়' },
+  verdicts: {
+    matches: 'আপনার দেওয়া {{itemCount, number}}টি তথ্য দলিলের সঙ্গে মিলেছে',
+    does_not_match: '{{itemCount, number}}টি তথ্য দলিলের সঙ্গে মেলেনি',
+    cannot_tell: '{{itemCount, number}}টি তথ্য নিশ্চিত করে বলা যাচ্ছে না',
+  },
+  matchExplanation: 'তবে শুধু দলিলের সঙ্গে মিললেই মালিকানা প্রমাণ হয় না।',
+  matchAction: 'টাকা দেওয়ার আগে নিচের তালিকার সব কটি দেখে নিন।',
+  checklistTitle: 'টাকা দেওয়ার আগে যা দেখবেন',
+  checklistHint: 'এগুলো কোনো দলিল দেখে জানা যায় না',
+  checklist: {
+    latest_khatian: { title: 'সর্বশেষ খতিয়ান', description: 'ভূমি অফিস থেকে তুলে মালিকের নাম, দাগ ও অংশ মিলিয়ে নিন।' },
+    mutation: { title: 'নামজারি', description: 'জমিটি বিক্রেতার নামে নামজারি (খারিজ) হয়েছে কি না, দেখুন।' },
+    tax_receipt: { title: 'খাজনার রসিদ', description: 'চলতি বছরের দাখিলা কার নামে, আর খাজনা বাকি আছে কি না, দেখুন।' },
+    registry_search: {
+      title: 'রেজিস্ট্রি অফিসে তল্লাশি',
+      description: 'এই দলিলের পরে জমিটি বিক্রি, বায়না বা বন্ধক হয়েছে কি না, খোঁজ নিন।',
+    },
+    possession: { title: 'দখল', description: 'নিজে জমিতে যান। কে ভোগ করছেন, পাশের জমির লোকদের জিজ্ঞেস করুন।' },
+    other_heirs: { title: 'অন্য ওয়ারিশ', description: 'ভাইবোন বা অন্য শরিকের অংশ আছে কি না, ওয়ারিশ সনদে দেখুন।' },
+  },
+  shareHeading: 'দলিলের সঙ্গে মিলিয়ে দেখা: {{title}}',
+  disclaimer: 'দলিলটি AI পড়েছে, মূল দলিলের সঙ্গে মিলিয়ে নিন। এটি মালিকানার প্রমাণ বা আইনি পরামর্শ নয়।',
+};

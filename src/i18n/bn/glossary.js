@@ -1,1 +1,21 @@
-export const glossary = {};
+export const glossary = {
+  title: 'দলিলের শব্দের মানে',
+  search: 'শব্দ খুঁজুন',
+  topicLabel: 'বিষয়',
+  topics: {
+    all: 'সব',
+    deed_types: 'দলিল',
+    records: 'জরিপ ও রেকর্ড',
+    people: 'লোকজন',
+    rights: 'মালিকানা ও অধিকার',
+    quantities: 'মাপ ও হিসাব',
+    land_classes: 'জমির শ্রেণি',
+    abbreviations: 'সংক্ষেপ',
+    formulas: 'দলিলের ভাষা',
+  },
+  variants: 'এভাবেও লেখা হয়: {{variants}}',
+  noMatchTitle: 'শব্দটি পাওয়া যায়নি',
+  noMatchMessage: 'বানানটি আবার দেখুন, অথবা শব্দের প্রথম দুই-তিনটি অক্ষর বাংলায় লিখে খুঁজুন।',
+  showAll: 'সব শব্দ দেখুন',
+  disclaimer: 'মানেগুলো AI লিখেছে, কোনো আইনজীবী দেখে দেননি। এগুলো আইনি পরামর্শ নয়।',
+};

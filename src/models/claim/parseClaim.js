@@ -1,7 +1,6 @@
 import { createMatchKey } from '../deed/parsing/foldSpelling.js';
-import { parseDigits } from '../deed/parsing/parseDigits.js';
 import { parseIdentifier } from '../deed/parsing/parseIdentifier.js';
-import { normalizeText } from '../textNormalization.js';
+import { hasErrors, parseNumberInput } from '../numberInput.js';
 
 const CLAIM_TEXT_NAMES = ['sellerName', 'mouza', 'dagNumber', 'khatianNumber', 'area'];
 
@@ -22,7 +21,7 @@ export function parseClaim(claim) {
     dagNumbers: splitList(claim.dagNumber).map(parseIdentifier),
     khatianNumbers: splitList(claim.khatianNumber).map(parseIdentifier),
     survey: claim.survey,
-    area: parseDigits(normalizeText(claim.area)) || null,
+    area: parseNumberInput(claim.area).value,
     areaUnit: claim.areaUnit,
   };
 }
@@ -48,4 +47,8 @@ export function validateClaim(claim) {
   return Object.fromEntries(
     Object.entries(errorCodes).filter(([textName, errorCode]) => errorCode && claim[textName].trim() !== ''),
   );
+}
+
+export function isClaimCheckable(claim) {
+  return !isClaimEmpty(claim) && !hasErrors(validateClaim(claim));
 }

@@ -16,3 +16,8 @@ export function hasAllottees(deedCategory) {
 export function hasConsideration(deedCategory) {
   return !CATEGORIES_WITHOUT_PAYMENT.includes(deedCategory);
 }
+
+/** Returns the category that labels a described deed. An uncertain type must not call anyone a buyer or a seller. */
+export function getCertainCategory({ deedCategory, deedType }) {
+  return deedCategory === null || deedType.isUncertain ? 'other' : deedCategory;
+}

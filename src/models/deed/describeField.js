@@ -66,3 +66,18 @@ export function isAwaitingReview({ status }) {
 export function hasText(describedField) {
   return describedField.text !== '';
 }
+
+/** True when the deed has the field, legible or not. */
+export function isPresent(describedField) {
+  return describedField.status !== 'absent';
+}
+
+/** True for an area or a sum of money whose text gave a number. */
+export function hasAmount({ amountDecimal, amountTaka }) {
+  return typeof (amountDecimal ?? amountTaka) === 'number';
+}
+
+/** Returns the names of the unit standards that converted any of these described fields. */
+export function listStandardNames(describedFields) {
+  return [...new Set(describedFields.map((field) => field.standardName).filter(Boolean))];
+}

@@ -32,6 +32,8 @@ const LIST_NAMES = ['donors', 'recipients', 'lands', 'dags', 'khatians', 'priorD
 /** An entry cannot exist without these: a party's name, a dag's or khatian's number, a clause's quote. */
 export const REQUIRED_FIELD_NAMES = ['name', 'number', 'quote'];
 
+const PATH_INDEX = /\.\d+/g; // the .0 of lands.0.mouza
+
 /** Returns 'transferredArea' for 'lands.0.transferredArea'. */
 export function getFieldName(path) {
   return path.slice(path.lastIndexOf('.') + 1);
@@ -40,6 +42,11 @@ export function getFieldName(path) {
 /** Returns 'lands.0' for 'lands.0.transferredArea'. */
 export function getParentPath(path) {
   return path.split('.').slice(0, -1).join('.');
+}
+
+/** Returns 'lands.dags.number' for 'lands.0.dags.1.number'. */
+export function removePathIndexes(path) {
+  return path.replace(PATH_INDEX, '');
 }
 
 /** @returns {'identifier' | 'area' | 'money' | 'date' | 'count' | 'text'} */

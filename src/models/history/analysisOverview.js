@@ -1,6 +1,7 @@
 import { describeDeed } from '../deed/describeDeed.js';
 import { hasText } from '../deed/describeField.js';
 import { getHeadlineArea } from '../deed/getHeadlineArea.js';
+import { listFieldsToReview } from '../deed/listFieldsToReview.js';
 import { selectLatestDags } from '../deed/selectLatestDags.js';
 
 function createOverviewValue(field) {
@@ -22,7 +23,7 @@ export function getDeedOverview(deed) {
     hasMoreDags: new Set(dagLists.flat().map((dag) => dag.number.identifier)).size > 1,
     mouza: createOverviewValue(deed.lands[rowIndex]?.mouza),
     area: area && { amountDecimal: area.amountDecimal, isUncertain: area.isUncertain, isRegional: area.isRegional },
-    hasUncertainFields: deed.uncertainFields.length > 0,
+    hasFieldsToReview: listFieldsToReview(deed).length > 0,
   };
 }
 

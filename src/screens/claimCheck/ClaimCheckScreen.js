@@ -1,6 +1,22 @@
-import { Screen } from '../../components/Screen.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { useState } from 'react';
+import { DeedProvider } from '../../components/deed/DeedProvider.js';
+import { useDeed } from '../../hooks/useDeed.js';
+import { isClaimCheckable } from '../../models/claim/parseClaim.js';
+import { ClaimForm } from './ClaimForm.js';
+import { ClaimOutcome } from './ClaimOutcome.js';
 
-export function ClaimCheckScreen() {
-  return <Screen header={<ScreenHeader title="ClaimCheck" />} />;
+function ClaimCheck() {
+  const { claim } = useDeed().analysis;
+  const [isEditing, setIsEditing] = useState(claim === null || !isClaimCheckable(claim));
+
+  if (isEditing) return <ClaimForm onSubmit={() => setIsEditing(false)} />;
+  return <ClaimOutcome onEdit={() => setIsEditing(true)} />;
+}
+
+export function ClaimCheckScreen({ route }) {
+  return (
+    <DeedProvider analysisId={route.params.analysisId}>
+      <ClaimCheck />
+    </DeedProvider>
+  );
 }

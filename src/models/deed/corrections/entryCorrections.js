@@ -1,6 +1,6 @@
 import { getAtPath, getFieldName, getParentPath, setAtPath } from '../fieldPaths.js';
 import { createEmptyLand } from '../transcriptSchema.js';
-import { createConfirmedField } from './fieldCorrections.js';
+import { canClearField, clearField, createConfirmedField } from './fieldCorrections.js';
 
 const EDITABLE_LIST_NAMES = ['donors', 'recipients', 'lands', 'dags', 'khatians'];
 
@@ -43,4 +43,11 @@ export function removeEntry(transcript, entryPath) {
   const listPath = getParentPath(entryPath);
   const entries = getIndexedEntries(transcript, listPath).filter((_, index) => `${listPath}.${index}` !== entryPath);
   return setAtPath(transcript, listPath, entries);
+}
+
+/** Removes a value that the deed does not hold. A name or a number takes its party, dag or khatian with it. */
+export function removeField(transcript, fieldPath) {
+  return canClearField(transcript, fieldPath)
+    ? clearField(transcript, fieldPath)
+    : removeEntry(transcript, getParentPath(fieldPath));
 }

@@ -1,5 +1,5 @@
 import { getAtPath, getFieldName, getParentPath, REQUIRED_FIELD_NAMES, setAtPath } from '../fieldPaths.js';
-import { listRepetitionPaths } from './listRepetitionPaths.js';
+import { listRepetitionPaths } from './repetitions.js';
 import { validateFieldText } from './validateFieldText.js';
 
 /** The labels that the user can give a dag or khatian. An empty label names no survey. */
@@ -35,6 +35,11 @@ export function canClearField(transcript, fieldPath) {
 export function clearField(transcript, fieldPath) {
   if (!canClearField(transcript, fieldPath)) throw new RangeError(`fieldPath ${fieldPath} is absent or required`);
   return setAtPath(transcript, fieldPath, null);
+}
+
+/** Returns the survey label of a dag's or khatian's number, or null for any other field. */
+export function getSurveyLabel(transcript, fieldPath) {
+  return getFieldName(fieldPath) === 'number' ? getAtPath(transcript, getParentPath(fieldPath)).surveyLabel : null;
 }
 
 /** numberFieldPath is the path of a dag's or khatian's number, as in 'lands.0.dags.1.number'. */

@@ -1,6 +1,6 @@
-import { getAtPath, getFieldName, getParentPath, setAtPath } from '../fieldPaths.js';
-import { setSurveyLabel } from './fieldCorrections.js';
-import { listRepetitionPaths } from './listRepetitionPaths.js';
+import { getAtPath, setAtPath } from '../fieldPaths.js';
+import { getSurveyLabel, setSurveyLabel } from './fieldCorrections.js';
+import { listRepetitionPaths } from './repetitions.js';
 
 /** Returns the path that a field had before entries were added or removed, or null inside an added entry. */
 function findOriginalPath(transcript, fieldPath) {
@@ -15,11 +15,7 @@ function findOriginalPath(transcript, fieldPath) {
 }
 
 function getReading(transcript, fieldPath) {
-  const hasSurveyLabel = getFieldName(fieldPath) === 'number';
-  return {
-    field: getAtPath(transcript, fieldPath),
-    surveyLabel: hasSurveyLabel ? getAtPath(transcript, getParentPath(fieldPath)).surveyLabel : null,
-  };
+  return { field: getAtPath(transcript, fieldPath), surveyLabel: getSurveyLabel(transcript, fieldPath) };
 }
 
 /** Compares two transcripts, or parts of them, whatever their key order and originalIndex values. */

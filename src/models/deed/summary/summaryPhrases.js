@@ -1,6 +1,8 @@
 import { convertToBanglaDigits, formatMeasurement, formatNumber } from '../../numerals.js';
 import { hasAllottees } from '../categoryRules.js';
 import { hasText } from '../describeField.js';
+import { formatTakaAmount } from '../formatTakaAmount.js';
+import { getHeadlineArea } from '../getHeadlineArea.js';
 import { createMatchKey } from '../parsing/foldSpelling.js';
 import { createTextSegment, createValueSegment, fillTemplate, joinPhrases } from './segments.js';
 import { PHRASES } from './summarySentences.js';
@@ -8,7 +10,6 @@ import { PHRASES } from './summarySentences.js';
 const MAX_LISTED_NAME_COUNT = 3;
 const MAX_LISTED_NUMBER_COUNT = 6;
 const AREA_DECIMAL_PLACE_COUNT = 3;
-const PAISA_DECIMAL_PLACE_COUNT = 2;
 
 /** Keeps one field of each text. Where one repetition is uncertain, that one is kept, so that its mark is shown. */
 export function listDistinctFields(fields) {
@@ -60,15 +61,13 @@ function writeDecimals(area, isTotal) {
   return [createValueSegment(words.filter(Boolean).join(' '), area)];
 }
 
-/** Prefers the sum of the rows, then the stated total, then a single row's area as written. */
-function writeArea({ deedCategory, lands, totalArea, statedTotalArea }) {
-  if (hasAllottees(deedCategory)) return [];
-  const hasSeveralRows = lands.length > 1;
-  if (totalArea) {
-    return writeDecimals({ ...totalArea, fieldPath: hasSeveralRows ? null : totalArea.fieldPaths[0] }, hasSeveralRows);
-  }
-  if (statedTotalArea.amountDecimal !== null) return writeDecimals(statedTotalArea, hasSeveralRows);
-  return lands.length === 1 && lands[0].transferredArea.isRegional ? writeValue(lands[0].transferredArea) : [];
+/** A single row's area in a unit of unknown size is given as written. */
+function writeArea(deed) {
+  const { deedCategory, lands } = deed;
+  const area = getHeadlineArea(deed);
+  if (area) return writeDecimals(area, lands.length > 1);
+  const isWrittenAreaShown = !hasAllottees(deedCategory) && lands.length === 1 && lands[0].transferredArea.isRegional;
+  return isWrittenAreaShown ? writeValue(lands[0].transferredArea) : [];
 }
 
 /** শিমুলতলী মৌজার ৬.৫ শতাংশ জমি. */
@@ -80,7 +79,7 @@ export function writeLand(deed) {
 export function writeMoneySentence(template, moneyField) {
   const { amountTaka } = moneyField;
   if (amountTaka === null) return [];
-  const digits = formatNumber(amountTaka, Number.isInteger(amountTaka) ? 0 : PAISA_DECIMAL_PLACE_COUNT);
+  const digits = formatTakaAmount(amountTaka);
   return fillTemplate(template, { amount: [createValueSegment(`${digits} ${PHRASES.takaUnit}`, moneyField)] });
 }
 

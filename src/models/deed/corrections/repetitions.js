@@ -1,10 +1,12 @@
-import { getAtPath, getFieldKind, listFields, mapFields } from '../fieldPaths.js';
+import { getAtPath, getFieldKind, listFields, mapFields, removePathIndexes } from '../fieldPaths.js';
 
-const PATH_INDEX = /\d+/g; // the 0 of lands.0.mouza
+function canBeRepeated(field, fieldPath) {
+  return Boolean(field?.boundingBox) && getFieldKind(fieldPath) !== 'area';
+}
 
 function getSourceKey(field, fieldPath) {
   const { x, y, width, height } = field.boundingBox;
-  return [fieldPath.replace(PATH_INDEX, ''), field.text, field.pageNumber, x, y, width, height].join('|');
+  return [removePathIndexes(fieldPath), field.text, field.pageNumber, x, y, width, height].join('|');
 }
 
 /**
@@ -13,10 +15,18 @@ function getSourceKey(field, fieldPath) {
  */
 export function listRepetitionPaths(transcript, fieldPath) {
   const field = getAtPath(transcript, fieldPath);
-  if (!field?.boundingBox || getFieldKind(fieldPath) === 'area') return [fieldPath];
+  if (!canBeRepeated(field, fieldPath)) return [fieldPath];
 
   const sourceKey = getSourceKey(field, fieldPath);
   const selectRepetitionPath = (other, otherPath) =>
     other?.boundingBox && getSourceKey(other, otherPath) === sourceKey ? otherPath : null;
   return listFields(mapFields(transcript, selectRepetitionPath)).filter(Boolean);
+}
+
+/** Keeps the first of each set of described fields that are corrected together. */
+export function removeRepetitions(fields) {
+  const keys = fields.map((field) =>
+    canBeRepeated(field, field.fieldPath) ? getSourceKey(field, field.fieldPath) : field.fieldPath,
+  );
+  return fields.filter((_, index) => keys.indexOf(keys[index]) === index);
 }

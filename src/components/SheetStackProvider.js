@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useMemo, useState } from 'react';
+import { SheetModal } from './SheetModal.js';
+
+const SheetStackContext = createContext(null);
+
+/** Returns openSheet(Sheet, props) and replaceSheet(Sheet, props). Each Sheet also receives onClose. */
+export function useSheetStack() {
+  return useContext(SheetStackContext);
+}
+
+/** Shows the top of a screen's stack of sheets. It is hidden while another screen is in front, and then returns. */
+export function SheetStackProvider({ children }) {
+  const isFocused = useIsFocused();
+  const [sheets, setSheets] = useState([]);
+  const actions = useMemo(
+    () => ({
+      openSheet: (Sheet, props) =>
+        // A double tap must not stack the same sheet twice.
+        setSheets((stack) => [...stack.filter((sheet) => sheet.Sheet !== Sheet), { Sheet, props }]),
+      replaceSheet: (Sheet, props) => setSheets((stack) => [...stack.slice(0, -1), { Sheet, props }]),
+    }),
+    [],
+  );
+
+  const topSheet = sheets.at(-1);
+  const closeTopSheet = () => setSheets((stack) => stack.filter((sheet) => sheet !== topSheet));
+
+  return (
+    <SheetStackContext value={actions}>
+      {children}
+      {isFocused && topSheet && (
+        <SheetModal onClose={closeTopSheet}>
+          <topSheet.Sheet {...topSheet.props} onClose={closeTopSheet} />
+        </SheetModal>
+      )}
+    </SheetStackContext>
+  );
+}

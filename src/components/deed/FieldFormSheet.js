@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStorageWrite } from '../../hooks/useStorageWrite.js';
+import { validateFieldText } from '../../models/deed/corrections/validateFieldText.js';
+import { hasText } from '../../models/deed/describeField.js';
+import { BottomSheet } from '../BottomSheet.js';
+import { Button } from '../Button.js';
+import { ButtonRow } from '../ButtonRow.js';
+import { ErrorText } from '../ErrorText.js';
+import { Notice } from '../Notice.js';
+import { useSnackbar } from '../SnackbarProvider.js';
+import { FieldInput } from './FieldInput.js';
+import { FieldSource } from './FieldSource.js';
+import { FieldStatusBadge } from './FieldStatusBadge.js';
+
+/**
+ * Shows a described field's source above an input for it, and closes after onSave({ text, surveyLabel }). The sheet
+ * unmounts while the viewer is open, so onSuspend(draft) must hand the draft back as initialDraft.
+ */
+export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave, onSuspend, onClose, children }) {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const { attemptWrite, writeErrorMessage } = useStorageWrite();
+  const [draft, setDraft] = useState(initialDraft ?? { text: field.text, surveyLabel });
+  const [errorCode, setErrorCode] = useState(null);
+  const [isAskingToSave, setIsAskingToSave] = useState(false);
+
+  const isChanged = draft.text.trim() !== field.text || draft.surveyLabel !== surveyLabel;
+  const saveLabel = hasText(field) && !isChanged ? t('fieldSheet.confirm') : t('common.confirmSave');
+
+  function changeDraft(nextDraft) {
+    setDraft(nextDraft);
+    setErrorCode(null);
+    setIsAskingToSave(false);
+  }
+
+  function saveDraft() {
+    const nextErrorCode = validateFieldText(field.fieldPath, draft.text);
+    setErrorCode(nextErrorCode);
+    setIsAskingToSave(false);
+    if (nextErrorCode || !attemptWrite(() => onSave(draft))) return;
+    onClose();
+    showSnackbar(t('fieldSheet.saved'));
+  }
+
+  function requestClose() {
+    if (isChanged && !isAskingToSave) setIsAskingToSave(true);
+    else onClose();
+  }
+
+  // Errors are in the footer, because the keyboard can leave no room for anything below the input.
+  const footer = (
+    <>
+      {errorCode && <ErrorText message={t(`fieldSheet.errors.${errorCode}`)} />}
+      {writeErrorMessage && <ErrorText message={writeErrorMessage} />}
+      {isAskingToSave && <ErrorText message={t('fieldSheet.unsavedQuestion')} />}
+      <ButtonRow>
+        {isAskingToSave && <Button variant="outlined" label={t('fieldSheet.discard')} onPress={onClose} />}
+        <Button icon="check" label={saveLabel} onPress={saveDraft} />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <BottomSheet title={title} badge={<FieldStatusBadge field={field} />} footer={footer} onClose={requestClose}>
+      <FieldSource field={field} onLeave={() => onSuspend(draft)} />
+      {field.doubtCode && <Notice message={t(`fieldSheet.doubts.${field.doubtCode}`)} />}
+      <FieldInput
+        label={hasText(field) ? t('fieldSheet.correctLabel') : t('fieldSheet.fillLabel')}
+        fieldPath={field.fieldPath}
+        draft={draft}
+        initialSurveyLabel={surveyLabel}
+        hasError={errorCode !== null}
+        onChange={changeDraft}
+      />
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeed } from '../../hooks/useDeed.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { formatFieldValue } from '../../i18n/formatDeedValue.js';
+import { PRIMARY_AREA_UNITS } from '../../models/areaUnits.js';
+import { SURVEY_LABEL_CHOICES } from '../../models/deed/corrections/fieldCorrections.js';
+import { validateFieldText } from '../../models/deed/corrections/validateFieldText.js';
+import { describeField } from '../../models/deed/describeField.js';
+import { getFieldKind } from '../../models/deed/fieldPaths.js';
+import { AppText } from '../AppText.js';
+import { TextField } from '../TextField.js';
+import { LabeledChips } from './LabeledChips.js';
+
+const AMOUNT_KINDS = ['area', 'money'];
+const MAX_SINGLE_LINE_LENGTH = 24;
+
+/** Says how a typed amount is understood, or offers the units that a bare number lacks. */
+function AmountFeedback({ fieldPath, text, onChangeText }) {
+  const { t } = useTranslation();
+  const { analysis } = useDeed();
+  const { decimals } = useSettings();
+
+  const errorCode = validateFieldText(fieldPath, text);
+  if (errorCode === 'area_unit_missing') {
+    const options = PRIMARY_AREA_UNITS.map((unit) => ({ value: unit, label: t(`areaUnits.${unit}`) }));
+    const appendUnit = (unit) => onChangeText(`${text.trim()} ${t(`areaUnits.${unit}`)}`);
+    return <LabeledChips isScrollable label={t('fieldSheet.unit')} options={options} onChange={appendUnit} />;
+  }
+  if (errorCode) return null;
+
+  const field = describeField({ text, extractionStatus: 'user_confirmed' }, fieldPath, analysis.unitStandards);
+  return (
+    <AppText variant="caption" color="secondaryText">
+      {t('fieldSheet.parsedValue', { value: formatFieldValue(field, decimals) })}
+    </AppText>
+  );
+}
+
+/**
+ * Edits draft, which is { text, surveyLabel }. surveyLabel is null except for a dag or khatian; initialSurveyLabel is
+ * its label as the deed writes it.
+ */
+export function FieldInput({ fieldPath, draft, initialSurveyLabel, onChange, ...textFieldProps }) {
+  const { t } = useTranslation();
+  // Decided once, because iOS replaces the native input when multiline changes.
+  const [isMultiline] = useState(draft.text.length > MAX_SINGLE_LINE_LENGTH);
+
+  const kind = getFieldKind(fieldPath);
+  const surveyLabels = [...new Set([initialSurveyLabel, ...SURVEY_LABEL_CHOICES, ''])];
+  const changeText = (text) => onChange({ ...draft, text });
+
+  return (
+    <>
+      <TextField
+        multiline={isMultiline}
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
+        placeholder={kind === 'text' ? undefined : t(`fieldSheet.examples.${kind}`)}
+        value={draft.text}
+        onChangeText={changeText}
+        {...textFieldProps}
+      />
+      {AMOUNT_KINDS.includes(kind) && (
+        <AmountFeedback fieldPath={fieldPath} text={draft.text} onChangeText={changeText} />
+      )}
+      {draft.surveyLabel !== null && (
+        <LabeledChips
+          isScrollable
+          label={t('fieldSheet.survey')}
+          options={surveyLabels.map((value) => ({ value, label: value || t('fieldSheet.noSurvey') }))}
+          value={draft.surveyLabel}
+          onChange={(surveyLabel) => onChange({ ...draft, surveyLabel })}
+        />
+      )}
+    </>
+  );
+}

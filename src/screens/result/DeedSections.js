@@ -1,0 +1,34 @@
+import { memo, useDeferredValue } from 'react';
+import { ClauseSection } from './sections/ClauseSection.js';
+import { DeedHeaderCard } from './sections/DeedHeaderCard.js';
+import { DetailSections } from './sections/DetailSections.js';
+import { LandSection } from './sections/LandSection.js';
+import { MoneySection } from './sections/MoneySection.js';
+import { PartySection } from './sections/PartySection.js';
+import { SummaryCard } from './sections/SummaryCard.js';
+import { TermSection } from './sections/TermSection.js';
+import { WarningList } from './sections/WarningList.js';
+
+export const DeedSections = memo(function DeedSections({ isEditing }) {
+  // The first screenful answers the tap that opens the deed, and the rest follows in an interruptible render.
+  const isFullyRendered = useDeferredValue(true, false);
+
+  return (
+    <>
+      <DeedHeaderCard />
+      <SummaryCard />
+      <WarningList />
+      <PartySection listPath="donors" isEditing={isEditing} />
+      <PartySection listPath="recipients" isEditing={isEditing} />
+      {isFullyRendered && (
+        <>
+          <LandSection isEditing={isEditing} />
+          <MoneySection isEditing={isEditing} />
+          <ClauseSection />
+          <DetailSections isEditing={isEditing} />
+          <TermSection />
+        </>
+      )}
+    </>
+  );
+});
