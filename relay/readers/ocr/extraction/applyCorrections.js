@@ -3,7 +3,7 @@ import { createField, markUncertain } from './createField.js';
 import { listSectionTokens } from './sections/selectSections.js';
 import { parseAmount } from './selectAmount.js';
 import { hasTag, includesTag, joinText } from './tokens/token.js';
-import { splitSentences } from './tokens/tokenRanges.js';
+import { splitBefore, splitSentences } from './tokens/tokenRanges.js';
 import { createWordKey } from './vocabulary/matchVocabulary.js';
 
 const TAG_BY_FIELD_KIND = { identifier: 'number', area: 'area', money: 'money', date: 'date' };
@@ -38,6 +38,15 @@ function listReplacements(sentence) {
   });
 }
 
+/** A note is a sentence, together with a following sentence that only gives the correct value. */
+function splitNotes(tokens) {
+  const isCompletion = (sentence) =>
+    includesTag(sentence, 'corrected') && !includesTag(sentence, 'erroneous', 'replacement');
+  return splitBefore(splitSentences(tokens), (sentence) => !isCompletion(sentence)).map((sentences) =>
+    sentences.flat(),
+  );
+}
+
 function isWrongValue(field, fieldPath, { wrong, listName = '' }) {
   if (!hasTag(wrong, TAG_BY_FIELD_KIND[getFieldKind(fieldPath)]) || !fieldPath.includes(listName)) return false;
   if (!hasTag(wrong, 'area', 'money')) return createWordKey(field.text) === createWordKey(wrong.text);
@@ -50,9 +59,7 @@ function isWrongValue(field, fieldPath, { wrong, listName = '' }) {
  */
 export function applyCorrections(transcript, deed, deedCategory) {
   const noteTokens = listSectionTokens(deed.sections, 'corrections');
-  const replacements = splitSentences(deedCategory === 'correction' ? deed.tokens : noteTokens).flatMap(
-    listReplacements,
-  );
+  const replacements = splitNotes(deedCategory === 'correction' ? deed.tokens : noteTokens).flatMap(listReplacements);
   const correctingSentences = splitSentences(noteTokens).filter((sentence) =>
     includesTag(sentence, 'replacement', 'erroneous', 'corrected'),
   );

@@ -25,13 +25,19 @@ const DEED_SECTION_KINDS = [
 function listTitleLines(tokens) {
   return splitBefore(tokens, (token) => token.breakBefore !== BREAK.none)
     .slice(0, TITLE_LINE_COUNT)
-    .filter((line) => line.length <= MAX_TITLE_TOKEN_COUNT && !line[0].tableRow && !includesTag(line, ...PROSE_TAGS));
+    .filter(
+      (line) =>
+        line.length <= MAX_TITLE_TOKEN_COUNT &&
+        !line[0].tableRow &&
+        !includesTag(line, ...PROSE_TAGS, 'fullStop', 'nonParty') &&
+        !hasTag(line[0], 'itemNumber'),
+    );
 }
 
 /** Returns 'khatian' or 'other' for a page that is titled as another kind of paper, and otherwise null. */
-function findPaperKind({ tokens, sections, frontMatter }) {
+function findPaperKind({ tokens, frontMatter }) {
   if (listTitles(frontMatter).length > 0) return null;
-  const titleTokens = listTitleLines(sections[0].tokens).flat();
+  const titleTokens = listTitleLines(frontMatter).flat();
   const isDeedText = includesTag(tokens, 'schedule', 'boundary', ...ROLE_TAGS);
   if (includesTag(titleTokens, 'otherPaper')) return 'other';
   const hasOwnerColumn = includesTag(tokens, 'owner') && includesTag(tokens, 'share');

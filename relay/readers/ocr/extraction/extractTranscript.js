@@ -11,12 +11,13 @@ import { extractPayments } from './header/extractPayments.js';
 import { extractPriorDeeds } from './header/extractPriorDeeds.js';
 import { extractRegistryOffice } from './header/extractRegistryOffice.js';
 import { extractSheetCount } from './header/extractSheetCount.js';
+import { isCertifiedCopy } from './header/isCertifiedCopy.js';
 import { extractAttorney } from './parties/extractAttorney.js';
 import { extractParties } from './parties/extractParties.js';
 import { findPartyGroups } from './parties/findPartyGroups.js';
 import { extractLands } from './schedule/extractLands.js';
-import { includesTag, joinText } from './tokens/token.js';
-import { tokenizePage } from './tokens/tokenizePage.js';
+import { joinText } from './tokens/token.js';
+import { tokenizePages } from './tokens/tokenizePages.js';
 
 function extractDeed(deed, pageCount) {
   const deedType = extractDeedType(deed);
@@ -24,10 +25,7 @@ function extractDeed(deed, pageCount) {
   const partyGroups = findPartyGroups(deed);
   const transcript = {
     ...createEmptyTranscript('deed', pageCount),
-    isCertifiedCopy: includesTag(
-      [...deed.frontMatter, ...deed.marginTokens, ...deed.sections.at(-1).tokens],
-      'certifiedCopy',
-    ),
+    isCertifiedCopy: isCertifiedCopy(deed),
     deedType,
     deedNumber: extractDeedNumber(deed),
     deedDate: extractDeedDate(deed),
@@ -48,7 +46,7 @@ function extractDeed(deed, pageCount) {
 export function extractTranscript(recognizedPages) {
   const pageCount = recognizedPages.length;
   const legiblePages = recognizedPages.filter((page) => page.isLegible);
-  const { documentKind, deed } = classifyPages(legiblePages.map(tokenizePage));
+  const { documentKind, deed } = classifyPages(tokenizePages(legiblePages));
   if (documentKind === 'deed') return extractDeed(deed, pageCount);
 
   // The pages that could not be read may be a handwritten deed with printed papers behind it.

@@ -45,10 +45,10 @@ function findMeaning(rule, words, keys) {
   if (predicateIndexes.length === 0 || listPhraseIndexes(keys, rule.excluded).length > 0) return undefined;
 
   const subjectIndexLists = rule.subjects.map((phrases) => listPhraseIndexes(keys, phrases));
-  const predicateIndex = predicateIndexes.find((index) =>
+  const governedIndexes = predicateIndexes.filter((index) =>
     subjectIndexLists.every((indexes) => indexes.some((other) => other < index && index - other <= rule.maxDistance)),
   );
-  return predicateIndex === undefined ? undefined : rule[readMood(words, predicateIndex)];
+  return governedIndexes.map((index) => rule[readMood(words, index)]).find(Boolean);
 }
 
 /** Quotes the first sentence that states each common clause, with its meaning in everyday Bangla. */

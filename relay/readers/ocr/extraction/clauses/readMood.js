@@ -1,9 +1,12 @@
 import { isReadClearly } from '../createField.js';
-import { hasTag, isUnknownWord } from '../tokens/token.js';
+import { hasTag } from '../tokens/token.js';
 
 const FUTURE_VERB = /(?:ব|বে|বেন|বেক)$/; // the key of করিবেন
 const NEGATED_VERB = /(?:নি|না)$/; // the key of পাইনি
 const MAX_NEGATION_LENGTH = 3;
+
+/** A negation further from the predicate may belong to another clause. */
+const MAX_NEGATION_DISTANCE = 5;
 
 /** After "না" or "নাই", these show that it is a supposition and not a statement: না দিলে, পাই নাই বলিয়া. */
 const SUPPOSITION = /(?:লে|লেও|বলিযা|মর্মে)$/; // the key of দিলে
@@ -17,9 +20,10 @@ export function readMood(words, startIndex) {
   if (verbIndex === -1) return null;
 
   const [verb, next] = [words[verbIndex], words[verbIndex + 1]];
-  if (hasTag(verb, 'negation') || NEGATED_VERB.test(verb.key))
-    return SUPPOSITION.test(next?.key ?? '') ? null : 'negated';
-  if (hasTag(next, 'negation')) return 'negated';
-  if (isUnknownWord(next) && next.key.length <= MAX_NEGATION_LENGTH && !isReadClearly([next])) return null;
+  if (hasTag(verb, 'negation') && SUPPOSITION.test(next?.key ?? '')) return null;
+  if (hasTag(verb, 'negation') || NEGATED_VERB.test(verb.key) || hasTag(next, 'negation')) {
+    return verbIndex - startIndex <= MAX_NEGATION_DISTANCE ? 'negated' : null;
+  }
+  if (hasTag(next, 'word') && next.key.length <= MAX_NEGATION_LENGTH && !isReadClearly([next])) return null;
   return FUTURE_VERB.test(verb.key) ? 'future' : 'done';
 }

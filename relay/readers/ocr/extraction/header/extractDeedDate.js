@@ -1,45 +1,39 @@
 import { createField, isReadClearly } from '../createField.js';
-import { hasTag, includesTag } from '../tokens/token.js';
+import { hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import { findRunStart, listFollowing, listNeighbors, listPreceding, listTagIndexes } from '../tokens/tokenRanges.js';
 import { listPriorCitations } from './extractPriorDeeds.js';
 
-const LABEL_TOKEN_COUNT = 7;
+const QUALIFIER_TOKEN_COUNT = 4;
+const CALENDAR_TOKEN_COUNT = 9;
 const SENTENCE_TOKEN_COUNT = 16;
-const OTHER_DATE_TAGS = ['personalDetail', 'past', 'future', 'certifiedCopy', 'otherMoney'];
+const OTHER_DATE_TAGS = ['personalDetail', 'past', 'future', 'copy', 'otherMoney'];
 
 const BANGLA_YEAR = /(?:^|\D)1[2-4]\d\d(?:\D|$)/; // the 1385 of 17মাঘ1385
 
-function hasDateLabel(tokens, index) {
-  const labelIndex = findRunStart(tokens, index, (token) => hasTag(token, 'sign', 'dateWord')) - 1;
-  return hasTag(tokens[labelIndex], 'dateLabel') && tokens[labelIndex].caseEnding === '';
-}
+/** Returns what the label before tokens[index] dates: 'execution', 'unspecified' or 'other'. Null means no label. */
+function classifyLabel(tokens, index) {
+  const labelIndex = findRunStart(tokens, index, (token) => hasTag(token, 'sign', 'dateWord', 'conjunction')) - 1;
+  const label = tokens[labelIndex];
+  if (hasTag(label, 'execution') && hasTag(tokens[labelIndex + 1], 'colon')) return 'execution';
+  if (!hasTag(label, 'dateLabel') || label.caseEnding !== '') return null;
 
-function hasExecutionLabel(tokens, index) {
-  const label = tokens.slice(Math.max(0, index - LABEL_TOKEN_COUNT - 3), index);
-  const labelIndex = label.findLastIndex((token) => hasTag(token, 'dateLabel'));
-  const qualifiers = label.slice(Math.max(0, labelIndex - 3), Math.max(0, labelIndex));
-  const isQualified = includesTag(qualifiers, 'execution') || hasTag(qualifiers.at(-1), 'deed', 'deedType');
-  return (
-    isQualified ||
-    (hasTag(label.at(-1), 'colon') &&
-      hasTag(
-        label.findLast((token) => !hasTag(token, 'sign')),
-        'execution',
-      ))
-  );
+  const qualifiers = isContinuation(label) ? listPreceding(tokens, labelIndex, QUALIFIER_TOKEN_COUNT - 1) : [];
+  if (includesTag(qualifiers, 'otherMoney', 'copy')) return 'other';
+  if (includesTag(qualifiers, 'execution') || hasTag(qualifiers.at(-1), 'deed', 'deedType')) return 'execution';
+  return hasTag(qualifiers.at(-1), 'registry') || qualifiers.at(-1)?.key.endsWith('ের') ? 'other' : 'unspecified';
 }
 
 function isInExecutionSentence(tokens, index) {
   const sentence = listNeighbors(tokens, index, SENTENCE_TOKEN_COUNT);
-  const isToday = includesTag(listPreceding(tokens, index, LABEL_TOKEN_COUNT), 'today');
+  const isToday = includesTag(listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT + 2), 'today');
   return isToday || (includesTag(sentence, 'execution', 'signature') && includesTag(sentence, 'thisDeed'));
 }
 
-/** Where the deed gives one day in both calendars, returns the index of the Gregorian date. */
-function findGregorianIndex(tokens, index) {
-  if (!BANGLA_YEAR.test(tokens[index].key)) return index;
-  const offset = tokens.slice(index + 1, index + LABEL_TOKEN_COUNT + 2).findIndex((token) => hasTag(token, 'date'));
-  return offset === -1 ? index : index + 1 + offset;
+/** Where the deed gives one day in both calendars, returns the Gregorian date. */
+function findGregorianDate(tokens, index) {
+  const isGregorian = (token) => hasTag(token, 'date') && !BANGLA_YEAR.test(token.key);
+  if (!BANGLA_YEAR.test(tokens[index].key)) return tokens[index];
+  return tokens.slice(index, index + CALENDAR_TOKEN_COUNT).find(isGregorian) ?? tokens[index];
 }
 
 /** Returns the date of execution: never a birth, an earlier deed, a deadline, the stamp's sale or a copy's issue. */
@@ -49,22 +43,24 @@ export function extractDeedDate(deed) {
   const indexes = listTagIndexes(tokens, 'date').filter(
     (index) =>
       !citedDates.has(tokens[index]) &&
-      !includesTag(listPreceding(tokens, index, 4), ...OTHER_DATE_TAGS) &&
+      !includesTag(listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT), ...OTHER_DATE_TAGS) &&
+      !includesTag(listPreceding(tokens, index, CALENDAR_TOKEN_COUNT), 'copy') &&
       !includesTag(listFollowing(tokens, index, 2), 'future'),
   );
 
-  const frontMatterTokens = new Set(frontMatter);
+  const hasExecutionLabel = (index) => classifyLabel(tokens, index) === 'execution';
+  const isInFrontMatter = (index) => frontMatter.includes(tokens[index]);
   const statedIndex =
-    indexes.find((index) => hasExecutionLabel(tokens, index)) ??
+    listTagIndexes(tokens, 'date').find((index) => hasExecutionLabel(index) && !citedDates.has(tokens[index])) ??
     indexes.find((index) => isInExecutionSentence(tokens, index)) ??
-    indexes.find((index) => frontMatterTokens.has(tokens[index]) && hasDateLabel(tokens, index));
+    indexes.find((index) => isInFrontMatter(index) && classifyLabel(tokens, index) === 'unspecified');
   const likelyIndex =
     statedIndex ??
-    listTagIndexes(tokens, 'number').find((index) => hasDateLabel(tokens, index) && hasExecutionLabel(tokens, index)) ??
-    indexes.find((index) => frontMatterTokens.has(tokens[index]) || hasDateLabel(tokens, index));
+    listTagIndexes(tokens, 'number').find(hasExecutionLabel) ??
+    indexes.find((index) => isInFrontMatter(index) || classifyLabel(tokens, index) === 'unspecified');
   if (likelyIndex === undefined) return null;
 
-  const date = tokens[findGregorianIndex(tokens, likelyIndex)];
+  const date = findGregorianDate(tokens, likelyIndex);
   const isRepeated = indexes.some((index) => tokens[index] !== date && tokens[index].key === date.key);
   return createField([date], statedIndex !== undefined && (isReadClearly([date]) || isRepeated));
 }

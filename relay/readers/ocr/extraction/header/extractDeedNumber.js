@@ -57,5 +57,9 @@ export function extractDeedNumber(deed) {
   const selected = clearNumbers[0] ?? numbers[0];
   const isRepeated = numbers.some((number) => number !== selected && number.key === selected.key);
   const isContradicted = clearNumbers.some((number) => number.key !== selected.key);
-  return createField([selected], (clearNumbers.length > 0 || isRepeated) && !isContradicted);
+  // ২৩৪৮/০৭ is deed ২৩৪৮ of the year 2007.
+  return createField(
+    [{ ...selected, text: selected.text.split('/')[0] }],
+    (clearNumbers.length > 0 || isRepeated) && !isContradicted,
+  );
 }

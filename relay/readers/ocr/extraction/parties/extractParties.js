@@ -1,7 +1,11 @@
 import { createField, markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
+import { hasTag } from '../tokens/token.js';
 import { readAddress, readRelation } from './readPersonDetails.js';
 import { readShare } from './readShare.js';
+
+const MAX_LIST_MARK_DISTANCE = 5;
+const FIRST_ITEM_KEYS = ['1', '01', 'ক'];
 
 /** "উভয়ের পিতা" or "সর্ব সাং" after the last person of a list also describes those before. */
 function readOwnOrJointDetail(persons, index, readDetail) {
@@ -9,12 +13,21 @@ function readOwnOrJointDetail(persons, index, readDetail) {
   return ownDetail ?? laterDetails.find((detail) => detail?.isJoint);
 }
 
-function createParties(group, deed) {
-  const persons = group.persons.filter((person, index) => index === 0 || person.representation === null);
+/** A later person with no list number or "এবং" may stand under a heading that OCR has lost. */
+function isListed({ precedingTokens, name }, firstPerson) {
+  const introduction = precedingTokens.slice(-MAX_LIST_MARK_DISTANCE);
+  if (name[0].tableRow) return firstPerson.name[0].tableRow !== undefined;
+  const itemNumber = introduction.findLast((token) => hasTag(token, 'itemNumber', 'conjunction', 'numberSign'));
+  return itemNumber !== undefined && !FIRST_ITEM_KEYS.includes(itemNumber.key);
+}
+
+function createParties(group, deed, isRoleInDoubt) {
+  const persons = group.persons.filter((person) => person.representation === null);
   return persons.map((person, index) => {
+    const name = createNameField(person.name, deed);
     const relation = readOwnOrJointDetail(persons, index, readRelation);
     return {
-      name: createNameField(person.name, deed),
+      name: isRoleInDoubt || (index > 0 && !isListed(person, persons[0])) ? markUncertain(name) : name,
       relation: relation ? createNameField(relation.name, deed, relation.label) : null,
       address: createField(readOwnOrJointDetail(persons, index, readAddress)?.tokens ?? []),
       share: readShare(person, deed),
@@ -22,18 +35,19 @@ function createParties(group, deed) {
   });
 }
 
-/** In a sale, "১ম পক্ষ" alone may be either side, so the names are uncertain unless some side has a stated role. */
+/**
+ * Returns the donors and recipients. A name is uncertain when its role is: when the other side was not found, when the
+ * role was not read, or in a sale that has only "১ম পক্ষ" and "২য় পক্ষ", either of which may be the buyer.
+ */
 export function extractParties(deed, partyGroups, deedCategory) {
+  const hasOneSide = new Set(partyGroups.map((group) => group.role)).size === 1;
   const hasOnlyOrdinals = deedCategory === 'sale' && partyGroups.every((group) => !group.isRoleStated);
   const [donors, recipients] = ['donor', 'recipient'].map((role) =>
     partyGroups
       .filter((group) => group.role === role)
-      .flatMap((group) => {
-        const isRoleInDoubt = !group.isRoleStated && (hasOnlyOrdinals || !group.ordinal);
-        return createParties(group, deed).map((party) =>
-          isRoleInDoubt ? { ...party, name: markUncertain(party.name) } : party,
-        );
-      }),
+      .flatMap((group) =>
+        createParties(group, deed, hasOneSide || hasOnlyOrdinals || (!group.isRoleStated && !group.ordinal)),
+      ),
   );
   return { donors, recipients };
 }

@@ -1,11 +1,13 @@
 import { comparePersonNames } from '../../../../../src/models/claim/compareNames.js';
-import { listSectionTokens } from '../sections/selectSections.js';
-import { hasTag, joinText } from '../tokens/token.js';
+import { countLeadingSections } from '../sections/selectSections.js';
+import { hasTag, includesTag, joinText } from '../tokens/token.js';
 import { splitBefore } from '../tokens/tokenRanges.js';
-import { groupParties, listPersons } from './groupParties.js';
+import { groupParties, hasMarker } from './groupParties.js';
 
 /** Witnesses, writers, neighbours and earlier owners are named in the other sections. */
-const PARTY_SECTION_KINDS = ['preamble', 'summary', 'totalArea', 'payment', 'parties'];
+const PARTY_SECTION_KINDS = ['preamble', 'summary', 'totalArea', 'payment', 'parties', 'unknownPersons'];
+const PRONOUN_TAG_BY_ROLE = { donor: 'firstPerson', recipient: 'secondPerson' };
+const MAX_PRONOUN_DISTANCE = 3;
 const OPPOSITE_ROLES = { donor: 'recipient', recipient: 'donor' };
 
 /** A side with only an ordinal has the role that the other side lacks. With none stated, ১ম পক্ষ is the donor. */
@@ -50,14 +52,24 @@ function selectIntroductions(groups, tokens) {
   return introductions;
 }
 
-/** Where OCR has lost the role in one "... নাম ও ঠিকানা" heading, it is the role that no other heading has. */
-function findUnreadGroups(groups, sections) {
-  const roles = new Set(groups.map((group) => group.role));
-  const isBesideParties = (index) =>
-    [sections[index - 1], sections[index + 1]].some((section) => section?.kind === 'parties');
-  const section = sections.find(({ kind }, index) => kind === 'unknownPersons' && isBesideParties(index));
-  if (roles.size !== 1 || !section) return [];
-  return [{ role: OPPOSITE_ROLES[groups[0].role], isRoleStated: false, persons: listPersons(section.body) }];
+/**
+ * Gives a role that no marker has given to persons who have none: to "আমি" as the donor and "আপনি" as the recipient,
+ * or else, as a guess, to the first such persons, whose heading OCR may have lost.
+ */
+function fillMissingRoles(groups, unmarkedGroups) {
+  const isIntroducedBy = ({ persons }, ...tags) =>
+    includesTag(persons[0].precedingTokens.slice(-MAX_PRONOUN_DISTANCE), ...tags);
+  const names = groups.flatMap(({ persons }) => persons.map((person) => joinText(person.name)));
+  const candidates = unmarkedGroups.filter(({ persons }) => !names.includes(joinText(persons[0].name)));
+  const filledGroups = [...groups];
+  for (const [role, pronounTag] of Object.entries(PRONOUN_TAG_BY_ROLE)) {
+    if (groups.some((group) => group.role === role)) continue;
+    const statedIndex = candidates.findIndex((group) => isIntroducedBy(group, pronounTag));
+    if (statedIndex === -1 && (filledGroups.length === 0 || candidates.length === 0)) continue;
+    const [group] = candidates.splice(Math.max(0, statedIndex), 1);
+    filledGroups.push({ ...group, role, isRoleStated: statedIndex !== -1 });
+  }
+  return filledGroups;
 }
 
 /**
@@ -65,8 +77,16 @@ function findUnreadGroups(groups, sections) {
  * @returns {{ role: 'donor' | 'recipient', isRoleStated: boolean, ordinal?: object, persons: object[] }[]}
  */
 export function findPartyGroups({ sections, tokens }) {
-  const sectionRuns = splitBefore(sections, ({ kind }) => !PARTY_SECTION_KINDS.includes(kind));
-  const allGroups = sectionRuns.flatMap((run) => groupParties(listSectionTokens(run, ...PARTY_SECTION_KINDS)));
-  const groups = assignRoles(selectIntroductions(allGroups, tokens));
-  return [...groups, ...findUnreadGroups(groups, sections)];
+  const leadingCount = countLeadingSections(sections);
+  const isPartySection = (section) =>
+    PARTY_SECTION_KINDS.includes(section.kind) || sections.indexOf(section) < leadingCount;
+  const groups = splitBefore(
+    sections,
+    (section) => !isPartySection(section) || section.kind === 'unknownPersons',
+  ).flatMap((run) => groupParties(run.filter(isPartySection).flatMap((section) => section.tokens)));
+  const markedGroups = assignRoles(selectIntroductions(groups.filter(hasMarker), tokens));
+  return fillMissingRoles(
+    markedGroups,
+    groups.filter((group) => !hasMarker(group)),
+  );
 }

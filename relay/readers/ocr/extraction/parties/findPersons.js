@@ -1,17 +1,23 @@
 import { BREAK, hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd, findRunStart, isSentenceStart, skipTags, trimSigns } from '../tokens/tokenRanges.js';
+import { isNameKey } from '../vocabulary/matchVocabulary.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
-const MAX_NAME_TOKEN_COUNT = 16;
+const MAX_NAME_WORD_COUNT = 10;
 const DETAIL_LABEL_TAGS = [...RELATION_TAGS, ...ADDRESS_TAGS, 'mother', 'personalDetail', 'share'];
+const VALUE_LABEL_TAGS = [...DETAIL_LABEL_TAGS, 'office', 'mouza', 'nonParty'];
 const NON_NAME_TAGS = [
   ...[...DETAIL_LABEL_TAGS, ...ROLE_TAGS, ...PROSE_TAGS, 'nameLabel', 'functionWord', 'conjunction', 'kinship', 'deed'],
   ...['addressee', 'attorney', 'representative', 'signature', 'notApplicable', 'numberSign', 'description', 'nonParty'],
-  ...['dateLabel', 'office', 'mouza', 'land', 'photo', 'ditto', 'thisDeed', 'today'],
+  ...['dateLabel', 'office', 'mouza', 'land', 'photo', 'ditto', 'headingWord', 'powerDeed', 'thisDeed', 'today'],
 ];
 
 function isNameWord(token) {
   return hasTag(token, 'word') && !hasTag(token, ...NON_NAME_TAGS);
+}
+
+function isKnownNameWord(token) {
+  return isNameKey(token.key) && token.key.length > 1;
 }
 
 /** A sign belongs to a name where it closes an abbreviation, as in মোঃ or এ. কে., or joins two words, as in আল-আমিন. */
@@ -39,11 +45,7 @@ function findLabel(tokens, index) {
   const [owner, label] = [tokens[labelIndex - 1], tokens[labelIndex]];
   if (!hasTag(label, 'nameLabel'))
     return tokens[index].breakBefore === BREAK.paragraph && labelIndex === index - 1 ? undefined : label;
-  return isContinuation(label) &&
-    hasTag(owner, ...DETAIL_LABEL_TAGS, 'office', 'mouza', 'nonParty') &&
-    owner.caseEnding !== ''
-    ? owner
-    : label;
+  return isContinuation(label) && hasTag(owner, ...VALUE_LABEL_TAGS) && owner.caseEnding !== '' ? owner : label;
 }
 
 /** Returns the first token after a name, past signs and a bracket such as (৪৫) or (নাবালক). */
@@ -54,35 +56,50 @@ function findNextLabel(tokens, endIndex) {
   return tokens[skipTags(tokens, endIndex + Math.max(0, bracketLength), 'sign', 'jointly')];
 }
 
-function isPersonName(tokens, startIndex, endIndex) {
-  const label = findLabel(tokens, startIndex);
-  if (
-    endIndex - startIndex > MAX_NAME_TOKEN_COUNT ||
-    hasTag(label, ...DETAIL_LABEL_TAGS.filter((tag) => tag !== 'address'), 'office', 'mouza', 'nonParty')
-  )
-    return false;
+/** True after a heading, a role or a list number. */
+function isEntryStart(tokens, index) {
+  const isInHeading = (token) => hasTag(token, 'sign', 'address', 'description', 'nameLabel', 'conjunction', 'kinship');
+  const previous = tokens[findRunStart(tokens, index, isInHeading) - 1];
+  return (
+    previous === undefined || hasTag(previous, 'itemNumber', 'addressee', 'attorney', 'representative', ...ROLE_TAGS)
+  );
+}
 
-  const name = tokens.slice(startIndex, endIndex);
-  if (name.every((token) => token.key.length <= 2)) return false;
-  if (hasTag(label, 'nameLabel') && label.caseEnding === '') return true;
+/** True after "নাম ও ঠিকানা:", where a name comes before the address. */
+function isNameAndAddressLabel(tokens, index) {
+  const labelIndex = findRunStart(tokens, index, (token) => hasTag(token, 'sign')) - 1;
+  const nameIndex =
+    findRunStart(tokens, labelIndex, (token) => hasTag(token, 'sign', 'conjunction', 'headingWord')) - 1;
+  return hasTag(tokens[labelIndex], 'address') && hasTag(tokens[nameIndex], 'nameLabel');
+}
+
+/** True for the father in "মৃত রহিম উদ্দিনের পুত্র". */
+function isParentName(tokens, endIndex) {
+  const isGenitive = tokens[endIndex - 1].key.endsWith('র') && hasTag(tokens[endIndex], 'kinship');
+  return isGenitive || (tokens[endIndex]?.key === 'এর' && hasTag(tokens[endIndex + 1], 'kinship'));
+}
+
+function isPersonName(tokens, { startIndex, endIndex }, previousPerson) {
+  const words = tokens.slice(startIndex, endIndex).filter((token) => hasTag(token, 'word'));
+  const label = findLabel(tokens, startIndex);
+  const isOtherValue = hasTag(label, ...VALUE_LABEL_TAGS) && !isNameAndAddressLabel(tokens, startIndex);
+  const isWellFormed = words.length <= MAX_NAME_WORD_COUNT && words.some((word) => word.key.length > 2);
+  if (isOtherValue || !isWellFormed || isParentName(tokens, endIndex)) return false;
 
   const nextLabel = findNextLabel(tokens, endIndex);
-  const previous =
-    tokens[
-      findRunStart(tokens, startIndex, (token) =>
-        hasTag(token, 'sign', 'address', 'description', 'nameLabel', 'conjunction'),
-      ) - 1
-    ];
-  const isEntryStart = hasTag(previous, 'itemNumber', 'addressee', 'attorney', ...ROLE_TAGS);
-  if (hasTag(label, 'address') && !isEntryStart) return false;
   if (hasTag(nextLabel, ...RELATION_TAGS)) return ['', 'র'].includes(nextLabel.caseEnding);
-  if (includesTag(name, 'organization'))
-    return isEntryStart || hasTag(previous, 'verb') || isSentenceStart(tokens, startIndex);
-  return (
-    isEntryStart &&
-    (includesTag(name, 'honorific', 'unnamedOthers') ||
-      hasTag(nextLabel, ...DETAIL_LABEL_TAGS, 'itemNumber', 'conjunction'))
-  );
+
+  const isLabelled = hasTag(label, 'nameLabel') && label.caseEnding === '';
+  if (words.some((word) => hasTag(word, 'organization') && word !== words[0])) {
+    return (
+      isLabelled || isEntryStart(tokens, startIndex) || hasTag(label, 'verb') || isSentenceStart(tokens, startIndex)
+    );
+  }
+  const isDescribed = hasTag(nextLabel, ...DETAIL_LABEL_TAGS);
+  const hasKnownWords = words.filter(isKnownNameWord).length > words.length / 3;
+  if (isLabelled) return isDescribed || words.some(isKnownNameWord);
+  const isListed = previousPerson?.endIndex === startIndex - 1 && hasTag(label, 'comma', 'conjunction');
+  return hasKnownWords && (isListed || isEntryStart(tokens, startIndex) || (isDescribed && hasTag(label, 'kinship')));
 }
 
 /**
@@ -95,7 +112,7 @@ export function findPersons(tokens) {
   let startIndex = 0;
   while (startIndex < tokens.length) {
     const endIndex = findNameEnd(tokens, startIndex);
-    if (endIndex > startIndex && isPersonName(tokens, startIndex, endIndex)) {
+    if (endIndex > startIndex && isPersonName(tokens, { startIndex, endIndex }, persons.at(-1))) {
       persons.push({ name: trimSigns(tokens.slice(startIndex, endIndex)), startIndex, endIndex });
     }
     startIndex = Math.max(endIndex, startIndex + 1);

@@ -1,4 +1,5 @@
 import { hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
+import { findRunEnd } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS } from '../vocabulary/tagGroups.js';
 import { findPersons } from './findPersons.js';
 import { findRoleMarkers } from './findRoleMarkers.js';
@@ -7,7 +8,7 @@ const MAX_DETAIL_TOKEN_COUNT = 130;
 const MAX_INTRODUCTION_TOKEN_COUNT = 12;
 
 function findRepresentation(introduction) {
-  if (includesTag(introduction, 'attorney')) return 'attorney';
+  if (includesTag(introduction, 'attorney', 'powerDeed')) return 'attorney';
   return includesTag(introduction, 'representative') ? 'representative' : null;
 }
 
@@ -18,7 +19,12 @@ function listEntries(tokens) {
   );
   return entries.map((entry, index) => {
     const precedingTokens = tokens.slice(entries[index - 1]?.endIndex ?? 0, entry.startIndex);
-    const detailEnd = Math.min(entries[index + 1]?.startIndex ?? Infinity, entry.endIndex + MAX_DETAIL_TOKEN_COUNT);
+    const maxEnd = Math.min(entries[index + 1]?.startIndex ?? Infinity, entry.endIndex + MAX_DETAIL_TOKEN_COUNT);
+    const detailEnd = findRunEnd(
+      tokens,
+      entry.endIndex,
+      (token, tokenIndex) => tokenIndex < maxEnd && !hasTag(token, 'verb', 'narrativeOpening'),
+    );
     return {
       ...entry,
       precedingTokens,
@@ -30,8 +36,8 @@ function listEntries(tokens) {
   });
 }
 
-export function listPersons(tokens) {
-  return listEntries(tokens).filter((entry) => entry.name);
+export function hasMarker({ role, ordinal }) {
+  return role !== null || ordinal !== undefined;
 }
 
 function isListInterrupted({ precedingTokens }) {
@@ -46,29 +52,33 @@ function isLeadingMarker(nextEntry) {
 }
 
 /**
- * Gives persons their role markers. A marker labels the persons before it when they have none yet ("...... প্রথম পক্ষ",
- * "অতঃপর দাতা বলিয়া অভিহিত"), and otherwise the persons after it.
+ * Groups persons under their role markers. A marker labels the persons before it when they have none yet ("......
+ * প্রথম পক্ষ", "অতঃপর দাতা বলিয়া অভিহিত"), and otherwise the persons after it. A group may be left with no marker.
  * @returns {{ role: string | null, ordinal: object | undefined, persons: object[] }[]}
  */
 export function groupParties(tokens) {
   const entries = listEntries(tokens);
   const groups = [];
   let openGroup = null;
-  let unlabelledPersons = [];
   entries.forEach((entry, index) => {
     if (entry.name) {
-      if (isListInterrupted(entry)) [openGroup, unlabelledPersons] = [null, []];
-      (openGroup?.persons ?? unlabelledPersons).push(entry);
+      if (openGroup === null || isListInterrupted(entry)) {
+        openGroup = { role: null, persons: [] };
+        groups.push(openGroup);
+      }
+      openGroup.persons.push(entry);
       return;
     }
-    const { role, ordinal } = entry;
-    if (!entry.isHeading && unlabelledPersons.length > 0 && entry.precedingTokens.length <= MAX_DETAIL_TOKEN_COUNT) {
-      groups.push({ role, ordinal, persons: unlabelledPersons });
+    const { role, ordinal, isHeading, precedingTokens } = entry;
+    const isAfterUnmarkedGroup =
+      openGroup !== null && !hasMarker(openGroup) && precedingTokens.length <= MAX_DETAIL_TOKEN_COUNT;
+    if (isAfterUnmarkedGroup && !isHeading) {
+      Object.assign(openGroup, { role, ordinal });
+      openGroup = null;
     } else if (isLeadingMarker(entries[index + 1])) {
       openGroup = { role, ordinal, persons: [] };
       groups.push(openGroup);
     }
-    unlabelledPersons = [];
   });
   return groups;
 }

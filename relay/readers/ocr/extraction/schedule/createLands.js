@@ -32,7 +32,10 @@ function createLand({ facts, whole, transferred, isTransferInDoubt }, previousLa
   if (land.mouza?.text !== previousLand.mouza?.text && previousLand.mouza) {
     return { ...land, jlNo: listFacts(facts, 'jlNo').at(-1)?.field ?? null };
   }
-  return land.khatians.length > 0 ? land : { ...land, khatians: previousLand.khatians };
+  if (land.khatians.length === 0) land.khatians = previousLand.khatians;
+  // An allotment of "উক্ত দাগের দক্ষিণাংশ" names no dag of its own.
+  if (land.dags.length === 0 && land.allottee) land.dags = previousLand.dags;
+  return land;
 }
 
 /** Turns rows into the transcript's lands. A place or khatian given only after the rows holds for all of them. */

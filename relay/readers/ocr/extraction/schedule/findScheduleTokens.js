@@ -1,4 +1,4 @@
-import { BREAK, includesTag } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag } from '../tokens/token.js';
 import { splitBefore } from '../tokens/tokenRanges.js';
 
 /** Headings that may stand inside a schedule: a plot's boundaries, its area or price, or the party it is allotted to. */
@@ -23,21 +23,33 @@ function listHeadedTokens(sections) {
   return tokens;
 }
 
-/** Without a heading, a schedule is a table of dags, or a paragraph outside the history that describes land in full. */
+function isLandLine(paragraph) {
+  return (
+    includesTag(paragraph, 'mouza', 'khatian', 'dag', 'area') &&
+    (!includesTag(paragraph, 'verb') || hasTag(paragraph[0], 'district', 'mouza'))
+  );
+}
+
+/**
+ * Without a heading, a schedule is a run of lines that list a dag and its area and tell no story, or else a paragraph
+ * outside the history that describes land in full.
+ */
 function listUnheadedTokens(sections) {
-  for (const { kind, tokens } of sections) {
-    const paragraphs = splitBefore(tokens, (token) => token.breakBefore === BREAK.paragraph);
-    const index = paragraphs.findIndex((paragraph) => {
-      const requiredTags = paragraph[0].tableRow ? ['dag', 'area'] : ['mouza', 'khatian', 'dag', 'area'];
-      return (kind !== 'history' || paragraph[0].tableRow) && requiredTags.every((tag) => includesTag(paragraph, tag));
-    });
-    if (index === -1) continue;
-    if (!paragraphs[index][0].tableRow) return paragraphs[index];
-    return paragraphs
-      .filter((paragraph, otherIndex) => otherIndex === index - 1 || (otherIndex >= index && paragraph[0].tableRow))
-      .flat();
-  }
-  return [];
+  const splitParagraphs = (section) => splitBefore(section.tokens, (token) => token.breakBefore === BREAK.paragraph);
+  const paragraphs = sections.flatMap(splitParagraphs);
+  const listings = splitBefore(paragraphs, (paragraph, _, run) => isLandLine(paragraph) !== isLandLine(run[0]))
+    .filter((run) => isLandLine(run[0]))
+    .map((run) => run.flat());
+  const descriptions = sections
+    .filter((section) => section.kind !== 'history')
+    .flatMap(splitParagraphs)
+    .filter(
+      (paragraph) =>
+        includesTag(paragraph, 'mouza') && includesTag(paragraph, 'khatian') && !includesTag(paragraph, 'past'),
+    );
+  return (
+    [...listings, ...descriptions].find((tokens) => includesTag(tokens, 'dag') && includesTag(tokens, 'area')) ?? []
+  );
 }
 
 /** Returns the tokens of the schedule of land, or none when the pages hold no schedule. */

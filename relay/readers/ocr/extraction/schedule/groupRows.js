@@ -25,7 +25,9 @@ function assignAreas(facts) {
   const isRowTotal = (area, index) =>
     area.isTotal && index > 0 && !rowAreas[index - 1].isWhole && !rowAreas[index - 1].isTotal;
   const stated =
-    rowAreas.find((area, index) => area.isTransferred && !isRowTotal(area, index)) ?? rowAreas.find(isPart);
+    rowAreas.find((area, index) => area.isTransferred && !isRowTotal(area, index)) ??
+    rowAreas.find(isPart) ??
+    rowAreas.find((area, index) => area.isReceived && !isRowTotal(area, index));
   const unlabelled = rowAreas.filter((area, index) => !area.isWhole && !isRowTotal(area, index));
   const transferred = stated ?? unlabelled.at(-1);
 

@@ -38,7 +38,14 @@ function listNounSurveys(tokens, nounIndex) {
   const line = listPreceding(tokens, nounIndex);
   const firstValueIndex = line.findIndex((token) => hasTag(token, 'khatian', 'dag'));
   const lineLabel = firstValueIndex === -1 ? line : line.slice(0, firstValueIndex);
-  return includesTag(lineLabel, 'surveyWord') ? listSurveys(lineLabel).slice(-1) : [];
+  const isOwnCell =
+    tokens[nounIndex].tableRow &&
+    hasTag(
+      lineLabel.findLast((token) => hasTag(token, 'word')),
+      ...SURVEY_TAGS,
+    ) &&
+    !isContinuation(line[firstValueIndex] ?? tokens[nounIndex]);
+  return isOwnCell || includesTag(lineLabel, 'surveyWord') ? listSurveys(lineLabel).slice(-1) : [];
 }
 
 /** Splits a list into items of one number. A survey in brackets, or after নং at the list's end, follows its number. */

@@ -1,3 +1,4 @@
+import { sumAreas } from '../../../../../src/models/deed/parsing/areaStatements.js';
 import { parseAmount } from '../selectAmount.js';
 import { listFacts } from './groupRows.js';
 
@@ -26,7 +27,11 @@ function isRepetition(row, earlierRows) {
     hasKind(row, 'khatian') &&
     row.transferred &&
     !earlierRows.some((other) => isSameArea(other.transferred, row.transferred));
-  return !dags[0]?.token.tableRow && !hasOwnKhatian && dags.every((dag) => earlierNumbers.includes(dag.field.text));
+  return (
+    !(dags[0]?.token.tableRow && hasKind(row, 'area')) &&
+    !hasOwnKhatian &&
+    dags.every((dag) => earlierNumbers.includes(dag.field.text))
+  );
 }
 
 /** In "১২ দাগে ১০ শতক, ১৩ দাগে ২০ শতক, একুনে ৩০ শতকের কাতে ৮ শতক", one area is transferred out of several dags. */
@@ -41,6 +46,18 @@ function isPooledInto(row, previous) {
   );
 }
 
+/** Where a schedule gives only each dag's area, and no other figure than their sum, the dags may pass whole. */
+function transferWholePlots(rows) {
+  const plotRows = rows.filter((row) => hasKind(row, 'dag') && hasKind(row, 'area'));
+  if (!plotRows.every(({ transferred, whole }) => !transferred && whole && !whole.hasPart)) return rows;
+
+  const sum = sumAreas(plotRows.map((row) => parseAmount(row.whole.token).value));
+  if (rows.some(({ transferred }) => transferred && parseAmount(transferred.token).value !== sum)) return rows;
+  return rows.map((row) =>
+    plotRows.includes(row) ? { ...row, transferred: row.whole, whole: undefined, isTransferInDoubt: true } : row,
+  );
+}
+
 /**
  * Reduces rows to those with a transferred area of their own.
  * @returns {{ rows: object[], totals: object[] }} totals are the areas that restate the sum of the rows.
@@ -48,7 +65,7 @@ function isPooledInto(row, previous) {
 export function mergeRows(groupedRows) {
   const rows = [];
   const totals = [];
-  for (const groupedRow of groupedRows) {
+  for (const groupedRow of transferWholePlots(groupedRows)) {
     let row = groupedRow;
     totals.push(...row.totals);
     while (rows.length > 0 && isPooledInto(groupedRow, rows.at(-1))) {

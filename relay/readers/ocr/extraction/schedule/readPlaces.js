@@ -22,7 +22,11 @@ function readNameAfter(tokens, startIndex) {
       !token.hasSpaceBefore &&
       isPlaceWord(tokens[index + 1]) &&
       !tokens[index + 1].hasSpaceBefore;
-    return (isPlaceWord(token) || isHyphen) && (index === startIndex || isContinuation(token));
+    // গ্রাম with no value after it ends a name: নয়া গ্রাম.
+    const isLastWord =
+      hasTag(token, 'address') &&
+      (hasTag(tokens[index + 1], 'comma', 'fullStop') || !isContinuation(tokens[index + 1]));
+    return (isPlaceWord(token) || isHyphen || isLastWord) && (index === startIndex || isContinuation(token));
   };
   return tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInName));
 }

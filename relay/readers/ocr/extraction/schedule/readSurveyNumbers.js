@@ -30,12 +30,13 @@ function findListEnd(tokens, startIndex) {
 }
 
 /** True for the noun of "১২৪৯ দাগে" or "৪৮ নং খতিয়ান", and false where the noun has a list of its own after it. */
-function isLabelAfterList(tokens, nounIndex, list) {
+function isLabelAfterList(tokens, nounIndex, list, hasLabelBefore) {
   const noun = tokens[nounIndex];
   const ending = [...list.slice(list.findLastIndex((token) => hasTag(token, 'number')) + 1), noun];
   if (!hasTag(noun, 'word') || !ending.every(isContinuation) || includesTag(ending, 'comma')) return false;
-  if (includesTag(ending, 'numberSign')) return true;
+  if (includesTag(ending, 'numberSign', 'counter')) return true;
   if (!hasTag(noun, ...NOUN_TAGS) || hasTag(tokens[nounIndex + 1], 'numberSign', 'colon')) return false;
+  if (!hasLabelBefore && includesTag(list.slice(0, -ending.length), ...SURVEY_TAGS)) return true;
   return (
     noun.caseEnding !== '' ||
     !hasTag(tokens[skipTags(tokens, nounIndex + 1, ...SURVEY_TAGS, 'sign')], 'number') ||
@@ -90,7 +91,7 @@ export function readSurveyNumbers(tokens) {
     const before = tokens[startIndex - 1];
     const isNominative = before?.caseEnding === '' || hasTag(list[0], 'numberSign');
     const hasLabelBefore = hasTag(before, ...NOUN_TAGS) && isNominative && startIndex - 1 !== usedNounIndex;
-    const hasLabelAfter = isLabelAfterList(tokens, endIndex, list);
+    const hasLabelAfter = isLabelAfterList(tokens, endIndex, list, hasLabelBefore);
     let splitIndex = hasLabelBefore ? endIndex : startIndex;
     if (hasLabelBefore && hasLabelAfter) splitIndex = startIndex + findSplitIndex(list, before);
 

@@ -4,12 +4,13 @@ const PARTY_DETAIL_TAGS = ['nameLabel', 'address', 'description'];
 
 /**
  * The first rule that a heading satisfies gives its section's kind. A heading needs one tag from each list of
- * `required`. A heading that runs into its text, with no colon or line end, also needs one tag of `runIn`.
+ * `required`. A heading that runs into its text, with no colon or line end, also needs one tag of `runIn`. A rule
+ * with `isNumbered` needs an item number: an unnumbered দাতার স্বাক্ষর may stand on every sheet, inside any section.
  */
 export const HEADING_RULES = [
   { kind: 'shares', required: [['apportionment']] },
   { kind: 'affidavit', required: [['affidavit']] },
-  { kind: 'signatures', required: [['nonParty']] },
+  { kind: 'signatures', required: [['nonParty']], excluded: ['office'] },
   { kind: 'attachments', required: [['attachment']], runIn: ['schedule', 'description'] },
   { kind: 'corrections', required: [['correction']] },
   { kind: 'map', required: [['map']] },
@@ -22,7 +23,7 @@ export const HEADING_RULES = [
   { kind: 'schedule', required: [['land', 'dag'], ['description']] },
   { kind: 'schedule', required: [ROLE_TAGS, ['land', 'share']], runIn: [] },
   { kind: 'parties', required: [ROLE_TAGS, ['address']], excluded: ['attorney', 'representative'] },
-  { kind: 'signatures', required: [['signature']], runIn: ROLE_TAGS },
+  { kind: 'signatures', required: [['signature']], runIn: ROLE_TAGS, isNumbered: true },
   { kind: 'attorney', required: [['attorney', 'representative']], excluded: ['recipient'], runIn: PARTY_DETAIL_TAGS },
   { kind: 'attorney', required: [['representative']], runIn: PARTY_DETAIL_TAGS },
   { kind: 'parties', required: [ROLE_TAGS], runIn: PARTY_DETAIL_TAGS },
@@ -36,5 +37,5 @@ export const HEADING_RULES = [
 /** A heading may hold these besides the tags that the rules name. */
 export const HEADING_FILLER_TAGS = [
   ...['headingWord', 'titleWord', 'deed', 'conjunction', 'restatement', 'nameLabel', 'dateLabel', 'inDigits'],
-  ...['inWords', 'received', 'total', 'execution', 'slash', 'comma', 'openBracket', 'closeBracket'],
+  ...['inWords', 'received', 'wholePlot', 'total', 'execution', 'slash', 'comma', 'openBracket', 'closeBracket'],
 ];

@@ -35,12 +35,19 @@ function readClosedHeading(tokens, startIndex, isNumbered) {
 
   const heading = tokens.slice(startIndex, endIndex);
   const isSentenceEnd = includesTag(heading, 'fullStop') && !isNumbered && heading[0].breakBefore !== BREAK.paragraph;
-  const words = heading.filter((token) => hasTag(token, 'word'));
+  // A remark in brackets may be any text: তফসিল (প্রথম পক্ষ পাইলেন).
+  const title = heading.slice(
+    0,
+    findRunEnd(heading, 1, (token) => !hasTag(token, 'openBracket')),
+  );
+  const words = (hasTag(heading.at(-1), 'closeBracket') ? title : heading).filter(
+    (token) => !hasTag(token, 'sign', 'number', 'itemNumber'),
+  );
   const otherWordCount = words.filter((token) => !hasTag(token, ...HEADING_TAGS)).length;
   const maxOtherWordCount = Math.max(MAX_OTHER_WORD_COUNT, isNumbered ? words.length / 2 : 0);
-  if (isSentenceEnd || otherWordCount > maxOtherWordCount || includesTag(heading, ...PROSE_TAGS, ...VALUE_TAGS))
+  if (isSentenceEnd || otherWordCount > maxOtherWordCount || includesTag(words, ...PROSE_TAGS, ...VALUE_TAGS))
     return null;
-  const rule = findRule(heading, false);
+  const rule = findRule(words, false) ?? findRule(heading, false);
   return rule && (isNumbered || !rule.isNumbered) ? { kind: rule.kind, heading } : null;
 }
 
@@ -54,7 +61,8 @@ function readRunInHeading(tokens, startIndex, isNumbered) {
   );
   const heading = tokens.slice(startIndex, endIndex);
   const rule = findRule(heading, true);
-  if (!rule || heading.findLast((token) => hasTag(token, 'word')).caseEnding !== '') return null;
+  if (!rule || (rule.isNumbered && !isNumbered) || heading.findLast((token) => hasTag(token, 'word')).caseEnding !== '')
+    return null;
 
   const isConfirmedByKind = {
     schedule: includesTag(tokens.slice(endIndex, endIndex + 3), 'district', 'upazila', 'mouza'),

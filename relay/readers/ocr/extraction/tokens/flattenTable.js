@@ -1,35 +1,9 @@
-import { ROLE_TAGS } from '../vocabulary/tagGroups.js';
-import { BREAK, hasTag, includesTag, isUnknownWord } from './token.js';
+import { ROLE_TAGS, SURVEY_TAGS } from '../vocabulary/tagGroups.js';
+import { hasLabelColumn, isHeaderRow, isLabelCell, listColumnHeads } from './tableLabels.js';
+import { BREAK, hasTag } from './token.js';
+import { trimSigns } from './tokenRanges.js';
 
-const COLUMN_LABEL_TAGS = [
-  ...['deed', 'register', 'numberSign', 'dateLabel', 'nature', 'office', 'price', 'advance', 'description'],
-  ...['nameLabel', 'father', 'husband', 'mother', 'address', 'personalDetail', 'share', ...ROLE_TAGS],
-  ...['district', 'upazila', 'otherPlace', 'mouza', 'jlNo', 'khatian', 'dag', 'otherNumbered', 'classLabel'],
-  ...['survey', 'relativeSurvey', 'mutation', 'surveyWord', 'land', 'quantity', 'total', 'transferred', 'received'],
-  ...['unit', 'direction', 'boundary', 'allotment', 'inDigits', 'inWords', 'erroneous', 'corrected'],
-];
 const COLON = { text: ':', key: '', tags: ['sign', 'colon'], caseEnding: '', words: [], breakBefore: BREAK.none };
-
-/** True for a cell that holds a label and no value. */
-function isLabelCell({ tokens }) {
-  const hasValueAfterColon = tokens.some((token, index) => hasTag(tokens[index - 1], 'colon') && isUnknownWord(token));
-  const words = tokens.filter((token) => hasTag(token, 'word'));
-  return (
-    includesTag(tokens, ...COLUMN_LABEL_TAGS) &&
-    !includesTag(tokens, 'number', 'numberWord') &&
-    !hasValueAfterColon &&
-    words.filter(isUnknownWord).length <= words.length / 2
-  );
-}
-
-export function isHeaderRow(row) {
-  const cells = row.filter((cell) => cell.tokens.length > 0);
-  const labelCount = cells.filter(isLabelCell).length;
-  const hasClearNumber = cells.some(({ tokens }) =>
-    tokens.some((token) => hasTag(token, 'number') && !token.words[0].isUncertain),
-  );
-  return labelCount >= 2 && labelCount > cells.length / 2 && !hasClearNumber;
-}
 
 function startWithBreak(tokens, breakBefore) {
   return tokens.map((token, index) => (index === 0 ? { ...token, breakBefore } : token));
@@ -58,31 +32,55 @@ function flattenPlainRow(row) {
   return startWithBreak(tokens, BREAK.paragraph);
 }
 
-/** The মোট of a total row joins the label of each of its values. */
+/** Under "বিক্রীত জমি" split into একর and শতক, the cells form one amount with one label. */
+function flattenCell(cell, previousCell, headerRows, rowLabel) {
+  const headerCells = headerRows.map((headerRow) => findCell(headerRow, cell.columnIndex));
+  const unit = trimSigns(headerCells[1]?.tokens ?? []);
+  if (unit.length !== 1 || !hasTag(unit[0], 'areaUnit') || !hasTag(cell.tokens.at(-1), 'number')) {
+    return joinLabelAndValue(
+      [...rowLabel, ...headerCells.flatMap((headerCell) => headerCell?.tokens ?? [])],
+      cell.tokens,
+    );
+  }
+  const amount = [...cell.tokens, { ...unit[0], words: [], hasSpaceBefore: true, breakBefore: BREAK.none }];
+  const isContinued =
+    hasTag(previousCell?.tokens.at(-1), 'number') &&
+    findCell(headerRows[0], previousCell.columnIndex) === headerCells[0];
+  return isContinued
+    ? startWithBreak(amount, BREAK.none)
+    : joinLabelAndValue([...rowLabel, ...(headerCells[0]?.tokens ?? [])], amount);
+}
+
+/** The মোট of a total row joins the label of each of its values. A cell that spans the table is a subheading. */
 function flattenRecord(row, headerRows) {
   const cells = row.filter((cell) => cell.tokens.length > 0);
-  const totalCell = cells.slice(0, -1).find(({ tokens }, index) => index === 0 && includesTag(tokens, 'total'));
-  const totalLabel = totalCell
-    ? [{ ...totalCell.tokens.find((token) => hasTag(token, 'total')), tags: ['word', 'total', 'totalRow'] }]
-    : [];
-  const tokens = cells
-    .filter((cell) => cell !== totalCell)
-    .flatMap((cell) => {
-      const header = headerRows.flatMap((headerRow) => findCell(headerRow, cell.columnIndex)?.tokens ?? []);
-      const isFullWidth = cells.length === 1 && cell.columnSpan > 1;
-      return joinLabelAndValue(isFullWidth ? [] : [...totalLabel, ...header], cell.tokens);
-    });
+  if (cells.length === 1 && cells[0].columnSpan > 1) return startWithBreak(cells[0].tokens, BREAK.paragraph);
+
+  const totalWord = cells[0]?.tokens.find((token) => hasTag(token, 'total'));
+  const rowLabel = totalWord ? [{ ...totalWord, tags: [...totalWord.tags, 'totalRow'] }] : [];
+  const valueCells = cells.slice(rowLabel.length);
+  const tokens = valueCells.flatMap((cell, index) => flattenCell(cell, valueCells[index - 1], headerRows, rowLabel));
   return startWithBreak(tokens, BREAK.paragraph).map((token) => ({ ...token, tableRow: row }));
+}
+
+function transposeRows(rows) {
+  return rows[0].map((head) =>
+    rows.map((row, columnIndex) => ({
+      tokens: findCell(row, head.columnIndex)?.tokens ?? [],
+      columnIndex,
+      columnSpan: 1,
+    })),
+  );
 }
 
 /** Parties side by side read column by column. A first column with no role holds the labels of the rows. */
 function flattenPartyColumns([headerRow, ...rows], roleCells) {
-  const hasLabelColumn = !roleCells.includes(headerRow[0]);
+  const hasRowLabels = !roleCells.includes(headerRow[0]);
   return roleCells.flatMap(({ tokens, columnIndex }) => [
     ...startWithBreak([...tokens, COLON], BREAK.paragraph),
     ...rows.flatMap((row) => {
       const value = findCell(row, columnIndex)?.tokens ?? [];
-      return startWithBreak(joinLabelAndValue(hasLabelColumn ? row[0].tokens : [], value), BREAK.paragraph);
+      return startWithBreak(joinLabelAndValue(hasRowLabels ? row[0].tokens : [], value), BREAK.paragraph);
     }),
   ]);
 }
@@ -92,8 +90,13 @@ function flattenPartyColumns([headerRow, ...rows], roleCells) {
  * @param {{ tokens: object[], columnIndex: number, columnSpan: number }[][]} rows
  */
 export function flattenTable(rows) {
-  const roleCells = (rows[0] ?? []).filter((cell) => includesTag(cell.tokens, ...ROLE_TAGS) && isLabelCell(cell));
-  if (roleCells.length >= 2 && roleCells.length >= rows[0].length - 1) return flattenPartyColumns(rows, roleCells);
+  const roleCells = listColumnHeads(rows, ROLE_TAGS);
+  if (roleCells.length > 0) return flattenPartyColumns(rows, roleCells);
+  if (listColumnHeads(rows, SURVEY_TAGS).length > 0) {
+    const [headerRow, ...records] = transposeRows(rows);
+    return records.flatMap((row) => flattenRecord(row, [headerRow]));
+  }
+  if (hasLabelColumn(rows)) return rows.flatMap(flattenPlainRow);
 
   let headerRows = [];
   return rows.flatMap((row, index) => {

@@ -1,5 +1,5 @@
 import { hasTag, includesTag, isContinuation, isUnknownWord, mergeTokens, replaceGroups } from './token.js';
-import { findRunEnd, skipTags } from './tokenRanges.js';
+import { findRunEnd, findRunStart, skipTags } from './tokenRanges.js';
 
 const MAX_BRACKET_TOKEN_COUNT = 18;
 const MAX_TOKEN_COUNT_BEFORE_WORDS = 4;
@@ -84,9 +84,19 @@ function isIdentifier(tokens, index) {
   return isLabelled && hasTag(tokens[index], 'number') && !hasTag(tokens[index + 1], 'unit');
 }
 
+/** "মং ৮৫০০০", or "পণমূল্য: টাকা ৮৫০০০". */
+function hasMoneyPrefix(tokens, index) {
+  const labelIndex = findRunStart(tokens, index, (token) => hasTag(token, 'colon', 'dot', 'moneyUnit')) - 1;
+  return (
+    hasTag(tokens[index], 'number') &&
+    (hasTag(tokens[labelIndex], 'sumPrefix') || (labelIndex < index - 1 && hasTag(tokens[labelIndex], 'price')))
+  );
+}
+
 function readAmount(tokens, startIndex) {
   let endIndex = skipQuantity(tokens, startIndex);
-  const kind = getAmountKind(tokens.slice(startIndex, endIndex));
+  const kind =
+    getAmountKind(tokens.slice(startIndex, endIndex)) ?? (hasMoneyPrefix(tokens, startIndex) ? 'money' : null);
   if (kind === null || isIdentifier(tokens, startIndex)) return null;
 
   for (;;) {
@@ -97,7 +107,8 @@ function readAmount(tokens, startIndex) {
     if (nextKind !== kind && !(kind === 'shareAmount' && nextKind === 'area')) break;
     endIndex = nextEnd;
   }
-  return { token: mergeTokens(tokens.slice(startIndex, endIndex), [kind]), endIndex };
+  const parts = tokens.slice(startIndex, endIndex).map((token) => ({ ...token, text: token.amountText ?? token.text }));
+  return { token: mergeTokens(parts, [kind]), endIndex };
 }
 
 /** Merges each amount, with its digits, words and units, into one token tagged 'area', 'money' or 'shareAmount'. */

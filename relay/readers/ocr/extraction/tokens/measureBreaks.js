@@ -3,6 +3,9 @@ import { BREAK } from './token.js';
 /** A line that had room for the next word within this part of the longest line was ended by the writer. */
 const FULL_LINE_RATIO = 0.88;
 
+/** On a page of short lines, even the longest is not full. */
+const MIN_FULL_LINE_CHARACTER_COUNT = 60;
+
 /** Justified text stretches a space to about two characters. */
 const MIN_COLUMN_GAP_CHARACTER_COUNT = 4;
 
@@ -29,7 +32,8 @@ export function measurePage(lines) {
   const characterWidths = lines
     .flatMap((line) => line.words.map((word) => word.boundingBox[axis.size] / word.text.length))
     .sort((left, right) => left - right);
-  return { axis, fullLength, characterWidth: characterWidths[Math.floor(characterWidths.length / 2)] };
+  const characterWidth = characterWidths[Math.floor(characterWidths.length / 2)];
+  return { axis, characterWidth, fullLength: Math.max(fullLength, characterWidth * MIN_FULL_LINE_CHARACTER_COUNT) };
 }
 
 export function measureLineBreak(previousLine, line, { axis, fullLength }) {

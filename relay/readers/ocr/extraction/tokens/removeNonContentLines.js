@@ -1,16 +1,19 @@
-import { createWordKey } from '../vocabulary/matchVocabulary.js';
+import { foldSpelling } from '../../../../../src/models/deed/parsing/foldSpelling.js';
 
 const EDGE_LINE_COUNT = 5;
 
 /** OCR turns a signature or an ornament into words that it has no confidence in. */
 const MAX_NOISE_CONFIDENCE = 50;
 
-/** Each pattern matches the key of a whole line at the top or the foot of a page. */
+/** Each pattern matches the folded text of a whole line at the top or the foot of a page. */
 const EDGE_LINE_PATTERNS = {
-  stampTitle: /জুডিসিযাল.{0,14}$/, // নন-জুডিশিয়াল স্ট্যাম্প
-  stampSerial: /^\D{0,3}\d{7}(?!\d).{0,12}$/, // খঘ ৫৮৩০৪১৭
-  pageNumber: /^(?:.{0,14}(?:পাতা|পুস্ঠা|ফর্দ|page)(?:নং|নম্বর)?(?:\d|of){1,5}|\d{1,2}(?:\D{1,3}(?:পাতা|পুস্ঠা|ফর্দ))?)$/, // পাতা - ২
-  continuationNote: /^(?:চলমান|(?:পরের|অপর|পরবর্তি)(?:পাতা|পুস্ঠা|ফর্দ)).{0,12}$/, // পরের ফর্দে দ্রষ্টব্য
+  stampTitle: /জুডিসিয়াল.{0,14}$/, // নন-জুডিশিয়াল স্ট্যাম্প
+  stampSerial: /^[ক-হ]{1,2} ?\d{7}(?: .{0,12})?$/, // খঘ ৫৮৩০৪১৭
+  labelledPageNumber:
+    /^(?!.*মোট)\D{0,18}(?:পাতা|পৃস্ঠা|ফর্দ|page)(?: নং| নম্বর)?[\s:ঃ–—-]*\d\d?(?: ?(?:\/|of) ?\d\d?)?\)?$/, // পাতা - ২
+  ordinalPageNumber: /^\(?\d\d?[^\d\s]{1,3} (?:পাতা|পৃস্ঠা|ফর্দ)\)?$/, // ২য় পাতা
+  barePageNumber: /^[\s([–—-]*\d\d?[\s)\]–—-]*$/, // — ২ —
+  continuationNote: /^\(?(?:চলমান|(?:পরের|অপর|পরবর্তি) (?:পাতা|পৃস্ঠা|ফর্দ)).{0,14}$/, // (পরের ফর্দে দ্রষ্টব্য)
 };
 
 function isNoise({ words }) {
@@ -18,8 +21,8 @@ function isNoise({ words }) {
 }
 
 function isHeaderOrFooter({ words }) {
-  const key = createWordKey(words.map((word) => word.text).join(' '));
-  return Object.values(EDGE_LINE_PATTERNS).some((pattern) => pattern.test(key));
+  const text = foldSpelling(words.map((word) => word.text).join(' '));
+  return Object.values(EDGE_LINE_PATTERNS).some((pattern) => pattern.test(text));
 }
 
 /** Removes stamp text, page numbers and noise, which would otherwise interrupt a section that spans two pages. */

@@ -1,8 +1,10 @@
 import { NUMBER_WORD_TYPES, tokenizeAmount } from '../../../../../src/models/deed/parsing/tokenizeAmount.js';
-import { findExactMatch, findTolerantMatch, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
-import { hasTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
+import { findMisreadAmountWord, findMisreadLabel } from '../vocabulary/matchMisreadWords.js';
+import { findExactMatch, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
+import { hasTag, includesTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
 
 const TAG_BY_UNIT = { taka: 'moneyUnit', paisa: 'moneyUnit', ana: 'shareUnit', til: 'shareUnit', percent: 'shareUnit' };
+const MAX_AMOUNT_TOKEN_COUNT = 10;
 const LABEL_ENDING_KEYS = ['নং', 'নম্বর', 'নাম'];
 
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
@@ -43,6 +45,20 @@ function createGroup(tokens, startIndex, { endIndex, tags, caseEnding = '' }) {
   return { token: { ...mergeTokens(tokens.slice(startIndex, endIndex), ['word', ...tags]), caseEnding }, endIndex };
 }
 
+/** A misread number word or unit gets its spelling as amountText, because the amount is parsed from its text. */
+function tagMisreadWord(tokens, index) {
+  const token = tokens[index];
+  const isAfterNumber = includesTag(tokens.slice(Math.max(0, index - MAX_AMOUNT_TOKEN_COUNT), index), 'number');
+  const amountWord = isAfterNumber ? findMisreadAmountWord(token.key) : null;
+  if (amountWord) return { ...token, amountText: amountWord, tags: ['word', ...listAmountTags(amountWord)] };
+
+  const label = findMisreadLabel(token.key, {
+    isLabelPosition: isInLabelPosition(tokens, index),
+    isUncertain: token.words[0].isUncertain,
+  });
+  return label ? { ...token, tags: ['word', 'misread', ...label.tags], caseEnding: label.caseEnding } : token;
+}
+
 function readTaggedWord(tokens, index) {
   const token = tokens[index];
   if (token.text === '%') return createGroup(tokens, index, { endIndex: index + 1, tags: listAmountTags('%') });
@@ -59,10 +75,9 @@ function readTaggedWord(tokens, index) {
     return createGroup(tokens, index, { endIndex: index + 1, tags: ['verb', ...(phrase?.tags ?? [])] });
   }
 
-  const amountTags = listAmountTags(token.text);
-  const match =
-    phrase ?? (amountTags.length > 0 ? null : findTolerantMatch(token.key, isInLabelPosition(tokens, index)));
-  return createGroup(tokens, index, { ...match, endIndex: index + 1, tags: [...amountTags, ...(match?.tags ?? [])] });
+  const tags = [...listAmountTags(token.text), ...(phrase?.tags ?? [])];
+  if (tags.length > 0) return createGroup(tokens, index, { ...phrase, endIndex: index + 1, tags });
+  return { token: tagMisreadWord(tokens, index), endIndex: index + 1 };
 }
 
 /** Adds the vocabulary's tags to each word, and merges the words of a phrase into one token. */

@@ -8,6 +8,7 @@
  * @property {object[]} words The recognized words that hold the token, each with its pageNumber.
  * @property {boolean} hasSpaceBefore
  * @property {number} breakBefore One of BREAK.
+ * @property {string} [amountText] The spelling of the number word or unit that text misreads.
  * @property {object} [tableRow] Identifies the row, for a token under a table's column headers.
  */
 

@@ -18,6 +18,7 @@ const NUMBER = /(?:(?<![\p{L}\p{M}.])\.)?\p{Nd}+(?:[.,/-]\p{Nd}+)*(?:\/[ক-ঘ]
 const LETTERS = /(?:(?!ঃ)[\p{L}\p{M}]|\u200c|\u200d)+/u; // নাম in নামঃ
 const MONEY_SIGN = /\/[-=–—]|৳/u; // the /- of ৫০০/-
 const LEXEME = new RegExp(`(${NUMBER.source})|(${LETTERS.source})|(${MONEY_SIGN.source})|\\S`, 'gu');
+const MIXED_SCRIPTS = /[০-৯][0-9a-z]|[0-9a-z][০-৯]/i; // 8১৯
 const JOINED_WORD = new RegExp(`^(.{2,}?)((?:${JOINED_WORD_ENDINGS.join('|')}).*)$`); // দাগ and নং in দাগনং
 
 function splitJoinedWord(text) {
@@ -35,7 +36,8 @@ function readLexemes([text, number, letters, moneySign]) {
 }
 
 /** Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. Quotes and specks give none. */
-export function tokenizeWord(word, breakBefore) {
+export function tokenizeWord(recognizedWord, breakBefore) {
+  const word = MIXED_SCRIPTS.test(recognizedWord.text) ? { ...recognizedWord, isUncertain: true } : recognizedWord;
   return [...word.text.matchAll(LEXEME)].flatMap(readLexemes).map((lexeme, index) => ({
     ...lexeme,
     caseEnding: '',

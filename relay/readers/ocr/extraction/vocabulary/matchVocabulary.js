@@ -1,12 +1,7 @@
-import { distance } from 'fastest-levenshtein';
 import { createMatchKey } from '../../../../../src/models/deed/parsing/foldSpelling.js';
 import { LABEL_SPELLINGS } from './labelSpellings.js';
 import { NAME_WORDS } from './nameWords.js';
-import { CASE_ENDINGS, NOMINATIVE_ENDINGS, WORD_SPELLINGS } from './wordSpellings.js';
-
-/** The lengths from which a label tolerates one edit and two. Shorter labels have real words as neighbours. */
-const MIN_LENGTH_BY_EDIT = [6, 11];
-const MIN_SUSPECT_LENGTH_BY_EDIT = [3, 7];
+import { CASE_ENDINGS, NOMINATIVE_ENDINGS, UNINFLECTED_TAGS, WORD_SPELLINGS } from './wordSpellings.js';
 
 /** Signs that OCR confuses or drops. */
 const FOLDED_SIGNS = { ঋ: 'খ', 'ৌ': 'ো', 'ৃ': 'ু', '়': '' };
@@ -35,18 +30,13 @@ function indexTagsByKey(spellingsByTag) {
 
 const TAGS_BY_KEY = indexTagsByKey({ ...LABEL_SPELLINGS, ...WORD_SPELLINGS });
 const NAME_KEYS = new Set(NAME_WORDS.map(createWordKey));
-const LABELS = [...indexTagsByKey(LABEL_SPELLINGS).keys()].map((key) => ({
-  key,
-  maxEditCount: countAllowedEdits(key, false),
-  maxSuspectEditCount: countAllowedEdits(key, true),
-}));
 const KEY_PREFIXES = new Set([...TAGS_BY_KEY.keys()].flatMap((key) => [...key].map((_, end) => key.slice(0, end))));
 const ENDINGS = NOMINATIVE_ENDINGS.flatMap((nominativeEnding) =>
   CASE_ENDINGS.map((caseEnding) => ({ key: createWordKey(nominativeEnding + caseEnding), caseEnding })),
 ).sort((left, right) => left.key.length - right.key.length);
 
 /** A stem of one or two letters is too short to carry an ending: মে + র is not the month. */
-function listStems(key) {
+export function listStems(key) {
   return ENDINGS.filter((ending) => key.endsWith(ending.key))
     .map((ending) => ({ stem: key.slice(0, key.length - ending.key.length), caseEnding: ending.caseEnding }))
     .filter(({ stem }) => stem === key || stem.length > 2);
@@ -60,30 +50,13 @@ export function isVocabularyPrefix(key) {
 /** @returns {{ tags: string[], stem: string, caseEnding: string } | null} */
 export function findExactMatch(key) {
   const match = listStems(key).find(({ stem }) => TAGS_BY_KEY.has(stem));
-  return match ? { ...match, tags: TAGS_BY_KEY.get(match.stem) } : null;
+  if (!match) return null;
+  const tags = TAGS_BY_KEY.get(match.stem);
+  const isFalseInflection =
+    match.stem !== key && (isNameKey(key) || tags.some((tag) => UNINFLECTED_TAGS.includes(tag)));
+  return isFalseInflection ? null : { ...match, tags };
 }
 
-function countAllowedEdits(labelKey, isSuspect) {
-  const minLengths = isSuspect ? MIN_SUSPECT_LENGTH_BY_EDIT : MIN_LENGTH_BY_EDIT;
-  return minLengths.filter((minLength) => labelKey.length >= minLength).length;
-}
-
-/**
- * As findExactMatch, for a label with misread letters. isSuspect allows more of them, for a word
- * that stands where a label would. A known name is never a label.
- */
-export function findTolerantMatch(key, isSuspect) {
-  if (NAME_KEYS.has(key)) return null;
-  let best = null;
-  for (const { stem, caseEnding } of listStems(key)) {
-    for (const label of LABELS) {
-      const maxEditCount = isSuspect ? label.maxSuspectEditCount : label.maxEditCount;
-      if (maxEditCount === 0 || Math.abs(stem.length - label.key.length) > maxEditCount) continue;
-      const editCount = distance(stem, label.key);
-      if (editCount <= maxEditCount && editCount < (best?.editCount ?? Infinity)) {
-        best = { editCount, stem: label.key, caseEnding, tags: TAGS_BY_KEY.get(label.key) };
-      }
-    }
-  }
-  return best;
+export function isNameKey(key) {
+  return NAME_KEYS.has(key);
 }

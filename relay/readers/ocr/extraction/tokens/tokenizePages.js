@@ -1,15 +1,16 @@
 import { applyLabelUnits } from './applyLabelUnits.js';
 import { findUnruledTables } from './findUnruledTables.js';
-import { flattenTable, isHeaderRow } from './flattenTable.js';
+import { flattenTable } from './flattenTable.js';
 import { groupAmounts } from './groupAmounts.js';
 import { groupDates } from './groupDates.js';
 import { groupItemNumbers } from './groupItemNumbers.js';
 import { measureLineBreak, measurePage, measureWordBreak } from './measureBreaks.js';
 import { removeNonContentLines } from './removeNonContentLines.js';
+import { isHeaderRow } from './tableLabels.js';
 import { tagWords } from './tagWords.js';
 import { BREAK } from './token.js';
 import { tokenizeWord } from './tokenizeWord.js';
-import { splitBefore } from './tokenRanges.js';
+import { findRunEnd, splitBefore } from './tokenRanges.js';
 
 /** Without pageMetrics every line is a wrap: in a cell or the margin, lines are too short to show a paragraph's end. */
 function measureBreak(lines, lineIndex, wordIndex, pageMetrics) {
@@ -42,9 +43,7 @@ function groupValues(tokens) {
   return groupAmounts(applyLabelUnits(groupDates(groupItemNumbers(tokens))));
 }
 
-/** Turns a RecognizedPage into tagged tokens in reading order, with dates and amounts as single tokens. */
-export function tokenizePage({ pageNumber, blocks: recognizedBlocks, marginLines }) {
-  const contentBlocks = removeNonContentLines(recognizedBlocks);
+function tokenizePage({ pageNumber, blocks: contentBlocks, marginLines }) {
   const pageMetrics = measurePage(contentBlocks.filter((block) => block.kind === 'line'));
   const blocks = findUnruledTables(contentBlocks, pageMetrics, (row) => isHeaderRow(tokenizeRow(row, pageNumber)));
 
@@ -55,4 +54,32 @@ export function tokenizePage({ pageNumber, blocks: recognizedBlocks, marginLines
       : tokenizeLines(group, pageNumber, pageMetrics),
   );
   return { tokens: groupValues(tokens), marginTokens: groupValues(tokenizeLines(marginLines, pageNumber)) };
+}
+
+function countColumns({ rows }) {
+  return Math.max(...rows.flat().map((cell) => cell.columnIndex + cell.columnSpan));
+}
+
+/** Repeats the headers of a table that ends one page above its rows at the top of the next. */
+function repeatTableHeaders(page, previousPage) {
+  const [table, previousTable] = [page.blocks[0], previousPage?.blocks.at(-1)];
+  if (table?.kind !== 'table' || previousTable?.kind !== 'table' || countColumns(table) !== countColumns(previousTable))
+    return page;
+
+  const isHeader = (row) => isHeaderRow(tokenizeRow(row, page.pageNumber));
+  if (isHeader(table.rows[0])) return page;
+  const headerRows = previousTable.rows.slice(0, findRunEnd(previousTable.rows, 0, isHeader));
+  return { ...page, blocks: [{ ...table, rows: [...headerRows, ...table.rows] }, ...page.blocks.slice(1)] };
+}
+
+/**
+ * Turns each RecognizedPage into tagged tokens in reading order, with dates and amounts as single tokens.
+ * @returns {{ tokens: object[], marginTokens: object[] }[]}
+ */
+export function tokenizePages(recognizedPages) {
+  const pages = [];
+  for (const page of recognizedPages) {
+    pages.push(repeatTableHeaders({ ...page, blocks: removeNonContentLines(page.blocks) }, pages.at(-1)));
+  }
+  return pages.map(tokenizePage);
 }

@@ -1,0 +1,50 @@
+import { ROLE_TAGS, SURVEY_TAGS } from '../vocabulary/tagGroups.js';
+import { hasTag, includesTag, isUnknownWord } from './token.js';
+
+const COLUMN_LABEL_TAGS = [
+  ...['deed', 'register', 'numberSign', 'dateLabel', 'nature', 'office', 'price', 'advance', 'description'],
+  ...['nameLabel', 'father', 'husband', 'mother', 'address', 'personalDetail', 'share', ...ROLE_TAGS],
+  ...['district', 'upazila', 'otherPlace', 'mouza', 'jlNo', 'khatian', 'dag', 'otherNumbered', 'classLabel'],
+  ...['survey', 'relativeSurvey', 'mutation', 'surveyWord', 'land', 'quantity', 'total', 'transferred', 'received'],
+  ...['unit', 'direction', 'boundary', 'allotment', 'inDigits', 'inWords', 'erroneous', 'corrected'],
+];
+
+/** True for a cell that holds a label and no value. */
+export function isLabelCell({ tokens }) {
+  const hasValueAfterColon = tokens.some((token, index) => hasTag(tokens[index - 1], 'colon') && isUnknownWord(token));
+  const words = tokens.filter((token) => hasTag(token, 'word'));
+  return (
+    includesTag(tokens, ...COLUMN_LABEL_TAGS) &&
+    !includesTag(tokens, 'number', 'numberWord') &&
+    !hasValueAfterColon &&
+    words.filter(isUnknownWord).length <= words.length / 2
+  );
+}
+
+export function isHeaderRow(row) {
+  const cells = row.filter((cell) => cell.tokens.length > 0);
+  const labelCount = cells.filter(isLabelCell).length;
+  const hasClearNumber = cells.some(({ tokens }) =>
+    tokens.some((token) => hasTag(token, 'number') && !token.words[0].isUncertain),
+  );
+  return labelCount >= 2 && labelCount > cells.length / 2 && !hasClearNumber;
+}
+
+/** True for a table whose rows each begin with a label. A column of surveys or parties lists records instead. */
+export function hasLabelColumn(rows) {
+  const isRowLabel = (cell) =>
+    isLabelCell(cell) && !includesTag(cell.tokens, ...SURVEY_TAGS, ...ROLE_TAGS, 'allotment', 'total');
+  const laterRows = rows.slice(1).filter((row) => row.length > 0);
+  return (
+    laterRows.filter((row) => isRowLabel(row[0]) && row.length % 2 === 0 && !isHeaderRow(row)).length >
+    laterRows.length / 2
+  );
+}
+
+/** Returns the cells of a table's first row that have one of tags, when all but the corner cell have. */
+export function listColumnHeads([firstRow], tags) {
+  const heads = firstRow.filter(
+    (cell) => isLabelCell(cell) && includesTag(cell.tokens, ...tags) && !includesTag(cell.tokens, 'dag', 'khatian'),
+  );
+  return heads.length >= 2 && heads.length >= firstRow.length - 1 ? heads : [];
+}

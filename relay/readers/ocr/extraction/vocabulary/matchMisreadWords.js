@@ -1,0 +1,67 @@
+import { distance } from 'fastest-levenshtein';
+import { CARDINAL_SPELLINGS, NUMBER_SCALES } from '../../../../../src/models/deed/parsing/numberWords.js';
+import { UNIT_SPELLINGS } from '../../../../../src/models/deed/parsing/writtenUnits.js';
+import { LABEL_SPELLINGS } from './labelSpellings.js';
+import { createWordKey, findExactMatch, isNameKey, listStems, listWordKeys } from './matchVocabulary.js';
+
+/** The lengths from which a word tolerates one edit and two. Shorter words have other real words as neighbours. */
+const MIN_LENGTHS_IN_TEXT = [6, 11];
+const MIN_LENGTHS_AS_LABEL = [3, 7];
+const MIN_AMOUNT_WORD_LENGTH = 4;
+const MIN_CONSONANT_COUNT = 4;
+
+const VOWEL_SIGN = /[\u09be-\u09cd]/g; // the ি and া of খতিয়ান, which OCR often swaps
+
+const LABELS = listWordKeys(Object.values(LABEL_SPELLINGS).join()).map((key) => ({
+  key,
+  maxEditCountInText: MIN_LENGTHS_IN_TEXT.filter((length) => key.length >= length).length,
+  maxEditCountAsLabel: MIN_LENGTHS_AS_LABEL.filter((length) => key.length >= length).length,
+}));
+const LABEL_KEY_BY_CONSONANTS = new Map(
+  LABELS.map(({ key }) => [key.replace(VOWEL_SIGN, ''), key]).filter(
+    ([consonants]) => consonants.length >= MIN_CONSONANT_COUNT,
+  ),
+);
+
+/** Each entry lists the spellings of one number or unit. */
+const AMOUNT_WORDS = [
+  ...CARDINAL_SPELLINGS,
+  ...NUMBER_SCALES.map((scale) => scale.spellings),
+  ...Object.values(UNIT_SPELLINGS),
+].map((spellings) => spellings.map((text) => ({ text, key: createWordKey(text) })));
+
+function findNearestLabel(stem, isLabelPosition) {
+  let nearest = null;
+  for (const { key, maxEditCountInText, maxEditCountAsLabel } of LABELS) {
+    const maxEditCount = isLabelPosition ? maxEditCountAsLabel : maxEditCountInText;
+    if (maxEditCount === 0 || Math.abs(stem.length - key.length) > maxEditCount) continue;
+    const editCount = distance(stem, key);
+    if (editCount <= maxEditCount && editCount < (nearest?.editCount ?? Infinity)) nearest = { key, editCount };
+  }
+  return nearest?.key;
+}
+
+/**
+ * As findExactMatch, for a label with misread letters. More edits are allowed where only a label can stand, and any
+ * vowel signs in a word that OCR doubts. A known name is never a label.
+ */
+export function findMisreadLabel(key, { isLabelPosition, isUncertain }) {
+  if (isNameKey(key)) return null;
+  for (const { stem, caseEnding } of listStems(key).reverse()) {
+    const isVowelInDoubt = isUncertain || isLabelPosition;
+    const labelKey =
+      findNearestLabel(stem, isLabelPosition) ??
+      (isVowelInDoubt && LABEL_KEY_BY_CONSONANTS.get(stem.replace(VOWEL_SIGN, '')));
+    if (labelKey) return { ...findExactMatch(labelKey), caseEnding };
+  }
+  return null;
+}
+
+/** Returns the number word or unit that is one edit from key, unless several are. */
+export function findMisreadAmountWord(key) {
+  if (key.length < MIN_AMOUNT_WORD_LENGTH || isNameKey(key)) return null;
+  const matches = AMOUNT_WORDS.flatMap(
+    (spellings) => spellings.find((spelling) => distance(key, spelling.key) <= 1) ?? [],
+  );
+  return matches.length === 1 && matches[0].key.length > MIN_AMOUNT_WORD_LENGTH ? matches[0].text : null;
+}

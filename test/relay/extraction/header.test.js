@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { formatField, listFindingCodes, summarizeDeed } from './readDeedText.js';
+
+const AGREEMENT = {
+  title: '# বায়নানামা',
+  body: `প্রতি শতক ১,০০,০০০/- টাকা দরে মোট মূল্য ৮,০০,০০০/- টাকা ধার্য হইল। অদ্য ২,০০,০০০/- টাকা বায়না বাবদ পাইলাম।
+    অবশিষ্ট মূল্য ৬,০০,০০০/- টাকা আগামী ০৬/১১/২০২৪ তারিখের মধ্যে দিবেন।`,
+};
+
+/** Each case is a title, the parts of the deed and the expected field. A ? marks a field that is not clear. */
+const CASES_BY_FIELD_NAME = {
+  deedType: [
+    ['comes from the title', { title: '# হেবার ঘোষণাপত্র' }, 'হেবার ঘোষণাপত্র'],
+    ['comes from the summary', { title: '', summary: '| দলিলের প্রকৃতি | মৌজা |\n| দানপত্র | বকুলতলা |' }, 'দানপত্র'],
+    ['comes from the opening formula', { title: '', body: 'কস্য কট কবলা পত্রমিদং কার্য্যঞ্চাগে।' }, 'কট কবলা'],
+    ['is uncertain when the title and the summary differ', { summary: 'দলিলের প্রকৃতি: বায়নাপত্র' }, 'বায়নাপত্র?'],
+    ['keeps a long title whole', { title: '# বিক্রয়ের ক্ষমতা সম্বলিত আমমোক্তারনামা' }, 'বিক্রয়ের ক্ষমতা সম্বলিত আমমোক্তারনামা'],
+  ],
+  deedNumber: [
+    ['leaves out the year', { header: 'দলিল নম্বর- ২৩৪৮/০৭' }, '২৩৪৮'],
+    ['comes from under its column header', { header: '| ক্রমিক নং | দলিল নং |\n| ৭১১৮ | ৭০৬৫ |' }, '৭০৬৫'],
+    [
+      'comes from the endorsement',
+      { header: '', closing: '১ নং বহির ১৪ বালামে ১৯৭৯ সালের ১১৪২ নং দলিল রূপে রেজিস্ট্রি হইল।' },
+      '১১৪২',
+    ],
+    ['comes from an English note in the margin', { header: '> Book No. 1\n> Being No. 1142' }, '1142'],
+    ['is absent when its line is blank', { header: 'দলিল নং .......... বহি নং ১' }, null],
+    ['is absent when a list begins under its blank line', { header: 'দলিল নং:\n১। রেজিস্ট্রি অফিস: সাভার' }, null],
+    ['is illegible when filled in by hand', { header: 'দলিল নং ঞৈঠ?' }, '?'],
+    ['is uncertain when the endorsement differs', { closing: 'বহি নং ১, বালাম নং ১৪, দলিল নং ৪৭৩৮।' }, '৪৭৩৬?'],
+  ],
+  deedDate: [
+    [
+      'is the Gregorian of two calendars',
+      { body: 'সম্পাদনের তারিখ: ২৯ জ্যৈষ্ঠ ১৪৩০ বাংলা মোতাবেক ১২/০৬/২০২৩ ইং।' },
+      '১২/০৬/২০২৩',
+    ],
+    ['may be in the Bangla calendar alone', { body: 'ইতি সন ১৩৮৫ সালের ১৭ই মাঘ।' }, '১৩৮৫ সালের ১৭ই মাঘ'],
+    ['comes from a sentence on the signing', { body: 'এই দলিল ৫ই মার্চ, ২০১৮ তারিখে সম্পাদিত হইল।' }, '৫ই মার্চ, ২০১৮'],
+    ['is not the day of registration', { summary: 'রেজিস্ট্রির তারিখ: ১৪/০৬/২০২৩\nতারিখ: ১২/০৬/২০২৩' }, '১২/০৬/২০২৩'],
+    ['is not a deadline', AGREEMENT, null],
+    [
+      'is uncertain when only a signature is dated',
+      { closing: 'সাব-রেজিস্ট্রারের স্বাক্ষর: তারিখ ১৪/০৬/২০২৩' },
+      '১৪/০৬/২০২৩?',
+    ],
+  ],
+  registryOffice: [
+    ['follows its label', { summary: '১। রেজিস্ট্রী অফিসের নাম: সিংগাইর, মানিকগঞ্জ।' }, 'সিংগাইর, মানিকগঞ্জ'],
+    ['may have no label', { summary: 'ফুলপুর সাব-রেজিস্ট্রি অফিস' }, 'ফুলপুর সাব-রেজিস্ট্রি অফিস'],
+  ],
+  consideration: [
+    ['is not the rate, the advance or the balance', AGREEMENT, '৮,০০,০০০/- টাকা'],
+    [
+      'joins digits to words that have their own label',
+      { summary: 'মূল্য: অংকে ৭,০০০/- টাকা। কথায়: সাত হাজার টাকা' },
+      '৭,০০০/- টাকা। কথায়: সাত হাজার টাকা',
+    ],
+    [
+      'is the loan of a mortgage',
+      { title: '# বন্ধকী দলিল', body: 'ব্যাংক সাড়ে বার লক্ষ টাকা ঋণ মঞ্জুর করিয়াছে।' },
+      'সাড়ে বার লক্ষ টাকা',
+    ],
+    ['may follow the word for taka', { summary: 'পণমূল্য: টাকা ৮৫০০০ (পঁচাশি হাজার) মাত্র' }, '৮৫০০০ (পঁচাশি হাজার)'],
+    [
+      'is not the official valuation',
+      { summary: 'সরকারি বাজার মূল্য: ৫,০০০/- টাকা\nবিক্রয় মূল্য: ৭,০০০/- টাকা' },
+      '৭,০০০/- টাকা',
+    ],
+    [
+      'is the repetition that OCR read well',
+      { summary: 'মূল্য: ১,০০০/-? (সাত হাজার) টাকা', closing: 'মূল্য পরিশোধ: ৭,০০০/- (সাত হাজার) টাকা' },
+      '৭,০০০/- (সাত হাজার) টাকা',
+    ],
+    [
+      'is uncertain when two statements differ',
+      { summary: 'মূল্য: ৭,০০০/- টাকা', closing: 'পণমূল্য: ৯,০০০/- টাকা' },
+      '৭,০০০/- টাকা?',
+    ],
+  ],
+  advancePayment: [['is the sum paid as বায়না', AGREEMENT, '২,০০,০০০/- টাকা']],
+  statedSheetCount: [
+    ['precedes ফর্দ', { closing: 'সনদ নং ১১৭। অত্র দলিল ৩ (তিন) ফর্দে লিখিত।' }, '৩ (তিন) ফর্দে'],
+    ['may follow its label', { closing: 'মোট ফর্দ সংখ্যা: ৫' }, '৫'],
+    ['is not a page of the office’s volume', { closing: '১৪ বালামের ২৩ হইতে ২৫ পৃষ্ঠায় নকল হইল।' }, null],
+  ],
+};
+
+for (const [fieldName, cases] of Object.entries(CASES_BY_FIELD_NAME)) {
+  for (const [title, parts, expected] of cases) {
+    test(`${fieldName} ${title}`, () => {
+      assert.equal(formatField(summarizeDeed(parts).transcript[fieldName]), expected);
+    });
+  }
+}
+
+test('reports a price whose digits and words differ in one of its statements', () => {
+  const parts = { summary: 'মূল্য: ৭,০০০/- (সাত হাজার) টাকা', closing: 'মূল্য পরিশোধ: ৭,০০০/- (নয় হাজার) টাকা' };
+
+  assert.deepEqual(listFindingCodes(summarizeDeed(parts)), ['price_words_mismatch']);
+});
+
+test('pairs each prior deed with its own date', () => {
+  const body =
+    'মালিকানার বিবরণ: আমি ১৪/১১/১৯৮৮ তারিখের ৬১০৫ নং সাফ কবলা ও ২২/০৩/২০০৪ তারিখের ২২৮৯ নং হেবা দলিল মূলে মালিক হই।';
+
+  assert.deepEqual(
+    summarizeDeed({ body }).transcript.priorDeeds.map(
+      ({ deedNumber, deedDate }) => `${deedNumber.text} ${deedDate.text}`,
+    ),
+    ['৬১০৫ ১৪/১১/১৯৮৮', '২২৮৯ ২২/০৩/২০০৪'],
+  );
+});
+
+test('recognizes a certified copy by its title', () => {
+  assert.equal(summarizeDeed({ header: '# সহিমোহর নকল' }).transcript.isCertifiedCopy, true);
+});
+
+test('does not take an original that mentions a copy for one', () => {
+  const closing = 'বায়া দলিলের সহিমোহর নকল আপনাকে দিলাম।';
+
+  assert.equal(summarizeDeed({ closing }).transcript.isCertifiedCopy, false);
+});

@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { formatField, formatParties, summarizeDeed } from './readDeedText.js';
+
+const DONOR = 'আব্দুল করিম, পিতা- মৃত রহিম উদ্দিন, সাং- শিমুলিয়া, জেলা- ঢাকা';
+const RECIPIENT = 'রফিক মিয়া, পিতা- কাশেম আলী, সাং- বকুলতলা, জেলা- ঢাকা';
+
+/** Each layout names the same donor and recipient. */
+const PARTIES_BY_LAYOUT = {
+  'roles after the persons': `${DONOR}।\n........ প্রথম পক্ষ / দাতা।\n${RECIPIENT}।\n........ দ্বিতীয় পক্ষ / গ্রহীতা।`,
+  'roles in a defining clause': `${RECIPIENT} (অতঃপর “ক্রেতা” বলিয়া অভিহিত হইবেন)\nএবং\n${DONOR} (অতঃপর “বিক্রেতা” বলিয়া অভিহিত হইবেন)।`,
+  'a first party who is the buyer': `## ১ম পক্ষ (ক্রেতা)\n${RECIPIENT}।\n## ২য় পক্ষ\n${DONOR}।`,
+  'old prose': `মহামহিম ${RECIPIENT}, বরাবরেষু।\nলিখিতং ${DONOR}।`,
+  'a recipient after বরাবর': `বরাবর,\n${RECIPIENT}।\nলিখিতং আমি ${DONOR}।`,
+  'running text with no punctuation':
+    '৬। দলিল গ্রহিতার নাম ও ঠিকানা রফিক মিয়া পিতা কাশেম আলী সাং বকুলতলা ৭। দলিল দাতার নাম ও ঠিকানা নাম আব্দুল করিম পিতার নাম রহিম উদ্দিন',
+  'a ruled table with a column for each side':
+    '| বিবরণ | দাতা | গ্রহীতা |\n| নাম | আব্দুল করিম | রফিক মিয়া |\n| পিতা | রহিম উদ্দিন | কাশেম আলী |',
+  'unruled columns': 'দাতা | গ্রহীতা\nনাম: আব্দুল করিম | নাম: রফিক মিয়া\nপিতা: রহিম উদ্দিন | পিতা: কাশেম আলী',
+  'a table with a role in each row':
+    '| পক্ষ | নাম | পিতা/স্বামী | ঠিকানা |\n| দাতা | আব্দুল করিম | রহিম উদ্দিন | শিমুলিয়া |\n| গ্রহীতা | রফিক মিয়া | কাশেম আলী | বকুলতলা |',
+  'a table of roles and descriptions': `| বিক্রেতা | ${DONOR} |\n| ক্রেতা | ${RECIPIENT} |`,
+  'name labels that hold the role':
+    'দাতার নাম: আব্দুল করিম\nদাতার পিতার নাম: রহিম উদ্দিন\nগ্রহীতার নাম: রফিক মিয়া\nগ্রহীতার পিতার নাম: কাশেম আলী',
+  'ages in brackets': 'দাতা: আব্দুল করিম (৬২), পিতা রহিম উদ্দিন।\nগ্রহীতা: রফিক মিয়া (৩৫), পিতা কাশেম আলী।',
+  'a guardian after a minor': `দাতা: ${DONOR}।\nগ্রহীতা: নাবালক ${RECIPIENT}, পক্ষে অভিভাবক মাতা সালমা বেগম, স্বামী কাশেম আলী।`,
+  'headings in everyday words': `## যিনি বিক্রি করছেন (দাতা)\n${DONOR}।\n## যিনি কিনছেন (গ্রহীতা)\n${RECIPIENT}।`,
+  'a registrar’s line before the parties': `সাব-রেজিস্ট্রারের কার্যালয়, সাভার\n${DONOR} ...... দাতা।\n${RECIPIENT} ...... গ্রহীতা।`,
+};
+
+for (const [layout, parties] of Object.entries(PARTIES_BY_LAYOUT)) {
+  test(`reads the parties from ${layout}`, () => {
+    assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম > রফিক মিয়া');
+  });
+}
+
+function readDonors(donorText) {
+  return summarizeDeed({ parties: `গ্রহীতা: ${RECIPIENT}।\nদাতাগণ: ${donorText}` }).transcript.donors;
+}
+
+test('gives a joint father to each person before it', () => {
+  const donors = readDonors('(১) আব্দুল করিম ও (২) আব্দুল জব্বার, উভয়ের পিতা মৃত রহিম উদ্দিন।');
+
+  assert.deepEqual(
+    donors.map((donor) => donor.relation.text),
+    ['পিতা মৃত রহিম উদ্দিন', 'পিতা মৃত রহিম উদ্দিন'],
+  );
+});
+
+test('reads each name of a list that has no numbers', () => {
+  const donors = readDonors('আব্দুল করিম, আব্দুল জব্বার ও সালমা খাতুন, সকলের পিতা মৃত রহিম উদ্দিন।');
+
+  assert.deepEqual(
+    donors.map((donor) => donor.name.text),
+    ['আব্দুল করিম', 'আব্দুল জব্বার', 'সালমা খাতুন'],
+  );
+});
+
+test('keeps initials that spell a survey in a name', () => {
+  assert.equal(readDonors('এস. এ. করিম, পিতা কে. এম. হাসান।')[0].name.text, 'এস. এ. করিম');
+});
+
+test('does not take the mother for the relation', () => {
+  assert.equal(readDonors('সালমা খাতুন, মাতা- রহিমা বিবি, স্বামী- আব্দুল করিম।')[0].relation.text, 'স্বামী- আব্দুল করিম');
+});
+
+test('reads a father who is named before the child', () => {
+  const [donor] = readDonors('মৃত রহিম উদ্দিনের পুত্র আব্দুল করিম, সাং শিমুলিয়া।');
+
+  assert.equal(donor.name.text, 'আব্দুল করিম');
+});
+
+test('ends an address before an unlabelled phone number', () => {
+  assert.equal(readDonors(`${DONOR}, ০১৭১২-৩৪৫৬৭৮।`)[0].address.text, 'সাং- শিমুলিয়া, জেলা- ঢাকা');
+});
+
+test('reads a company as the party, and not its officer', () => {
+  const parties = `দাতা: ${DONOR}।\nগ্রহীতা: সবুজ হাউজিং লিমিটেড, পক্ষে ব্যবস্থাপনা পরিচালক ${RECIPIENT}।`;
+
+  assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম > সবুজ হাউজিং লিমিটেড');
+});
+
+test('reads the borrower of a mortgage as its donor', () => {
+  const parties = `ঋণ গ্রহীতা: ${DONOR}।\nঋণ দাতা: পদ্মাপাড় ব্যাংক পিএলসি, সাভার শাখা।`;
+
+  assert.equal(formatParties(summarizeDeed({ title: '# বন্ধকী দলিল', parties })), 'আব্দুল করিম > পদ্মাপাড় ব্যাংক পিএলসি');
+});
+
+test('reads আমি as the donor and আপনি as the recipient where the deed names no role', () => {
+  const parties = `আমি ${DONOR}, সজ্ঞানে ঘোষণা করিতেছি যে, আপনি ${RECIPIENT}, আমার জমি পাইবেন।`;
+
+  assert.equal(formatParties(summarizeDeed({ title: '# অছিয়তনামা', parties })), 'আব্দুল করিম > রফিক মিয়া');
+});
+
+test('marks the names uncertain in a sale that has only ordinals', () => {
+  const parties = `১ম পক্ষ: ${DONOR}।\n২য় পক্ষ: ${RECIPIENT}।`;
+
+  assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম? > রফিক মিয়া?');
+});
+
+test('gives a heading with an unreadable role the missing role, as uncertain', () => {
+  const parties = `৩। ক্রেতার নাম ও ঠিকানা\n${RECIPIENT}।\n৪। বঞ্চেতার? নাম ও ঠিকানা\n${DONOR}।`;
+
+  assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম? > রফিক মিয়া');
+});
+
+test('marks the names uncertain when OCR has lost one side’s heading', () => {
+  const parties = `## গ্রহীতা\n${RECIPIENT}।\n${DONOR}।`;
+
+  assert.equal(formatParties(summarizeDeed({ parties })), ' > রফিক মিয়া?, আব্দুল করিম?');
+});
+
+for (const [layout, attorneyText] of Object.entries({
+  'the form’s item': '।\n৫। আমমোক্তার/প্রতিনিধি/অভিভাবকের নাম ও ঠিকানা: সেলিম খান, পিতা- হাতেম খান।',
+  'the donor’s description': ', পক্ষে নিযুক্ত আমমোক্তার সেলিম খান, পিতা- হাতেম খান।',
+  'a sentence that cites the power':
+    '। তাঁহার পক্ষে ০৯/০১/২০২২ তারিখের ৩১৮ নং আমমোক্তারনামা বলে নিযুক্ত সেলিম খান, পিতা- হাতেম খান।',
+})) {
+  test(`reads an attorney from ${layout}, and not as a party`, () => {
+    const summary = summarizeDeed({ parties: `গ্রহীতা: ${RECIPIENT}।\nদাতা: ${DONOR}${attorneyText}` });
+
+    assert.equal(formatField(summary.transcript.attorney), 'সেলিম খান');
+    assert.equal(formatParties(summary), 'আব্দুল করিম > রফিক মিয়া');
+  });
+}
+
+test('does not read a minor’s guardian as an attorney', () => {
+  const body = '৫। আমমোক্তার/প্রতিনিধি/অভিভাবকের নাম: নাবালক গ্রহীতার পক্ষে সেলিম খান, পিতা- হাতেম খান।';
+
+  assert.equal(summarizeDeed({ body }).transcript.attorney, null);
+});
+
+test('reads each party’s share from the হারাহারি section', () => {
+  const parties = `গ্রহীতা: ${RECIPIENT}।\nদাতা: ১। আব্দুল করিম ২। সালমা খাতুন, উভয়ের পিতা রহিম উদ্দিন।`;
+  const body = '৯। একাধিক দাতার হারাহারি মালিকানা: সালমা খাতুন ১/৩ অংশ, আব্দুল করিম ২/৩ অংশ।';
+
+  assert.deepEqual(
+    summarizeDeed({ parties, body }).transcript.donors.map((donor) => donor.share.text),
+    ['২/৩', '১/৩'],
+  );
+});

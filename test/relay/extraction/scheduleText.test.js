@@ -1,0 +1,181 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { formatField, formatLands, listFindingCodes, summarizeDeed } from './readDeedText.js';
+
+const CASES = [
+  {
+    title: 'reads labels that follow their values',
+    schedule:
+      'ঢাকা জেলার সাভার থানাধীন ১২ নং বড় বকুলতলা মৌজার আর.এস ৩২৭ নং খতিয়ানভুক্ত ৯৫৬ নং দাগের ৪০ শতাংশ হইতে ৮ শতাংশ।',
+    expected: ['বড় বকুলতলা | RS 327 | 956 | 8'],
+  },
+  {
+    title: 'reads a survey that stands between a number and its label',
+    schedule: 'মৌজে বকুলতলা, ১৫৪ নং এস.এ খতিয়ান ও ৩২৭ নং আর.এস খতিয়ানের ৪১৯ নং সাবেক দাগ, ৯৫৬ নং হাল দাগে ৮ শতক।',
+    expected: ['বকুলতলা | SA 154, RS 327 | 419, 956 | 8'],
+  },
+  {
+    title: 'reads surveys in brackets after their numbers',
+    schedule: 'মৌজা: বকুলতলা\nখতিয়ান নং: ১৫৪ (এস.এ), ৩২৭ (আর.এস)\nদাগ নং: ৪১৯ (সাবেক), ৯৫৬ (হাল)\nজমির পরিমাণ: ৮ শতক',
+    expected: ['বকুলতলা | SA 154, RS 327 | 419, 956 | 8'],
+  },
+  {
+    title: 'pairs surveys and numbers that যথাক্রমে lists in order',
+    schedule: 'মৌজা বকুলতলা, এস.এ ও আর.এস খতিয়ান নং যথাক্রমে ১৫৪ ও ৩২৭, দাগ নং ৯৫৬, জমি ৮ শতক।',
+    expected: ['বকুলতলা | SA 154, RS 327 | 956 | 8'],
+  },
+  {
+    title: 'reads a survey that is named with জরিপে',
+    schedule: 'বকুলতলা মৌজাস্থিত সি.এস জরিপে ৪৮ নং খতিয়ানে ৪১৯ দাগ এবং বি.এস জরিপের ৩৫২ নং খতিয়ানে ৯৫৬ দাগে ৮ শতক।',
+    expected: ['বকুলতলা | CS 48, BS 352 | 419, 956 | 8'],
+  },
+  {
+    title: 'does not give a mutation khatian the series of its survey',
+    schedule: 'মৌজা বকুলতলা, বি.এস চূড়ান্ত খতিয়ান ৩৫২, বি.এস নামজারি খতিয়ান ৮৬৪, দাগ ৯৫৬, জমি ৮ শতক।',
+    expected: ['বকুলতলা | BS 352, other 864 | 956 | 8'],
+  },
+  {
+    title: 'reads numbered lines of labels and values',
+    schedule:
+      '১। জেলা: ঢাকা\n২। মৌজা: বকুলতলা\n৩। খতিয়ান নং: আর.এস ২৭\n৪। দাগ নং: ১৬\n৫। দাগে মোট জমির পরিমাণ: ৪০ শতক\n৬। বিক্রীত জমির পরিমাণ: ৮ শতক',
+    expected: ['বকুলতলা | RS 27 | 16 | 8'],
+  },
+  {
+    title: 'takes the last figure of a chain of three',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, মোট ৯০ শতকের কাতে দাতার প্রাপ্ত ৩০ শতক, তন্মধ্যে ৮ শতক।',
+    expected: ['বকুলতলা | other 327 | 956 | 8'],
+  },
+  {
+    title: 'reads a transferred area that precedes the whole',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, বিক্রীত জমি ৮ শতক (দাগে মোট ৪০ শতক)।',
+    expected: ['বকুলতলা | other 327 | 956 | 8'],
+  },
+  {
+    title: 'gives each dag with its own area a row',
+    schedule:
+      'মৌজা বকুলতলা, আর.এস ৩২৭ খতিয়ানের ৯৫৬ দাগে ৪০ শতকের মধ্যে ৮ শতক এবং ৯৫৭ দাগে ২০ শতকের মধ্যে ৫ শতক, একুনে ২ দাগে ১৩ শতক জমি বিক্রীত।',
+    expected: ['বকুলতলা | RS 327 | 956 | 8', 'বকুলতলা | RS 327 | 957 | 5'],
+  },
+  {
+    title: 'keeps whole dags apart from their total',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭। ৯৫৬ দাগে ৮ শতক, ৯৫৭ দাগে ৫ শতক, মোট বিক্রীত ১৩ শতক।',
+    expected: ['বকুলতলা | other 327 | 956 | 8', 'বকুলতলা | other 327 | 957 | 5'],
+  },
+  {
+    title: 'makes one row of an area transferred out of several dags together',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭। ৯৫৬ দাগে ১০ শতক, ৯৫৭ দাগে ২০ শতক, একুনে ৩০ শতকের কাতে ৮ শতক বিক্রীত।',
+    expected: ['বকুলতলা | other 327 | 956, 957 | 8'],
+  },
+  {
+    title: 'reads sub-schedules in different mouzas, with boundaries between them',
+    schedule: `(ক) মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, জমি ৮ শতক।
+      চৌহদ্দি: উত্তরে ৯৫৫ দাগ, দক্ষিণে খাল, পূর্বে রাস্তা, পশ্চিমে দাতার ১২ শতক জমি।
+      (খ) মৌজা শিমুলিয়া, খতিয়ান ৭১, দাগ ২০৪, জমি ৫ শতক।`,
+    expected: ['বকুলতলা | other 327 | 956 | 8', 'শিমুলিয়া | other 71 | 204 | 5'],
+  },
+  {
+    title: 'reads one line for each survey as one plot',
+    schedule: 'মৌজা: বকুলতলা\nএস.এ: খতিয়ান ১৫৪, দাগ ৪১৯\nআর.এস: খতিয়ান ৩২৭, দাগ ৯৫৬\nপরিমাণ (শতাংশ): ৮',
+    expected: ['বকুলতলা | SA 154, RS 327 | 419, 956 | 8'],
+  },
+  {
+    title: 'leaves out the numbers of a holding, a case and a touzi',
+    schedule:
+      'তৌজি নং ৪০৭, মৌজা বকুলতলা, খারিজ খতিয়ান নং ৩২৭, জোত নং ৩৩০, নামজারি কেস নং ৯২৭/১৭-১৮, দাগ নং ৯৫৬, হোল্ডিং ১২, জমি ৮ শতক।',
+    expected: ['বকুলতলা | other 327 | 956 | 8'],
+  },
+  {
+    title: 'leaves out the land that the donor keeps',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, জমি ৮ শতক। অবশিষ্ট ৩২ শতক দাতার রহিল।',
+    expected: ['বকুলতলা | other 327 | 956 | 8'],
+  },
+  {
+    title: 'reads a compound area with its equivalent as one amount',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, ১ একর ২০ শতকের মধ্যে ৫ কাঠা বা ৮.২৫ শতক।',
+    expected: ['বকুলতলা | other 327 | 956 | 8.25'],
+  },
+  {
+    title: 'reads an equivalent that follows a word for land',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, পরিমাণ ৮.২৫ শতক জমি, যাহা স্থানীয় মাপে কমবেশি ৫ কাঠা।',
+    expected: ['বকুলতলা | other 327 | 956 | 8.25'],
+  },
+  {
+    title: 'reads an area that precedes its dag',
+    schedule: 'বকুলতলা মৌজার ৮ শতক জমি, যাহার আর.এস খতিয়ান নং ৩২৭ এবং দাগ নং ৯৫৬।',
+    expected: ['বকুলতলা | RS 327 | 956 | 8'],
+  },
+  {
+    title: 'reads a mouza whose name holds a label word',
+    schedule: 'মৌজা- নয়া গ্রাম, খতিয়ান ৩২৭, দাগ ৯৫৬, জমি ৮ শতক।',
+    expected: ['নয়া গ্রাম | other 327 | 956 | 8'],
+  },
+  {
+    title: 'reads labels and units with misread letters',
+    schedule: 'মোজা- বকুলতলা, খাতয়ান? নং ৩২৭, দাগনং ৯৫৬, বিক্রীত ০৮০০ অয়ুতাৎশ?',
+    expected: ['বকুলতলা | other 327 | 956 | 8'],
+  },
+];
+
+for (const { title, schedule, expected } of CASES) {
+  test(title, () => {
+    assert.deepEqual(formatLands(summarizeDeed({ schedule })), expected);
+  });
+}
+
+for (const scheduleHeading of [
+  '-ঃ তফসিল ঃ-',
+  '১১। তপশীল পরিচয়ঃ-',
+  'বিক্রীত সম্পত্তির বিবরণ',
+  'তফসিল বর্ণিত সম্পত্তির পরিচয় ও চৌহদ্দি',
+  'যে জমি বিক্রয় করা হইল তাহার তফসিল:',
+]) {
+  test(`finds the schedule under the heading "${scheduleHeading}"`, () => {
+    const schedule = 'মৌজা: বকুলতলা\nদাগ: ৯৫৬\nপরিমাণ: ৮ শতক';
+
+    assert.deepEqual(formatLands(summarizeDeed({ scheduleHeading, schedule })), ['বকুলতলা |  | 956 | 8']);
+  });
+}
+
+test('finds a schedule whose heading OCR has lost', () => {
+  const schedule =
+    'জেলা- গাজীপুর, মৌজা- বকুলতলা।\nখতিয়ান নং- ৩২৭।\nদাগ নং- ৯৫৬।\nজমির পরিমাণ- ৫২ শতাংশ ইহার কাতে ৯ শতাংশ।';
+
+  assert.deepEqual(formatLands(summarizeDeed({ scheduleHeading: '', schedule })), ['বকুলতলা | other 327 | 956 | 9']);
+});
+
+test('gives one land from the summary when the pages hold no schedule', () => {
+  const summary = summarizeDeed({ summary: 'মৌজা: বকুলতলা\nজমির পরিমাণ: ১৬ শতক', scheduleHeading: '', schedule: '' });
+
+  assert.deepEqual(formatLands(summary), ['বকুলতলা |  |  | 16']);
+  assert.deepEqual(listFindingCodes(summary), ['schedule_missing']);
+});
+
+test('does not take the dags of the history for a schedule', () => {
+  const body = 'মালিকানার বিবরণ: বকুলতলা মৌজার ৪৮ নং খতিয়ানের ৪১৯ দাগে ৯০ শতক জমির মালিক ছিলেন হাতেম আলী।';
+
+  assert.deepEqual(summarizeDeed({ body, scheduleHeading: '', schedule: '' }).lands, []);
+});
+
+test('gives one name to both labels of "থানা ও জেলা"', () => {
+  const [land] = summarizeDeed({ schedule: 'থানা ও জেলা কুমিল্লা, মৌজা বকুলতলা, দাগ ৯৫৬, ৮ শতক।' }).transcript.lands;
+
+  assert.deepEqual([land.upazila.text, land.district.text], ['কুমিল্লা', 'কুমিল্লা']);
+});
+
+test('marks the area uncertain when two areas have no label', () => {
+  const [land] = summarizeDeed({ schedule: 'মৌজা বকুলতলা, দাগ ৯৫৬, নাল ৪০ শতক, জমি ৮ শতক।' }).transcript.lands;
+
+  assert.equal(formatField(land.transferredArea), '৮ শতক?');
+});
+
+test('keeps a stated total that differs from the rows', () => {
+  const summary = summarizeDeed({ closing: '১৩। হস্তান্তরিত সম্পত্তির পরিমাণ: ১০ (দশ) শতাংশ।' });
+
+  assert.deepEqual(listFindingCodes(summary), ['area_total_mismatch']);
+});
+
+test('confirms a doubted area by the stated total', () => {
+  const parts = { schedule: 'মৌজা বকুলতলা, দাগ ৯৫৬, বিক্রীত ৮? শতক।', summary: 'জমির পরিমাণ: ৮ শতক' };
+
+  assert.equal(formatField(summarizeDeed(parts).transcript.lands[0].transferredArea), '৮ শতক');
+});
