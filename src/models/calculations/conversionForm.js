@@ -7,9 +7,8 @@ export function createConversionForm(initialInputs = null) {
   return { amount: formatConversionAmount(initialInputs), unit: initialInputs.unit, initialInputs };
 }
 
-function isInitialAmount(amount, { unit, initialInputs }) {
-  if (unit !== initialInputs?.unit) return false;
-  return amount === parseNumberInput(formatConversionAmount(initialInputs)).value;
+function isInitialAmount(amount, initialInputs) {
+  return initialInputs !== null && amount === parseNumberInput(formatConversionAmount(initialInputs)).value;
 }
 
 /** While the form shows its initial amount, the calculation keeps that amount's full precision and its source. */
@@ -18,6 +17,9 @@ export function evaluateConversionForm(form, unitStandards) {
   const { amount } = values;
   if (amount === undefined) return { errors, calculation: null };
 
-  const inputs = isInitialAmount(amount, form) ? form.initialInputs : { amount, unit: form.unit, source: 'typed' };
+  const { unit, initialInputs } = form;
+  const inputs = isInitialAmount(amount, initialInputs)
+    ? { ...initialInputs, unit }
+    : { amount, unit, source: 'typed' };
   return { errors, calculation: createConversion(inputs, unitStandards) };
 }

@@ -39,7 +39,7 @@ export const calcRecordSchema = z.discriminatedUnion('kind', [
     })
     .refine(({ inputs, owners }) => inputs.mode !== 'owners' || owners, 'inputs.mode owners requires owners')
     .refine(
-      ({ inputs, outputs }) => !inputs.wholeDecimal || outputs.decimal,
-      'inputs.wholeDecimal requires outputs.decimal',
+      ({ inputs, outputs }) => !inputs.wholeDecimal || PRIMARY_AREA_UNITS.every((unit) => unit in outputs),
+      'inputs.wholeDecimal requires every area in outputs',
     ),
 ]);
