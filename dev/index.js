@@ -4,6 +4,7 @@ import { App } from '../src/App.js';
 import { createPreviewAdapters } from './createPreviewAdapters.js';
 import { PreviewFrame } from './PreviewFrame.js';
 import { seedSampleDeed } from './samples/seedSampleDeed.js';
+import { seedSampleHistory } from './samples/seedSampleHistory.js';
 
 /** A browser always reports a font scale of 1, so layouts that depend on it could not be previewed. */
 function simulateFontScale(fontScale) {
@@ -16,6 +17,7 @@ async function renderPreview() {
   if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));
   const adapters = await createPreviewAdapters(parameters);
   if (parameters.has('deed')) await seedSampleDeed(adapters, { name: parameters.get('deed') });
+  if (parameters.has('history')) await seedSampleHistory(adapters, { name: parameters.get('history') });
   registerRootComponent(() => (
     <PreviewFrame>
       <App adapters={adapters} />

@@ -8,7 +8,7 @@ import { CAPTURE_SCENARIOS } from './screenshots/captureScenarios.js';
 import { HISTORY_SCENARIOS } from './screenshots/historyScenarios.js';
 import { RESULT_SCENARIOS } from './screenshots/resultScenarios.js';
 
-/** A scenario is { name, query, reachState(page) }. */
+/** A scenario is { name, query, isErrorExpected, reachState(page) }. */
 const SCENARIOS = [...HISTORY_SCENARIOS, ...CAPTURE_SCENARIOS, ...RESULT_SCENARIOS, ...CALCULATOR_SCENARIOS];
 
 const LARGE_VIEWPORT = { width: 390, height: 844 };
@@ -42,24 +42,25 @@ function scaleTexts(fontScale) {
   }
 }
 
-async function captureScenario(openApp, { name, query = '', reachState }, variantName) {
+async function captureScenario(openApp, { name, query = '', isErrorExpected, reachState }, variantName) {
   const { fontScale = 1, ...contextOptions } = VARIANTS[variantName];
   const { page, consoleErrors } = await openApp({
     query: `${query}&fontScale=${fontScale}`,
     deviceScaleFactor: 2,
     ...contextOptions,
   });
+  const stepErrors = [];
   try {
     await reachState(page);
     await page.mouse.move(0, 0);
     if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   } catch (error) {
-    consoleErrors.push(error.message);
+    stepErrors.push(error.message);
   }
   await page.screenshot({ path: path.join(options.output, variantName, `${name}.png`) });
   await page.close();
-  return consoleErrors;
+  return isErrorExpected ? stepErrors : [...stepErrors, ...consoleErrors];
 }
 
 const { openApp, stopStack } = await startPreviewStack();

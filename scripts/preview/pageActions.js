@@ -19,3 +19,11 @@ export function waitForText(page, text) {
 export function scrollToText(page, text) {
   return findVisibleText(page, text).evaluate((element) => element.scrollIntoView());
 }
+
+/** Drags the text's row to the left, and leaves the pointer down. */
+export async function dragRowLeft(page, text) {
+  const { x, y } = await findVisibleText(page, text).boundingBox();
+  await page.mouse.move(x + 140, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 10 });
+}

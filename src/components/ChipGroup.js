@@ -51,6 +51,6 @@ const useStyles = createStylesHook((colors) => ({
   wrapping: { flexWrap: 'wrap' },
   chip: { borderRadius: RADIUS.pill, borderColor: colors.outline, backgroundColor: colors.surface },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { ...TEXT_STYLES.body, color: colors.text, marginVertical: SPACING.md, marginLeft: 10, marginRight: 14 },
+  label: { ...TEXT_STYLES.body, color: colors.text, marginVertical: SPACING.md, marginLeft: 14, marginRight: 14 },
   selectedLabel: { ...TEXT_STYLES.bodyStrong, color: colors.onPrimary },
 }));

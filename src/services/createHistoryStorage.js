@@ -88,8 +88,11 @@ export function createHistoryStorage({ store, fileStore }) {
   /** Finishes interrupted deletions, and returns the index with its missing entries rebuilt. */
   function loadEntries() {
     if (store.getString(DELETE_ALL_KEY)) runBestEffort(deleteAllRecords);
-    for (const id of selectIds(store.listKeys(), TOMBSTONE_KEY_PREFIX)) runBestEffort(() => deleteRecord(id));
-    return selectIds(store.listKeys(), RECORD_KEY_PREFIX).map(readEntry);
+    const keys = store.listKeys();
+    const deletedIds = selectIds(keys, TOMBSTONE_KEY_PREFIX);
+    for (const id of deletedIds) runBestEffort(() => deleteRecord(id));
+    const remainingKeys = deletedIds.length === 0 ? keys : store.listKeys();
+    return selectIds(remainingKeys, RECORD_KEY_PREFIX).map(readEntry);
   }
 
   return { loadEntries, readRecord, writeRecord, deleteRecord, deleteAllRecords };

@@ -10,7 +10,7 @@ export function buildCalcRecord(overrides = {}) {
     kind: 'convert',
     label: 'বিলের জমি',
     createdAt: CREATED_AT,
-    inputs: { value: 33, unit: 'decimal' },
+    inputs: { amount: 33, unit: 'decimal', source: 'typed' },
     outputs: { sqft: 14374.8, decimal: 33, katha: 19.965, bigha: 0.99825, acre: 0.33 },
     unitStandards: DEFAULT_UNIT_STANDARDS,
     ...overrides,
