@@ -16,7 +16,7 @@ function validatePdfBytes(pdfBytes) {
   if (!pdfBytes.subarray(0, HEADER_SEARCH_BYTE_COUNT).includes('%PDF-')) {
     throw new AnalysisError('unsupported_file_type', 'the file is not a PDF');
   }
-  // PDFium repairs a truncated file and renders the lost pages blank, which would pass for a shorter deed.
+  // PDFium can repair a truncated file, and what remains of it would pass for a shorter deed.
   if (pdfBytes.lastIndexOf('%%EOF') <= pdfBytes.lastIndexOf('endobj')) {
     throw new AnalysisError('file_corrupt', 'the PDF is truncated: no %%EOF follows its last object');
   }

@@ -3,13 +3,7 @@ import { MAX_PDF_BYTES, MAX_PHOTO_COUNT } from '../../src/models/uploadLimits.js
 
 const MAX_MULTIPART_FRAMING_BYTES = 64 * 1024;
 const MAX_BODY_BYTES = MAX_PDF_BYTES + MAX_MULTIPART_FRAMING_BYTES;
-
-const MULTIPART_OPTIONS = {
-  limits: { fields: 1, fieldSize: 100, files: MAX_PHOTO_COUNT, fileSize: MAX_BODY_BYTES },
-  // The whole body is buffered anyway, and backpressure would let refused uploads starve an admitted one.
-  highWaterMark: MAX_BODY_BYTES,
-  fileHwm: MAX_BODY_BYTES,
-};
+const MULTIPART_LIMITS = { fields: 1, fieldSize: 100, files: MAX_PHOTO_COUNT, fileSize: MAX_BODY_BYTES };
 
 function createBodySizeError(byteCount) {
   return new AnalysisError('upload_too_large', `byteCount ${byteCount} exceeds MAX_BODY_BYTES ${MAX_BODY_BYTES}`);
@@ -33,7 +27,7 @@ function convertMultipartError(error) {
 /** Appends a list of chunks to `chunkLists` for each file, and returns the value of sourceType. */
 async function readParts(request, chunkLists) {
   let sourceType;
-  for await (const part of request.parts(MULTIPART_OPTIONS)) {
+  for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
     if (part.type === 'field' && part.fieldname === 'sourceType') {
       sourceType = part.value;
     } else if (part.type === 'file' && part.fieldname === 'files') {
@@ -80,8 +74,6 @@ export async function receiveUpload(request, { stallTimeoutMs }) {
     const sourceType = await Promise.race([sourceTypePromise, failurePromise]);
     return { sourceType, files: chunkLists.map((chunks) => Buffer.concat(chunks)) };
   } catch (error) {
-    // A phone reads the response only after it has sent the whole body, so the rest is read and discarded.
-    request.raw.unpipe().resume();
     throw convertMultipartError(error);
   } finally {
     stopMonitoring();
