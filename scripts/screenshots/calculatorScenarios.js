@@ -47,7 +47,7 @@ const REVERSE = [
 ];
 const OWNERS = [
   ...HOLDING,
-  createPressStep('কয়েকজন মালিক'),
+  createPressStep('অনেক মালিক'),
   createOwnerStep('১', 'মোঃ আব্দুল করিম মোল্লা', { আনা: '৯', গন্ডা: '১০' }),
   createOwnerStep('২', 'আমেনা খাতুন', { আনা: '৬', গন্ডা: '৫' }),
 ];
@@ -107,6 +107,11 @@ const STEPS_BY_SCENARIO = {
   'ana-ganda-empty': ANA_GANDA,
   'ana-ganda-result': SIGNS,
   'ana-ganda-invalid': [...HOLDING, createFillStep({ গন্ডা: '২৫' })],
+  'ana-ganda-invalid-signs': [
+    ...HOLDING,
+    createFillStep({ 'খতিয়ানের চিহ্ন': '৷৷৷' }),
+    createScrollStep('খতিয়ানের চিহ্ন'),
+  ],
   'ana-ganda-reverse': REVERSE,
   'ana-ganda-owners': OWNERS,
   'ana-ganda-owners-leave': [...OWNERS, GO_BACK],

@@ -3,6 +3,7 @@ import { createStylesHook } from '../../theme/themeHooks.js';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
 import { ResultCard } from '../ResultCard.js';
+import { bindNumbersToUnits } from './bindNumbersToUnits.js';
 import { FittedNumber } from './FittedNumber.js';
 
 export const EMPTY_VALUE = '–';
@@ -13,18 +14,13 @@ const MIN_SUMMARY_HEIGHT = 100;
 const MIN_WINDOW_WIDTH_PER_DETAIL = 85;
 
 function MainResult({ report, prompt }) {
-  if (!report)
+  if (!report?.mainArea) {
     return (
       <AppText variant="section" color="onResultCard">
-        {prompt}
+        {report ? bindNumbersToUnits(report.headline) : prompt}
       </AppText>
     );
-  if (!report.mainArea)
-    return (
-      <AppText variant="section" color="onResultCard">
-        {report.headline}
-      </AppText>
-    );
+  }
   return (
     <>
       <FittedNumber text={report.mainArea.value} />

@@ -3,6 +3,7 @@ import { createStylesHook } from '../../theme/themeHooks.js';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
 import { ScreenHeader } from '../ScreenHeader.js';
+import { bindNumbersToUnits } from './bindNumbersToUnits.js';
 
 const MAX_SHORT_RESULT_LENGTH = 24;
 
@@ -18,7 +19,7 @@ export function CalculatorHeader({ title, pinnedResult }) {
             variant={pinnedResult.length > MAX_SHORT_RESULT_LENGTH ? 'bodyStrong' : 'title'}
             color="onResultCard"
           >
-            {pinnedResult}
+            {bindNumbersToUnits(pinnedResult)}
           </AppText>
         </View>
       )}

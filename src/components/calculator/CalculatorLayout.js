@@ -14,6 +14,7 @@ import { CalculationFooter } from './CalculationFooter.js';
 import { CalculatorHeader } from './CalculatorHeader.js';
 import { LeaveGuard } from './LeaveGuard.js';
 import { SaveCalculationSheet } from './SaveCalculationSheet.js';
+import { StableHeightView } from './StableHeightView.js';
 import { StandardsChangeNotice } from './StandardsChangeNotice.js';
 
 // Past this offset the header starts to cover the result card's caption, which may say that the result is an estimate.
@@ -55,13 +56,15 @@ export function CalculatorLayout({ kind, calculation, report, sourceRecord, shou
         footer={footer}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > PIN_SCROLL_OFFSET)}
       >
-        {sourceRecord && <StandardsChangeNotice record={sourceRecord} unitStandards={unitStandards} />}
-        {children}
-        <ActionNote
-          text={formatStandardsNote({ kind, unitStandards })}
-          actionLabel={t('calculator.changeStandards')}
-          onPress={() => navigation.navigate(ROUTES.settings)}
-        />
+        <StableHeightView shouldKeepHeight={!report}>
+          {sourceRecord && <StandardsChangeNotice record={sourceRecord} unitStandards={unitStandards} />}
+          {children}
+          <ActionNote
+            text={formatStandardsNote({ kind, unitStandards })}
+            actionLabel={t('calculator.changeStandards')}
+            onPress={() => navigation.navigate(ROUTES.settings)}
+          />
+        </StableHeightView>
       </Screen>
       {isSaveSheetOpen && (
         <SaveCalculationSheet

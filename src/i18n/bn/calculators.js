@@ -59,7 +59,6 @@ export const converter = {
   copy: 'কপি করুন: {{area}}',
   placeholder: 'সংখ্যাটি লিখুন',
   uncertainBadge: 'মিলিয়ে নিন',
-  uncertainValue: '{{value}} (অস্পষ্ট)',
   uncertainWarning: 'দলিলে পরিমাণটি স্পষ্ট পড়া যায়নি। মূল দলিলের সঙ্গে মিলিয়ে নিন।',
 };
 

@@ -1,6 +1,6 @@
 export const shares = {
   mode: 'হিসাবের ধরন',
-  modes: { single: 'অংশ থেকে জমি', reverse: 'উল্টো হিসাব', owners: 'কয়েকজন মালিক' },
+  modes: { single: 'এক মালিক', owners: 'অনেক মালিক', reverse: 'উল্টো হিসাব' },
   captions: { single: 'এই অংশে জমি', reverse: 'আনা-গন্ডায় অংশ', owners: 'সবার অংশ মিলে' },
   prompts: { single: 'মোট জমি ও অংশ লিখুন', reverse: 'অংশটি যেভাবে জানেন, লিখুন', owners: 'মোট জমি ও সবার অংশ লিখুন' },
   units: { ana: 'আনা', ganda: 'গন্ডা', kada: 'কড়া', kranti: 'ক্রান্তি', til: 'তিল' },
@@ -15,10 +15,11 @@ export const shares = {
   notation: 'অংশটি কীভাবে জানা আছে',
   notations: { area: 'জমি', fraction: 'ভগ্নাংশ', proportion: 'দশমিক অংশ' },
   share: 'অংশ',
-  fraction: 'ভগ্নাংশে',
-  proportion: 'দশমিকে',
+  fraction: 'পুরো জমির অংশ',
+  proportion: 'দশমিক অংশ',
   signs: 'খতিয়ানের চিহ্ন',
   signsPlaceholder: 'খতিয়ান দেখে চাপ দিন',
+  signsUnreadable: 'মিলছে না',
   signsHint: 'চিহ্নের মানে জানতে হবে না। খতিয়ানে যেমন আছে, বাঁ দিক থেকে একটি একটি করে চাপ দিন।',
   signNames: {
     '৴': 'এক আনার চিহ্ন',

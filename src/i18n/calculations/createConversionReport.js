@@ -5,6 +5,7 @@ import {
   isConversionUncertain,
 } from '../../models/calculations/conversion.js';
 import { formatArea } from '../formatArea.js';
+import { appendUncertainMark } from '../formatDeedValue.js';
 import { i18n } from '../i18n.js';
 
 /** গন্ডা is also a unit of share, so a list of units says which one it means. */
@@ -13,7 +14,7 @@ export function getAreaUnitLabel(unit) {
 }
 
 function markUncertainty(value, inputs) {
-  return isConversionUncertain(inputs) ? i18n.t('converter.uncertainValue', { value }) : value;
+  return appendUncertainMark(value, isConversionUncertain(inputs));
 }
 
 function formatSourceArea(inputs) {

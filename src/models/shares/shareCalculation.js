@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { createAreaOutputs } from '../calculations/createAreaOutputs.js';
 import { convertShareToTil, MAX_VALUE_BY_SHARE_UNIT, SHARE_UNITS, TIL_PER_WHOLE } from './shareUnits.js';
 
-/** single: one ana-ganda share into land. reverse: another notation into ana-ganda. owners: several shares. */
-export const SHARE_MODES = ['single', 'reverse', 'owners'];
+/** single: one ana-ganda share into land. owners: several shares. reverse: another notation into ana-ganda. */
+export const SHARE_MODES = ['single', 'owners', 'reverse'];
 
 const positiveNumber = z.number().positive();
 const shareShape = Object.fromEntries(

@@ -33,6 +33,7 @@ export function SignEntry({ signs, error, onUpdate }) {
           label={t('shares.signs')}
           placeholder={t('shares.signsPlaceholder')}
           enterKeyHint="done"
+          suffix={error && t('shares.signsUnreadable')}
           value={signs}
           hasError={Boolean(error)}
           onChangeText={replaceSigns}

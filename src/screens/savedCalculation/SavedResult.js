@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText.js';
 import { ConversionTables } from '../../components/calculator/ConversionTables.js';
 import { PlotCard } from '../../components/calculator/PlotCard.js';
 import { PlotWorking } from '../../components/calculator/PlotWorking.js';
 import { ReportNotes } from '../../components/calculator/ReportNotes.js';
 import { ReportTable } from '../../components/calculator/ReportTable.js';
 import { ShareCard } from '../../components/calculator/ShareCard.js';
-import { AppText } from '../../components/AppText.js';
 import { ResultCard } from '../../components/ResultCard.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { useSettings } from '../../hooks/useSettings.js';

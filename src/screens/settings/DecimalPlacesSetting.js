@@ -5,11 +5,12 @@ import { ErrorText } from '../../components/ErrorText.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { useStorageWrite } from '../../hooks/useStorageWrite.js';
 import { formatNumber } from '../../models/numerals.js';
 import { DECIMAL_PLACE_COUNTS } from '../../models/settings.js';
 import { createStylesHook } from '../../theme/themeHooks.js';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens.js';
-import { useSettingsWrite } from './useSettingsWrite.js';
+import { useSaveSettings } from './useSaveSettings.js';
 
 const EXAMPLE_VALUE = 4.13223;
 
@@ -17,7 +18,8 @@ export function DecimalPlacesSetting() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { decimals } = useSettings();
-  const { saveSettings, writeErrorMessage } = useSettingsWrite();
+  const saveSettings = useSaveSettings();
+  const { attemptWrite, writeErrorMessage } = useStorageWrite();
 
   return (
     <>
@@ -30,7 +32,7 @@ export function DecimalPlacesSetting() {
               key={decimalPlaceCount}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => saveSettings({ decimals: decimalPlaceCount })}
+              onPress={() => attemptWrite(() => saveSettings({ decimals: decimalPlaceCount }))}
               style={[styles.option, isSelected && styles.selectedOption]}
             >
               <AppText variant="section" color={isSelected ? 'onPrimary' : 'text'}>

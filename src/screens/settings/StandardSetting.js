@@ -2,20 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
+import { CustomStandardSheet } from '../../components/CustomStandardSheet.js';
 import { ErrorText } from '../../components/ErrorText.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { useSettings } from '../../hooks/useSettings.js';
+import { useStorageWrite } from '../../hooks/useStorageWrite.js';
+import { describeStandard } from '../../i18n/calculations/describeStandard.js';
 import { DEFAULT_UNIT_STANDARDS } from '../../models/areaUnits.js';
-import { CustomStandardSheet } from './CustomStandardSheet.js';
-import { describeStandard } from './describeStandard.js';
 import { RadioRow } from './RadioRow.js';
-import { useSettingsWrite } from './useSettingsWrite.js';
+import { useSaveSettings } from './useSaveSettings.js';
 
 /** The choice between the usual size of a regional unit and the user's own. standardName is kathaSqft or kaniDecimal. */
 export function StandardSetting({ standardName }) {
   const { t } = useTranslation();
   const settings = useSettings();
-  const { saveSettings, writeErrorMessage } = useSettingsWrite();
+  const saveSettings = useSaveSettings();
+  const { attemptWrite, writeErrorMessage } = useStorageWrite();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const title = t(`settings.standardTitles.${standardName}`);
@@ -24,6 +26,10 @@ export function StandardSetting({ standardName }) {
   const isCustom = value !== defaultValue;
   const defaultTexts = describeStandard(standardName, defaultValue, settings.decimals);
   const currentTexts = describeStandard(standardName, value, settings.decimals);
+
+  function saveStandard(nextValue) {
+    saveSettings({ [standardName]: nextValue });
+  }
 
   return (
     <>
@@ -34,7 +40,7 @@ export function StandardSetting({ standardName }) {
             label={defaultTexts.size}
             description={t('settings.defaultStandard', defaultTexts)}
             isSelected={!isCustom}
-            onPress={() => saveSettings({ [standardName]: defaultValue })}
+            onPress={() => attemptWrite(() => saveStandard(defaultValue))}
           />
           <RadioRow
             hasChevron
@@ -52,6 +58,8 @@ export function StandardSetting({ standardName }) {
         <CustomStandardSheet
           standardName={standardName}
           initialValue={isCustom ? value : undefined}
+          note={t('settings.savedRecordsNote')}
+          onSave={saveStandard}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

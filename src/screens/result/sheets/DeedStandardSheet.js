@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CustomStandardSheet } from '../../settings/CustomStandardSheet.js';
+import { CustomStandardSheet } from '../../../components/CustomStandardSheet.js';
 import { useSnackbar } from '../../../components/SnackbarProvider.js';
 import { useDeed } from '../../../hooks/useDeed.js';
 import { useSettings } from '../../../hooks/useSettings.js';

@@ -1,22 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText.js';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { Button } from '../../components/Button.js';
-import { NumberField } from '../../components/calculator/NumberField.js';
-import { ChipGroup } from '../../components/ChipGroup.js';
-import { useSettings } from '../../hooks/useSettings.js';
-import { formatInputError } from '../../i18n/calculations/formatInputError.js';
-import { listStandardNotations, parseCustomStandard } from '../../models/calculations/customStandards.js';
-import { formatNumberInput } from '../../models/numberInput.js';
-import { describeStandard } from './describeStandard.js';
-import { useSettingsWrite } from './useSettingsWrite.js';
+import { useSettings } from '../hooks/useSettings.js';
+import { useStorageWrite } from '../hooks/useStorageWrite.js';
+import { describeStandard } from '../i18n/calculations/describeStandard.js';
+import { formatInputError } from '../i18n/calculations/formatInputError.js';
+import { listStandardNotations, parseCustomStandard } from '../models/calculations/customStandards.js';
+import { formatNumberInput } from '../models/numberInput.js';
+import { AppText } from './AppText.js';
+import { BottomSheet } from './BottomSheet.js';
+import { Button } from './Button.js';
+import { NumberField } from './calculator/NumberField.js';
+import { ChipGroup } from './ChipGroup.js';
 
-/** Errors wait for the first attempt to save, because 1,440 is out of range until its third digit is typed. */
-export function CustomStandardSheet({ standardName, initialValue, onClose }) {
+/**
+ * Asks for the size of a katha or a kani, and closes after onSave(value), which may throw a StorageError. Input errors
+ * wait for the first attempt to save, because 1,440 is out of range until its third digit is typed.
+ */
+export function CustomStandardSheet({ standardName, initialValue, note, onSave, onClose }) {
   const { t } = useTranslation();
   const { decimals } = useSettings();
-  const { saveSettings, writeErrorMessage } = useSettingsWrite();
+  const { attemptWrite, writeErrorMessage } = useStorageWrite();
   const [notation, setNotation] = useState(standardName);
   const [text, setText] = useState(() => formatNumberInput(initialValue));
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
@@ -27,7 +30,7 @@ export function CustomStandardSheet({ standardName, initialValue, onClose }) {
 
   function saveStandard() {
     setHasAttemptedSave(true);
-    if (!error && saveSettings({ [standardName]: value })) onClose();
+    if (!error && attemptWrite(() => onSave(value))) onClose();
   }
 
   return (
@@ -56,9 +59,7 @@ export function CustomStandardSheet({ standardName, initialValue, onClose }) {
         onSubmitEditing={saveStandard}
       />
       <AppText variant={error ? 'caption' : 'captionStrong'} color={error ? 'secondaryText' : 'primary'}>
-        {error
-          ? t('settings.savedRecordsNote')
-          : t(`settings.standardPreviews.${standardName}`, describeStandard(standardName, value, decimals))}
+        {error ? note : t(`settings.standardPreviews.${standardName}`, describeStandard(standardName, value, decimals))}
       </AppText>
     </BottomSheet>
   );

@@ -1,5 +1,5 @@
-import { formatArea } from '../../i18n/formatArea.js';
-import { i18n } from '../../i18n/i18n.js';
+import { formatArea } from '../formatArea.js';
+import { i18n } from '../i18n.js';
 import { convertArea, DEFAULT_UNIT_STANDARDS } from '../../models/areaUnits.js';
 
 const UNITS_BY_STANDARD = {

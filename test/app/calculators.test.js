@@ -1,0 +1,170 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { fillField, pressButton, renderApp } from '../support/appActions.js';
+import { enterRectangle, fillFields } from '../support/calculatorActions.js';
+
+let adapters;
+
+function setKeyboardVisibility(isVisible) {
+  useKeyboardState.mockImplementation((selectState) => selectState({ isVisible }));
+}
+
+beforeEach(async () => {
+  setKeyboardVisibility(false);
+  adapters = await renderApp();
+});
+
+describe('the land calculator', () => {
+  test('acceptance check 2: 60 × 30 feet is shown in every unit', async () => {
+    await enterRectangle();
+
+    expect(screen.getByText('৪.১৩২')).toBeOnTheScreen();
+    expect(screen.getByLabelText('বর্গফুট: ১,৮০০')).toBeOnTheScreen();
+    expect(screen.getByLabelText('কাঠা: ২.৫০০')).toBeOnTheScreen();
+    expect(screen.getByLabelText('বিঘা: ০.১২৫')).toBeOnTheScreen();
+  });
+
+  test('keeps invalid text as typed, with its cause in place of the result', async () => {
+    await enterRectangle();
+
+    await fillField('প্রস্থ', '12,5');
+
+    expect(screen.getByLabelText('প্রস্থ')).toHaveDisplayValue('12,5');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^প্রস্থ: কমা/);
+    expect(screen.queryByText('৪.১৩২')).not.toBeOnTheScreen();
+  });
+
+  test('pins the result in the header once the form is scrolled', async () => {
+    await enterRectangle();
+
+    fireEvent.scroll(screen.getByText('মুখের হিসাবে'), { nativeEvent: { contentOffset: { y: 200 } } });
+
+    expect(screen.getByText('৪.১৩২ শতাংশ')).toBeOnTheScreen();
+  });
+
+  test('pins the result in the header while the keyboard is open', async () => {
+    setKeyboardVisibility(true);
+
+    await enterRectangle();
+
+    expect(screen.getByText('৪.১৩২ শতাংশ')).toBeOnTheScreen();
+  });
+
+  test('moves to the next field on the return key', async () => {
+    await pressButton('জমির মাপ');
+
+    fireEvent(screen.getByLabelText('দৈর্ঘ্য'), 'submitEditing');
+
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+  });
+
+  test('shares an uneven plot measured in feet and inches', async () => {
+    await pressButton('জমির মাপ');
+    await pressButton('চার দিক অসমান');
+    await pressButton('ফুট-ইঞ্চি');
+    await fillFields({
+      'দৈর্ঘ্য ১ (উত্তর)': '60',
+      'দৈর্ঘ্য ১ (উত্তর), ইঞ্চি': '6',
+      'দৈর্ঘ্য ২ (দক্ষিণ)': '54',
+      'প্রস্থ ১ (পূর্ব)': '42',
+      'প্রস্থ ১ (পূর্ব), ইঞ্চি': '10',
+      'প্রস্থ ২ (পশ্চিম)': '36',
+      'কোনাকুনি মাপ (কর্ণ)': '69',
+      'কোনাকুনি মাপ (কর্ণ), ইঞ্চি': '3',
+    });
+
+    await pressButton('শেয়ার করুন');
+
+    expect(adapters.shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('৬৯ ফুট ৩ ইঞ্চি (উত্তর-পশ্চিম থেকে দক্ষিণ-পূর্ব)\n\nকোনাকুনি মাপ ধরে: ৫.১৫৩ শতাংশ'),
+    );
+  });
+});
+
+describe('the converter', () => {
+  beforeEach(() => pressButton('একক রূপান্তর'));
+
+  test('acceptance check 3: 33 decimals is shown in acres, katha and bigha', async () => {
+    await fillField('পরিমাণ', '33');
+
+    expect(screen.getByLabelText('কপি করুন: ০.৩৩০ একর')).toHaveTextContent(/০\.৩৩০/);
+    expect(screen.getByLabelText('কপি করুন: ১৯.৯৬৫ কাঠা')).toHaveTextContent(/১৯\.৯৬৫/);
+    expect(screen.getByLabelText('কপি করুন: ০.৯৯৮ বিঘা')).toHaveTextContent(/০\.৯৯৮/);
+  });
+
+  test('copies a value with its unit', async () => {
+    await pressButton('কানি');
+    await fillField('পরিমাণ', '২');
+
+    await pressButton('কপি করুন: ৮০.০০০ শতাংশ');
+
+    expect(adapters.clipboard.copyText).toHaveBeenCalledWith('৮০.০০০ শতাংশ');
+  });
+});
+
+describe('the ana-ganda calculator', () => {
+  beforeEach(() => pressButton('আনা-গন্ডা'));
+
+  test('acceptance check 4: 4 ana 5 ganda of 100 decimals gives the fraction and the land', async () => {
+    await fillFields({ 'মোট জমি': '100', আনা: '4', গন্ডা: '5' });
+
+    expect(screen.getByLabelText('দশমিক অংশ: ০.২৬৫৬২৫')).toBeOnTheScreen();
+    expect(screen.getByText('২৬.৫৬৩')).toBeOnTheScreen();
+  });
+
+  test('acceptance check 5: 25 ganda gives an inline error and no output', async () => {
+    await fillFields({ 'মোট জমি': '100', আনা: '4', গন্ডা: '25' });
+
+    expect(screen.getByRole('alert')).toHaveTextContent('গন্ডা: ১৯ বা তার কম লিখুন।');
+    expect(screen.getByLabelText('দশমিক অংশ: –')).toBeOnTheScreen();
+    expect(screen.getByLabelText('সংরক্ষণ')).toBeDisabled();
+  });
+
+  test('turns signs copied on the keypad into land', async () => {
+    await fillField('মোট জমি', '৭৪');
+
+    for (const sign of '৷৴৬৷৷৴৴') fireEvent.press(screen.getByText(sign));
+
+    expect(screen.getByText('২৪.৬৬৭')).toBeOnTheScreen();
+  });
+
+  test('turns a fraction into signs', async () => {
+    await pressButton('উল্টো হিসাব');
+    await pressButton('ভগ্নাংশ');
+
+    await fillFields({ 'উপরের সংখ্যা (লব)': '1', 'নিচের সংখ্যা (হর)': '6' });
+
+    expect(screen.getByLabelText('খতিয়ানের চিহ্ন: ৵ ১৩ ৷ ৴')).toBeOnTheScreen();
+  });
+
+  test('counts an added owner toward sixteen ana', async () => {
+    await fillField('মোট জমি', '80');
+    await pressButton('অনেক মালিক');
+
+    await pressButton('আরেকজন মালিক যোগ করুন');
+    for (const field of screen.getAllByLabelText('আনা')) fireEvent.changeText(field, '5');
+
+    expect(screen.getAllByText('জমি ২৫.০০০ শতাংশ')).toHaveLength(3);
+    expect(screen.getByText('ষোল আনা থেকে ১ আনা কম')).toBeOnTheScreen();
+  });
+
+  test('removes only the owner whose removal is confirmed', async () => {
+    await pressButton('অনেক মালিক');
+    await fillFields({ 'মালিক ১-এর নাম': 'করিম', 'মালিক ২-এর নাম': 'রহিম' });
+
+    await pressButton('বাদ দিন: করিম');
+    await pressButton('হ্যাঁ, মুছুন');
+
+    expect(screen.getByLabelText('মালিক ১-এর নাম')).toHaveDisplayValue('রহিম');
+  });
+
+  test('leaves unsaved owners only after a confirmation', async () => {
+    await pressButton('অনেক মালিক');
+    await fillField('মালিক ১-এর নাম', 'করিম');
+
+    await pressButton('ফিরে যান');
+    await pressButton('হ্যাঁ, মুছুন');
+
+    expect(screen.getByText('এখনো কোনো কাজ নেই')).toBeOnTheScreen();
+  });
+});
