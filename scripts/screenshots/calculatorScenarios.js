@@ -72,6 +72,7 @@ const STEPS_BY_SCENARIO = {
     ...ESTIMATE,
     createPressStep('অন্য কোনা'),
     createFillStep({ 'দৈর্ঘ্য ২ (দক্ষিণ)': '৩৬', 'প্রস্থ ১ (পূর্ব)': '৫৮', [DIAGONAL_LABEL]: '৩২' }),
+    createScrollStep('কোনাকুনি মাপ ধরে'),
   ],
   'land-feet-inches': FEET_AND_INCHES,
   'land-triangle': [

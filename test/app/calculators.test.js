@@ -14,6 +14,21 @@ beforeEach(async () => {
   adapters = await renderApp();
 });
 
+test('acceptance check 1: a fresh install says that there is no work yet', () => {
+  expect(screen.getByText('এখনো কোনো কাজ নেই')).toBeOnTheScreen();
+});
+
+test.each([
+  ['দলিল বিশ্লেষণ', 'ছবি তুলুন'],
+  ['জমির মাপ', 'দৈর্ঘ্য'],
+  ['একক রূপান্তর', 'পরিমাণ'],
+  ['আনা-গন্ডা', 'মোট জমি'],
+])('acceptance check 1: the tool %s opens', async (toolName, controlLabel) => {
+  await pressButton(toolName);
+
+  expect(screen.getByLabelText(controlLabel)).toBeOnTheScreen();
+});
+
 describe('the land calculator', () => {
   test('acceptance check 2: 60 × 30 feet is shown in every unit', async () => {
     await enterRectangle();

@@ -9,7 +9,7 @@ import { FittedNumber } from './FittedNumber.js';
 export const EMPTY_VALUE = '–';
 
 // These grow with the font scale. They do not depend on the result, so that the form below stays still during typing.
-const MIN_SUMMARY_WIDTH = 116;
+export const MIN_SUMMARY_WIDTH = 116;
 const MIN_SUMMARY_HEIGHT = 100;
 const MIN_WINDOW_WIDTH_PER_DETAIL = 85;
 
@@ -86,7 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
     paddingTop: SPACING.sm,
     borderTopWidth: BORDER_WIDTH.thin,
     borderTopColor: colors.resultCardOutline,

@@ -4,15 +4,25 @@ import { formatMeasurement } from '../../models/numerals.js';
 import { getPlotOutline } from '../../models/plot/getPlotOutline.js';
 import { getInchesName } from '../../models/plot/plotSides.js';
 import { createStylesHook, useColors } from '../../theme/themeHooks.js';
-import { BORDER_WIDTH, RADIUS } from '../../theme/tokens.js';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
+import { MIN_SUMMARY_WIDTH } from './CalculationCard.js';
 import { fitVertices, getCenteredLabelFrame, getSideLabelFrame } from './sketchLayout.js';
 
 const CANVAS_HEIGHT = 108;
+const MIN_CANVAS_WIDTH = 120;
 const MAX_CANVAS_WIDTH = 176;
-// The screen's and the card's padding, and the main result beside the sketch.
-const RESERVED_WINDOW_WIDTH = 188;
+// The screen's and the card's padding on both sides, and the gap after the main result.
+const HORIZONTAL_SPACING = 4 * SPACING.lg + SPACING.md;
 const LABEL_DECIMAL_PLACE_COUNT = 2;
+
+/** Returns the canvas's size before fontScale enlarges it: beside the main result if there is room, or else below it. */
+function getCanvasSize(windowWidth, fontScale) {
+  const fullWidth = (windowWidth - HORIZONTAL_SPACING) / fontScale;
+  const remainingWidth = fullWidth - MIN_SUMMARY_WIDTH;
+  const width = remainingWidth >= MIN_CANVAS_WIDTH ? remainingWidth : fullWidth;
+  return { width: Math.min(MAX_CANVAS_WIDTH, width), height: CANVAS_HEIGHT };
+}
 
 function formatLength(length) {
   return formatMeasurement(length, LABEL_DECIMAL_PLACE_COUNT, { shouldTrimZeros: true });
@@ -29,10 +39,13 @@ function formatSideLabel(inputs, sideName) {
 
 function SketchLabel({ text, frame, isDiagonal = false }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+
   if (text === '') return null;
+  const scaledFrame = { left: frame.left * fontScale, top: frame.top * fontScale, width: frame.width * fontScale };
   return (
-    <View style={[styles.label, isDiagonal && styles.diagonalLabel, frame]}>
-      <AppText variant="small" color={isDiagonal ? 'accent' : 'onResultCard'} allowFontScaling={false}>
+    <View style={[styles.label, isDiagonal && styles.diagonalLabel, scaledFrame]}>
+      <AppText variant="small" color={isDiagonal ? 'accent' : 'onResultCard'}>
         {text}
       </AppText>
     </View>
@@ -42,9 +55,9 @@ function SketchLabel({ text, frame, isDiagonal = false }) {
 /** A picture of the plot with north at the top. It repeats the form's values, so screen readers skip it. */
 export function PlotSketch({ inputs }) {
   const colors = useColors();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
 
-  const canvas = { width: Math.min(MAX_CANVAS_WIDTH, windowWidth - RESERVED_WINDOW_WIDTH), height: CANVAS_HEIGHT };
+  const canvas = getCanvasSize(width, fontScale);
   const { vertices, sideNames, diagonalIndexes, isToScale } = getPlotOutline(inputs);
   const sideTexts = sideNames.map((sideName) => formatSideLabel(inputs, sideName));
   const points = fitVertices(vertices, sideTexts, canvas);
@@ -52,8 +65,12 @@ export function PlotSketch({ inputs }) {
   const diagonalText = formatSideLabel(inputs, 'diagonal');
 
   return (
-    <View aria-hidden style={canvas}>
-      <Svg {...canvas}>
+    <View aria-hidden>
+      <Svg
+        width={canvas.width * fontScale}
+        height={canvas.height * fontScale}
+        viewBox={`0 0 ${canvas.width} ${canvas.height}`}
+      >
         <Polygon
           points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
           fill={isToScale ? colors.resultCardOutline : 'none'}

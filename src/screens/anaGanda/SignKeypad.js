@@ -25,7 +25,7 @@ export const SignKeypad = memo(function SignKeypad({ onPressKey }) {
             onPress={() => onPressKey(sign)}
             style={[styles.key, styles.signKey]}
           >
-            <AppText variant="result" color="primary" maxFontSizeMultiplier={1.5}>
+            <AppText variant="result" color="primary">
               {sign}
             </AppText>
           </Touchable>
