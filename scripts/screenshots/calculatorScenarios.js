@@ -101,6 +101,7 @@ const STEPS_BY_SCENARIO = {
   'converter-result': CONVERSION,
   'converter-largest': [...CONVERTER, createPressStep('একর'), createFillStep({ পরিমাণ: '১০,০০,০০০' })],
   'converter-invalid': [...CONVERTER, createFillStep({ পরিমাণ: '৫.৬.৭' })],
+  'converter-uncertain': [createPressStep(/সাফ কবলা/), createPressStep(/^কাঠা-বিঘা/)],
   'converter-save-sheet': [...CONVERSION, ...SAVE_SHEET],
   'converter-saved': [...CONVERSION, ...SAVE],
   'converter-read-only': [...CONVERSION, ...REOPEN],
@@ -133,9 +134,11 @@ const STEPS_BY_SCENARIO = {
   'settings-about': [...SETTINGS, createPressStep('পরিচিতি ও সতর্কতা')],
   'settings-about-credits': [...SETTINGS, createPressStep('পরিচিতি ও সতর্কতা'), createScrollStep('কৃতজ্ঞতা')],
 };
+const QUERY_BY_SCENARIO = { 'converter-uncertain': 'deed=uncertain' };
 
 export const CALCULATOR_SCENARIOS = Object.entries(STEPS_BY_SCENARIO).map(([name, steps]) => ({
   name,
+  query: QUERY_BY_SCENARIO[name],
   async reachState(page) {
     for (const runStep of steps) await runStep(page);
   },

@@ -17,7 +17,6 @@ export function CalculatorHeader({ title, pinnedResult }) {
       <ScreenHeader title={title} />
       {pinnedResult && (
         <View style={styles.overlay}>
-          {' '}
           <View style={styles.result}>
             <AppText
               variant={pinnedResult.length > MAX_SHORT_RESULT_LENGTH ? 'bodyStrong' : 'title'}
