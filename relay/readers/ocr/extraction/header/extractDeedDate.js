@@ -8,6 +8,7 @@ const CALENDAR_TOKEN_COUNT = 9;
 const SENTENCE_TOKEN_COUNT = 16;
 const OTHER_DATE_TAGS = ['personalDetail', 'past', 'future', 'copy', 'otherMoney'];
 
+const GREGORIAN_ENDING = /[./-]\d*(?:19|20)\d\d$/; // the end of 6/121/1981, a misread date
 const BANGLA_YEAR = /(?:^|\D)1[2-4]\d\d(?:\D|$)/; // the 1385 of 17মাঘ1385
 
 /** Returns what the label before tokens[index] dates: 'execution', 'unspecified' or 'other'. Null means no label. */
@@ -31,7 +32,8 @@ function isInExecutionSentence(tokens, index) {
 
 /** Where the deed gives one day in both calendars, returns the Gregorian date. */
 function findGregorianDate(tokens, index) {
-  const isGregorian = (token) => hasTag(token, 'date') && !BANGLA_YEAR.test(token.key);
+  const isGregorian = (token) =>
+    (hasTag(token, 'date') || GREGORIAN_ENDING.test(token.key)) && !BANGLA_YEAR.test(token.key);
   if (!BANGLA_YEAR.test(tokens[index].key)) return tokens[index];
   return tokens.slice(index, index + CALENDAR_TOKEN_COUNT).find(isGregorian) ?? tokens[index];
 }

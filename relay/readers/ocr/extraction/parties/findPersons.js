@@ -1,4 +1,4 @@
-import { BREAK, hasTag, includesTag, isContinuation } from '../tokens/token.js';
+import { BREAK, hasTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd, findRunStart, isSentenceStart, skipTags, trimSigns } from '../tokens/tokenRanges.js';
 import { isNameKey } from '../vocabulary/matchVocabulary.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
@@ -59,10 +59,10 @@ function findNextLabel(tokens, endIndex) {
 /** True after a heading, a role or a list number. */
 function isEntryStart(tokens, index) {
   const isInHeading = (token) => hasTag(token, 'sign', 'address', 'description', 'nameLabel', 'conjunction', 'kinship');
-  const previous = tokens[findRunStart(tokens, index, isInHeading) - 1];
-  return (
-    previous === undefined || hasTag(previous, 'itemNumber', 'addressee', 'attorney', 'representative', ...ROLE_TAGS)
-  );
+  const previousIndex = findRunStart(tokens, index, isInHeading) - 1;
+  const previous = tokens[previousIndex];
+  const isPossessive = previousIndex === index - 1 && previous?.caseEnding !== '';
+  return !isPossessive && hasTag(previous, 'itemNumber', 'addressee', 'attorney', 'representative', ...ROLE_TAGS);
 }
 
 /** True after "নাম ও ঠিকানা:", where a name comes before the address. */

@@ -4,6 +4,8 @@ import { splitBefore } from '../tokens/tokenRanges.js';
 /** Headings that may stand inside a schedule: a plot's boundaries, its area or price, or the party it is allotted to. */
 const INNER_KINDS = ['boundaries', 'totalArea', 'payment', 'parties', 'shares'];
 
+const LAND_LINE_TAGS = ['district', 'upazila', 'mouza', 'jlNo', 'khatian', 'dag', 'classLabel', 'area'];
+
 function isInnerSection({ kind, isNumbered, tokens }, scheduleTokens) {
   if (!INNER_KINDS.includes(kind)) return false;
   const isLaterFormItem = isNumbered && ['totalArea', 'payment'].includes(kind) && includesTag(scheduleTokens, 'area');
@@ -25,7 +27,7 @@ function listHeadedTokens(sections) {
 
 function isLandLine(paragraph) {
   return (
-    includesTag(paragraph, 'mouza', 'khatian', 'dag', 'area') &&
+    includesTag(paragraph, ...LAND_LINE_TAGS) &&
     (!includesTag(paragraph, 'verb') || hasTag(paragraph[0], 'district', 'mouza'))
   );
 }

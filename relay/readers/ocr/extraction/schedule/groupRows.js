@@ -18,7 +18,7 @@ function isRowStart(fact, row) {
 }
 
 /** Tells a row's transferred area from its dag's whole area and from a total that follows the row. */
-function assignAreas(facts) {
+function assignAreas(facts, isAfterOtherRows) {
   const areas = listFacts(facts, 'area').filter((area) => !area.isRemainder);
   const rowAreas = areas.filter((area) => !area.isTotalRow);
   const isPart = (area, index) => !area.hasPart && rowAreas[index - 1]?.hasPart;
@@ -31,11 +31,14 @@ function assignAreas(facts) {
   const unlabelled = rowAreas.filter((area, index) => !area.isWhole && !isRowTotal(area, index));
   const transferred = stated ?? unlabelled.at(-1);
 
+  const isSeparateTotal =
+    transferred?.isTotal && listFacts(facts, 'dag').every((dag) => dag.sentence !== transferred.sentence);
   const position = transferred ? areas.indexOf(transferred) : rowAreas.length;
   const wholes = areas.slice(0, position);
   return {
     transferred,
-    isTransferInDoubt: !stated && unlabelled.length > 1,
+    // A total in a sentence of its own may cover the earlier rows too.
+    isTransferInDoubt: (!stated && unlabelled.length > 1) || (isAfterOtherRows && isSeparateTotal),
     isTransferStated: stated !== undefined,
     whole: wholes.find((area, index) => index > 0 && area.isTotal) ?? wholes[0],
     totals: areas.filter((area, index) => area.isTotal && !area.isWhole && (area.isTotalRow || index > position)),
@@ -44,8 +47,8 @@ function assignAreas(facts) {
 
 /** Splits a schedule's facts, in reading order, into rows. A row ends when it has an area and another plot begins. */
 export function groupRows(facts) {
-  return splitBefore(facts, (fact, _, row) => isRowStart(fact, row)).map((rowFacts) => ({
+  return splitBefore(facts, (fact, _, row) => isRowStart(fact, row)).map((rowFacts, index) => ({
     facts: rowFacts,
-    ...assignAreas(rowFacts),
+    ...assignAreas(rowFacts, index > 0),
   }));
 }

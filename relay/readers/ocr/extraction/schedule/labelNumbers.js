@@ -1,7 +1,9 @@
-import { createField, isReadClearly } from '../createField.js';
+import { createField, isReadClearly, markUncertain } from '../createField.js';
 import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
 import { findRunStart, listPreceding, splitBefore } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
+
+const MAX_LABEL_TOKEN_COUNT = 5;
 
 const NUMBER_SEPARATOR = /[,.]/; // the dot of ৬৭.৬৮
 
@@ -69,11 +71,17 @@ function splitNumber(number, isPaired) {
   return texts.map((text) => createField([{ ...number, text }], isClear));
 }
 
-/** A word that OCR doubts, where the survey's name would stand, may be that name misread. */
-function isSurveyMisread(tokens, index) {
-  const wordIndex = findRunStart(tokens, index, (token) => hasTag(token, 'dot', 'colon')) - 1;
-  const word = tokens[wordIndex];
-  return isUnknownWord(word) && tokens[wordIndex + 1].breakBefore === BREAK.none && !isReadClearly([word]);
+/** A word that OCR doubts, where the survey's name would stand, may be that name misread or may hide it. */
+function isSurveyInDoubt(tokens, index) {
+  const isInLabel = (token, tokenIndex) =>
+    index - tokenIndex <= MAX_LABEL_TOKEN_COUNT &&
+    isContinuation(tokens[tokenIndex + 1]) &&
+    !hasTag(token, 'number', 'comma', 'khatian', 'dag');
+  const label = tokens.slice(findRunStart(tokens, index, isInLabel), index);
+  return label.some(
+    (token) =>
+      hasTag(token, ...SURVEY_TAGS) || (isUnknownWord(token) && (token.key.length <= 2 || !isReadClearly([token]))),
+  );
 }
 
 /** Gives each number in tokens[startIndex, endIndex) the survey that it belongs to. */
@@ -83,7 +91,7 @@ export function labelNumbers(tokens, { nounIndex, startIndex, endIndex }) {
   const items = splitItems(list, hasLabelAfter);
   const nounSurveys = hasLabelAfter ? [] : listNounSurveys(tokens, nounIndex);
   const hasSlashedLabel = includesTag(
-    [...tokens.slice(Math.max(0, startIndex - 5), startIndex), ...(items[0] ?? [])],
+    [...tokens.slice(Math.max(0, startIndex - MAX_LABEL_TOKEN_COUNT), startIndex), ...(items[0] ?? [])],
     'slash',
   );
 
@@ -99,10 +107,11 @@ export function labelNumbers(tokens, { nounIndex, startIndex, endIndex }) {
     (hasSlashedLabel || includesTag(list, 'respectively')) &&
     numbers.every((number) => number.surveys === surveys) &&
     numbers.length === surveys.length;
-  const isLabelInDoubt = isSurveyMisread(tokens, hasLabelAfter ? startIndex : nounIndex);
+  const isLabelInDoubt =
+    hasTag(tokens[nounIndex], 'khatian') && isSurveyInDoubt(tokens, hasLabelAfter ? startIndex : nounIndex);
   return numbers.map(({ token, field, surveys: numberSurveys }, index) => ({
     token,
     surveyLabel: formatSurveyLabel(isRespective ? [surveys[index]] : numberSurveys),
-    field: numberSurveys.length === 0 && isLabelInDoubt ? { ...field, extractionStatus: 'uncertain' } : field,
+    field: numberSurveys.length === 0 && isLabelInDoubt ? markUncertain(field) : field,
   }));
 }

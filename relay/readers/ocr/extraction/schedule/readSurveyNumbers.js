@@ -47,7 +47,10 @@ function isLabelAfterList(tokens, nounIndex, list, hasLabelBefore) {
 /** Returns where a list between two labels passes from the first to the second: জে.এল নং ৪৫, এস.এ ১২ নং খতিয়ানে. */
 function findSplitIndex(list, leadingNoun) {
   const numberIndexes = [...list.keys()].filter((index) => hasTag(list[index], 'number'));
-  if (!hasTag(leadingNoun, 'dag', 'khatian') || numberIndexes.length === 1) return numberIndexes[0] + 1;
+  const hasSurveyFirst = includesTag(list.slice(0, numberIndexes[0]), ...SURVEY_TAGS);
+  if (!hasTag(leadingNoun, 'dag', 'khatian', 'jlNo'))
+    return hasSurveyFirst || hasTag(leadingNoun, 'mouza') ? 0 : numberIndexes[0] + 1;
+  if (numberIndexes.length === 1 || (hasTag(leadingNoun, 'jlNo') && !hasSurveyFirst)) return numberIndexes[0] + 1;
   const isBoundary = (token, index) =>
     index > numberIndexes[0] &&
     index <= numberIndexes.at(-1) &&

@@ -27,7 +27,8 @@ function isClosingColon(tokens, index) {
 /** Reads a heading that a colon or the end of its line closes. */
 function readClosedHeading(tokens, startIndex, isNumbered) {
   const endIndex = findRunEnd(tokens, startIndex + 1, (token, index) => {
-    const isWrapped = isNumbered && isContinuation(token) && hasTag(token, ...HEADING_TAGS);
+    const isWrapped =
+      isNumbered && isContinuation(token) && [tokens[index - 1], token].every((word) => hasTag(word, ...HEADING_TAGS));
     const isOnLine = token.breakBefore === BREAK.none || isWrapped;
     return isOnLine && !isClosingColon(tokens, index) && index - startIndex < MAX_HEADING_TOKEN_COUNT;
   });

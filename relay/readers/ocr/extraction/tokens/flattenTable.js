@@ -1,5 +1,5 @@
 import { ROLE_TAGS, SURVEY_TAGS } from '../vocabulary/tagGroups.js';
-import { hasLabelColumn, isHeaderRow, isLabelCell, listColumnHeads } from './tableLabels.js';
+import { hasLabelColumn, isDoubtedNumber, isHeaderRow, isLabelCell, listColumnHeads } from './tableLabels.js';
 import { BREAK, hasTag } from './token.js';
 import { trimSigns } from './tokenRanges.js';
 
@@ -11,7 +11,9 @@ function startWithBreak(tokens, breakBefore) {
 
 function joinLabelAndValue(label, value) {
   if (label.length === 0) return startWithBreak(value, BREAK.column);
-  const inlineLabel = label.map((token) => ({ ...token, breakBefore: BREAK.none }));
+  const inlineLabel = label
+    .filter((token) => !hasTag(token, 'fullStop') && !isDoubtedNumber(token))
+    .map((token) => ({ ...token, breakBefore: BREAK.none }));
   return startWithBreak([...inlineLabel, COLON, ...startWithBreak(value, BREAK.none)], BREAK.column);
 }
 

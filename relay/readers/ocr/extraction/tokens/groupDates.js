@@ -1,4 +1,4 @@
-import { hasTag, isContinuation, mergeTokens, replaceGroups } from './token.js';
+import { BREAK, hasTag, isContinuation, mergeTokens, replaceGroups } from './token.js';
 import { findRunEnd } from './tokenRanges.js';
 
 const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'numberWord'];
@@ -6,6 +6,10 @@ const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'number
 const NUMERIC_DATE = /^\d{1,2}([./-])\d{1,2}\1(?:\d{2}|\d{4})$/; // 09/02/2013
 const WORDED_DATE = /^(?:\d{1,2} month \d{4}|\d{4} \d{1,2} month|\d{4} month \d{1,2})$/; // 17 month 1385
 const COUNTED_DATE = /^\d{1,2}দিবস\d{1,2}মাস\d{4}$/; // the key of ৭ দিবস ৬ মাস ২০০৮
+
+function isInSameLineOrCell(token) {
+  return isContinuation(token) || (token.breakBefore === BREAK.column && !token.tableRow);
+}
 
 function findNextPart(tokens, index) {
   return findRunEnd(tokens, index + 1, (token) => hasTag(token, ...FILLER_TAGS));
@@ -18,7 +22,7 @@ function readDate(tokens, startIndex) {
 
   const middleIndex = findNextPart(tokens, startIndex);
   const lastIndex = findNextPart(tokens, middleIndex);
-  if (lastIndex >= tokens.length || !tokens.slice(startIndex + 1, lastIndex + 1).every(isContinuation)) return null;
+  if (lastIndex >= tokens.length || !tokens.slice(startIndex + 1, lastIndex + 1).every(isInSameLineOrCell)) return null;
 
   const parts = [token, tokens[middleIndex], tokens[lastIndex]];
   const pattern = parts.map((part) => (hasTag(part, 'month') ? 'month' : part.key)).join(' ');

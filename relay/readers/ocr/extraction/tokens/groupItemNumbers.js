@@ -12,6 +12,14 @@ function isLabelledValue(tokens, index) {
   return hasTag(tokens[labelEnd - 1], ...NUMBER_LABEL_TAGS) || (isListEnd && hasTag(tokens[index - 2], 'number'));
 }
 
+/** ১ম দফা, or ২ নং দফা. */
+function readNamedItem(tokens, startIndex) {
+  const parts = tokens.slice(startIndex, startIndex + 3);
+  const isNamedItem =
+    hasTag(parts[0], 'number') && hasTag(parts[1], 'word') && parts[1].key.length <= 3 && parts[2]?.key === 'দফা';
+  return isNamedItem ? { token: mergeTokens(parts, ['itemNumber']), endIndex: startIndex + 3 } : null;
+}
+
 function readItemNumber(tokens, startIndex) {
   const isBracketed = hasTag(tokens[startIndex], 'openBracket');
   const index = isBracketed ? startIndex + 1 : startIndex;
@@ -30,5 +38,5 @@ function readItemNumber(tokens, startIndex) {
 
 /** Merges each number of a list or form, such as ৭। or (ক), into one token, so that it is never read as a value. */
 export function groupItemNumbers(tokens) {
-  return replaceGroups(tokens, readItemNumber);
+  return replaceGroups(replaceGroups(tokens, readNamedItem), readItemNumber);
 }

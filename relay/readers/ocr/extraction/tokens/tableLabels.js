@@ -9,25 +9,34 @@ const COLUMN_LABEL_TAGS = [
   ...['unit', 'direction', 'boundary', 'allotment', 'inDigits', 'inWords', 'erroneous', 'corrected'],
 ];
 
+/** In a header, such a number is a piece of a rule or a seal. */
+export function isDoubtedNumber(token) {
+  return hasTag(token, 'number') && token.words[0].isUncertain && token.key.length === 1;
+}
+
+function hasNumber({ tokens }) {
+  return tokens.some((token) => hasTag(token, 'number') && !isDoubtedNumber(token));
+}
+
 /** True for a cell that holds a label and no value. */
-export function isLabelCell({ tokens }) {
+export function isLabelCell(cell) {
+  const { tokens } = cell;
   const hasValueAfterColon = tokens.some((token, index) => hasTag(tokens[index - 1], 'colon') && isUnknownWord(token));
   const words = tokens.filter((token) => hasTag(token, 'word'));
+  const isMostlyKnown = words.filter(isUnknownWord).length <= words.length / 2;
   return (
     includesTag(tokens, ...COLUMN_LABEL_TAGS) &&
-    !includesTag(tokens, 'number', 'numberWord') &&
+    isMostlyKnown &&
     !hasValueAfterColon &&
-    words.filter(isUnknownWord).length <= words.length / 2
+    !hasNumber(cell) &&
+    !includesTag(tokens, 'numberWord')
   );
 }
 
 export function isHeaderRow(row) {
   const cells = row.filter((cell) => cell.tokens.length > 0);
   const labelCount = cells.filter(isLabelCell).length;
-  const hasClearNumber = cells.some(({ tokens }) =>
-    tokens.some((token) => hasTag(token, 'number') && !token.words[0].isUncertain),
-  );
-  return labelCount >= 2 && labelCount > cells.length / 2 && !hasClearNumber;
+  return labelCount >= 2 && labelCount > cells.length / 2 && !cells.some(hasNumber);
 }
 
 /** True for a table whose rows each begin with a label. A column of surveys or parties lists records instead. */
