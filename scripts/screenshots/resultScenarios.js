@@ -1,6 +1,7 @@
 import { fillField, pressButton, scrollToText, waitForText } from '../preview/pageActions.js';
 
 const SAMPLE_ROW = /· আজ/; // সাফ কবলা · ৮.০০০ শতাংশ · আজ
+const LAST_RENDERED_HEADING = /জমির বিবরণ|এটি দলিল মনে হচ্ছে না/; // that of a deed, or of another document
 const RS_DAG = /^আর\.এস দাগ:/; // আর.এস দাগ: ৯৫৬, পাতা ২
 const SOLD_AREA = /^বিক্রি করা জমি:/; // বিক্রি করা জমি: ৮.০০০ শতাংশ, পাতা ২
 const CORRECTION_LABEL = 'ভুল থাকলে ঠিক করে দিন';
@@ -10,7 +11,7 @@ const SELLER_LABEL = 'এখন যিনি বিক্রি করছেন,
 function createScenario(name, sampleName, continueToState, extraQuery = '') {
   async function reachState(page) {
     await pressButton(page, SAMPLE_ROW);
-    await page.getByRole('button', { name: 'আরও কাজ' }).waitFor();
+    await page.getByRole('heading', { name: LAST_RENDERED_HEADING }).waitFor();
     await continueToState?.(page);
   }
   return { name, query: `deed=${sampleName}&${extraQuery}`, reachState };

@@ -28,15 +28,20 @@ export function listFindingObservations({ code, occurrences }, options) {
 export function describeFinding({ code, occurrences }) {
   const context = getContext(occurrences[0]);
   return {
-    title: i18n.t(`findings.${code}.title`),
+    title: i18n.t(`findings.${code}.title`, { context }),
     importance: i18n.t(`findings.${code}.importance`, { context }),
     action: i18n.t(`findings.${code}.action`, { context }),
   };
 }
 
+function formatFindingLine(finding) {
+  const { title, action } = describeFinding(finding);
+  const note = finding.isUncertain ? ` ${i18n.t('findingSheet.uncertainNote')}` : '';
+  return `• ${title}${note}। ${action}`;
+}
+
 /** Returns the findings as a paragraph of copied or shared text, which is empty when there are none. */
 export function formatFindingsText(findings) {
   if (findings.length === 0) return '';
-  const lines = findings.map(describeFinding).map(({ title, action }) => `• ${title}। ${action}`);
-  return [`${i18n.t('findingSheet.listTitle')}:`, ...lines].join('\n');
+  return [`${i18n.t('findingSheet.listTitle')}:`, ...findings.map(formatFindingLine)].join('\n');
 }

@@ -23,6 +23,15 @@ export function formatDeedArea({ amountDecimal, isRegional }, decimalPlaceCount)
   return isRegional ? i18n.t('deedValues.approximateArea', { area }) : area;
 }
 
+/**
+ * Returns a described field's text, in Bangla digits where they are parsed. A reader can report ৪ as a Latin 8, which
+ * looks the same, and a user who compared that with the page would confirm the wrong number.
+ */
+export function formatWrittenText({ text, kind, fieldPath }) {
+  const isParsed = kind !== 'text' || getFieldName(fieldPath) === 'share';
+  return isParsed ? convertToBanglaDigits(text) : text;
+}
+
 /** Returns the value of a described field without its uncertainty, which the caller must show. */
 export function formatFieldValue(field, decimalPlaceCount) {
   if (field.status === 'absent') return i18n.t('deedValues.absent');
@@ -31,7 +40,7 @@ export function formatFieldValue(field, decimalPlaceCount) {
     return field.kind === 'area' ? formatDeedArea(field, decimalPlaceCount) : formatTaka(field.amountTaka);
   }
   if (getFieldName(field.fieldPath) === 'boundaries') return field.text.replace(DIRECTION_SEPARATOR, '\n');
-  return field.kind === 'text' ? field.text : convertToBanglaDigits(field.identifier || field.text);
+  return field.identifier ? convertToBanglaDigits(field.identifier) : formatWrittenText(field);
 }
 
 /** As formatFieldValue, after the field's surveyLabel if it has one, and with its uncertainty: আর.এস ২৬২ (অস্পষ্ট). */

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useStorageWrite } from '../../hooks/useStorageWrite.js';
+import { formatWrittenText } from '../../i18n/formatDeedValue.js';
 import { validateFieldText } from '../../models/deed/corrections/validateFieldText.js';
 import { hasText } from '../../models/deed/describeField.js';
 import { BottomSheet } from '../BottomSheet.js';
@@ -21,11 +23,13 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const { attemptWrite, writeErrorMessage } = useStorageWrite();
-  const [draft, setDraft] = useState(initialDraft ?? { text: field.text, surveyLabel });
+  const writtenText = formatWrittenText(field);
+  const [draft, setDraft] = useState(initialDraft ?? { text: writtenText, surveyLabel });
   const [errorCode, setErrorCode] = useState(null);
   const [isAskingToSave, setIsAskingToSave] = useState(false);
+  useAnnouncement(isAskingToSave && t('fieldSheet.unsavedQuestion'));
 
-  const isChanged = draft.text.trim() !== field.text || draft.surveyLabel !== surveyLabel;
+  const isChanged = draft.text.trim() !== writtenText || draft.surveyLabel !== surveyLabel;
   const saveLabel = hasText(field) && !isChanged ? t('fieldSheet.confirm') : t('common.confirmSave');
 
   function changeDraft(nextDraft) {
@@ -48,12 +52,10 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
     else onClose();
   }
 
-  // Errors are in the footer, because the keyboard can leave no room for anything below the input.
   const footer = (
     <>
-      {errorCode && <ErrorText message={t(`fieldSheet.errors.${errorCode}`)} />}
       {writeErrorMessage && <ErrorText message={writeErrorMessage} />}
-      {isAskingToSave && <ErrorText message={t('fieldSheet.unsavedQuestion')} />}
+      {isAskingToSave && <Notice icon="help-circle-outline" title={t('fieldSheet.unsavedQuestion')} />}
       <ButtonRow>
         {isAskingToSave && <Button variant="outlined" label={t('fieldSheet.discard')} onPress={onClose} />}
         <Button icon="check" label={saveLabel} onPress={saveDraft} />
@@ -64,16 +66,16 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
   return (
     <BottomSheet title={title} badge={<FieldStatusBadge field={field} />} footer={footer} onClose={requestClose}>
       <FieldSource field={field} onLeave={() => onSuspend(draft)} />
-      {field.doubtCode && <Notice message={t(`fieldSheet.doubts.${field.doubtCode}`)} />}
       <FieldInput
         label={hasText(field) ? t('fieldSheet.correctLabel') : t('fieldSheet.fillLabel')}
         fieldPath={field.fieldPath}
         draft={draft}
         initialSurveyLabel={surveyLabel}
-        hasError={errorCode !== null}
+        errorMessage={errorCode && t(`fieldSheet.errors.${errorCode}`)}
         onChange={changeDraft}
       />
-      {children}
+      {!isChanged && field.doubtCode && <Notice message={t(`fieldSheet.doubts.${field.doubtCode}`)} />}
+      {!isChanged && children}
     </BottomSheet>
   );
 }

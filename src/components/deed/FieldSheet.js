@@ -6,6 +6,7 @@ import { formatFullFieldLabel } from '../../i18n/formatFieldLabel.js';
 import { removeField } from '../../models/deed/corrections/entryCorrections.js';
 import { correctField, getSurveyLabel, setSurveyLabel } from '../../models/deed/corrections/fieldCorrections.js';
 import { canRestoreField } from '../../models/deed/corrections/originalReading.js';
+import { isPresent } from '../../models/deed/describeField.js';
 import { getAtPath } from '../../models/deed/fieldPaths.js';
 import { Button } from '../Button.js';
 import { useSheetStack } from '../SheetStackProvider.js';
@@ -36,7 +37,6 @@ export function FieldSheet({ fieldPath, initialDraft, onClose }) {
 
   return (
     <FieldFormSheet
-      key={fieldPath}
       title={title}
       field={field}
       surveyLabel={getSurveyLabel(transcript, fieldPath)}
@@ -48,9 +48,7 @@ export function FieldSheet({ fieldPath, initialDraft, onClose }) {
       {canRestoreField(transcript, analysis.originalTranscript, fieldPath) && (
         <OriginalReading fieldPath={fieldPath} onRestore={onClose} />
       )}
-      {field.status !== 'absent' && (
-        <Button variant="destructiveText" label={t('fieldSheet.remove')} onPress={requestRemoval} />
-      )}
+      {isPresent(field) && <Button variant="destructiveText" label={t('fieldSheet.remove')} onPress={requestRemoval} />}
     </FieldFormSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDeed } from '../../hooks/useDeed.js';
 import { useServices } from '../../hooks/useServices.js';
 import { ROUTES } from '../../routes/routeNames.js';
@@ -14,6 +15,8 @@ import { Notice } from '../Notice.js';
 import { PhotoCrop } from './PhotoCrop.js';
 
 const PDF_PAGE_HEIGHT = 320;
+// Above the keyboard, only the middle of the page stays, so that the input below it is in view.
+const TYPING_PREVIEW_HEIGHT = 88;
 
 // A sideways photo is turned once, and stays turned for its other values until the app closes.
 const rotationDegreesByUri = new Map();
@@ -23,6 +26,7 @@ function PagePreview({ field: { pageNumber, boundingBox }, onOpenViewer }) {
   const styles = useStyles();
   const { fileStore, PdfView } = useServices().adapters;
   const { analysis } = useDeed();
+  const isTyping = useKeyboardState((state) => state.isVisible);
   const isPdf = analysis.sourceType === 'pdf';
   const filePath = analysis.filePaths[isPdf ? 0 : pageNumber - 1];
   const [uri, setUri] = useState(() => {
@@ -40,21 +44,25 @@ function PagePreview({ field: { pageNumber, boundingBox }, onOpenViewer }) {
   if (uri === null) return <Notice tone="neutral" message={t('fieldSheet.sourceUnavailable', { pageNumber })} />;
 
   return (
-    <View style={styles.preview}>
-      {isPdf ? (
-        <PdfView uri={uri} pageNumber={pageNumber} onError={clearUri} style={styles.pdfPage} />
-      ) : (
-        <PhotoCrop uri={uri} boundingBox={boundingBox} rotationDegrees={rotationDegrees} onError={clearUri} />
-      )}
-      <View style={styles.captionRow}>
-        <AppText variant="caption" color="secondaryText" style={styles.caption}>
-          {t('fieldSheet.source', { pageNumber })}
-        </AppText>
-        {!isPdf && (
-          <IconButton icon="rotate-right" color="primary" label={t('fieldSheet.rotatePhoto')} onPress={rotatePhoto} />
+    <View>
+      <View style={isTyping && styles.typingPreview}>
+        {isPdf ? (
+          <PdfView uri={uri} pageNumber={pageNumber} onError={clearUri} style={styles.pdfPage} />
+        ) : (
+          <PhotoCrop uri={uri} boundingBox={boundingBox} rotationDegrees={rotationDegrees} onError={clearUri} />
         )}
-        <Button variant="text" label={t('fieldSheet.viewPage')} onPress={onOpenViewer} style={styles.viewerButton} />
       </View>
+      {!isTyping && (
+        <View style={styles.captionRow}>
+          <AppText variant="caption" color="secondaryText" style={styles.caption}>
+            {t('fieldSheet.source', { pageNumber })}
+          </AppText>
+          {!isPdf && (
+            <IconButton icon="rotate-right" color="primary" label={t('fieldSheet.rotatePhoto')} onPress={rotatePhoto} />
+          )}
+          <Button variant="text" label={t('fieldSheet.viewPage')} onPress={onOpenViewer} style={styles.viewerButton} />
+        </View>
+      )}
     </View>
   );
 }
@@ -81,14 +89,19 @@ export function FieldSource({ field, onLeave }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  preview: { marginBottom: -SPACING.sm },
+  typingPreview: {
+    height: TYPING_PREVIEW_HEIGHT,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.field,
+  },
   pdfPage: {
     height: PDF_PAGE_HEIGHT,
     overflow: 'hidden',
     borderRadius: RADIUS.field,
     backgroundColor: colors.neutralContainer,
   },
-  captionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  captionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginBottom: -SPACING.sm },
   caption: { flexGrow: 1 },
   viewerButton: { marginHorizontal: -SPACING.xs },
 }));

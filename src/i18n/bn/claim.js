@@ -16,7 +16,7 @@ export const claim = {
   areaUnit: 'জমির একক',
   errors: {
     empty: 'মিলিয়ে দেখার জন্য অন্তত একটি ঘরে লিখুন।',
-    invalid: 'লাল লেখা দেখে ঘরগুলো ঠিক করুন।',
+    invalid: 'উপরের কোনো ঘরে ভুল আছে। সেটি ঠিক করুন।',
     name_invalid: 'নামটি অক্ষরে লিখুন।',
     identifier_invalid: 'নম্বরটি এভাবে লিখুন: ২৬২ বা ৭০/১। একাধিক হলে মাঝে কমা দিন।',
     area_invalid: 'শূন্যের বেশি একটি সংখ্যা লিখুন, যেমন ৬.৫। একক নিচে বেছে নিন।',
@@ -38,12 +38,12 @@ export const claim = {
   viewSource: 'মূল লেখা দেখুন',
   outcomes: { matches: 'মিলেছে', does_not_match: 'মেলেনি', cannot_tell: 'নিশ্চিত নয়' },
   verdicts: {
-    matches: 'আপনার দেওয়া {{itemCount, number}}টি তথ্য দলিলের সঙ্গে মিলেছে',
+    matches: '{{itemCount, number}}টি তথ্য দলিলের সঙ্গে মিলেছে',
     does_not_match: '{{itemCount, number}}টি তথ্য দলিলের সঙ্গে মেলেনি',
     cannot_tell: '{{itemCount, number}}টি তথ্য নিশ্চিত করে বলা যাচ্ছে না',
   },
-  matchExplanation: 'তবে শুধু দলিলের সঙ্গে মিললেই মালিকানা প্রমাণ হয় না।',
-  matchAction: 'টাকা দেওয়ার আগে নিচের তালিকার সব কটি দেখে নিন।',
+  matchExplanation: 'তবে শুধু দলিল দিয়ে মালিকানা প্রমাণ হয় না। আর যে তথ্য লেখেননি, তা মেলানো হয়নি।',
+  matchAction: 'টাকা দেওয়ার আগে নিচের তালিকাটি ধরে খোঁজ নিন।',
   checklistTitle: 'টাকা দেওয়ার আগে যা দেখবেন',
   checklistHint: 'এগুলো কোনো দলিল দেখে জানা যায় না',
   checklist: {

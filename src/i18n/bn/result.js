@@ -25,6 +25,7 @@ export const result = {
   viewOriginal: 'মূল দলিল দেখুন',
   checkClaim: 'তথ্য মিলিয়ে দেখুন',
   area: 'জমি',
+  areaInRows: 'নিচে দেখুন',
   summary: 'সহজ কথায়',
   partyCount: '{{partyCount, number}} জন',
   unreadRelation: 'পিতা বা স্বামীর নাম {{status}}',

@@ -1,7 +1,7 @@
 /** The frame shows at least this fraction of the photo's short side, so that the words around a value are in view. */
 const MIN_VISIBLE_FRACTION = 0.3;
 /** A reader's box can miss a leading digit or decimal point, which the outline must not cover. */
-const HIGHLIGHT_PADDING = 8;
+const MAX_HIGHLIGHT_PADDING = 8;
 const FRAME_MARGIN = 12;
 
 const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };
@@ -18,8 +18,10 @@ function calculateOffset(boxCenter, imageLength, frameLength) {
  */
 export function calculatePhotoCrop(boundingBox, imageSize, frameSize) {
   const box = boundingBox ?? WHOLE_PAGE;
+  const maxScale =
+    Math.max(frameSize.width, frameSize.height) / (MIN_VISIBLE_FRACTION * Math.min(imageSize.width, imageSize.height));
   const scale = Math.min(
-    Math.max(frameSize.width, frameSize.height) / (MIN_VISIBLE_FRACTION * Math.min(imageSize.width, imageSize.height)),
+    maxScale,
     (frameSize.width - 2 * FRAME_MARGIN) / (box.width * imageSize.width),
     (frameSize.height - 2 * FRAME_MARGIN) / (box.height * imageSize.height),
   );
@@ -28,11 +30,12 @@ export function calculatePhotoCrop(boundingBox, imageSize, frameSize) {
   const left = calculateOffset(box.x + box.width / 2, width, frameSize.width);
   const top = calculateOffset(box.y + box.height / 2, height, frameSize.height);
 
+  const padding = MAX_HIGHLIGHT_PADDING * (scale / maxScale);
   const highlightRect = boundingBox && {
-    left: left + box.x * width - HIGHLIGHT_PADDING,
-    top: top + box.y * height - HIGHLIGHT_PADDING,
-    width: box.width * width + 2 * HIGHLIGHT_PADDING,
-    height: box.height * height + 2 * HIGHLIGHT_PADDING,
+    left: left + box.x * width - padding,
+    top: top + box.y * height - padding,
+    width: box.width * width + 2 * padding,
+    height: box.height * height + 2 * padding,
   };
   return { imageRect: { left, top, width, height }, highlightRect };
 }

@@ -1,4 +1,3 @@
-import { hasText } from './describeField.js';
 import { createMatchKey } from './parsing/foldSpelling.js';
 import { listSurveySeries } from './parsing/surveySeries.js';
 
@@ -12,9 +11,8 @@ function getSurveyRank({ surveyLabel }) {
   return Math.max(-1, ...listSurveySeries(surveyLabel).map((series) => SERIES_BY_AGE.indexOf(series)));
 }
 
-/** Returns the legible dags of a described row's latest survey, by which people name the plot today. */
-export function selectLatestDags(land) {
-  const dags = land.dags.filter((dag) => hasText(dag.number));
+/** Returns those of a row's dags that belong to its latest survey, by which people name the plot today. */
+export function selectLatestDags(dags) {
   const ranks = dags.map(getSurveyRank);
   return dags.filter((_, index) => ranks[index] === Math.max(...ranks));
 }

@@ -1,5 +1,6 @@
 import { memo, useDeferredValue } from 'react';
 import { ClauseSection } from './sections/ClauseSection.js';
+import { ClosingSection } from './sections/ClosingSection.js';
 import { DeedHeaderCard } from './sections/DeedHeaderCard.js';
 import { DetailSections } from './sections/DetailSections.js';
 import { LandSection } from './sections/LandSection.js';
@@ -27,6 +28,7 @@ export const DeedSections = memo(function DeedSections({ isEditing }) {
           <ClauseSection />
           <DetailSections isEditing={isEditing} />
           <TermSection />
+          <ClosingSection />
         </>
       )}
     </>

@@ -5,11 +5,10 @@ import { Button } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
 import { Footnote } from '../../components/Footnote.js';
 import { IconButton } from '../../components/IconButton.js';
-import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useSheetStack } from '../../components/SheetStackProvider.js';
-import { useDeed } from '../../hooks/useDeed.js';
+import { DeedContext, useDeed } from '../../hooks/useDeed.js';
 import { useTextExport } from '../../hooks/useTextExport.js';
 import { formatSummaryText } from '../../i18n/formatSummaryText.js';
 import { ROUTES } from '../../routes/routeNames.js';
@@ -18,6 +17,8 @@ import { MenuSheet } from './sheets/MenuSheet.js';
 
 // The scroll offset at which the title in the green card has left the screen.
 const TITLE_SCROLL_OFFSET = 96;
+// The header would cut a longer title short, perhaps before the mark of an uncertain value.
+const MAX_HEADER_TITLE_LENGTH = 22;
 
 function ReadingFooter({ analysisId }) {
   const { t } = useTranslation();
@@ -45,21 +46,25 @@ function EditingFooter({ onFinish }) {
 /** Any value can be corrected while reading. The controls that add and remove entries appear only while editing. */
 export function DeedView() {
   const { t } = useTranslation();
-  const { analysis, deed, title } = useDeed();
+  const deedContext = useDeed();
   const { openSheet } = useSheetStack();
-  const { copyText, shareText } = useTextExport();
+  const { copyText } = useTextExport();
   const [isEditing, setIsEditing] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  // A sheet or the footer answers the tap, and the long list of sections follows in an interruptible render.
+  const listedDeedContext = useDeferredValue(deedContext);
   const shouldShowEditControls = useDeferredValue(isEditing);
 
-  const copySummary = () => copyText(formatSummaryText({ analysis, deed, title }));
-  const shareSummary = () => shareText(formatSummaryText({ analysis, deed, title }));
+  const { analysis, title } = deedContext;
+  const isTitleInHeader = isScrolled && title.length <= MAX_HEADER_TITLE_LENGTH;
+
+  const copySummary = () => copyText(formatSummaryText(deedContext));
   const openMenu = () => openSheet(MenuSheet, { onStartEditing: () => setIsEditing(true) });
 
   return (
     <Screen
       header={
-        <ScreenHeader title={isScrolled ? title : t('result.title')}>
+        <ScreenHeader title={isTitleInHeader ? title : t('result.title')}>
           <IconButton icon="content-copy" label={t('result.copySummary')} onPress={copySummary} />
           <IconButton icon="dots-vertical" label={t('resultMenu.open')} onPress={openMenu} />
         </ScreenHeader>
@@ -69,9 +74,9 @@ export function DeedView() {
       }
       onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)}
     >
-      <DeedSections isEditing={shouldShowEditControls} />
-      <Notice tone="neutral" message={t('result.disclaimer')} />
-      <Button variant="outlined" icon="share-variant-outline" label={t('result.shareSummary')} onPress={shareSummary} />
+      <DeedContext value={listedDeedContext}>
+        <DeedSections isEditing={shouldShowEditControls} />
+      </DeedContext>
     </Screen>
   );
 }

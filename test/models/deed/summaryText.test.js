@@ -24,8 +24,8 @@ describe('sentences', () => {
   test('describes a sale', () => {
     expect(buildSummary().summaryBn).toBe(
       'মোঃ হাশেম আলী শিমুলতলী মৌজার ৬.৫ শতাংশ জমি রোকেয়া বেগমের কাছে বিক্রি করেছেন। দলিলে লেখা দাম ১২,৫০,০০০ টাকা। ' +
-        'সাফ কবলা রেজিস্ট্রি হলে বিক্রেতার মালিকানা ক্রেতার কাছে যায়। ' +
-        'দাগ নম্বর: এস.এ ১২৮, আর.এস ২৬২। খতিয়ান নম্বর: আর.এস ৪৬৫।',
+        'সাফ কবলা রেজিস্ট্রি হলে বিক্রেতার মালিকানা ক্রেতার কাছে যায়।\n' +
+        'দাগ নম্বর: এস.এ ১২৮, আর.এস ২৬২।\nখতিয়ান নম্বর: আর.এস ৪৬৫।',
     );
   });
 
@@ -72,10 +72,18 @@ describe('sentences', () => {
     expect(buildSummary({ recipients: names.map((name) => createParty(name)) }).summaryBn).toContain(expectedText);
   });
 
+  test('counts each plot of a long schedule once, by its latest survey', () => {
+    const lands = ['১', '২', '৩', '৪'].map((digit) =>
+      createLand({ dags: [createSurveyNumber('সাবেক', `১${digit}`), createSurveyNumber('হাল', `৫${digit}`)] }),
+    );
+
+    expect(buildSummary({ lands }).summaryBn).toContain('দাগ নম্বর: হাল ৫১, হাল ৫২, হাল ৫৩, হাল ৫৪।');
+  });
+
   test('counts the dags that a long schedule leaves out', () => {
     const lands = [...'১২৩৪৫৬৭৮'].map((number) => createLand({ dags: [createSurveyNumber('', number)] }));
 
-    expect(buildSummary({ lands }).summaryBn).toContain('দাগ নম্বর: ১, ২, ৩, ৪, ৫, আরও ৩টি। খতিয়ান নম্বর: আর.এস ৪৬৫।');
+    expect(buildSummary({ lands }).summaryBn).toContain('দাগ নম্বর: ১, ২, ৩, ৪, ৫, আরও ৩টি।\nখতিয়ান নম্বর: আর.এস ৪৬৫।');
   });
 
   test.each([

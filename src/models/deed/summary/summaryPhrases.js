@@ -4,6 +4,7 @@ import { hasText } from '../describeField.js';
 import { formatTakaAmount } from '../formatTakaAmount.js';
 import { getHeadlineArea } from '../getHeadlineArea.js';
 import { createMatchKey } from '../parsing/foldSpelling.js';
+import { selectLatestDags } from '../selectLatestDags.js';
 import { createTextSegment, createValueSegment, fillTemplate, joinPhrases } from './segments.js';
 import { PHRASES } from './summarySentences.js';
 
@@ -92,4 +93,10 @@ export function writeSurveyNumberSentence(template, surveyNumbers) {
   if (!labelledFields.some(hasText)) return [];
   const items = abbreviateList(listDistinctFields(labelledFields), MAX_LISTED_NUMBER_COUNT, PHRASES.moreItems);
   return fillTemplate(template, { numbers: joinPhrases(items.map(writeValue), ', ') });
+}
+
+/** A list too long to write out keeps each row's latest survey, or its remainder would count every plot twice. */
+export function listSummaryDags(lands) {
+  const dags = lands.flatMap((land) => land.dags);
+  return dags.length > MAX_LISTED_NUMBER_COUNT ? lands.flatMap((land) => selectLatestDags(land.dags)) : dags;
 }

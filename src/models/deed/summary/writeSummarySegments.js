@@ -4,6 +4,7 @@ import { inflectGenitive, inflectObjective } from './caseEndings.js';
 import { createValueSegment, fillTemplate, joinPhrases } from './segments.js';
 import {
   listDistinctFields,
+  listSummaryDags,
   writeLand,
   writeMoneySentence,
   writeNames,
@@ -40,15 +41,17 @@ function writePayments(priceTemplate, { deedCategory, consideration, advancePaym
 /** Returns the plain-Bangla summary of a described deed as SummarySegments. */
 export function writeSummarySegments(deed) {
   const { action, price, effect } = SENTENCES_BY_CATEGORY[deed.deedCategory ?? 'other'];
-  const dags = deed.lands.flatMap((land) => land.dags);
   const khatians = deed.lands.flatMap((land) => land.khatians);
   const sentences = [
     writeTypeCaveat(deed.deedType),
     writeAction(action, deed),
     writePayments(price, deed),
     fillTemplate(effect),
-    writeSurveyNumberSentence(PHRASES.dags, dags),
+  ];
+  const lines = [
+    joinPhrases(sentences, ' '),
+    writeSurveyNumberSentence(PHRASES.dags, listSummaryDags(deed.lands)),
     writeSurveyNumberSentence(PHRASES.khatians, khatians),
   ];
-  return joinPhrases(sentences, ' ');
+  return joinPhrases(lines, '\n');
 }

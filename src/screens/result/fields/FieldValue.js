@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText.js';
 import { Badge } from '../../../components/Badge.js';
 import { FieldStatusBadge } from '../../../components/deed/FieldStatusBadge.js';
 import { useSettings } from '../../../hooks/useSettings.js';
-import { formatFieldValue } from '../../../i18n/formatDeedValue.js';
+import { formatFieldValue, formatWrittenText } from '../../../i18n/formatDeedValue.js';
 import { hasAmount, hasText } from '../../../models/deed/describeField.js';
 import { SPACING } from '../../../theme/tokens.js';
 import { PageNumber } from './PageNumber.js';
@@ -33,7 +33,7 @@ export function FieldValue({ field, surveyLabel, variant = 'bodyStrong', color =
         </View>
         {hasAmount(field) && (
           <AppText variant="caption" color="secondaryText">
-            {t('deedValues.asWritten', { text: field.text })}
+            {t('deedValues.asWritten', { text: formatWrittenText(field) })}
           </AppText>
         )}
       </View>

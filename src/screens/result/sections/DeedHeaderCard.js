@@ -6,7 +6,6 @@ import { ResultCard } from '../../../components/ResultCard.js';
 import { useDeed } from '../../../hooks/useDeed.js';
 import { useSettings } from '../../../hooks/useSettings.js';
 import { formatDeedArea, formatDeedType, formatFieldValue } from '../../../i18n/formatDeedValue.js';
-import { hasAllottees } from '../../../models/deed/categoryRules.js';
 import { getAtPath } from '../../../models/deed/fieldPaths.js';
 import { getHeadlineArea } from '../../../models/deed/getHeadlineArea.js';
 import { createStylesHook } from '../../../theme/themeHooks.js';
@@ -14,12 +13,11 @@ import { BORDER_WIDTH, SPACING } from '../../../theme/tokens.js';
 import { FieldButton } from '../fields/FieldButton.js';
 import { PageNumber } from '../fields/PageNumber.js';
 
-/** field is undefined for a value that is not written in one place, such as a sum of rows. */
-function HeaderFact({ label, field, value = formatFieldValue(field), isUncertain = field.isUncertain }) {
+function HeaderFact({ label, value, pageNumber, isUncertain }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  const content = (
+  return (
     <View style={styles.fact}>
       <AppText variant="caption" color="onResultCardSecondary">
         {label}
@@ -27,32 +25,42 @@ function HeaderFact({ label, field, value = formatFieldValue(field), isUncertain
       <AppText variant="bodyStrong" color="onResultCard">
         {value}
       </AppText>
-      <PageNumber pageNumber={field?.pageNumber} color="onResultCardSecondary" />
+      <PageNumber pageNumber={pageNumber} color="onResultCardSecondary" />
       {isUncertain && <Badge tone="warning" label={t('deedValues.uncertain')} style={styles.factBadge} />}
     </View>
   );
-  if (!field) return content;
+}
+
+function FieldFact({ label, field }) {
+  const styles = useStyles();
+  const { decimals } = useSettings();
+
   return (
     <FieldButton field={field} style={styles.fact}>
-      {content}
+      <HeaderFact
+        label={label}
+        value={formatFieldValue(field, decimals)}
+        pageNumber={field.pageNumber}
+        isUncertain={field.isUncertain}
+      />
     </FieldButton>
   );
 }
 
+/** A sum of several rows is not written in one place, so it has no page and opens no sheet. */
 function AreaFact() {
   const { t } = useTranslation();
   const { deed } = useDeed();
   const { decimals } = useSettings();
 
+  const label = t('result.area');
   const area = getHeadlineArea(deed);
-  return (
-    <HeaderFact
-      label={t('result.area')}
-      field={area?.fieldPath ? getAtPath(deed, area.fieldPath) : undefined}
-      value={area ? formatDeedArea(area, decimals) : t('deedValues.absent')}
-      isUncertain={area?.isUncertain ?? false}
-    />
-  );
+  if (area?.fieldPath) {
+    return <FieldFact label={label} field={{ ...getAtPath(deed, area.fieldPath), isUncertain: area.isUncertain }} />;
+  }
+  if (area) return <HeaderFact label={label} value={formatDeedArea(area, decimals)} isUncertain={area.isUncertain} />;
+  if (deed.lands.length === 1) return <FieldFact label={label} field={deed.lands[0].transferredArea} />;
+  return <HeaderFact label={label} value={deed.lands.length > 0 ? t('result.areaInRows') : t('deedValues.absent')} />;
 }
 
 export function DeedHeaderCard() {
@@ -70,9 +78,9 @@ export function DeedHeaderCard() {
         {title}
       </AppText>
       <View style={styles.facts}>
-        <HeaderFact label={t('fieldLabels.deedNumber')} field={deed.deedNumber} />
-        <HeaderFact label={t('fieldLabels.deedDate')} field={deed.deedDate} />
-        {!hasAllottees(deed.deedCategory) && <AreaFact />}
+        <FieldFact label={t('fieldLabels.deedNumber')} field={deed.deedNumber} />
+        <FieldFact label={t('fieldLabels.deedDate')} field={deed.deedDate} />
+        <AreaFact />
       </View>
     </ResultCard>
   );

@@ -1,0 +1,240 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton, renderApp } from '../support/appActions.js';
+import { correctField, MISREAD_DAG, openResult, selectMenuItem } from '../support/resultActions.js';
+import {
+  createField,
+  createIllegibleField,
+  createLand,
+  createParty,
+  createUncertainField,
+} from '../support/transcriptBuilders.js';
+
+function listLabels(pattern) {
+  return screen.getAllByLabelText(pattern).map((element) => element.props.accessibilityLabel);
+}
+
+describe('reading', () => {
+  test('each specified value is shown with its page', async () => {
+    await openResult();
+
+    expect([...new Set(listLabels(/পাতা ১$/))]).toEqual([
+      'দলিলের ধরন: সাফ কবলা, পাতা ১',
+      'দলিল নং: ৪৫২১, পাতা ১',
+      'তারিখ: ১৪/০৩/২০১৯, পাতা ১',
+      'বিক্রি করা জমি: ৬.৫০০ শতাংশ, পাতা ১',
+      'দাতার নাম: মোঃ হাশেম আলী, পাতা ১',
+      'দাতার পিতা বা স্বামী: পিতা: মৃত কাশেম আলী, পাতা ১',
+      'গ্রহীতার নাম: রোকেয়া বেগম, পাতা ১',
+      'গ্রহীতার পিতা বা স্বামী: স্বামী: আনোয়ার হোসেন, পাতা ১',
+      'মৌজা: শিমুলতলী, পাতা ১',
+      'এস.এ দাগ: ১২৮, পাতা ১',
+      'আর.এস দাগ: ২৬২, পাতা ১',
+      'আর.এস খতিয়ান: ৪৬৫, পাতা ১',
+      'দাগে মোট জমি: ৫২.০০০ শতাংশ, পাতা ১',
+      'জমির দাম: ১২,৫০,০০০ টাকা, পাতা ১',
+    ]);
+    expect(screen.getByText('দলিলে: ০৬৫০ অযুতাংশ')).toBeOnTheScreen();
+  });
+
+  test('uncertain, illegible and absent values read differently', async () => {
+    await openResult({
+      lands: [createLand({ mouza: createUncertainField('শিমুলতলী'), jlNo: createIllegibleField(), dagArea: null })],
+    });
+
+    expect(screen.getByLabelText(/^মৌজা:/)).toHaveTextContent(/শিমুলতলীমিলিয়ে নিন/);
+    expect(screen.getByLabelText(/^জে.এল. নং:/)).toHaveTextContent(/পড়া যায়নি/);
+    expect(screen.getByLabelText(/^দাগে মোট জমি:/)).toHaveTextContent(/পাওয়া যায়নি$/);
+  });
+
+  test('a sale agreement does not call its recipient a buyer', async () => {
+    await openResult({ deedType: 'বায়নাপত্র' });
+
+    expect(screen.getByText('গ্রহীতা · যিনি কিনতে চান')).toBeOnTheScreen();
+  });
+
+  test('a long list of donors opens on request', async () => {
+    await openResult({ donors: ['করিম', 'রহিম', 'আমেনা', 'জসিম', 'সালমা'].map((name) => createParty(name)) });
+
+    await pressButton('আরও ২ জনকে দেখুন');
+
+    expect(screen.getByText('সালমা')).toBeOnTheScreen();
+  });
+
+  test('one of many schedule rows opens to its own values', async () => {
+    await openResult({ lands: [createLand(), createLand(), createLand({ dagArea: '৯০ শতাংশ' })] });
+
+    await pressButton('জমি ৩');
+
+    expect(listLabels(/^দাগে মোট জমি/)).toEqual(['দাগে মোট জমি (জমি ৩): ৯০.০০০ শতাংশ, পাতা ১']);
+  });
+
+  test('a clause leads to its page, and cannot be edited there', async () => {
+    await openResult({ clauses: [{ quote: createField('দখল বুঝাইয়া দিলাম'), meaningBn: 'দখল দেওয়া হয়েছে।' }] });
+
+    await pressButton('দখল দেওয়া হয়েছে।');
+
+    expect(screen.getByText('মূল দলিল, পাতা ১')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('ভুল থাকলে ঠিক করে দিন')).toBeNull();
+  });
+
+  test('a khatian is named, and no value is filled in', async () => {
+    await openResult({ documentKind: 'khatian' });
+
+    expect(screen.getByText('এটি দলিল মনে হচ্ছে না')).toBeOnTheScreen();
+    expect(screen.getByText(/এটি একটি খতিয়ান/)).toBeOnTheScreen();
+    expect(screen.queryByText('জমির বিবরণ')).toBeNull();
+  });
+});
+
+describe('actions', () => {
+  test('the copied summary keeps the mark of an uncertain value', async () => {
+    const { clipboard } = await openResult(MISREAD_DAG);
+
+    await pressButton('সারাংশ কপি করুন');
+
+    expect(clipboard.copyText).toHaveBeenCalledWith(expect.stringContaining('দাগ নম্বর: আর.এস ২৬৯ (অস্পষ্ট)।'));
+  });
+
+  test('an uncertain area reaches the converter with its mark', async () => {
+    await openResult({ lands: [createLand({ transferredArea: createUncertainField('৩৩ শতাংশ') })] });
+
+    await pressButton('কাঠা-বিঘায় দেখুন');
+
+    expect(screen.getByDisplayValue('৩৩')).toBeOnTheScreen();
+    expect(screen.getByText(/দলিলে পরিমাণটি স্পষ্ট/)).toBeOnTheScreen();
+  });
+
+  test('another katha standard converts the area again', async () => {
+    await openResult({ lands: [createLand({ transferredArea: '৫ কাঠা' })] });
+
+    await pressButton('১ কাঠা = ৭২০ বর্গফুট ধরে হিসাব');
+    await fillField('কত বর্গফুটে ১ কাঠা', '1440');
+    await pressButton('সংরক্ষণ করুন');
+
+    expect(screen.getByText(/মৌজার প্রায় ১৬.৫২৯ শতাংশ জমি/)).toBeOnTheScreen();
+  });
+
+  test("the user's title replaces the automatic one", async () => {
+    await openResult();
+
+    await selectMenuItem('নাম বদলান');
+    await fillField('যে নামে রাখবেন', 'নানার জমি');
+    await pressButton('সংরক্ষণ করুন');
+
+    expect(screen.getByText('নানার জমি')).toBeOnTheScreen();
+  });
+
+  test('acceptance check 10: deleting from Result removes the analysis and its files', async () => {
+    const { device } = await openResult();
+
+    await selectMenuItem('মুছুন');
+    await pressButton('হ্যাঁ, মুছুন');
+
+    expect(screen.getByText('এখনো কোনো কাজ নেই')).toBeOnTheScreen();
+    expect(device.disk.listStoredPaths()).toEqual([]);
+  });
+
+  test('a missing schedule leads to a new draft with a copy of the pages', async () => {
+    const { device } = await openResult({ hasSchedule: false });
+
+    await pressButton('তফসিলের পাতা পাওয়া যায়নি');
+    await pressButton('পাতা যোগ করে আবার পড়ান');
+
+    expect(screen.getByLabelText('বিশ্লেষণ করুন')).toBeOnTheScreen();
+    expect(device.disk.listStoredPaths()).toHaveLength(2);
+  });
+});
+
+describe('claim check', () => {
+  async function checkClaim(label, text) {
+    await pressButton('তথ্য মিলিয়ে দেখুন');
+    await fillField(label, text);
+    await pressButton('মিলিয়ে দেখুন');
+  }
+
+  test('more land than the deed gives is a mismatch that names the excess', async () => {
+    await openResult();
+
+    await checkClaim('জমির পরিমাণ', '৮');
+
+    expect(screen.getByText('বিক্রেতা দলিলের চেয়ে ১.৫০০ শতাংশ বেশি জমির কথা বলছেন।')).toBeOnTheScreen();
+  });
+
+  test("a match still shows the deed's own findings", async () => {
+    await openResult({ deedType: 'বায়নাপত্র' });
+
+    await checkClaim('দাগ নম্বর', '262');
+
+    expect(screen.getByLabelText('দাগ: মিলেছে')).toBeOnTheScreen();
+    expect(screen.getByText('• এই দলিলে জমির মালিকানা বদলায় না')).toBeOnTheScreen();
+  });
+
+  test('a malformed number is refused beside its field', async () => {
+    await openResult();
+
+    await checkClaim('দাগ নম্বর', '২৬.২');
+
+    expect(screen.getByText(/নম্বরটি এভাবে লিখুন/)).toBeOnTheScreen();
+  });
+
+  test('correcting an uncertain dag turns "cannot tell" into a match', async () => {
+    await openResult(MISREAD_DAG);
+    await checkClaim('দাগ নম্বর', '262');
+    expect(screen.getByLabelText('দাগ: নিশ্চিত নয়')).toBeOnTheScreen();
+
+    await correctField('মূল লেখা দেখুন', '২৬২');
+
+    expect(screen.getByLabelText('দাগ: মিলেছে')).toBeOnTheScreen();
+  });
+
+  test('a claim that was typed and left is kept', async () => {
+    await openResult();
+    await pressButton('তথ্য মিলিয়ে দেখুন');
+    await fillField('মৌজার নাম', 'বকুলটেক');
+
+    await pressButton('ফিরে যান');
+    await pressButton('তথ্য মিলিয়ে দেখুন');
+
+    expect(screen.getByText('বকুলটেক')).toBeOnTheScreen();
+  });
+
+  test('the outcome is shared as text', async () => {
+    const { shareSheet } = await openResult();
+    await checkClaim('খতিয়ান নম্বর', '466');
+
+    await pressButton('শেয়ার করুন');
+
+    expect(shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('খতিয়ান: মেলেনি\nবলেছেন: ৪৬৬\nদলিলে: আর.এস ৪৬৫'),
+    );
+  });
+});
+
+describe('glossary', () => {
+  test('a term in the summary opens its meaning', async () => {
+    await openResult();
+
+    fireEvent.press(screen.getByText('মৌজার'));
+
+    expect(screen.getByText('জরিপ ও রেকর্ড')).toBeOnTheScreen();
+  });
+
+  test('a search finds a term by another spelling', async () => {
+    await renderApp();
+    await pressButton('দলিলের শব্দের মানে');
+
+    await fillField('শব্দ খুঁজুন', 'পরচা');
+
+    expect(screen.getByText('খতিয়ানের নকল, যা মালিকের হাতে থাকে।')).toBeOnTheScreen();
+  });
+
+  test('a search with no match leads back to every term', async () => {
+    await renderApp();
+    await pressButton('দলিলের শব্দের মানে');
+    await fillField('শব্দ খুঁজুন', 'উড়োজাহাজ');
+
+    await pressButton('সব শব্দ দেখুন');
+
+    expect(screen.getByText('সাফ কবলা')).toBeOnTheScreen();
+  });
+});

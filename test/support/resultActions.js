@@ -1,0 +1,47 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image, Modal } from 'react-native';
+import { createHistoryRepository } from '../../src/services/createHistoryRepository.js';
+import { advanceTime, fillField, pressButton, renderApp } from './appActions.js';
+import { createTestAdapters } from './createTestAdapters.js';
+import { buildDoneAnalysis } from './recordBuilders.js';
+import { createLand, createSurveyNumber, createTranscript, createUncertainField } from './transcriptBuilders.js';
+
+const HOME_ROW = /১ জানুয়ারি ২০২৬/; // সাফ কবলা · ৬.৫০০ শতাংশ · ১ জানুয়ারি ২০২৬
+
+// jest-expo's mock of the native image loader takes a callback, whereas React Native expects a promise from it.
+jest.spyOn(Image, 'getSize').mockImplementation((uri, reportSize) => reportSize(1500, 2000));
+
+/** The deed's RS dag is 262. */
+export const MISREAD_DAG = {
+  lands: [createLand({ dags: [createSurveyNumber('আর.এস', createUncertainField('২৬৯'))] })],
+};
+
+/** Stores createTranscript(transcriptOverrides) as a finished analysis, opens it from Home, and returns the adapters. */
+export async function openResult(transcriptOverrides, analysisOverrides) {
+  const adapters = createTestAdapters();
+  const { historyStore, fileStore } = adapters;
+  const analysis = buildDoneAnalysis(createTranscript(transcriptOverrides), analysisOverrides);
+  await Promise.all(analysis.filePaths.map((filePath) => fileStore.importFile(analysis.id, filePath, 'sample')));
+  createHistoryRepository({ store: historyStore, fileStore }).saveRecord(analysis);
+
+  await renderApp(adapters);
+  await pressButton(HOME_ROW);
+  return adapters;
+}
+
+/** Presses a button of the open sheet, where the screen behind it has one of the same name. */
+export async function pressSheetButton(name) {
+  fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name }));
+  await advanceTime();
+}
+
+export async function correctField(buttonName, text) {
+  await pressButton(buttonName);
+  await fillField('ভুল থাকলে ঠিক করে দিন', text);
+  await pressButton('সংরক্ষণ করুন');
+}
+
+export async function selectMenuItem(name) {
+  await pressButton('আরও কাজ');
+  await pressButton(name);
+}
