@@ -11,6 +11,7 @@ import { BottomSheet } from './BottomSheet.js';
 import { Button } from './Button.js';
 import { NumberField } from './calculator/NumberField.js';
 import { ChipGroup } from './ChipGroup.js';
+import { Footnote } from './Footnote.js';
 
 /**
  * Asks for the size of a katha or a kani, and closes after onSave(value), which may throw a StorageError. Input errors
@@ -39,6 +40,7 @@ export function CustomStandardSheet({ standardName, initialValue, note, onSave, 
       footer={<Button label={t('common.confirmSave')} onPress={saveStandard} />}
       onClose={onClose}
     >
+      <Footnote text={note} />
       {notations.length > 1 && (
         <ChipGroup
           isScrollable
@@ -59,7 +61,9 @@ export function CustomStandardSheet({ standardName, initialValue, note, onSave, 
         onSubmitEditing={saveStandard}
       />
       <AppText variant={error ? 'caption' : 'captionStrong'} color={error ? 'secondaryText' : 'primary'}>
-        {error ? note : t(`settings.standardPreviews.${standardName}`, describeStandard(standardName, value, decimals))}
+        {error
+          ? t('settings.previewHint')
+          : t(`settings.standardPreviews.${standardName}`, describeStandard(standardName, value, decimals))}
       </AppText>
     </BottomSheet>
   );

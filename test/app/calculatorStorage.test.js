@@ -74,6 +74,19 @@ describe('a saved calculation', () => {
     expect(oldSubtitle).toHaveTextContent('৬০ × ৩০ ফুট · ৪.১৩২ শতাংশ');
   });
 
+  test('can be saved again after the history is deleted', async () => {
+    await renderApp();
+    await enterRectangle();
+    await saveCalculation('');
+    await pressButton('বদলান');
+
+    await pressButton('সব ইতিহাস মুছুন');
+    await pressButton('হ্যাঁ, মুছুন');
+    await pressButton('ফিরে যান');
+
+    expect(screen.getByLabelText('সংরক্ষণ')).toBeEnabled();
+  });
+
   test('is not shown as saved when the write fails', async () => {
     const { historyStore } = await renderApp();
     await enterRectangle();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useRecord } from '../../hooks/useRecord.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { formatStandardsNote } from '../../i18n/calculations/formatStandards.js';
 import { getUnitStandards } from '../../models/settings.js';
@@ -31,11 +32,12 @@ export function CalculatorLayout({ kind, calculation, report, sourceRecord, shou
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
-  const [savedJson, setSavedJson] = useState('');
+  const [lastSave, setLastSave] = useState(null);
+  const savedRecord = useRecord(lastSave?.recordId);
   useAnnouncement(report?.headline);
 
   const calculationJson = JSON.stringify(calculation);
-  const isSaved = calculationJson === savedJson;
+  const isSaved = savedRecord !== null && calculationJson === lastSave.calculationJson;
   const pinnedResult = isScrolled || isKeyboardVisible ? report?.headline : null;
 
   const footer = (
@@ -70,7 +72,7 @@ export function CalculatorLayout({ kind, calculation, report, sourceRecord, shou
         <SaveCalculationSheet
           calculation={calculation}
           initialLabel={sourceRecord?.label}
-          onSaved={() => setSavedJson(calculationJson)}
+          onSaved={(recordId) => setLastSave({ recordId, calculationJson })}
           onClose={() => setIsSaveSheetOpen(false)}
         />
       )}

@@ -10,7 +10,7 @@ export const NEXT_FIELD_PROPS = {
 };
 const LAST_FIELD_PROPS = { returnKeyType: 'done' };
 
-/** A TextField with a number pad, which calls onChange(name, text). Unless isLast, its return key goes to the next field. */
+/** A TextField with a number pad, which calls onChange(name, text). Unless isLast, Return moves the focus on. */
 export const NumberField = memo(function NumberField({
   name,
   isInteger = false,

@@ -16,7 +16,7 @@ const MAX_CANVAS_WIDTH = 176;
 const HORIZONTAL_SPACING = 4 * SPACING.lg + SPACING.md;
 const LABEL_DECIMAL_PLACE_COUNT = 2;
 
-/** Returns the canvas's size before fontScale enlarges it: beside the main result if there is room, or else below it. */
+/** Returns the size before fontScale enlarges it. The canvas is beside the main result if it fits, or else below. */
 function getCanvasSize(windowWidth, fontScale) {
   const fullWidth = (windowWidth - HORIZONTAL_SPACING) / fontScale;
   const remainingWidth = fullWidth - MIN_SUMMARY_WIDTH;

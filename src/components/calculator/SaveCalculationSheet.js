@@ -3,21 +3,17 @@ import { useServices } from '../../hooks/useServices.js';
 import { useSnackbar } from '../SnackbarProvider.js';
 import { TextPromptSheet } from '../TextPromptSheet.js';
 
-/** Asks for an optional label, and stores the calculation as a new record. */
+/** Asks for an optional label, stores the calculation as a new record, and calls onSaved(recordId). */
 export function SaveCalculationSheet({ calculation, initialLabel, onSaved, onClose }) {
   const { t } = useTranslation();
   const { adapters, historyRepository } = useServices();
   const showSnackbar = useSnackbar();
 
   function saveCalculation(label) {
-    historyRepository.saveRecord({
-      id: adapters.createId(),
-      label,
-      createdAt: new Date().toISOString(),
-      ...calculation,
-    });
+    const id = adapters.createId();
+    historyRepository.saveRecord({ id, label, createdAt: new Date().toISOString(), ...calculation });
     showSnackbar(t('calculator.savedMessage'));
-    onSaved();
+    onSaved(id);
   }
 
   return (

@@ -19,6 +19,7 @@ export const settings = {
     kathaSqft: '১ কাঠা = {{size}} = {{equivalent}}',
     kaniDecimal: '১ কানি = {{size}} = {{equivalent}}',
   },
+  previewHint: 'মাপটি লিখলে এখানে হিসাব দেখা যাবে।',
   savedRecordsNote: 'আগে সংরক্ষণ করা হিসাব বদলাবে না।',
   saved: 'সেটিংস রাখা হয়েছে',
   decimalPlacesTitle: 'দশমিকের পরে কয় ঘর',

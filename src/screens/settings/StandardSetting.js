@@ -12,7 +12,7 @@ import { DEFAULT_UNIT_STANDARDS } from '../../models/areaUnits.js';
 import { RadioRow } from './RadioRow.js';
 import { useSaveSettings } from './useSaveSettings.js';
 
-/** The choice between the usual size of a regional unit and the user's own. standardName is kathaSqft or kaniDecimal. */
+/** Chooses between a regional unit's usual size and the user's own. standardName is kathaSqft or kaniDecimal. */
 export function StandardSetting({ standardName }) {
   const { t } = useTranslation();
   const settings = useSettings();
