@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { MAX_PHOTO_COUNT, MAX_PHOTO_LONG_SIDE_PIXELS, MAX_PHOTOS_TOTAL_BYTES } from '../models/uploadLimits.js';
+import { StorageError } from '../services/StorageError.js';
 
 const MAX_PHOTO_BYTES = MAX_PHOTOS_TOTAL_BYTES / MAX_PHOTO_COUNT;
 const JPEG_QUALITIES = [0.85, 0.7, 0.5];
@@ -8,7 +9,9 @@ const QUARTER_TURN_DEGREES = 90;
 
 /** Saves at the best quality at which a full set of such pages fits the upload limit. */
 async function saveJpeg(image, [quality, ...lowerQualities]) {
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality }).catch((cause) => {
+    throw new StorageError('write_failed', 'the encoded page could not be written', { cause });
+  });
   const file = new File(uri);
   if (file.size <= MAX_PHOTO_BYTES || lowerQualities.length === 0) return uri;
   file.delete();

@@ -96,13 +96,13 @@ export function createDraftEditor({ adapters, historyRepository, settingsReposit
    * destroyed the activity. Their draft is the most recently updated, because opening the picker stores it.
    */
   async function recoverDrafts() {
-    const drafts = draftStorage.listDrafts();
-    for (const { id } of drafts) draftStorage.deleteDraftIfEmpty(id);
+    const emptyDraftIds = draftStorage.listEmptyDraftIds();
+    for (const analysisId of emptyDraftIds) draftStorage.deleteDraftIfEmpty(analysisId);
     fileStore.deleteAllTemporaryFiles();
 
     const uris = await imagePicker.getPendingImages();
     if (uris.length === 0) return;
-    const draftId = drafts[0]?.id ?? createId();
+    const draftId = emptyDraftIds[0] ?? draftStorage.findLatestDraftId() ?? createId();
     await enqueueImport(draftId, () => photoImporter.addPhotos(draftId, uris));
   }
 

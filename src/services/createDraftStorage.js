@@ -36,6 +36,7 @@ export function createDraftStorage({ fileStore, historyRepository, settingsRepos
     try {
       await fileStore.importFile(analysisId, filePath, sourceUri);
     } catch (cause) {
+      fileStore.deleteFile(analysisId, filePath);
       throw new StorageError('write_failed', `filePath ${filePath} could not be written`, { cause });
     } finally {
       if (!historyRepository.getRecord(analysisId)) fileStore.deleteDirectory(analysisId);
@@ -55,14 +56,23 @@ export function createDraftStorage({ fileStore, historyRepository, settingsRepos
     }
   }
 
-  /** Returns every analysis that has no result, the most recently updated first. */
-  function listDrafts() {
+  function listDraftEntries() {
     return historyRepository
       .listEntries()
-      .filter(({ kind, overview }) => kind === 'analysis' && overview.status !== 'done')
-      .flatMap(({ id }) => historyRepository.getRecord(id) ?? [])
-      .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));
+      .filter(({ kind, overview }) => kind === 'analysis' && overview.status !== 'done');
   }
 
-  return { storeDraft, deleteDraftIfEmpty, copyFile, setFiles, listDrafts };
+  function listEmptyDraftIds() {
+    return listDraftEntries()
+      .filter(({ overview }) => overview.pageCount === 0)
+      .map(({ id }) => id);
+  }
+
+  /** Returns the id of the most recently updated draft, if any. It loads every draft. */
+  function findLatestDraftId() {
+    const drafts = listDraftEntries().flatMap(({ id }) => historyRepository.getRecord(id) ?? []);
+    return drafts.sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))[0]?.id;
+  }
+
+  return { storeDraft, deleteDraftIfEmpty, copyFile, setFiles, listEmptyDraftIds, findLatestDraftId };
 }

@@ -1,6 +1,7 @@
 import { listPhotoPaths } from '../models/history/listPhotoPaths.js';
 import { MAX_PHOTO_COUNT } from '../models/uploadLimits.js';
 import { ImportError } from './ImportError.js';
+import { StorageError } from './StorageError.js';
 
 /** Turns pictures into the pages of a stored draft. A photo replaces a PDF, whose original is still on the phone. */
 export function createPhotoImporter({ adapters, draftStorage, historyRepository }) {
@@ -20,7 +21,8 @@ export function createPhotoImporter({ adapters, draftStorage, historyRepository 
   /** Stores the image at uri under a new path, and lists it where insertPath(photoPaths, filePath) puts it. */
   async function importImage(analysisId, uri, { shouldRotate, insertPath }) {
     const pageUri = await imageEditor.encodePage(uri, { shouldRotate }).catch((cause) => {
-      throw new ImportError('image_unreadable', 'the image could not be decoded or encoded', { cause });
+      if (cause instanceof StorageError) throw cause;
+      throw new ImportError('image_unreadable', 'the image could not be decoded', { cause });
     });
     try {
       const filePath = `${createId()}.jpg`;

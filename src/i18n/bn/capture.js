@@ -50,7 +50,7 @@ export const importErrors = {
     title: 'কোনো একটি ছবি খোলা যায়নি',
     message: 'যে ছবি খোলা যায়নি, সেটি নেওয়া হয়নি। সেই পাতার ছবি আবার তুলুন বা অন্য ছবি বাছুন।',
   },
-  capture_failed: { title: 'ছবি তোলা যায়নি', message: 'ফোন স্থির রেখে আবার তুলুন। আগের পাতাগুলো ঠিক আছে।' },
+  capture_failed: { title: 'ছবি তোলা যায়নি', message: 'আবার তুলুন। তাতেও না হলে ফোনে জায়গা আছে কি না দেখুন।' },
   picker_failed: {
     title: 'ফাইল আনা যায়নি',
     message: 'ফাইলটি ফোনে নামানো আছে কি না আর ফোনে জায়গা আছে কি না দেখে আবার বাছুন।',
@@ -72,7 +72,7 @@ export const importErrors = {
 export const camera = {
   title: 'পাতা {{pageNumber, number}}-এর ছবি',
   fullTitle: 'ছবি তোলা শেষ',
-  framingHint: 'পুরো পাতাটি ঘরের ভেতরে রাখুন, ছায়া যেন না পড়ে',
+  framingHint: 'পুরো পাতা চার কোণের ভেতরে রাখুন, ছায়া যেন না পড়ে',
   turnTorchOn: 'আলো জ্বালান',
   turnTorchOff: 'আলো নেভান',
   shutter: 'এই পাতার ছবি তুলুন',

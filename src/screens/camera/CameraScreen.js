@@ -61,7 +61,7 @@ export function CameraScreen({ navigation, route }) {
         title={isFull ? t('camera.fullTitle') : t('camera.title', { pageNumber: photos.length + 1 })}
       >
         <IconButton
-          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+          icon={isTorchOn ? 'flash' : 'flash-off'}
           color={isTorchOn ? 'accent' : 'onMedia'}
           label={isTorchOn ? t('camera.turnTorchOff') : t('camera.turnTorchOn')}
           onPress={() => setIsTorchOn(!isTorchOn)}

@@ -18,7 +18,8 @@ function Photo({ uri, pageNumber, availableSize }) {
   // By default Android decodes a local image at the size of its view, which blurs it when zoomed.
   return (
     <Image
-      alt={t('common.pageNumber', { pageNumber })}
+      accessible
+      aria-label={t('common.pageNumber', { pageNumber })}
       source={{ uri }}
       resizeMode="contain"
       resizeMethod="scale"
