@@ -8,7 +8,7 @@ const RECIPIENT = 'রফিক মিয়া, পিতা- কাশেম �
 /** Each layout names the same donor and recipient. */
 const PARTIES_BY_LAYOUT = {
   'roles after the persons': `${DONOR}।\n........ প্রথম পক্ষ / দাতা।\n${RECIPIENT}।\n........ দ্বিতীয় পক্ষ / গ্রহীতা।`,
-  'roles in a defining clause': `${RECIPIENT} (অতঃপর “ক্রেতা” বলিয়া অভিহিত হইবেন)\nএবং\n${DONOR} (অতঃপর “বিক্রেতা” বলিয়া অভিহিত হইবেন)।`,
+  'roles in a defining clause': `${RECIPIENT} (অতঃপর “ক্রেতা” নামে অভিহিত হইবেন)\nএবং\n${DONOR} (অতঃপর “বিক্রেতা” বলিয়া অভিহিত হইবেন)।`,
   'a first party who is the buyer': `## ১ম পক্ষ (ক্রেতা)\n${RECIPIENT}।\n## ২য় পক্ষ\n${DONOR}।`,
   'old prose': `মহামহিম ${RECIPIENT}, বরাবরেষু।\nলিখিতং ${DONOR}।`,
   'a recipient after বরাবর': `বরাবর,\n${RECIPIENT}।\nলিখিতং আমি ${DONOR}।`,
@@ -53,6 +53,15 @@ test('reads each name of a list that has no numbers', () => {
   assert.deepEqual(
     donors.map((donor) => donor.name.text),
     ['আব্দুল করিম', 'আব্দুল জব্বার', 'সালমা খাতুন'],
+  );
+});
+
+test('gives each of two persons side by side the father in their own column', () => {
+  const donors = readDonors('\n(ক) নাম: আব্দুল করিম | (খ) নাম: সালমা খাতুন\nপিতা: রহিম উদ্দিন | পিতা: হাতেম আলী');
+
+  assert.deepEqual(
+    donors.map((donor) => donor.relation.text),
+    ['পিতা: রহিম উদ্দিন', 'পিতা: হাতেম আলী'],
   );
 });
 
@@ -101,7 +110,7 @@ test('marks the names uncertain in a sale that has only ordinals', () => {
 test('gives a heading with an unreadable role the missing role, as uncertain', () => {
   const parties = `৩। ক্রেতার নাম ও ঠিকানা\n${RECIPIENT}।\n৪। বঞ্চেতার? নাম ও ঠিকানা\n${DONOR}।`;
 
-  assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম? > রফিক মিয়া');
+  assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম? > রফিক মিয়া?');
 });
 
 test('marks the names uncertain when OCR has lost one side’s heading', () => {

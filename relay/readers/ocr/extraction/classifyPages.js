@@ -64,7 +64,8 @@ function isAnotherDeed(opening, firstOpening) {
 }
 
 function isDeed(deed) {
-  if (!deed.tokens.some((token) => hasTag(token, 'mouza', 'dag', 'khatian', 'land'))) return false;
+  if (!deed.tokens.some((token) => hasTag(token, 'mouza', 'dag', 'khatian', 'land') && !hasTag(token, 'anyProperty')))
+    return false;
   const partyGroupCount = findPartyGroups(deed).length;
   const sectionKinds = new Set(
     deed.sections.map(({ kind }) => kind).filter((kind) => DEED_SECTION_KINDS.includes(kind)),

@@ -25,7 +25,7 @@ export const DEED_TYPE_KEYWORDS = [
   { category: 'lease', keywords: ['ইজারা', 'লিজ', 'পাট্টা', 'কবুলিয়ত', 'ভাড়া', 'lease'] },
   { category: 'gift', keywords: ['দানপত্র', 'দান', 'gift'] },
   { category: 'other', keywords: ['চুক্তি', 'একরার', 'অঙ্গীকার', 'agreement'] },
-  { category: 'sale', keywords: ['কবলা', 'কবালা', 'কোবালা', 'বিক্রয়', 'বিক্রি', 'sale'] },
+  { category: 'sale', keywords: ['কবলা', 'কবালা', 'কোবালা', 'কোবলা', 'কাওলা', 'বিক্রয়', 'বিক্রি', 'sale'] },
 ];
 
 /** Words that contain a keyword and mean something else. */
@@ -33,7 +33,23 @@ const MISLEADING_WORDS = ['প্রত্যাহারযোগ্য', 'প�
 
 /** Every word that the title of an outright sale is made of. A word precedes the shorter words that it contains. */
 const SALE_TITLE_WORDS = [
-  ...['কবলা', 'কবালা', 'কোবালা', 'বিক্রয়ের', 'বিক্রয়', 'বিক্রির', 'বিক্রি', 'ক্রয়', 'খরিদা', 'সাফ', 'সাব', 'ছাফ', 'ছাপ'],
+  ...[
+    'কবলা',
+    'কবালা',
+    'কোবালা',
+    'কোবলা',
+    'কাওলা',
+    'বিক্রয়ের',
+    'বিক্রয়',
+    'বিক্রির',
+    'বিক্রি',
+    'ক্রয়',
+    'খরিদা',
+    'সাফ',
+    'সাব',
+    'ছাফ',
+    'ছাপ',
+  ],
   ...['খোশ', 'দলিল', 'পত্র', 'নামা', 'মিদং', 'কস্য', 'জমির', 'জমি', 'ভূমির', 'ভূমি', 'সম্পত্তির', 'সম্পত্তি', 'স্থাবর'],
   ...['sale', 'deed', 'of'],
 ];

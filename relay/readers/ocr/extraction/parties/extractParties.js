@@ -24,11 +24,12 @@ function isListed({ precedingTokens, name }, firstPerson) {
 function createParties(group, deed, isRoleInDoubt) {
   const persons = group.persons.filter((person) => person.representation === null);
   return persons.map((person, index) => {
-    const name = createNameField(person.name, deed);
+    const isInDoubt = isRoleInDoubt || (index > 0 && !isListed(person, persons[0]));
+    const applyDoubt = (field) => (isInDoubt ? markUncertain(field) : field);
     const relation = readOwnOrJointDetail(persons, index, readRelation);
     return {
-      name: isRoleInDoubt || (index > 0 && !isListed(person, persons[0])) ? markUncertain(name) : name,
-      relation: relation ? createNameField(relation.name, deed, relation.label) : null,
+      name: applyDoubt(createNameField(person.name, deed)),
+      relation: relation ? applyDoubt(createNameField(relation.name, deed, relation.label)) : null,
       address: createField(readOwnOrJointDetail(persons, index, readAddress)?.tokens ?? []),
       share: readShare(person, deed),
     };
@@ -41,13 +42,12 @@ function createParties(group, deed, isRoleInDoubt) {
  */
 export function extractParties(deed, partyGroups, deedCategory) {
   const hasOneSide = new Set(partyGroups.map((group) => group.role)).size === 1;
+  const hasGuessedRole = partyGroups.some((group) => !group.isRoleStated && !group.ordinal);
   const hasOnlyOrdinals = deedCategory === 'sale' && partyGroups.every((group) => !group.isRoleStated);
   const [donors, recipients] = ['donor', 'recipient'].map((role) =>
     partyGroups
       .filter((group) => group.role === role)
-      .flatMap((group) =>
-        createParties(group, deed, hasOneSide || hasOnlyOrdinals || (!group.isRoleStated && !group.ordinal)),
-      ),
+      .flatMap((group) => createParties(group, deed, hasOneSide || hasGuessedRole || hasOnlyOrdinals)),
   );
   return { donors, recipients };
 }

@@ -4,6 +4,7 @@ import { isNameKey } from '../vocabulary/matchVocabulary.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 const MAX_NAME_WORD_COUNT = 10;
+const MAX_UNKNOWN_NAME_WORD_COUNT = 3;
 const DETAIL_LABEL_TAGS = [...RELATION_TAGS, ...ADDRESS_TAGS, 'mother', 'personalDetail', 'share'];
 const VALUE_LABEL_TAGS = [...DETAIL_LABEL_TAGS, 'office', 'mouza', 'nonParty'];
 const NON_NAME_TAGS = [
@@ -87,7 +88,8 @@ function isPersonName(tokens, { startIndex, endIndex }, previousPerson) {
   if (isOtherValue || !isWellFormed || isParentName(tokens, endIndex)) return false;
 
   const nextLabel = findNextLabel(tokens, endIndex);
-  if (hasTag(nextLabel, ...RELATION_TAGS)) return ['', 'র'].includes(nextLabel.caseEnding);
+  const isPlausible = words.some(isKnownNameWord) || words.length <= MAX_UNKNOWN_NAME_WORD_COUNT;
+  if (hasTag(nextLabel, ...RELATION_TAGS)) return isPlausible && ['', 'র'].includes(nextLabel.caseEnding);
 
   const isLabelled = hasTag(label, 'nameLabel') && label.caseEnding === '';
   if (words.some((word) => hasTag(word, 'organization') && word !== words[0])) {

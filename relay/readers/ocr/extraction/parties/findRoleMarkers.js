@@ -17,10 +17,15 @@ function getExplicitRole(marker, previous) {
   return hasTag(marker[index], 'donor') === isLoanRole ? 'recipient' : 'donor';
 }
 
+/** True for the নাম of "দাতার নাম", and not for the নামে of "দাতা নামে অভিহিত". */
+function isDetailLabel(token) {
+  return hasTag(token, ...DETAIL_TAGS) && token.caseEnding === '' && isContinuation(token);
+}
+
 /** দাতার নাম introduces a party. দাতার স্বাক্ষর, দাতার পুত্র and গ্রহীতাকে only mention one. */
 function isIntroduction(marker, next) {
   const lastRole = marker.findLast((token) => hasTag(token, ...MARKER_TAGS));
-  return lastRole.caseEnding === '' || hasTag(next, ...DETAIL_TAGS);
+  return lastRole.caseEnding === '' || isDetailLabel(next);
 }
 
 /**
@@ -43,7 +48,7 @@ export function findRoleMarkers(tokens) {
       markers.push({
         role,
         ordinal,
-        isHeading: isContinuation(tokens[endIndex]) && hasTag(tokens[endIndex], ...DETAIL_TAGS),
+        isHeading: isDetailLabel(tokens[endIndex]),
         startIndex,
         endIndex,
       });

@@ -1,5 +1,5 @@
 import { createField, isReadClearly, markUncertain } from '../createField.js';
-import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
+import { hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
 import { findRunStart, listPreceding, splitBefore } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 

@@ -19,19 +19,16 @@ function isOtherSurvey(row, previous) {
   );
 }
 
-/** True for a sentence after the schedule that names its plots again. */
+/** True for a sentence that names earlier plots again, and for a table row on a page that was sent twice. */
 function isRepetition(row, earlierRows) {
   const earlierNumbers = earlierRows.flatMap(({ facts }) => listFacts(facts, 'dag')).map((dag) => dag.field.text);
-  const dags = listFacts(row.facts, 'dag');
-  const hasOwnKhatian =
-    hasKind(row, 'khatian') &&
-    row.transferred &&
-    !earlierRows.some((other) => isSameArea(other.transferred, row.transferred));
-  return (
-    !(dags[0]?.token.tableRow && hasKind(row, 'area')) &&
-    !hasOwnKhatian &&
-    dags.every((dag) => earlierNumbers.includes(dag.field.text))
-  );
+  if (!listFacts(row.facts, 'dag').every((dag) => earlierNumbers.includes(dag.field.text))) return false;
+  if (!row.transferred || row.transferred.isTotal) return true;
+
+  const getPageNumber = ({ transferred }) => transferred.token.words[0].pageNumber;
+  const equalRows = earlierRows.filter((other) => isSameArea(other.transferred, row.transferred));
+  if (row.transferred.token.tableRow) return equalRows.some((other) => getPageNumber(other) !== getPageNumber(row));
+  return !hasKind(row, 'khatian') || equalRows.length > 0;
 }
 
 /** In "১২ দাগে ১০ শতক, ১৩ দাগে ২০ শতক, একুনে ৩০ শতকের কাতে ৮ শতক", one area is transferred out of several dags. */

@@ -1,5 +1,12 @@
 import { ROLE_TAGS, SURVEY_TAGS } from '../vocabulary/tagGroups.js';
-import { hasLabelColumn, isDoubtedNumber, isHeaderRow, isLabelCell, listColumnHeads } from './tableLabels.js';
+import {
+  hasLabelColumn,
+  isDoubtedNumber,
+  isHeaderRow,
+  isLabelCell,
+  listColumnHeads,
+  listNameCells,
+} from './tableLabels.js';
 import { BREAK, hasTag } from './token.js';
 import { trimSigns } from './tokenRanges.js';
 
@@ -75,16 +82,16 @@ function transposeRows(rows) {
   );
 }
 
-/** Parties side by side read column by column. A first column with no role holds the labels of the rows. */
-function flattenPartyColumns([headerRow, ...rows], roleCells) {
-  const hasRowLabels = !roleCells.includes(headerRow[0]);
-  return roleCells.flatMap(({ tokens, columnIndex }) => [
-    ...startWithBreak([...tokens, COLON], BREAK.paragraph),
-    ...rows.flatMap((row) => {
-      const value = findCell(row, columnIndex)?.tokens ?? [];
-      return startWithBreak(joinLabelAndValue(hasRowLabels ? row[0].tokens : [], value), BREAK.paragraph);
+/** Persons side by side read column by column. A first column that is not a person's holds the labels of the rows. */
+function flattenPersonColumns(rows, personCells) {
+  const hasRowLabels = personCells[0].columnIndex > 0;
+  return personCells.flatMap(({ columnIndex }) =>
+    rows.flatMap((row) => {
+      const cell = findCell(row, columnIndex) ?? { tokens: [] };
+      const label = hasRowLabels && !isLabelCell(cell) ? (row[0]?.tokens ?? []) : [];
+      return startWithBreak(joinLabelAndValue(label, cell.tokens), BREAK.paragraph);
     }),
-  ]);
+  );
 }
 
 /**
@@ -92,8 +99,8 @@ function flattenPartyColumns([headerRow, ...rows], roleCells) {
  * @param {{ tokens: object[], columnIndex: number, columnSpan: number }[][]} rows
  */
 export function flattenTable(rows) {
-  const roleCells = listColumnHeads(rows, ROLE_TAGS);
-  if (roleCells.length > 0) return flattenPartyColumns(rows, roleCells);
+  const personCells = [listColumnHeads(rows, ROLE_TAGS), ...rows.map(listNameCells)].find((cells) => cells.length > 0);
+  if (personCells) return flattenPersonColumns(rows, personCells);
   if (listColumnHeads(rows, SURVEY_TAGS).length > 0) {
     const [headerRow, ...records] = transposeRows(rows);
     return records.flatMap((row) => flattenRecord(row, [headerRow]));

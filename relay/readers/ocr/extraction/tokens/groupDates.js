@@ -1,4 +1,4 @@
-import { BREAK, hasTag, isContinuation, mergeTokens, replaceGroups } from './token.js';
+import { BREAK, hasTag, includesTag, isContinuation, mergeTokens, replaceGroups } from './token.js';
 import { findRunEnd } from './tokenRanges.js';
 
 const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'numberWord'];
@@ -23,6 +23,10 @@ function readDate(tokens, startIndex) {
   const middleIndex = findNextPart(tokens, startIndex);
   const lastIndex = findNextPart(tokens, middleIndex);
   if (lastIndex >= tokens.length || !tokens.slice(startIndex + 1, lastIndex + 1).every(isInSameLineOrCell)) return null;
+
+  // In "দলিল নং ১৯৮৪ তারিখ: ১৫ মার্চ", the first number is not the year.
+  if (includesTag(tokens.slice(startIndex, middleIndex), 'dateLabel') && !hasTag(tokens[startIndex + 1], 'dateWord'))
+    return null;
 
   const parts = [token, tokens[middleIndex], tokens[lastIndex]];
   const pattern = parts.map((part) => (hasTag(part, 'month') ? 'month' : part.key)).join(' ');

@@ -1,7 +1,7 @@
 import { BREAK, hasTag, isLineStart, mergeTokens, replaceGroups } from './token.js';
 import { findRunStart } from './tokenRanges.js';
 
-const ITEM_KEY = /^(?:[0-3]?\d|[কখগঘঙচছজঝঞ])$/; // 07 or খ
+const ITEM_KEY = /^(?:[0-3]?\d|[কখগঘঙচছজঝঞ]|[ivx]{1,4})$/; // 07 or খ
 const NUMBER_LABEL_TAGS = ['numberSign', 'dag', 'khatian', 'jlNo', 'survey', 'relativeSurvey', 'otherNumbered'];
 
 /** In "খতিয়ান নং ১।" the number is a value that ends a sentence. */

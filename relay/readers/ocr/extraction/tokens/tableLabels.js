@@ -57,3 +57,15 @@ export function listColumnHeads([firstRow], tags) {
   );
   return heads.length >= 2 && heads.length >= firstRow.length - 1 ? heads : [];
 }
+
+/** Returns the cells of a row that names persons side by side: "নাম: ক | নাম: খ", or "নাম | ক | খ". */
+export function listNameCells(row) {
+  const isNameLabel = ({ tokens }) =>
+    hasTag(
+      tokens.find((token) => token.key.length > 2),
+      'nameLabel',
+    );
+  const hasRowLabel = row.length > 2 && isNameLabel(row[0]) && isLabelCell(row[0]);
+  const cells = hasRowLabel ? row.slice(1) : row.filter(isNameLabel);
+  return cells.length >= 2 && !cells.some(isLabelCell) ? cells : [];
+}

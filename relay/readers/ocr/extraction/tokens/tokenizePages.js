@@ -6,7 +6,7 @@ import { groupDates } from './groupDates.js';
 import { groupItemNumbers } from './groupItemNumbers.js';
 import { measureLineBreak, measurePage, measureWordBreak } from './measureBreaks.js';
 import { removeNonContentLines } from './removeNonContentLines.js';
-import { isHeaderRow } from './tableLabels.js';
+import { isHeaderRow, listNameCells } from './tableLabels.js';
 import { tagWords } from './tagWords.js';
 import { BREAK } from './token.js';
 import { tokenizeWord } from './tokenizeWord.js';
@@ -39,13 +39,17 @@ function tokenizeRow(row, pageNumber) {
   return row.map((cell) => ({ ...cell, tokens: tokenizeLines(cell.lines, pageNumber) }));
 }
 
+function isTableStart(row) {
+  return isHeaderRow(row) || listNameCells(row).length > 0;
+}
+
 function groupValues(tokens) {
   return groupAmounts(applyLabelUnits(groupDates(groupItemNumbers(tokens))));
 }
 
 function tokenizePage({ pageNumber, blocks: contentBlocks, marginLines }) {
   const pageMetrics = measurePage(contentBlocks.filter((block) => block.kind === 'line'));
-  const blocks = findUnruledTables(contentBlocks, pageMetrics, (row) => isHeaderRow(tokenizeRow(row, pageNumber)));
+  const blocks = findUnruledTables(contentBlocks, pageMetrics, (row) => isTableStart(tokenizeRow(row, pageNumber)));
 
   const isGroupStart = (block, _, group) => block.kind === 'table' || group[0].kind === 'table';
   const tokens = splitBefore(blocks, isGroupStart).flatMap((group) =>

@@ -12,7 +12,9 @@ const MIN_CONSONANT_COUNT = 4;
 
 const VOWEL_SIGN = /[\u09be-\u09cd]/g; // the ি and া of খতিয়ান, which OCR often swaps
 
-const LABELS = listWordKeys(Object.values(LABEL_SPELLINGS).join()).map((key) => ({
+/** Of two labels at the same distance, the earlier is chosen, so the commonest come first. */
+const COMMONEST_LABELS = 'পিতা, মাতা, স্বামী, দাতা, দাগ, মৌজা';
+const LABELS = listWordKeys([COMMONEST_LABELS, ...Object.values(LABEL_SPELLINGS)].join()).map((key) => ({
   key,
   maxEditCountInText: MIN_LENGTHS_IN_TEXT.filter((length) => key.length >= length).length,
   maxEditCountAsLabel: MIN_LENGTHS_AS_LABEL.filter((length) => key.length >= length).length,
