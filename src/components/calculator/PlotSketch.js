@@ -42,7 +42,12 @@ function SketchLabel({ text, frame, isDiagonal = false }) {
   const { fontScale } = useWindowDimensions();
 
   if (text === '') return null;
-  const scaledFrame = { left: frame.left * fontScale, top: frame.top * fontScale, width: frame.width * fontScale };
+  const scaledFrame = {
+    left: frame.left * fontScale,
+    top: frame.top * fontScale,
+    width: frame.width * fontScale,
+    transform: [{ rotate: `${frame.rotationRadians}rad` }],
+  };
   return (
     <View style={[styles.label, isDiagonal && styles.diagonalLabel, scaledFrame]}>
       <AppText variant="small" color={isDiagonal ? 'accent' : 'onResultCard'}>
@@ -60,7 +65,7 @@ export function PlotSketch({ inputs }) {
   const canvas = getCanvasSize(width, fontScale);
   const { vertices, sideNames, diagonalIndexes, isToScale } = getPlotOutline(inputs);
   const sideTexts = sideNames.map((sideName) => formatSideLabel(inputs, sideName));
-  const points = fitVertices(vertices, sideTexts, canvas);
+  const points = fitVertices(vertices, canvas);
   const diagonal = diagonalIndexes?.map((index) => points[index]);
   const diagonalText = formatSideLabel(inputs, 'diagonal');
 

@@ -1,11 +1,13 @@
 const LABEL_HEIGHT = 20;
 const LABEL_CHARACTER_WIDTH = 8;
-const LABEL_GAP = 3;
-const MIN_LABEL_WIDTH = 16;
-const MIN_SHAPE_WIDTH = 32;
+const LABEL_PADDING = 6;
+// A longer label lies along its side, as on a surveyor's drawing, so that it takes no room from the plot.
+const MAX_UPRIGHT_LABEL_LENGTH = 3;
 
-function estimateLabelWidth(text) {
-  return Math.max(MIN_LABEL_WIDTH, text.length * LABEL_CHARACTER_WIDTH);
+/** @typedef {{ left: number, top: number, width: number, rotationRadians: number }} LabelFrame */
+
+function estimateLabelWidth(characterCount) {
+  return characterCount * LABEL_CHARACTER_WIDTH + LABEL_PADDING;
 }
 
 function getExtent(values) {
@@ -15,11 +17,10 @@ function getExtent(values) {
 }
 
 /** Scales vertices equally on both axes, and centres them in the canvas with a margin for the labels. */
-export function fitVertices(vertices, labelTexts, canvas) {
+export function fitVertices(vertices, canvas) {
   const horizontal = getExtent(vertices.map((vertex) => vertex.x));
   const vertical = getExtent(vertices.map((vertex) => vertex.y));
-  const sideMargin = Math.max(...labelTexts.map(estimateLabelWidth)) + LABEL_GAP;
-  const maxWidth = Math.max(MIN_SHAPE_WIDTH, canvas.width - 2 * sideMargin);
+  const maxWidth = canvas.width - 2 * estimateLabelWidth(MAX_UPRIGHT_LABEL_LENGTH);
   const maxHeight = canvas.height - 2 * LABEL_HEIGHT;
   const scale = Math.min(maxWidth / horizontal.size, maxHeight / vertical.size);
 
@@ -29,18 +30,22 @@ export function fitVertices(vertices, labelTexts, canvas) {
   }));
 }
 
-/** Returns the frame of a label centred on the middle of a line. */
+/** Returns the LabelFrame of an upright label on the middle of a line. */
 export function getCenteredLabelFrame(text, start, end) {
-  const width = estimateLabelWidth(text) + 2 * LABEL_GAP;
-  return { width, left: (start.x + end.x - width) / 2, top: (start.y + end.y - LABEL_HEIGHT) / 2 };
+  const width = estimateLabelWidth(text.length);
+  return { width, left: (start.x + end.x - width) / 2, top: (start.y + end.y - LABEL_HEIGHT) / 2, rotationRadians: 0 };
 }
 
-/** Returns the frame of a label just outside the middle of a clockwise polygon's side. */
+/** Returns the LabelFrame of a label just outside the middle of a clockwise polygon's side. */
 export function getSideLabelFrame(text, start, end) {
   const { width, left, top } = getCenteredLabelFrame(text, start, end);
-  const normalAngle = Math.atan2(start.x - end.x, end.y - start.y);
-  const normalX = Math.cos(normalAngle);
-  const normalY = Math.sin(normalAngle);
-  const distance = (Math.abs(normalX) * width + Math.abs(normalY) * LABEL_HEIGHT) / 2;
-  return { width, left: left + normalX * distance, top: top + normalY * distance };
+  const sideAngle = Math.atan2(end.y - start.y, end.x - start.x);
+  const normalX = Math.sin(sideAngle);
+  const normalY = -Math.cos(sideAngle);
+
+  const isUpright = text.length <= MAX_UPRIGHT_LABEL_LENGTH;
+  const depth = isUpright ? Math.abs(normalX) * width + Math.abs(normalY) * LABEL_HEIGHT : LABEL_HEIGHT;
+  // The arctangent of the slope is within a quarter turn, so the text is never upside down.
+  const rotationRadians = isUpright ? 0 : Math.atan(Math.tan(sideAngle));
+  return { width, left: left + (normalX * depth) / 2, top: top + (normalY * depth) / 2, rotationRadians };
 }
