@@ -2,7 +2,9 @@ import { sum } from 'd3-array';
 import { getWidth } from './imaging/box.js';
 import { mapBoxToSource } from './imaging/homography.js';
 
-const MIN_LEGIBLE_CONFIDENCE = 60;
+const MIN_LEGIBLE_CONFIDENCE = 65;
+const MIN_CLEAR_WORD_COUNT = 3;
+const TWO_LETTERS = /\p{L}.*\p{L}/u; // দাগ
 
 /** Puts the words of each strip into a page's layout. */
 export function assemblePage(pageNumber, layout, wordsByStrip) {
@@ -30,9 +32,10 @@ export function assemblePage(pageNumber, layout, wordsByStrip) {
   const textWidth = sum(pageWords, (word) => getWidth(word.pageBox));
   const confidence =
     textWidth === 0 ? 0 : sum(pageWords, (word) => word.confidence * getWidth(word.pageBox)) / textWidth;
+  const clearWordCount = pageWords.filter((word) => !word.isUncertain && TWO_LETTERS.test(word.text)).length;
   return {
     pageNumber,
-    isLegible: confidence >= MIN_LEGIBLE_CONFIDENCE,
+    isLegible: confidence >= MIN_LEGIBLE_CONFIDENCE && clearWordCount >= MIN_CLEAR_WORD_COUNT,
     confidence: Math.round(confidence),
     blocks: layout.blocks.flatMap((block) => (block.kind === 'table' ? assembleTable(block) : assembleLines([block]))),
     marginLines: assembleLines(layout.marginLines),

@@ -3,7 +3,7 @@ import { AnalysisError } from '../../../src/models/errorCodes.js';
 import { loadPageImage } from './imaging/loadPageImage.js';
 import { rectifyPage } from './imaging/rectifyPage.js';
 import { layOutPage } from './layout/layOutPage.js';
-import { createEngine } from './recognition/createEngine.js';
+import { createEngines } from './recognition/createEngines.js';
 import { recognizeStrip } from './recognition/recognizeStrip.js';
 
 const BLANK_LAYOUT = { blocks: [], marginLines: [], strips: [] };
@@ -11,13 +11,7 @@ const BLANK_LAYOUT = { blocks: [], marginLines: [], strips: [] };
 // The cache would keep pages in memory after their request has ended.
 sharp.cache(false);
 
-const engines = {
-  bangla: await createEngine({
-    language: 'ben',
-    inputHeight: 48,
-    directoryUrl: new URL('4.0.0_best_int', import.meta.resolve('@tesseract.js-data/ben')),
-  }),
-};
+const engines = await createEngines();
 
 /** Returns `{ layout }` or `{ failure }`, because a thrown AnalysisError would lose its errorCode between threads. */
 export async function preparePage(pageSource) {

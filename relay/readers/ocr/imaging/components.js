@@ -6,19 +6,32 @@ import { getWidth, uniteBoxes } from './box.js';
  * @typedef {import('./box.js').Box & { runs: Run[], area: number }} Component Pixels that touch, also diagonally.
  */
 
-/** Returns the runs of pixels at or above threshold, in row order. */
+/** Returns the runs of pixels at or above a positive threshold, in row order. */
 export function findRuns({ data, width, height }, threshold) {
+  const view = new DataView(data.buffer, data.byteOffset, data.length);
   const runs = [];
   for (let y = 0; y < height; y += 1) {
     const rowOffset = y * width;
     for (let x = 0; x < width; x += 1) {
+      // Most of a page is blank, so it is skipped four pixels at a time.
+      while (x + 4 < width && view.getInt32(rowOffset + x, true) === 0) x += 4;
       if (data[rowOffset + x] < threshold) continue;
       const left = x;
       while (x < width && data[rowOffset + x] >= threshold) x += 1;
-      runs.push({ left, top: y, right: x, bottom: y + 1 });
+      runs.push({ top: y, bottom: y + 1, left, right: x });
     }
   }
   return runs;
+}
+
+function createComponent(runs) {
+  const component = { top: runs[0].top, bottom: runs.at(-1).bottom, left: runs[0].left, right: 0, runs, area: 0 };
+  for (const { left, right } of runs) {
+    component.left = Math.min(component.left, left);
+    component.right = Math.max(component.right, right);
+    component.area += right - left;
+  }
+  return component;
 }
 
 /** Groups runs, given in row order, into components by union-find. */
@@ -43,11 +56,7 @@ export function connectRuns(runs) {
     }
   });
 
-  return Array.from(group(runs, (_, index) => findRootIndex(index)).values(), (componentRuns) => ({
-    ...uniteBoxes(componentRuns),
-    runs: componentRuns,
-    area: sum(componentRuns, getWidth),
-  }));
+  return Array.from(group(runs, (_, index) => findRootIndex(index)).values(), createComponent);
 }
 
 export function findComponents(plane, threshold) {

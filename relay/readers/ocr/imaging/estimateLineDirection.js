@@ -1,8 +1,8 @@
 import { cross, greatest, max, mean, range, sum } from 'd3-array';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const COARSE_POINT_COUNT = 6000;
-const FINE_POINT_COUNT = 20000;
+const COARSE_POINT_COUNT = 3000;
+const FINE_POINT_COUNT = 8000;
 const COARSE_BIN_PIXELS = 6;
 const FINE_BIN_PIXELS = 2;
 
@@ -20,24 +20,31 @@ function samplePoints(components, pointCount) {
   return points;
 }
 
+function projectOffset(x, y, cosine, sine, convergence) {
+  return (y * cosine - x * sine) / (1 + convergence * (x * cosine + y * sine));
+}
+
 /** Returns a function that gives a pixel's distance across the lines. It is constant along one line of text. */
 export function createLineProjection({ center, angle, convergence }) {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
-  return function projectAcrossLines(x, y) {
-    const along = (x - center.x) * cosine + (y - center.y) * sine;
-    const across = (y - center.y) * cosine - (x - center.x) * sine;
-    return across / (1 + convergence * along);
-  };
+  return (x, y) => projectOffset(x - center.x, y - center.y, cosine, sine, convergence);
 }
 
 /** Returns a function that scores a direction. The score peaks where ink and gaps alternate most sharply. */
 function createDirectionScorer(points, center, binPixels) {
-  const radius = 2 * max(points, ({ x, y }) => Math.hypot(x - center.x, y - center.y)) + binPixels;
-  return function scoreDirection(direction) {
-    const projectAcrossLines = createLineProjection(direction);
-    const histogram = new Int32Array(Math.ceil((2 * radius) / binPixels));
-    for (const { x, y } of points) histogram[Math.floor((projectAcrossLines(x, y) + radius) / binPixels)] += 1;
+  const offsetsX = Float64Array.from(points, ({ x }) => x - center.x);
+  const offsetsY = Float64Array.from(points, ({ y }) => y - center.y);
+  const radius = 1.5 * max(offsetsX, (x, index) => Math.hypot(x, offsetsY[index])) + 2 * binPixels;
+  const histogram = new Int32Array(Math.ceil((2 * radius) / binPixels));
+  return function scoreDirection({ angle, convergence }) {
+    const cosine = Math.cos(angle);
+    const sine = Math.sin(angle);
+    histogram.fill(0);
+    for (let index = 0; index < offsetsX.length; index += 1) {
+      const distance = projectOffset(offsetsX[index], offsetsY[index], cosine, sine, convergence);
+      histogram[((distance + radius) / binPixels) | 0] += 1;
+    }
     let score = 0;
     for (let index = 2; index < histogram.length; index += 1) score += (histogram[index] - histogram[index - 2]) ** 2;
     return score;
@@ -70,7 +77,7 @@ export function estimateLineDirection(components) {
     convergence: 0,
   }));
   let direction = greatest(parallelDirections, scoreCoarsely);
-  direction = greatest(listNearbyDirections(direction, 8, 0.5, 2e-5), scoreCoarsely);
+  direction = greatest(listNearbyDirections(direction, 6, 0.6, 2.5e-5), scoreCoarsely);
   direction = greatest(listNearbyDirections(direction, 3, 0.15, 6e-6), scoreFinely);
   return greatest(listNearbyDirections(direction, 2, 0.05, 2e-6), scoreFinely);
 }

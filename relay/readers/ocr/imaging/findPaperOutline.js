@@ -1,13 +1,14 @@
-import { greatest, sum } from 'd3-array';
+import { greatest, group, sum } from 'd3-array';
 import { polygonHull } from 'd3-polygon';
+import { getCenterX, getCenterY, getHeight, getWidth } from './box.js';
 import { calculateMeanValue, findComponents } from './components.js';
 import { BACKGROUND_CELL_PIXELS } from './estimateBackground.js';
 import { createPlane } from './plane.js';
 
 const MAX_SMOOTH_CONTRAST = 0.06;
 const MIN_REGION_AREA_FRACTION = 0.01;
-const MIN_INK_DARKNESS = 70;
-const MIN_INKED_FRACTION = 0.001;
+const MIN_WORD_ASPECT_RATIO = 1.6;
+const MIN_WORD_DENSITY_RATIO = 0.05;
 const MIN_SHADOW_BRIGHTNESS_RATIO = 0.4;
 const MAX_HUE_DISTANCE = 0.08;
 
@@ -30,31 +31,32 @@ function markSmoothCells(background) {
   return smoothCells;
 }
 
-function countInkedCells(darkness, region) {
-  let inkedCellCount = 0;
-  for (const run of region.runs) {
-    for (let x = run.left; x < run.right; x += 1) {
-      const offset = (run.top * darkness.width + x) * BACKGROUND_CELL_PIXELS;
-      if (darkness.data[offset] >= MIN_INK_DARKNESS) inkedCellCount += 1;
-    }
-  }
-  return inkedCellCount;
+function countComponentsInside(components, region) {
+  const runsByRow = group(region.runs, (run) => run.top);
+  return components.filter((component) => {
+    const x = getCenterX(component) / BACKGROUND_CELL_PIXELS;
+    const y = Math.floor(getCenterY(component) / BACKGROUND_CELL_PIXELS);
+    return runsByRow.get(y)?.some((run) => x >= run.left && x < run.right);
+  }).length;
 }
 
-function describeRegion(region, background, darkness) {
+function describeRegion(region, background, words) {
   const color = background.map((plane) => calculateMeanValue(plane, region));
   const brightness = sum(color);
   const hue = color.map((value) => value / brightness);
-  return { ...region, brightness, hue, inkedCellCount: countInkedCells(darkness, region) };
+  return { ...region, brightness, hue, wordCount: countComponentsInside(words, region) };
 }
 
 /** A fold or a sharp shadow cuts a sheet into several regions of one hue. */
 function isSamePaper(region, mainRegion) {
   const hueDistance = sum(region.hue, (value, index) => Math.abs(value - mainRegion.hue[index]));
+  const isSurrounding =
+    getWidth(region) > 1.1 * getWidth(mainRegion) && getHeight(region) > 1.1 * getHeight(mainRegion);
   return (
     hueDistance <= MAX_HUE_DISTANCE &&
     region.brightness >= MIN_SHADOW_BRIGHTNESS_RATIO * mainRegion.brightness &&
-    region.inkedCellCount >= MIN_INKED_FRACTION * region.area
+    region.wordCount / region.area >= (MIN_WORD_DENSITY_RATIO * mainRegion.wordCount) / mainRegion.area &&
+    !isSurrounding
   );
 }
 
@@ -62,12 +64,15 @@ function isSamePaper(region, mainRegion) {
  * Returns the sheet's convex outline as [x, y] pixels, anticlockwise. Where the sheet cannot be told from its
  * surroundings the outline is the whole image, so that no text is cropped.
  */
-export function findPaperOutline(background, darkness) {
-  const { width, height } = darkness;
+export function findPaperOutline(background, textComponents) {
+  const { width, height } = background[0];
+  const words = textComponents.filter(
+    (box) => Math.max(getWidth(box) / getHeight(box), getHeight(box) / getWidth(box)) >= MIN_WORD_ASPECT_RATIO,
+  );
   const regions = findComponents(markSmoothCells(background), 1)
     .filter((region) => region.area >= MIN_REGION_AREA_FRACTION * background[0].data.length)
-    .map((region) => describeRegion(region, background, darkness));
-  const mainRegion = greatest(regions, (region) => region.inkedCellCount * region.brightness ** 3);
+    .map((region) => describeRegion(region, background, words));
+  const mainRegion = greatest(regions, (region) => region.wordCount * region.brightness ** 3);
   const paperRuns = regions
     .filter((region) => region === mainRegion || isSamePaper(region, mainRegion))
     .flatMap((region) => region.runs);
@@ -78,8 +83,8 @@ export function findPaperOutline(background, darkness) {
     [right, bottom],
     [right, top],
   ];
-  if (paperRuns.length === 0) return listCorners({ left: 0, top: 0, right: width, bottom: height });
-  return polygonHull(paperRuns.flatMap(listCorners)).map(([x, y]) => [
+  const boxes = paperRuns.length > 0 ? paperRuns : [{ left: 0, top: 0, right: width, bottom: height }];
+  return polygonHull(boxes.flatMap(listCorners)).map(([x, y]) => [
     x * BACKGROUND_CELL_PIXELS,
     y * BACKGROUND_CELL_PIXELS,
   ]);

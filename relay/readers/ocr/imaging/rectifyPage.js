@@ -1,4 +1,4 @@
-import { max, median } from 'd3-array';
+import { max, median, quantile, range } from 'd3-array';
 import { polygonContains } from 'd3-polygon';
 import { getCenterX, getCenterY, getHeight, getWidth } from './box.js';
 import { findComponents } from './components.js';
@@ -7,7 +7,7 @@ import { createLineProjection, estimateLineDirection } from './estimateLineDirec
 import { findPageCorners } from './findPageCorners.js';
 import { findPaperOutline } from './findPaperOutline.js';
 import { createHomography } from './homography.js';
-import { measureHeadlines } from './measureHeadlines.js';
+import { measureWordShapes } from './measureWordShapes.js';
 import { separateInk } from './separateInk.js';
 import { warpInk } from './warpInk.js';
 
@@ -15,22 +15,35 @@ import { warpInk } from './warpInk.js';
 export const LETTER_HEIGHT = 20;
 
 const MAX_RECTIFIED_SIDE_PIXELS = 4500;
-const MIN_INK_DARKNESS = 60;
+const MIN_INK_DARKNESS = 28;
+const MIN_STROKE_DARKNESS = 45;
+const STROKE_EDGE_FRACTION = 0.4;
+const SAMPLE_INTERVAL_PIXELS = 37;
 const MIN_TEXT_SIDE_PIXELS = 6;
 const MAX_TEXT_SIDE_FRACTION = 0.15;
 const MIN_TEXT_FILL_FRACTION = 0.15;
 const MIN_TEXT_COMPONENT_COUNT = 5;
 
-function findTextComponents(darkness, outline) {
+/** Faded print and blurred photos need a lower threshold than a clean scan. */
+function selectInkThreshold({ data }) {
+  const samples = range(0, data.length, SAMPLE_INTERVAL_PIXELS).map((offset) => data[offset]);
+  const strokeDarkness =
+    quantile(
+      samples.filter((value) => value >= MIN_INK_DARKNESS),
+      0.9,
+    ) ?? 0;
+  return Math.max(MIN_INK_DARKNESS, Math.round(STROKE_EDGE_FRACTION * strokeDarkness));
+}
+
+function findTextComponents(darkness) {
   const maxSidePixels = MAX_TEXT_SIDE_FRACTION * Math.max(darkness.width, darkness.height);
-  return findComponents(darkness, MIN_INK_DARKNESS).filter((component) => {
+  return findComponents(darkness, selectInkThreshold(darkness)).filter((component) => {
     const width = getWidth(component);
     const height = getHeight(component);
     return (
       Math.min(width, height) >= MIN_TEXT_SIDE_PIXELS &&
       Math.max(width, height) <= maxSidePixels &&
-      component.area >= MIN_TEXT_FILL_FRACTION * width * height &&
-      polygonContains(outline, [getCenterX(component), getCenterY(component)])
+      component.area >= MIN_TEXT_FILL_FRACTION * width * height
     );
   });
 }
@@ -54,20 +67,21 @@ function calculateRectifiedSize([topLeft, topRight, bottomRight, bottomLeft], le
 export function rectifyPage(image) {
   const background = estimateBackground(image);
   const ink = separateInk(image, background);
-  const outline = findPaperOutline(background, ink.darkness);
-  const components = findTextComponents(ink.darkness, outline);
-  if (components.length < MIN_TEXT_COMPONENT_COUNT) return null;
+  const candidates = findTextComponents(ink.darkness);
+  const outline = findPaperOutline(background, candidates);
+  const components = candidates.filter((box) => polygonContains(outline, [getCenterX(box), getCenterY(box)]));
+  const strokeDarkness = median(components, (component) => measurePeakDarkness(ink.darkness, component));
+  if (components.length < MIN_TEXT_COMPONENT_COUNT || strokeDarkness < MIN_STROKE_DARKNESS) return null;
 
   const lineDirection = estimateLineDirection(components);
-  const { letterHeight, isUpsideDown } = measureHeadlines(components, createLineProjection(lineDirection));
+  const { letterHeight, isUpsideDown } = measureWordShapes(components, createLineProjection(lineDirection));
   const corners = findPageCorners(outline, image, lineDirection);
   const uprightCorners = isUpsideDown ? [...corners.slice(2), ...corners.slice(0, 2)] : corners;
 
   const size = calculateRectifiedSize(uprightCorners, letterHeight);
   const homography = createHomography(size, uprightCorners);
-  const gain = 255 / median(components, (component) => measurePeakDarkness(ink.darkness, component));
   return {
-    ...warpInk(ink, homography, size, gain),
+    ...warpInk(ink, homography, size, 255 / strokeDarkness),
     sourceMapping: { homography, sourceWidth: image.width, sourceHeight: image.height },
   };
 }

@@ -21,15 +21,17 @@ function measureExcessTint(tint, paperTint, reflectance) {
  */
 export function separateInk({ data, width, height, channelCount }, background) {
   const [paperRed, paperGreen, paperBlue] = background.map((plane) => plane.data);
+  const paperLuminances = paperRed.map((red, offset) => calculateLuminance(red, paperGreen[offset], paperBlue[offset]));
+  const cellColumns = Int32Array.from({ length: width }, (_, x) => x / BACKGROUND_CELL_PIXELS);
   const darkness = createPlane(width, height);
   const chroma = createPlane(width, height);
 
   for (let y = 0; y < height; y += 1) {
     const cellRowOffset = Math.floor(y / BACKGROUND_CELL_PIXELS) * background[0].width;
     for (let x = 0; x < width; x += 1) {
-      const cellOffset = cellRowOffset + Math.floor(x / BACKGROUND_CELL_PIXELS);
+      const cellOffset = cellRowOffset + cellColumns[x];
       const offset = (y * width + x) * channelCount;
-      const paperLuminance = calculateLuminance(paperRed[cellOffset], paperGreen[cellOffset], paperBlue[cellOffset]);
+      const paperLuminance = paperLuminances[cellOffset];
       const luminance = calculateLuminance(data[offset], data[offset + 1], data[offset + 2]);
       if (255 * (paperLuminance - luminance) <= NOISE_DARKNESS * paperLuminance) continue;
 

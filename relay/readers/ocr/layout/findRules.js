@@ -44,13 +44,14 @@ function findVerticalRules(darkness) {
   }));
 }
 
-/** A short stroke is a dash or a letter's stem, unless it joins two other rules. */
+const isLong = (rule) => Math.max(getWidth(rule), getHeight(rule)) >= MIN_LONE_RULE_LENGTH;
+
+/** A short stroke is a dash or part of a letter, unless it joins two long rules. */
 function discardStrokes(rules, crossRules) {
-  return rules.filter(
-    (rule) =>
-      Math.max(getWidth(rule), getHeight(rule)) >= MIN_LONE_RULE_LENGTH ||
-      crossRules.filter((crossRule) => isWithinDistance(rule, crossRule, RULE_JOINT_DISTANCE)).length >= 2,
-  );
+  const longCrossRules = crossRules.filter(isLong);
+  const countJoints = (rule) =>
+    longCrossRules.filter((other) => isWithinDistance(rule, other, RULE_JOINT_DISTANCE)).length;
+  return rules.filter((rule) => isLong(rule) || countJoints(rule) >= 2);
 }
 
 /** Returns the components of a page's table rules, frames and underlines. */

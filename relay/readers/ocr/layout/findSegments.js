@@ -7,6 +7,8 @@ const MIN_LETTER_AREA = 25;
 const MAX_LETTER_OFFSET = 0.55 * LETTER_HEIGHT;
 const MAX_MARK_OFFSET = 1.15 * LETTER_HEIGHT;
 const MAX_LINE_OFFSET = 0.7 * LETTER_HEIGHT;
+const MIN_DASH_WIDTH = 0.35 * LETTER_HEIGHT;
+const MAX_DOT_GAP = 0.9 * LETTER_HEIGHT;
 const NEIGHBOR_COUNT = 4;
 
 const isLetter = (glyph) => getHeight(glyph) >= MIN_LETTER_HEIGHT && glyph.area >= MIN_LETTER_AREA;
@@ -35,7 +37,7 @@ function chainLetters(letters, maxGap) {
       Object.assign(segment, uniteBoxes([segment, letter]));
       segment.letters.push(letter);
     } else {
-      segments.push({ ...uniteBoxes([letter]), letters: [letter], marks: [] });
+      segments.push({ ...uniteBoxes([letter]), letters: [letter] });
     }
   }
   return segments;
@@ -49,22 +51,39 @@ function findHostSegment(glyph, segments, maxGap) {
   return least(candidates, ({ segment, offset }) => offset + Math.max(0, getHorizontalGap(segment, glyph)))?.segment;
 }
 
+/** A low stroke, such as that of ং, can start a new chain that the following letters continue. */
+function mergeNeighbors(line, maxGap) {
+  const segments = [];
+  for (const chain of line) {
+    const isNeighbor = chain.left - segments.at(-1)?.right <= maxGap;
+    const letters = isNeighbor ? [...segments.pop().letters, ...chain.letters] : chain.letters;
+    segments.push({ ...uniteBoxes(letters), letters: sort(letters, (letter) => letter.left), marks: [] });
+  }
+  return segments;
+}
+
 /**
  * Groups glyphs into segments: stretches of one line with no gap wider than maxGap pixels. A segment is a box with its
  * `letters` from left to right and its `marks`, such as dots and vowel signs. A mark far from any letter is dropped.
  */
 export function findSegments(glyphs, maxGap) {
   const marks = glyphs.filter((glyph) => !isLetter(glyph));
-  const segments = [];
+  const chains = [];
   for (const chain of sort(chainLetters(glyphs.filter(isLetter), maxGap), (segment) => -getWidth(segment))) {
     // A comma or a detached vowel sign can be as tall as a small letter, and then starts a chain of its own.
     const isChainOfMarks = chain.letters.every((letter) =>
-      findHostSegment(letter, segments, getHeight(letter) < 0.8 * LETTER_HEIGHT ? LETTER_HEIGHT / 2 : 0),
+      findHostSegment(letter, chains, getHeight(letter) < 0.8 * LETTER_HEIGHT ? LETTER_HEIGHT / 2 : 0),
     );
     if (isChainOfMarks) marks.push(...chain.letters);
-    else segments.push(chain);
+    else chains.push(chain);
   }
-  for (const mark of marks) findHostSegment(mark, segments, maxGap)?.marks.push(mark);
+
+  const segments = groupSegmentsIntoLines(chains).flatMap((line) => mergeNeighbors(line, maxGap));
+  for (const mark of marks) {
+    const maxMarkGap = getWidth(mark) < MIN_DASH_WIDTH ? MAX_DOT_GAP : maxGap;
+    const segment = findHostSegment(mark, segments, maxMarkGap);
+    if (segment?.letters.some((letter) => getHorizontalGap(letter, mark) <= maxMarkGap)) segment.marks.push(mark);
+  }
   return segments;
 }
 

@@ -1,5 +1,5 @@
 import { groups, sort } from 'd3-array';
-import { expandBox, getCenterY, isCenterInside } from '../imaging/box.js';
+import { expandBox, getCenterY, getHorizontalGap, isCenterInside, uniteBoxes } from '../imaging/box.js';
 import { fillBox } from '../imaging/plane.js';
 import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
 import { createStrip } from './createStrip.js';
@@ -12,12 +12,26 @@ import { findStampBand } from './findStampBand.js';
 import { findTables } from './findTables.js';
 
 const MAX_WORD_GAP = 2.2 * LETTER_HEIGHT;
+const MAX_OUTLIER_DISTANCE = 4 * LETTER_HEIGHT;
+const MIN_NEIGHBOR_COUNT = 3;
 const RULE_EDGE_PIXELS = 2;
 
 function eraseRules(darkness, { horizontalRules, verticalRules }) {
   for (const rule of [...horizontalRules, ...verticalRules]) {
     for (const run of rule.runs) fillBox(darkness, expandBox(run, RULE_EDGE_PIXELS), 0);
   }
+}
+
+/** Where the sheet could not be cropped, the pattern of a cloth leaves isolated shapes all around the text. */
+function discardOutliers(glyphs) {
+  const words = glyphs.filter((glyph) => glyph.headlineY !== null && !glyph.isColored);
+  const textBox = expandBox(uniteBoxes(words.length > 0 ? words : glyphs), MAX_OUTLIER_DISTANCE);
+  const countNeighbors = (glyph) =>
+    glyphs.filter(
+      (other) =>
+        Math.abs(other.centerY - glyph.centerY) <= LETTER_HEIGHT / 2 && getHorizontalGap(glyph, other) <= MAX_WORD_GAP,
+    ).length - 1;
+  return glyphs.filter((glyph) => isCenterInside(glyph, textBox) || countNeighbors(glyph) >= MIN_NEIGHBOR_COUNT);
 }
 
 /**
@@ -38,7 +52,7 @@ export function layOutPage(page) {
   function layOutLines(regionGlyphs) {
     return groupSegmentsIntoLines(findSegments(regionGlyphs, MAX_WORD_GAP)).map((segments) => {
       const stripIndexes = segments.map((_, index) => strips.length + index);
-      strips.push(...segments.map((segment) => createStrip(segment, darkness, seals)));
+      strips.push(...segments.map((segment) => createStrip(segment, darkness, [...seals, ...drawings])));
       return { kind: 'line', centerY: getCenterY(segments[0].letters[0]), stripIndexes };
     });
   }
@@ -55,7 +69,7 @@ export function layOutPage(page) {
     return { kind: 'table', centerY: getCenterY(table), rows };
   }
 
-  const freeGlyphs = glyphs.filter((glyph) => !tables.some((table) => isCenterInside(glyph, table)));
+  const freeGlyphs = discardOutliers(glyphs).filter((glyph) => !tables.some((table) => isCenterInside(glyph, table)));
   const marginGlyphs = findMarginGlyphs(freeGlyphs, darkness.width);
   const bodyLines = layOutLines(freeGlyphs.filter((glyph) => !marginGlyphs.has(glyph)));
   const blocks = sort([...bodyLines, ...tables.map(layOutTable)], (block) => block.centerY);

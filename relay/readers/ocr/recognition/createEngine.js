@@ -1,47 +1,65 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM } from 'tesseract.js';
+import { expandBox, uniteBoxes } from '../imaging/box.js';
 import { cropPlane } from '../imaging/plane.js';
+import { STROKE_EDGE_PIXELS } from '../layout/createStrip.js';
 
-export async function createEngine({ language, directoryUrl, inputHeight }, config = {}) {
-  const worker = await createWorker(
-    language,
-    OEM.LSTM_ONLY,
-    {
-      langPath: fileURLToPath(directoryUrl),
-      cacheMethod: 'none',
-      // The failed job's promise rejects as well. Without a handler the library also throws outside any promise.
-      errorHandler: () => {},
-    },
-    config,
-  );
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.RAW_LINE, tessedit_do_invert: '0', user_defined_dpi: '300' });
+/** The share of the network's input height that a letter fills. Both Bangla models read best near this value. */
+const LETTER_FRACTION = 0.45;
+const CONTRAST_GAIN = 1.2;
 
-  async function readText(strip, { left, right }, { letterFraction, widthScale, topShare = 0.5, gain = 1, sharpen }) {
-    const height = Math.round(strip.letterHeight / letterFraction);
-    const top = strip.letterHeight - Math.round((height - strip.letterHeight) * topShare);
-    const { data, width } = cropPlane(strip.plane, { left, top, right, bottom: top + height });
-    const inputWidth = Math.ceil((width * widthScale * inputHeight) / height);
-    const padding = inputHeight / 4;
-    let p = sharp(data, { raw: { width, height, channels: 1 } })
-      .resize(inputWidth, inputHeight, { fit: 'fill' })
-      .extend({ left: padding, right: padding, background: 'black' });
-    if (sharpen) p = p.sharpen({ sigma: sharpen, m1: 1, m2: 1, y2: 50, y3: 50 });
-    const pixels = await p.linear(gain, 0).negate().toColourspace('b-w').raw().toBuffer();
-    const image = Buffer.concat([Buffer.from(`P5 ${inputWidth + 2 * padding} ${inputHeight} 255\n`), pixels]);
-    const result = await worker.recognize(image, {}, { text: false, blocks: true });
-    const mapX = (x) => left + ((x - padding) * width) / inputWidth;
-    return result.data.blocks
+const DANDA_LOOKALIKE = /[|৷]/g; // the currency sign ৷
+const TRAILING_JOINER = /\u200c/g; // the ZWNJ that the models put after a visible hasanta
+
+const cleanText = (text) => text.replace(DANDA_LOOKALIKE, '।').replace(TRAILING_JOINER, '').normalize('NFC');
+
+/** Returns the part of a strip that holds glyphs as a PGM image, at the network's input height. */
+async function renderInput({ plane, letterHeight }, glyphs, inputHeight, widthScale) {
+  // The models were trained on tight crops, and read any blank margin as punctuation.
+  const { left, right } = expandBox(uniteBoxes(glyphs), STROKE_EDGE_PIXELS);
+  const padding = Math.round((letterHeight / LETTER_FRACTION - letterHeight) / 2);
+  const { data, width, height } = cropPlane(plane, {
+    left,
+    top: letterHeight - padding,
+    right,
+    bottom: 2 * letterHeight + padding,
+  });
+  const inputWidth = Math.ceil((width * widthScale * inputHeight) / height);
+  const pixels = await sharp(data, { raw: { width, height, channels: 1 } })
+    .resize(inputWidth, inputHeight, { fit: 'fill' })
+    .linear(-CONTRAST_GAIN, 255)
+    .toColourspace('b-w')
+    .raw()
+    .toBuffer();
+  return Buffer.concat([Buffer.from(`P5 ${inputWidth} ${inputHeight} 255\n`), pixels]);
+}
+
+/** Starts a Tesseract worker that reads single lines with one model, without any layout analysis of its own. */
+export async function createEngine({ language, directoryUrl, isCompressed, inputHeight }) {
+  const worker = await createWorker(language, OEM.LSTM_ONLY, {
+    langPath: fileURLToPath(directoryUrl),
+    gzip: isCompressed,
+    cacheMethod: 'none',
+    // The failed job's promise rejects as well. Without a handler the library also throws outside any promise.
+    errorHandler: () => {},
+  });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.RAW_LINE,
+    tessedit_do_invert: '0',
+    user_defined_dpi: '300',
+    debug_file: '/dev/null',
+  });
+
+  async function readWords(strip, glyphs, widthScale = 1) {
+    const image = await renderInput(strip, glyphs, inputHeight, widthScale);
+    const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
+    return data.blocks
       .flatMap((block) => block.paragraphs)
       .flatMap((paragraph) => paragraph.lines)
       .flatMap((line) => line.words)
-      .map(({ text, confidence, bbox, symbols }) => ({
-        text: text.normalize('NFC'),
-        confidence,
-        left: mapX(bbox.x0),
-        right: mapX(bbox.x1),
-        sym: Math.min(...symbols.map((s) => s.confidence)),
-      }));
+      .map(({ text, confidence }) => ({ text: cleanText(text), confidence }));
   }
-  return { readText, close: worker.terminate };
+
+  return { readWords };
 }

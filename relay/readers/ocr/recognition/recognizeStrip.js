@@ -1,22 +1,93 @@
-import { least } from 'd3-array';
-import { getCenterX, getHorizontalGap, uniteBoxes } from '../imaging/box.js';
+import { sum } from 'd3-array';
+import { getHorizontalGap, getWidth, uniteBoxes } from '../imaging/box.js';
+import { assignGlyphs } from './assignGlyphs.js';
+import { isHandwritten } from './isHandwritten.js';
+import { verifyWord } from './verifyWord.js';
 
-export async function recognizeStrip(strip, engines) {
-  const words = await engines.bangla.readText(
-    strip,
-    { left: 0, right: strip.plane.width },
-    { letterFraction: 0.45, widthScale: 1 },
+const MIN_BANGLA_CONFIDENCE = 75;
+const MIN_ENGLISH_CONFIDENCE = 70;
+const MAX_ENGLISH_HEADLINE_FRACTION = 0.3;
+
+/** A long strip below this confidence is handwriting or texture, and further readings would only cost time. */
+const MIN_PRINT_CONFIDENCE = 40;
+const MIN_LONG_STRIP_WIDTH_IN_LETTERS = 15;
+const MIN_SPACE_WIDTH_IN_LETTERS = 0.33;
+
+const ENGLISH_WORD = /[A-Za-z]{3}|^No\b/; // Being
+const SPLIT_NUMBER = /\p{Nd}[./-]? [./-]?\p{Nd}/u; // ৩১,৪ ১,০০০
+
+function calculateConfidence(words) {
+  return (
+    sum(words, (word) => word.confidence * word.text.length) /
+    Math.max(
+      1,
+      sum(words, (word) => word.text.length),
+    )
   );
-  return words.flatMap((word) => {
-    const glyphs = strip.glyphs.filter((glyph) => least(words, (other) => getHorizontalGap(other, glyph)) === word);
-    if (glyphs.length === 0)
-      glyphs.push(least(strip.glyphs, (glyph) => Math.abs(getCenterX(glyph) - getCenterX(word))));
-    const isUncertain = word.confidence < 85 || glyphs.some((glyph) => glyph.isObstructed);
-    return {
-      text: word.text,
-      confidence: word.confidence,
-      isUncertain,
+}
+
+async function readStrip(strip, engines) {
+  const words = await engines.fastBangla.readWords(strip, strip.glyphs);
+  const confidence = calculateConfidence(words);
+  const headlineWidth = sum(
+    strip.glyphs.filter((glyph) => glyph.hasHeadline),
+    getWidth,
+  );
+  if (confidence < MIN_BANGLA_CONFIDENCE && headlineWidth <= MAX_ENGLISH_HEADLINE_FRACTION * strip.plane.width) {
+    const englishWords = await engines.english.readWords(strip, strip.glyphs);
+    const isEnglish =
+      englishWords.some((word) => ENGLISH_WORD.test(word.text)) &&
+      calculateConfidence(englishWords) >= Math.max(confidence, MIN_ENGLISH_CONFIDENCE);
+    if (isEnglish) return { words: englishWords, modelName: 'english' };
+  }
+  return { words, modelName: 'fastBangla' };
+}
+
+/** A narrow digit has room around it, which a model can read as a space. */
+function joinSplitNumbers(words, letterHeight) {
+  const joinedWords = [];
+  for (const word of words) {
+    const previous = joinedWords.at(-1);
+    const isSplit =
+      previous &&
+      SPLIT_NUMBER.test(`${previous.text} ${word.text}`) &&
+      getHorizontalGap(uniteBoxes(previous.glyphs), uniteBoxes(word.glyphs)) <
+        MIN_SPACE_WIDTH_IN_LETTERS * letterHeight;
+    if (isSplit) {
+      joinedWords.pop();
+      joinedWords.push({
+        text: previous.text + word.text,
+        confidence: Math.min(previous.confidence, word.confidence),
+        glyphs: [...previous.glyphs, ...word.glyphs],
+      });
+    } else {
+      joinedWords.push(word);
+    }
+  }
+  return joinedWords;
+}
+
+/** Returns a strip's words, each as `{ text, confidence, isUncertain, pageBox }`. */
+export async function recognizeStrip(strip, engines) {
+  const { words, modelName } = await readStrip(strip, engines);
+  const isLong = strip.plane.width >= MIN_LONG_STRIP_WIDTH_IN_LETTERS * strip.letterHeight;
+  const isIllegible = isLong && calculateConfidence(words) < MIN_PRINT_CONFIDENCE;
+
+  const recognizedWords = [];
+  for (const word of joinSplitNumbers(assignGlyphs(words, strip), strip.letterHeight)) {
+    const { text, confidence, isUncertain } = isIllegible
+      ? { text: word.text, confidence: word.confidence, isUncertain: true }
+      : await verifyWord({ ...word, modelName }, strip, engines);
+    const { glyphs } = word;
+    recognizedWords.push({
+      text,
+      confidence,
+      isUncertain:
+        isUncertain ||
+        glyphs.some((glyph) => glyph.isObstructed) ||
+        isHandwritten({ text, confidence, glyphs }, strip.letterHeight),
       pageBox: uniteBoxes(glyphs.map((glyph) => glyph.pageBox)),
-    };
-  });
+    });
+  }
+  return recognizedWords.filter((word) => word.text !== '');
 }

@@ -1,0 +1,45 @@
+import { getCenterY, getHeight, getWidth } from '../imaging/box.js';
+import { groupIntoColumns } from './assignGlyphs.js';
+
+const MIN_MARK_AREA_IN_LETTERS = 0.02;
+
+const NUMBER = /^\P{L}*\p{Nd}\P{L}*$/u; // (১২.৫)
+const RAISED_MARK = /ঁ|র্|['"“”A-Za-z]/; // the chandrabindu of চাঁন
+const POINT = /[.,](?=.*\p{Nd})/gu; // the point of ১২.৫
+const DESCENDING_CHARACTER = /[^\p{Nd}.-]/gu; // a slash, a bracket or a comma
+const TALL_CHARACTER = /[^.,-]/g; // a digit, a slash or a bracket
+
+const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
+
+/** Spells a column as a point (small, on the baseline), a slash (taller than a digit), 0, or a dash (anything else). */
+function spellColumn(column, letterHeight) {
+  const baseline = 2 * letterHeight;
+  if (getCenterY(column) >= baseline - 0.25 * letterHeight && getWidth(column) <= 0.5 * letterHeight) return '.';
+  if (getHeight(column) >= 1.35 * letterHeight && column.bottom >= baseline + 0.15 * letterHeight) return '/';
+  return getHeight(column) >= 0.6 * letterHeight ? '0' : '-';
+}
+
+function isNumberMissingInk(text, glyphs, letterHeight) {
+  const inkText = groupIntoColumns(glyphs)
+    .map((column) => spellColumn(column, letterHeight))
+    .join('');
+  return [POINT, TALL_CHARACTER, DESCENDING_CHARACTER].some(
+    (pattern) => countMatches(inkText, pattern) > countMatches(text, pattern),
+  );
+}
+
+function isMissingRaisedMark(text, glyphs, letterHeight) {
+  const isRaisedMark = (glyph) =>
+    glyph.bottom < letterHeight && glyph.area >= MIN_MARK_AREA_IN_LETTERS * letterHeight ** 2;
+  return glyphs.some(isRaisedMark) && !RAISED_MARK.test(text);
+}
+
+/**
+ * Tells whether a word's ink has a point, digit, slash or chandrabindu that its text lacks. The models tend to lose
+ * the same small mark, so a vote alone would confirm the mistake.
+ */
+export function isMissingInk(text, glyphs, letterHeight) {
+  return NUMBER.test(text)
+    ? isNumberMissingInk(text, glyphs, letterHeight)
+    : isMissingRaisedMark(text, glyphs, letterHeight);
+}
