@@ -65,6 +65,16 @@ test('gives each of two persons side by side the father in their own column', ()
   );
 });
 
+for (const [title, name, expected] of [
+  ['trusts a common name that OCR has little confidence in', 'আব্দুল করিম?', 'আব্দুল করিম'],
+  ['doubts a rare name that OCR has little confidence in', 'আব্দুল মছব্বির?', 'আব্দুল মছব্বির?'],
+  ['doubts a name that is one letter from a common name, and keeps it as read', 'তানতীর হাসান', 'তানতীর হাসান?'],
+]) {
+  test(title, () => {
+    assert.equal(formatField(readDonors(`${name} পিতা রহিম উদ্দিন।`)[0].name), expected);
+  });
+}
+
 test('keeps initials that spell a survey in a name', () => {
   assert.equal(readDonors('এস. এ. করিম, পিতা কে. এম. হাসান।')[0].name.text, 'এস. এ. করিম');
 });

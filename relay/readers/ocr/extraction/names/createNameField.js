@@ -1,5 +1,48 @@
-import { createField, isReadClearly } from '../createField.js';
+import { distance } from 'fastest-levenshtein';
+import { createField } from '../createField.js';
+import { hasTag } from '../tokens/token.js';
+import { NAME_WORDS } from '../vocabulary/nameWords.js';
 
+/** OCR seldom turns one common name into another, so a common name needs less of its confidence than a rare one. */
+const MIN_COMMON_WORD_CONFIDENCE = 30;
+const MIN_REPEATED_WORD_CONFIDENCE = 55;
+const MIN_RARE_WORD_CONFIDENCE = 80;
+
+const COMMON_WORDS = new Set(NAME_WORDS.map((word) => word.normalize('NFC')));
+
+const CONSONANT_AFTER_REPH = /র্(.)/; // the র্দ of সর্দার
+
+function getConfidence(token) {
+  return Math.min(...token.words.map((word) => word.confidence));
+}
+
+function isOneEditApart(left, right) {
+  return (
+    Math.min(left.length, right.length) > 3 && Math.abs(left.length - right.length) <= 1 && distance(left, right) === 1
+  );
+}
+
+/** OCR reads র্দ্দ as র্দ, so it cannot tell জোয়ার্দার from জোয়ার্দ্দার. */
+function hasDoubledSpelling(text) {
+  return CONSONANT_AFTER_REPH.test(text) && COMMON_WORDS.has(text.replace(CONSONANT_AFTER_REPH, 'র্$1্$1'));
+}
+
+/** A rare word is in doubt when one edit would give a common name, or another word of the deed. */
+function isWordClear(token, deedTokens) {
+  const { text } = token;
+  if (COMMON_WORDS.has(text)) return getConfidence(token) >= MIN_COMMON_WORD_CONFIDENCE && !hasDoubledSpelling(text);
+  if ([...COMMON_WORDS].some((word) => isOneEditApart(word, text))) return false;
+  const otherTokens = deedTokens.filter((other) => other.words[0] !== token.words[0]);
+  if (otherTokens.some((other) => isOneEditApart(other.text, text) && !other.text.startsWith(text))) return false;
+  const isRepeated = otherTokens.some((other) => other.text === text);
+  return getConfidence(token) >= (isRepeated ? MIN_REPEATED_WORD_CONFIDENCE : MIN_RARE_WORD_CONFIDENCE);
+}
+
+/** Returns the Field for the name of a person or place, after its label if one is given. */
 export function createNameField(name, deed, label = []) {
-  return createField([...label, ...name], isReadClearly(name));
+  const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
+  return createField(
+    [...label, ...name],
+    words.every((word) => isWordClear(word, deed.tokens)),
+  );
 }

@@ -76,8 +76,11 @@ function readTaggedWord(tokens, index) {
   }
 
   const tags = [...listAmountTags(token.text), ...(phrase?.tags ?? [])];
-  if (tags.length > 0) return createGroup(tokens, index, { ...phrase, endIndex: index + 1, tags });
-  return { token: tagMisreadWord(tokens, index), endIndex: index + 1 };
+  const taggedToken =
+    tags.length > 0
+      ? { ...token, tags: ['word', ...tags], caseEnding: phrase?.caseEnding ?? '' }
+      : tagMisreadWord(tokens, index);
+  return { token: taggedToken, endIndex: index + 1 };
 }
 
 /** Adds the vocabulary's tags to each word, and merges the words of a phrase into one token. */

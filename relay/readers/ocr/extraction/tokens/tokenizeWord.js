@@ -38,8 +38,10 @@ function readLexemes([text, number, letters, moneySign]) {
 /** Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. Quotes and specks give none. */
 export function tokenizeWord(recognizedWord, breakBefore) {
   const word = MIXED_SCRIPTS.test(recognizedWord.text) ? { ...recognizedWord, isUncertain: true } : recognizedWord;
-  return [...word.text.matchAll(LEXEME)].flatMap(readLexemes).map((lexeme, index) => ({
-    ...lexeme,
+  return [...word.text.matchAll(LEXEME)].flatMap(readLexemes).map(({ text, key, tags }, index) => ({
+    text,
+    key,
+    tags,
     caseEnding: '',
     words: [word],
     hasSpaceBefore: index === 0,

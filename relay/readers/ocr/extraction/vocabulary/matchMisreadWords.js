@@ -14,13 +14,11 @@ const VOWEL_SIGN = /[\u09be-\u09cd]/g; // the ি and া of খতিয়া�
 
 /** Of two labels at the same distance, the earlier is chosen, so the commonest come first. */
 const COMMONEST_LABELS = 'পিতা, মাতা, স্বামী, দাতা, দাগ, মৌজা';
-const LABELS = listWordKeys([COMMONEST_LABELS, ...Object.values(LABEL_SPELLINGS)].join()).map((key) => ({
-  key,
-  maxEditCountInText: MIN_LENGTHS_IN_TEXT.filter((length) => key.length >= length).length,
-  maxEditCountAsLabel: MIN_LENGTHS_AS_LABEL.filter((length) => key.length >= length).length,
-}));
+const LABEL_KEYS = listWordKeys([COMMONEST_LABELS, ...Object.values(LABEL_SPELLINGS)].join());
+const LABELS_IN_TEXT = indexLabelsByWordLength(MIN_LENGTHS_IN_TEXT);
+const LABELS_IN_LABEL_POSITION = indexLabelsByWordLength(MIN_LENGTHS_AS_LABEL);
 const LABEL_KEY_BY_CONSONANTS = new Map(
-  LABELS.map(({ key }) => [key.replace(VOWEL_SIGN, ''), key]).filter(
+  LABEL_KEYS.map((key) => [key.replace(VOWEL_SIGN, ''), key]).filter(
     ([consonants]) => consonants.length >= MIN_CONSONANT_COUNT,
   ),
 );
@@ -32,11 +30,23 @@ const AMOUNT_WORDS = [
   ...Object.values(UNIT_SPELLINGS),
 ].map((spellings) => spellings.map((text) => ({ text, key: createWordKey(text) })));
 
+/** Lists, for each length of a word, the labels that are within their allowed edits of that length. */
+function indexLabelsByWordLength(minLengths) {
+  const labelsByLength = [];
+  for (const key of LABEL_KEYS) {
+    const maxEditCount = minLengths.filter((length) => key.length >= length).length;
+    for (let length = key.length - maxEditCount; maxEditCount > 0 && length <= key.length + maxEditCount; length += 1) {
+      labelsByLength[length] ??= [];
+      labelsByLength[length].push({ key, maxEditCount });
+    }
+  }
+  return labelsByLength;
+}
+
 function findNearestLabel(stem, isLabelPosition) {
+  const labels = (isLabelPosition ? LABELS_IN_LABEL_POSITION : LABELS_IN_TEXT)[stem.length] ?? [];
   let nearest = null;
-  for (const { key, maxEditCountInText, maxEditCountAsLabel } of LABELS) {
-    const maxEditCount = isLabelPosition ? maxEditCountAsLabel : maxEditCountInText;
-    if (maxEditCount === 0 || Math.abs(stem.length - key.length) > maxEditCount) continue;
+  for (const { key, maxEditCount } of labels) {
     const editCount = distance(stem, key);
     if (editCount <= maxEditCount && editCount < (nearest?.editCount ?? Infinity)) nearest = { key, editCount };
   }
