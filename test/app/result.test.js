@@ -1,3 +1,4 @@
+import '../support/mockPageLibraries.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressButton, renderApp } from '../support/appActions.js';
 import { correctField, MISREAD_DAG, openResult, selectMenuItem } from '../support/resultActions.js';
@@ -93,6 +94,14 @@ describe('actions', () => {
     await pressButton('সারাংশ কপি করুন');
 
     expect(clipboard.copyText).toHaveBeenCalledWith(expect.stringContaining('দাগ নম্বর: আর.এস ২৬৯ (অস্পষ্ট)।'));
+  });
+
+  test('the original opens in the viewer', async () => {
+    await openResult({}, { sourceType: 'pdf', filePaths: ['document.pdf'], pageCount: 3 });
+
+    await pressButton('মূল দলিল দেখুন');
+
+    expect(screen.getByText('পাতা ১/৩')).toBeOnTheScreen();
   });
 
   test('an uncertain area reaches the converter with its mark', async () => {

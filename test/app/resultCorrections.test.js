@@ -1,3 +1,4 @@
+import '../support/mockPageLibraries.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage.js';
 import { fillField, pressButton } from '../support/appActions.js';

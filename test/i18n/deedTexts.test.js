@@ -1,7 +1,7 @@
 import { describeClaimCheck } from '../../src/i18n/describeClaimCheck.js';
 import { describeFinding, listFindingObservations } from '../../src/i18n/describeFinding.js';
 import { formatClaimCheckText } from '../../src/i18n/formatClaimCheckText.js';
-import { formatDeedType } from '../../src/i18n/formatDeedValue.js';
+import { formatDeedType, formatFieldValue } from '../../src/i18n/formatDeedValue.js';
 import { formatFieldLabel } from '../../src/i18n/formatFieldLabel.js';
 import { formatSummaryText } from '../../src/i18n/formatSummaryText.js';
 import { i18n, TRANSLATIONS } from '../../src/i18n/i18n.js';
@@ -38,7 +38,7 @@ function describeClaim(claimOverrides, transcriptOverrides) {
   return describeClaimCheck(claimCheck, { claim, unitStandards }, 3);
 }
 
-describe('labels', () => {
+describe('labels and values', () => {
   test('every field has a label', () => {
     const { deed } = createDeedContext({
       priorDeeds: [{ deedNumber: null, deedDate: null }],
@@ -50,6 +50,12 @@ describe('labels', () => {
         .map(({ fieldPath }) => formatFieldLabel(deed, fieldPath))
         .join(),
     ).not.toMatch(LATIN_LETTER);
+  });
+
+  test('each direction of a boundary is on its own line', () => {
+    const { deed } = createDeedContext(createLandOverrides({ boundaries: 'উত্তরে: রাস্তা, দক্ষিণে: খাল' }));
+
+    expect(formatFieldValue(deed.lands[0].boundaries)).toBe('উত্তরে: রাস্তা\nদক্ষিণে: খাল');
   });
 
   test('every kind of deed has its labels', () => {

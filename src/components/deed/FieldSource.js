@@ -45,7 +45,7 @@ function PagePreview({ field: { pageNumber, boundingBox }, onOpenViewer }) {
 
   return (
     <View>
-      <View style={isTyping && styles.typingPreview}>
+      <View style={[styles.preview, isTyping && styles.typingPreview]}>
         {isPdf ? (
           <PdfView uri={uri} pageNumber={pageNumber} onError={clearUri} style={styles.pdfPage} />
         ) : (
@@ -89,18 +89,14 @@ export function FieldSource({ field, onLeave }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  typingPreview: {
-    height: TYPING_PREVIEW_HEIGHT,
+  preview: {
     justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.field,
-  },
-  pdfPage: {
-    height: PDF_PAGE_HEIGHT,
     overflow: 'hidden',
     borderRadius: RADIUS.field,
     backgroundColor: colors.neutralContainer,
   },
+  typingPreview: { height: TYPING_PREVIEW_HEIGHT },
+  pdfPage: { height: PDF_PAGE_HEIGHT },
   captionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginBottom: -SPACING.sm },
   caption: { flexGrow: 1 },
   viewerButton: { marginHorizontal: -SPACING.xs },

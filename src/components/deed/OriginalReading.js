@@ -48,11 +48,12 @@ export function OriginalReading({ fieldPath, onRestore }) {
 const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.field,
     backgroundColor: colors.background,
   },
-  text: { flex: 1, paddingVertical: SPACING.sm },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
 }));

@@ -45,13 +45,7 @@ export function PhotoCrop({ uri, boundingBox, rotationDegrees, onError }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.neutralContainer,
-  },
+  container: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   image: { position: 'absolute' },
   highlight: {
     position: 'absolute',

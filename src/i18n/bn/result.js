@@ -40,7 +40,7 @@ export const result = {
   shares: 'কার কত অংশ',
   boundaries: 'জমির চারপাশে যা আছে',
   priorDeeds: 'এই জমির আগের দলিল',
-  priorDeedsHint: 'এগুলোর নকলও দেখতে চান',
+  priorDeedsHint: 'এগুলোর নকলও চেয়ে নিন',
   otherDetails: 'অন্যান্য তথ্য',
   terms: 'কঠিন শব্দের মানে',
   disclaimer: 'সারাংশটি AI তৈরি করেছে, মূল দলিলের সঙ্গে মিলিয়ে নিন। শুধু দলিল দিয়ে জমির মালিকানা প্রমাণ হয় না।',

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
 import { Card } from '../../components/Card.js';
+import { UnitStandardRow } from '../../components/deed/UnitStandardRow.js';
 import { Footnote } from '../../components/Footnote.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
@@ -41,6 +42,7 @@ export function ClaimOutcome({ onEdit }) {
 
   const claimCheck = checkClaim(analysis.claim, analysis.result.transcript, analysis.unitStandards);
   const { verdict, items } = describeClaimCheck(claimCheck, analysis, decimals);
+  const standardNames = claimCheck.items.flatMap((item) => item.standardNames ?? []);
   const isMatch = verdict.outcome === 'matches';
   const findingsNotice = deed.findings.length > 0 && <FindingsNotice findings={deed.findings} />;
 
@@ -60,6 +62,9 @@ export function ClaimOutcome({ onEdit }) {
       <Card isList>
         {items.map((item, index) => (
           <ClaimItemRow key={item.name} item={item} shouldShowReason={isMatch || index > 0} />
+        ))}
+        {standardNames.map((standardName) => (
+          <UnitStandardRow key={standardName} standardName={standardName} />
         ))}
       </Card>
       {!isMatch && findingsNotice}

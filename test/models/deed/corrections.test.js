@@ -224,3 +224,11 @@ describe('the original reading', () => {
     fc.assert(property, { seed: 16, numRuns: 40 });
   });
 });
+
+test('relabels a khatian in every row that repeats it', () => {
+  const transcript = createTranscript({ lands: [createLand(), createLand()] });
+
+  const { lands } = setSurveyLabel(transcript, 'lands.0.khatians.0.number', 'বি.এস');
+
+  expect(lands.map((land) => land.khatians[0].surveyLabel)).toEqual(['বি.এস', 'বি.এস']);
+});

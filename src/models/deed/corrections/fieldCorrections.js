@@ -42,7 +42,10 @@ export function getSurveyLabel(transcript, fieldPath) {
   return getFieldName(fieldPath) === 'number' ? getAtPath(transcript, getParentPath(fieldPath)).surveyLabel : null;
 }
 
-/** numberFieldPath is the path of a dag's or khatian's number, as in 'lands.0.dags.1.number'. */
+/** Relabels a dag or khatian and its repetitions. numberFieldPath is like 'lands.0.dags.1.number'. */
 export function setSurveyLabel(transcript, numberFieldPath, surveyLabel) {
-  return setAtPath(transcript, `${getParentPath(numberFieldPath)}.surveyLabel`, surveyLabel);
+  const previousLabel = getSurveyLabel(transcript, numberFieldPath);
+  return listRepetitionPaths(transcript, numberFieldPath)
+    .filter((path) => getSurveyLabel(transcript, path) === previousLabel)
+    .reduce((result, path) => setAtPath(result, `${getParentPath(path)}.surveyLabel`, surveyLabel), transcript);
 }

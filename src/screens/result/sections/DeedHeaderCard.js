@@ -26,7 +26,7 @@ function HeaderFact({ label, value, pageNumber, isUncertain }) {
         {value}
       </AppText>
       <PageNumber pageNumber={pageNumber} color="onResultCardSecondary" />
-      {isUncertain && <Badge tone="warning" label={t('deedValues.uncertain')} style={styles.factBadge} />}
+      {isUncertain && <Badge tone="accent" label={t('deedValues.uncertain')} style={styles.factBadge} />}
     </View>
   );
 }
@@ -71,7 +71,7 @@ export function DeedHeaderCard() {
   return (
     <ResultCard>
       <FieldButton field={deed.deedType} style={styles.typeButton}>
-        <Badge tone="accent" label={formatDeedType(deed)} style={styles.typeBadge} />
+        <Badge tone="accent" label={formatDeedType(deed)} />
         <PageNumber pageNumber={deed.deedType.pageNumber} color="onResultCardSecondary" />
       </FieldButton>
       <AppText variant="headline" role="heading" color="onResultCard">
@@ -91,10 +91,11 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
     marginVertical: -SPACING.sm,
   },
-  typeBadge: { flexShrink: 1 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

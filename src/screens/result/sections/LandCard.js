@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { RemovalSheet } from '../../../components/deed/RemovalSheet.js';
+import { UnitStandardRow } from '../../../components/deed/UnitStandardRow.js';
 import { useSheetStack } from '../../../components/SheetStackProvider.js';
 import { useDeed } from '../../../hooks/useDeed.js';
 import { hasAllottees } from '../../../models/deed/categoryRules.js';
@@ -15,7 +16,6 @@ import { FieldButton } from '../fields/FieldButton.js';
 import { FieldRow } from '../fields/FieldRow.js';
 import { FieldValue } from '../fields/FieldValue.js';
 import { LabeledRow } from '../fields/LabeledRow.js';
-import { UnitStandardRow } from '../fields/UnitStandardRow.js';
 import { ConvertAreaButton } from './ConvertAreaButton.js';
 import { LandOverview } from './LandOverview.js';
 

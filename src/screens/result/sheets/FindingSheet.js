@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText.js';
 import { BottomSheet } from '../../../components/BottomSheet.js';
 import { Card } from '../../../components/Card.js';
 import { ActionText } from '../../../components/deed/ActionText.js';
+import { UnitStandardRow } from '../../../components/deed/UnitStandardRow.js';
 import { Notice } from '../../../components/Notice.js';
 import { useDeed } from '../../../hooks/useDeed.js';
 import { useSettings } from '../../../hooks/useSettings.js';
@@ -11,7 +12,6 @@ import { describeFinding, listFindingObservations } from '../../../i18n/describe
 import { removeRepetitions } from '../../../models/deed/corrections/repetitions.js';
 import { listStandardNames } from '../../../models/deed/describeField.js';
 import { FieldListCard } from '../fields/FieldListCard.js';
-import { UnitStandardRow } from '../fields/UnitStandardRow.js';
 import { AddPagesRow } from './AddPagesRow.js';
 import { ResolvedSheet } from './ResolvedSheet.js';
 

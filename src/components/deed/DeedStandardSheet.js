@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { CustomStandardSheet } from '../../../components/CustomStandardSheet.js';
-import { useSnackbar } from '../../../components/SnackbarProvider.js';
-import { useDeed } from '../../../hooks/useDeed.js';
-import { useSettings } from '../../../hooks/useSettings.js';
+import { useDeed } from '../../hooks/useDeed.js';
+import { CustomStandardSheet } from '../CustomStandardSheet.js';
+import { useSnackbar } from '../SnackbarProvider.js';
 
-/** Applies another size of katha or kani to this deed alone. It starts from the size in Settings. */
+/** Applies another size of katha or kani to this deed alone. */
 export function DeedStandardSheet({ standardName, onClose }) {
   const { t } = useTranslation();
-  const { saveUnitStandards } = useDeed();
-  const settings = useSettings();
+  const { analysis, saveUnitStandards } = useDeed();
   const showSnackbar = useSnackbar();
 
   function applyStandard(value) {
@@ -19,7 +17,7 @@ export function DeedStandardSheet({ standardName, onClose }) {
   return (
     <CustomStandardSheet
       standardName={standardName}
-      initialValue={settings[standardName]}
+      initialValue={analysis.unitStandards[standardName]}
       note={t('lands.standardNote')}
       onSave={applyStandard}
       onClose={onClose}

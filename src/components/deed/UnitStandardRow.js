@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow.js';
-import { useSheetStack } from '../../../components/SheetStackProvider.js';
-import { useDeed } from '../../../hooks/useDeed.js';
-import { formatUnitStandard } from '../../../i18n/formatDeedValue.js';
-import { DeedStandardSheet } from '../sheets/DeedStandardSheet.js';
+import { useDeed } from '../../hooks/useDeed.js';
+import { formatUnitStandard } from '../../i18n/formatDeedValue.js';
+import { ListRow } from '../ListRow.js';
+import { useSheetStack } from '../SheetStackProvider.js';
+import { DeedStandardSheet } from './DeedStandardSheet.js';
 
 /** Says which size of katha or kani converted an area, and lets the user apply another to this deed. */
 export function UnitStandardRow({ standardName }) {
