@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { createStylesHook } from '../theme/themeHooks.js';
 import { RADIUS, SPACING, TEXT_STYLES } from '../theme/tokens.js';
@@ -9,23 +10,32 @@ import { RADIUS, SPACING, TEXT_STYLES } from '../theme/tokens.js';
  */
 export function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  const [initialValue] = useState(value);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function revealChip({ nativeEvent: { layout } }) {
+    const hiddenWidth = layout.x + layout.width + SPACING.lg - windowWidth;
+    if (hiddenWidth > 0) scrollViewRef.current?.scrollTo({ x: hiddenWidth, animated: false });
+  }
 
   const chips = (
     <View role="group" aria-label={label} style={[styles.row, isScrollable ? styles.inset : styles.wrapping]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Chip
-            key={option.value}
-            mode="outlined"
-            selected={isSelected}
-            showSelectedCheck={false}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-            textStyle={[styles.label, isSelected && styles.selectedLabel]}
-          >
-            {option.label}
-          </Chip>
+          <View key={option.value} onLayout={isSelected && value === initialValue ? revealChip : undefined}>
+            <Chip
+              mode="outlined"
+              selected={isSelected}
+              showSelectedCheck={false}
+              onPress={() => onChange(option.value)}
+              style={[styles.chip, isSelected && styles.selectedChip]}
+              textStyle={[styles.label, isSelected && styles.selectedLabel]}
+            >
+              {option.label}
+            </Chip>
+          </View>
         );
       })}
     </View>

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { RADIUS, SPACING } from '../theme/tokens.js';
@@ -14,6 +14,7 @@ export function useSnackbar() {
 }
 
 export function SnackbarProvider({ children }) {
+  const { fontScale } = useWindowDimensions();
   const [message, setMessage] = useState(null);
 
   const showSnackbar = useCallback((text) => {
@@ -26,7 +27,7 @@ export function SnackbarProvider({ children }) {
     <SnackbarContext value={showSnackbar}>
       {children}
       {message && (
-        <KeyboardStickyView style={styles.overlay}>
+        <KeyboardStickyView style={[styles.overlay, { bottom: FOOTER_CLEARANCE * Math.max(fontScale, 1) }]}>
           <Snackbar
             key={message.key}
             visible
@@ -43,6 +44,6 @@ export function SnackbarProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, left: 0, right: 0, bottom: FOOTER_CLEARANCE, pointerEvents: 'none' },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.field },
 });
