@@ -1,4 +1,4 @@
-import { formatMarkedFieldValue, formatUnitStandard } from './formatDeedValue.js';
+import { formatMarkedFieldValue, formatUnitStandard, formatWrittenText } from './formatDeedValue.js';
 import { formatFullFieldLabel } from './formatFieldLabel.js';
 import { i18n } from './i18n.js';
 
@@ -14,6 +14,7 @@ function formatObservation(code, occurrence, { deed, unitStandards, decimalPlace
     ...occurrence,
     context: getContext(occurrence),
     label: field && formatFullFieldLabel(deed, field.fieldPath),
+    amountText: field && formatWrittenText(field),
     value: field && formatMarkedFieldValue(field, decimalPlaceCount),
     standard: occurrence.standardName && formatUnitStandard(occurrence.standardName, unitStandards),
   });

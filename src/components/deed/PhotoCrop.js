@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { calculatePhotoCrop } from '../../models/deed/calculatePhotoCrop.js';
 import { createStylesHook } from '../../theme/themeHooks.js';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens.js';
+import { BORDER_WIDTH, SPACING } from '../../theme/tokens.js';
 
 const CROP_HEIGHT = 156;
 const WHOLE_PAGE_HEIGHT = 240;

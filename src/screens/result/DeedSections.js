@@ -10,10 +10,24 @@ import { SummaryCard } from './sections/SummaryCard.js';
 import { TermSection } from './sections/TermSection.js';
 import { WarningList } from './sections/WarningList.js';
 
-export const DeedSections = memo(function DeedSections({ isEditing }) {
-  // The first screenful answers the tap that opens the deed, and the rest follows in an interruptible render.
-  const isFullyRendered = useDeferredValue(true, false);
+/** The first screenful answers the tap that opens the deed, and these follow in an interruptible render. */
+function DeferredSections({ isEditing }) {
+  const isReady = useDeferredValue(true, false);
 
+  if (!isReady) return null;
+  return (
+    <>
+      <LandSection isEditing={isEditing} />
+      <MoneySection isEditing={isEditing} />
+      <ClauseSection />
+      <DetailSections isEditing={isEditing} />
+      <TermSection />
+      <ClosingSection />
+    </>
+  );
+}
+
+export const DeedSections = memo(function DeedSections({ isEditing }) {
   return (
     <>
       <DeedHeaderCard />
@@ -21,16 +35,7 @@ export const DeedSections = memo(function DeedSections({ isEditing }) {
       <WarningList />
       <PartySection listPath="donors" isEditing={isEditing} />
       <PartySection listPath="recipients" isEditing={isEditing} />
-      {isFullyRendered && (
-        <>
-          <LandSection isEditing={isEditing} />
-          <MoneySection isEditing={isEditing} />
-          <ClauseSection />
-          <DetailSections isEditing={isEditing} />
-          <TermSection />
-          <ClosingSection />
-        </>
-      )}
+      <DeferredSections isEditing={isEditing} />
     </>
   );
 });

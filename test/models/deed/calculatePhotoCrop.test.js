@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { calculatePhotoCrop } from '../../../src/models/deed/calculatePhotoCrop.js';
+import { assertProperty } from '../../support/assertProperty.js';
 
 const IMAGE_SIZE = { width: 1000, height: 2000 };
 const FRAME_SIZE = { width: 300, height: 224 };
@@ -50,5 +51,5 @@ test('keeps all of any box inside the frame', () => {
   }
 
   const sizeArbitraries = [createSizeArbitrary(200, 2000), createSizeArbitrary(100, 600)];
-  fc.assert(fc.property(rangeArbitrary, rangeArbitrary, ...sizeArbitraries, checkCrop), { seed: 16 });
+  assertProperty(rangeArbitrary, rangeArbitrary, ...sizeArbitraries, checkCrop);
 });

@@ -92,6 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     flexWrap: 'wrap',
+    alignContent: 'center',
     columnGap: SPACING.sm,
     paddingVertical: SPACING.sm,
     marginVertical: -SPACING.sm,
