@@ -174,6 +174,12 @@ test('keeps a stated total that differs from the rows', () => {
   assert.deepEqual(listFindingCodes(summary), ['area_total_mismatch']);
 });
 
+test('does not take the last subtotal for the total', () => {
+  const schedule = 'মৌজা বকুলতলা, ১১ দাগে ৮ শতক, ১২ দাগে ২ শতক, মোট ১০ শতক।\nমৌজা শিমুলিয়া, ২১ দাগে ৫ শতক, মোট ৫ শতক।';
+
+  assert.equal(summarizeDeed({ schedule }).transcript.statedTotalArea, null);
+});
+
 test('confirms a doubted area by the stated total', () => {
   const parts = { schedule: 'মৌজা বকুলতলা, দাগ ৯৫৬, বিক্রীত ৮? শতক।', summary: 'জমির পরিমাণ: ৮ শতক' };
 

@@ -29,7 +29,10 @@ function listReplacements(sentence) {
     const isPair = indexes.length === 2 || includesTag(between, 'replacement', 'corrected');
     if (!isPair || first.tags[0] !== second.tags[0]) return [];
 
-    const isReversed = includesTag(between, 'erroneous') && !includesTag(between, 'corrected', 'verb');
+    const isSecondWritten =
+      includesTag(between, 'replacement') && includesTag(sentence.slice(secondIndex, secondIndex + 4), 'written');
+    const isReversed =
+      isSecondWritten || (includesTag(between, 'erroneous') && !includesTag(between, 'corrected', 'verb'));
     const noun = sentence.slice(0, secondIndex).findLast((token) => hasTag(token, 'dag', 'khatian'));
     const listName = Object.entries(LIST_NAME_BY_TAG).find(
       ([tag]) => hasTag(noun, tag) && hasTag(first, 'number'),

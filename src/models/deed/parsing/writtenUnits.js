@@ -3,7 +3,19 @@ import { convertArea } from '../../areaUnits.js';
 /** The spellings of each unit that a deed writes after a number: areas, shares and money. */
 export const UNIT_SPELLINGS = {
   acre: ['একর', 'acre', 'acres'],
-  decimal: ['শতাংশ', 'শতক', 'ডেসিমেল', 'ডেসিমাল', 'ডেসিমল', 'ডিসিমেল', 'ডিসিমাল', 'ডিসিম', 'decimal', 'decimals'],
+  decimal: [
+    'শতাংশ',
+    'শতক',
+    'ডেসিমেল',
+    'ডেসিমাল',
+    'ডেসিমল',
+    'ডিসিমেল',
+    'ডিসিমাল',
+    'ডিসিম',
+    'ডিং',
+    'decimal',
+    'decimals',
+  ],
   sahasrangsho: ['সহস্রাংশ'],
   ajutangsho: ['অযুতাংশ', 'অজুতাংশ'],
   sqft: ['বর্গফুট', 'বর্গফিট', 'স্কয়ারফুট', 'স্কয়ারফিট', 'sqft', 'sft'],

@@ -56,7 +56,8 @@ function listSums(deed) {
       .map((index, sumIndex) => {
         const isUnderPriceHeading = kind === 'payment' && sumIndex === 0 && includesTag(heading, 'price');
         // A sum with no words around it is the face value of the stamp paper.
-        const isBare = !isUnderPriceHeading && !includesTag(listNeighbors(tokens, index, 2), 'word');
+        const isBare =
+          !isUnderPriceHeading && !includesTag(listNeighbors(tokens, index, FOLLOWING_TOKEN_COUNT), 'word');
         const purpose = isBare ? 'otherMoney' : (findPurposeBefore(tokens, index) ?? findPurposeAfter(tokens, index));
         return {
           token: tokens[index],

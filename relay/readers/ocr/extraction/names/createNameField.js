@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
-import { createField } from '../createField.js';
-import { hasTag } from '../tokens/token.js';
+import { createField, isReadClearly } from '../createField.js';
+import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
+import { findRunEnd, findRunStart } from '../tokens/tokenRanges.js';
 import { NAME_WORDS } from '../vocabulary/nameWords.js';
 
 /** OCR seldom turns one common name into another, so a common name needs less of its confidence than a rare one. */
@@ -38,11 +39,23 @@ function isWordClear(token, deedTokens) {
   return getConfidence(token) >= (isRepeated ? MIN_REPEATED_WORD_CONFIDENCE : MIN_RARE_WORD_CONFIDENCE);
 }
 
+/** True when a misread sign or digit may have cut a word off the name: মৌলঙ)| তোফায়েল. */
+function isCutOff(name, deedTokens) {
+  const [startIndex, lastIndex] = [name[0], name.at(-1)].map((token) => deedTokens.indexOf(token));
+  const isNoise = (token) =>
+    hasTag(token, 'number', 'sign') && !hasTag(token, 'comma', 'colon') && token.words[0]?.isUncertain;
+  const beforeIndex = findRunStart(deedTokens, startIndex, isNoise) - 1;
+  const afterIndex = findRunEnd(deedTokens, lastIndex + 1, isNoise);
+  const isFragment = (token, laterToken) =>
+    isUnknownWord(token) && !isReadClearly([token]) && laterToken.breakBefore === BREAK.none;
+  return isFragment(deedTokens[beforeIndex], name[0]) || isFragment(deedTokens[afterIndex], deedTokens[afterIndex]);
+}
+
 /** Returns the Field for the name of a person or place, after its label if one is given. */
 export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
   return createField(
     [...label, ...name],
-    words.every((word) => isWordClear(word, deed.tokens)),
+    words.every((word) => isWordClear(word, deed.tokens)) && !isCutOff(name, deed.tokens),
   );
 }

@@ -38,21 +38,9 @@ function createLand({ facts, whole, transferred, isTransferInDoubt }, previousLa
   return land;
 }
 
-/** Turns rows into the transcript's lands. A place or khatian given only after the rows holds for all of them. */
+/** Turns rows into the transcript's lands. */
 export function createLands(rows) {
   const lands = [];
   for (const row of rows) lands.push(createLand(row, lands.at(-1) ?? createEmptyLand()));
-
-  const findFirst = (name) => lands.find((land) => land[name] !== null)?.[name] ?? null;
-  const firstKhatians = lands.find((land) => land.khatians.length > 0)?.khatians ?? [];
-  return lands
-    .filter((_, index) => !rows[index].isContextOnly)
-    .map((land) => ({
-      ...land,
-      district: land.district ?? findFirst('district'),
-      upazila: land.upazila ?? findFirst('upazila'),
-      mouza: land.mouza ?? findFirst('mouza'),
-      khatians:
-        land.khatians.length > 0 || rows.filter((row) => !row.isContextOnly).length > 1 ? land.khatians : firstKhatians,
-    }));
+  return lands;
 }

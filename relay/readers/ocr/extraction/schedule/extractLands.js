@@ -69,9 +69,9 @@ export function extractLands(deed, partyGroups, deedCategory) {
   ]);
   const boundaryTokens = new Set(boundarySets.flat());
   const plotTokens = scheduleTokens.filter((token) => !boundaryTokens.has(token));
-  const { rows, totals } = mergeRows(groupRows(readFacts(plotTokens, { deed, partyGroups, deedCategory })));
+  const { rows, total } = mergeRows(groupRows(readFacts(plotTokens, { deed, partyGroups, deedCategory })));
 
-  const totalAreas = [...listStatedTotals(deed, scheduleTokens), ...totals.slice(-1)];
+  const totalAreas = [...listStatedTotals(deed, scheduleTokens), ...(total ? [total] : [])];
   const statedTotalArea = selectAmount([...new Set(totalAreas.map((area) => area.token))]);
   const summaryFacts = [...readPlaces(deed.frontMatter, deed), ...readLandClasses(deed.frontMatter)];
   if (rows.length === 0) {

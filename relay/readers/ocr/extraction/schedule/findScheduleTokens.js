@@ -19,7 +19,11 @@ function listHeadedTokens(sections) {
   const tokens = [];
   let isInSchedule = false;
   for (const section of sections) {
-    isInSchedule = section.kind === 'schedule' || (isInSchedule && isInnerSection(section, tokens));
+    // A deed of correction gives the wrong schedule before the right one.
+    const isWrongSchedule =
+      includesTag(section.heading, 'erroneous', 'past') && !includesTag(section.heading, 'corrected');
+    isInSchedule =
+      (section.kind === 'schedule' && !isWrongSchedule) || (isInSchedule && isInnerSection(section, tokens));
     if (isInSchedule) tokens.push(...section.tokens);
   }
   return tokens;

@@ -1,6 +1,10 @@
 import { sumAreas } from '../../../../../src/models/deed/parsing/areaStatements.js';
 import { parseAmount } from '../selectAmount.js';
+import { findRunStart } from '../tokens/tokenRanges.js';
 import { listFacts } from './groupRows.js';
+
+/** Text between two rows may state these for the rows that follow. */
+const CARRIED_KINDS = ['district', 'upazila', 'mouza', 'jlNo', 'khatian'];
 
 function hasKind(row, kind) {
   return listFacts(row.facts, kind).length > 0;
@@ -55,34 +59,45 @@ function transferWholePlots(rows) {
   );
 }
 
+function poolRows(rows, row) {
+  const startIndex = findRunStart(rows, rows.length, (previous) => isPooledInto(row, previous));
+  const pooledRows = rows.splice(startIndex);
+  return {
+    ...row,
+    whole: row.whole ?? (pooledRows.length === 1 ? pooledRows[0].whole : undefined),
+    facts: [...pooledRows, row].flatMap(({ facts }) => facts),
+  };
+}
+
+/** Where earlier rows have subtotals, the first total after the last row is one too. */
+function findGrandTotal(rows) {
+  const hasSubtotals = rows.slice(0, -1).some((row) => row.totals.length > 0);
+  const totals = rows.at(-1)?.totals.slice(hasSubtotals ? 1 : 0) ?? [];
+  return totals.findLast((area) => area.isTotal) ?? totals[0];
+}
+
 /**
- * Reduces rows to those with a transferred area of their own.
- * @returns {{ rows: object[], totals: object[] }} totals are the areas that restate the sum of the rows.
+ * Reduces rows to those that describe land of their own.
+ * @returns {{ rows: object[], total: object | undefined }} total is the area that restates the sum of the rows.
  */
 export function mergeRows(groupedRows) {
   const rows = [];
-  const totals = [];
+  let carriedFacts = [];
   for (const groupedRow of transferWholePlots(groupedRows)) {
-    let row = groupedRow;
-    totals.push(...row.totals);
-    while (rows.length > 0 && isPooledInto(groupedRow, rows.at(-1))) {
-      const previous = rows.pop();
-      const whole = groupedRow.whole ?? (row === groupedRow ? previous.whole : undefined);
-      row = { ...row, whole, facts: [...previous.facts, ...row.facts] };
-    }
-
-    const previous = rows.at(-1);
-    if (previous && !hasKind(row, 'allottee') && isRepetition(row, rows)) {
-      if (row.transferred?.isTotal) totals.push(row.transferred);
-      rows.push({
-        facts: row.facts.filter((fact) => fact.kind !== 'dag' && fact.kind !== 'area'),
-        isContextOnly: true,
-      });
-    } else if (previous && !hasKind(row, 'allottee') && isOtherSurvey(row, previous)) {
+    const row = poolRows(rows, groupedRow);
+    const previous = hasKind(row, 'allottee') ? undefined : rows.at(-1);
+    if (previous && isRepetition(row, rows)) {
+      const isRestated = row.transferred?.isTotal || (row.transferred?.isTransferred && !hasKind(row, 'dag'));
+      previous.totals.push(...(isRestated ? [row.transferred] : []), ...row.totals);
+      carriedFacts = row.facts.filter((fact) => CARRIED_KINDS.includes(fact.kind));
+    } else if (previous && isOtherSurvey(row, previous)) {
       previous.facts.push(...row.facts);
     } else {
-      rows.push(row);
+      rows.push({ ...row, facts: [...carriedFacts, ...row.facts] });
+      carriedFacts = [];
     }
   }
-  return { rows, totals };
+  // A place or khatian given only after the rows holds for all of them.
+  rows[0]?.facts.push(...carriedFacts.filter((fact) => !hasKind(rows[0], fact.kind)));
+  return { rows, total: findGrandTotal(rows) };
 }

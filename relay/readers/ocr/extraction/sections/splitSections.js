@@ -29,7 +29,11 @@ function readClosedHeading(tokens, startIndex, isNumbered) {
   const endIndex = findRunEnd(tokens, startIndex + 1, (token, index) => {
     const isWrapped =
       isNumbered && isContinuation(token) && [tokens[index - 1], token].every((word) => hasTag(word, ...HEADING_TAGS));
-    const isOnLine = token.breakBefore === BREAK.none || isWrapped;
+    const isInBracket = hasTag(
+      tokens.slice(startIndex, index).findLast((other) => hasTag(other, 'openBracket', 'closeBracket')),
+      'openBracket',
+    );
+    const isOnLine = token.breakBefore === BREAK.none || isWrapped || (isInBracket && isContinuation(token));
     return isOnLine && !isClosingColon(tokens, index) && index - startIndex < MAX_HEADING_TOKEN_COUNT;
   });
   if (!isClosingColon(tokens, endIndex) && isContinuation(tokens[endIndex])) return null;

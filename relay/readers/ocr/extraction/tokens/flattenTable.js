@@ -41,9 +41,11 @@ function flattenPlainRow(row) {
   return startWithBreak(tokens, BREAK.paragraph);
 }
 
-/** Under "বিক্রীত জমি" split into একর and শতক, the cells form one amount with one label. */
+/** Under "বিক্রীত জমি" split into একর and শতক, the cells form one amount with one label. A ভুল column is left out. */
 function flattenCell(cell, previousCell, headerRows, rowLabel) {
   const headerCells = headerRows.map((headerRow) => findCell(headerRow, cell.columnIndex));
+  if (headerCells.some((headerCell) => hasTag(headerCell?.tokens[0], 'erroneous'))) return [];
+
   const unit = trimSigns(headerCells[1]?.tokens ?? []);
   if (unit.length !== 1 || !hasTag(unit[0], 'areaUnit') || !hasTag(cell.tokens.at(-1), 'number')) {
     return joinLabelAndValue(

@@ -42,7 +42,8 @@ function skipRepetition(tokens, index) {
     ),
   );
   const endIndex = index + content.length + 2;
-  if (content.length === 0 || includesTag(content, 'dag', 'connector', 'otherMoney')) return index;
+  if (content.length === 0 || (content.length > 1 && includesTag(content, 'dag', 'connector', 'otherMoney')))
+    return index;
   const isAmount = hasTag(content[0], 'number')
     ? includesTag(content, 'unit')
     : includesTag(content, 'numberWord', 'unit');

@@ -56,7 +56,7 @@ function tagMisreadWord(tokens, index) {
     isLabelPosition: isInLabelPosition(tokens, index),
     isUncertain: token.words[0].isUncertain,
   });
-  return label ? { ...token, tags: ['word', 'misread', ...label.tags], caseEnding: label.caseEnding } : token;
+  return label ? { ...token, tags: ['word', ...label.tags], caseEnding: label.caseEnding } : token;
 }
 
 function readTaggedWord(tokens, index) {

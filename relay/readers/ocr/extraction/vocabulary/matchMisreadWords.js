@@ -10,13 +10,21 @@ const MIN_LENGTHS_AS_LABEL = [3, 7];
 const MIN_AMOUNT_WORD_LENGTH = 4;
 const MIN_CONSONANT_COUNT = 4;
 
+/** In running text only these labels are worth the risk of a false match, such as তালিকা for বালিকা. */
+const ESSENTIAL_TAGS = [
+  ...['donor', 'recipient', 'attorney', 'nonParty', 'husband', 'address', 'personalDetail', 'execution', 'registry'],
+  ...['summary', 'history', 'apportionment', 'schedule', 'boundary', 'correction', 'affidavit', 'register', 'price'],
+  ...['upazila', 'khatian', 'mutation', 'land', 'quantity', 'total', 'transferred'],
+];
+
 const VOWEL_SIGN = /[\u09be-\u09cd]/g; // the ি and া of খতিয়ান, which OCR often swaps
 
 /** Of two labels at the same distance, the earlier is chosen, so the commonest come first. */
 const COMMONEST_LABELS = 'পিতা, মাতা, স্বামী, দাতা, দাগ, মৌজা';
 const LABEL_KEYS = listWordKeys([COMMONEST_LABELS, ...Object.values(LABEL_SPELLINGS)].join());
-const LABELS_IN_TEXT = indexLabelsByWordLength(MIN_LENGTHS_IN_TEXT);
-const LABELS_IN_LABEL_POSITION = indexLabelsByWordLength(MIN_LENGTHS_AS_LABEL);
+const ESSENTIAL_LABEL_KEYS = ESSENTIAL_TAGS.flatMap((tag) => listWordKeys(LABEL_SPELLINGS[tag]));
+const LABELS_IN_TEXT = indexLabelsByWordLength(ESSENTIAL_LABEL_KEYS, MIN_LENGTHS_IN_TEXT);
+const LABELS_IN_LABEL_POSITION = indexLabelsByWordLength(LABEL_KEYS, MIN_LENGTHS_AS_LABEL);
 const LABEL_KEY_BY_CONSONANTS = new Map(
   LABEL_KEYS.map((key) => [key.replace(VOWEL_SIGN, ''), key]).filter(
     ([consonants]) => consonants.length >= MIN_CONSONANT_COUNT,
@@ -31,9 +39,9 @@ const AMOUNT_WORDS = [
 ].map((spellings) => spellings.map((text) => ({ text, key: createWordKey(text) })));
 
 /** Lists, for each length of a word, the labels that are within their allowed edits of that length. */
-function indexLabelsByWordLength(minLengths) {
+function indexLabelsByWordLength(keys, minLengths) {
   const labelsByLength = [];
-  for (const key of LABEL_KEYS) {
+  for (const key of keys) {
     const maxEditCount = minLengths.filter((length) => key.length >= length).length;
     for (let length = key.length - maxEditCount; maxEditCount > 0 && length <= key.length + maxEditCount; length += 1) {
       labelsByLength[length] ??= [];
