@@ -1,5 +1,4 @@
-import { group, sum } from 'd3-array';
-import { getWidth, uniteBoxes } from './box.js';
+import { group } from 'd3-array';
 
 /**
  * @typedef {import('./box.js').Box} Run A box one pixel high.
@@ -61,6 +60,11 @@ export function connectRuns(runs) {
 
 export function findComponents(plane, threshold) {
   return connectRuns(findRuns(plane, threshold));
+}
+
+/** The centre of a run lies on the spine of its stroke, where the ink is darkest. */
+export function listRunCenterValues({ data, width }, { runs }) {
+  return runs.map((run) => data[run.top * width + Math.floor((run.left + run.right) / 2)]);
 }
 
 export function calculateMeanValue({ data, width }, { runs, area }) {

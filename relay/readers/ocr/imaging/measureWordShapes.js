@@ -2,7 +2,7 @@ import { extent, maxIndex, median } from 'd3-array';
 import { getHeight, getWidth } from './box.js';
 
 const MIN_WORD_ASPECT_RATIO = 1.6;
-const MIN_BODY_ROW_COVERAGE = 0.25;
+const MIN_BODY_ROW_COVERAGE = 0.12;
 const MIN_HEADLINE_COVERAGE = 0.7;
 const MIN_VOTE_COUNT = 6;
 
@@ -16,7 +16,7 @@ function calculateProfile({ left, top, right, bottom, runs }, projectAcrossLines
   return profile;
 }
 
-/** A word's body is its densely inked rows, which leaves out the signs above and below its letters. */
+/** The height runs from the headline to the last densely inked row, which leaves out thin descenders. */
 function measureBody(component, projectAcrossLines) {
   const profile = calculateProfile(component, projectAcrossLines);
   const length = Math.max(getWidth(component), getHeight(component));
@@ -25,7 +25,7 @@ function measureBody(component, projectAcrossLines) {
   const lastIndex = profile.findLastIndex(isBodyRow);
   const peakIndex = maxIndex(profile);
   return {
-    height: lastIndex - firstIndex + 1,
+    height: Math.max(lastIndex - peakIndex, peakIndex - firstIndex) + 1,
     isWord: length >= MIN_WORD_ASPECT_RATIO * profile.filter(Boolean).length && firstIndex !== -1,
     hasHeadline: profile[peakIndex] >= MIN_HEADLINE_COVERAGE * length,
     isUpsideDown: peakIndex > (firstIndex + lastIndex) / 2,

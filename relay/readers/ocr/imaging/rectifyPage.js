@@ -1,7 +1,7 @@
 import { max, median, quantile, range } from 'd3-array';
 import { polygonContains } from 'd3-polygon';
 import { getCenterX, getCenterY, getHeight, getWidth } from './box.js';
-import { findComponents } from './components.js';
+import { findComponents, listRunCenterValues } from './components.js';
 import { estimateBackground } from './estimateBackground.js';
 import { createLineProjection, estimateLineDirection } from './estimateLineDirection.js';
 import { findPageCorners } from './findPageCorners.js';
@@ -48,10 +48,6 @@ function findTextComponents(darkness) {
   });
 }
 
-function measurePeakDarkness({ data, width }, { runs }) {
-  return max(runs, (run) => data[run.top * width + Math.floor(getCenterX(run))]);
-}
-
 function calculateRectifiedSize([topLeft, topRight, bottomRight, bottomLeft], letterHeight) {
   const measureDistance = (start, end) => Math.hypot(end[0] - start[0], end[1] - start[1]);
   const width = (measureDistance(topLeft, topRight) + measureDistance(bottomLeft, bottomRight)) / 2;
@@ -70,7 +66,7 @@ export function rectifyPage(image) {
   const candidates = findTextComponents(ink.darkness);
   const outline = findPaperOutline(background, candidates);
   const components = candidates.filter((box) => polygonContains(outline, [getCenterX(box), getCenterY(box)]));
-  const strokeDarkness = median(components, (component) => measurePeakDarkness(ink.darkness, component));
+  const strokeDarkness = median(components, (component) => max(listRunCenterValues(ink.darkness, component)));
   if (components.length < MIN_TEXT_COMPONENT_COUNT || strokeDarkness < MIN_STROKE_DARKNESS) return null;
 
   const lineDirection = estimateLineDirection(components);

@@ -25,7 +25,8 @@ function countInkByRow({ runs }) {
 
 /** In tightly set text a descender touches the line below. The contact is the thinnest row between the lines. */
 function splitTouchingLines(component) {
-  if (getHeight(component) <= MAX_SINGLE_LINE_HEIGHT) return [component];
+  const isBracket = getWidth(component) < MIN_HEADLINE_LENGTH;
+  if (isBracket || getHeight(component) <= MAX_SINGLE_LINE_HEIGHT) return [component];
 
   const inkByRow = countInkByRow(component);
   const contactY = least(range(component.top + LETTER_HEIGHT, component.bottom - LETTER_HEIGHT), (y) =>

@@ -37,7 +37,7 @@ function resemblesLabel(segment, bodySegments) {
 export function findMarginGlyphs(glyphs, pageWidth) {
   const maxMarginWidth = MAX_MARGIN_WIDTH_FRACTION * pageWidth;
   const segments = findSegments(glyphs, MIN_GUTTER_WIDTH);
-  const lineStarts = segments.filter((segment) => getWidth(segment) > maxMarginWidth).map((segment) => segment.left);
+  const lineStarts = segments.filter((segment) => segment.right > maxMarginWidth).map((segment) => segment.left);
   const bodyLeft = min(lineStarts.filter((x) => x <= maxMarginWidth && isLeftEdge(x, segments))) ?? 0;
 
   const outerSegments = segments.filter((segment) => segment.right <= bodyLeft);

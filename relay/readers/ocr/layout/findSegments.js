@@ -8,6 +8,7 @@ const MAX_LETTER_OFFSET = 0.55 * LETTER_HEIGHT;
 const MAX_MARK_OFFSET = 1.15 * LETTER_HEIGHT;
 const MAX_LINE_OFFSET = 0.7 * LETTER_HEIGHT;
 const MIN_DASH_WIDTH = 0.35 * LETTER_HEIGHT;
+const MIN_SPACE_WIDTH = 0.3 * LETTER_HEIGHT;
 const MAX_DOT_GAP = 0.9 * LETTER_HEIGHT;
 const NEIGHBOR_COUNT = 4;
 
@@ -85,6 +86,21 @@ export function findSegments(glyphs, maxGap) {
     if (segment?.letters.some((letter) => getHorizontalGap(letter, mark) <= maxMarkGap)) segment.marks.push(mark);
   }
   return segments;
+}
+
+/** Cuts a segment where its ink changes colour, so that a value filled in by pen is read at its own size. */
+export function splitAtInkChanges(segment) {
+  const parts = [];
+  for (const letter of segment.letters) {
+    const previous = parts.at(-1);
+    const isSamePart =
+      previous &&
+      (previous.letters.at(-1).isColored === letter.isColored || letter.left - previous.right < MIN_SPACE_WIDTH);
+    const letters = isSamePart ? [...parts.pop().letters, letter] : [letter];
+    parts.push({ ...uniteBoxes(letters), letters, marks: [] });
+  }
+  for (const mark of segment.marks) least(parts, (part) => getHorizontalGap(part, mark)).marks.push(mark);
+  return parts;
 }
 
 /** Returns lines from top to bottom, each an array of segments from left to right. */

@@ -7,7 +7,7 @@ import { eraseSeals } from './eraseSeals.js';
 import { findGlyphs } from './findGlyphs.js';
 import { findMarginGlyphs } from './findMarginGlyphs.js';
 import { findRules } from './findRules.js';
-import { findSegments, groupSegmentsIntoLines } from './findSegments.js';
+import { findSegments, groupSegmentsIntoLines, splitAtInkChanges } from './findSegments.js';
 import { findStampBand } from './findStampBand.js';
 import { findTables } from './findTables.js';
 
@@ -31,7 +31,10 @@ function discardOutliers(glyphs) {
       (other) =>
         Math.abs(other.centerY - glyph.centerY) <= LETTER_HEIGHT / 2 && getHorizontalGap(glyph, other) <= MAX_WORD_GAP,
     ).length - 1;
-  return glyphs.filter((glyph) => isCenterInside(glyph, textBox) || countNeighbors(glyph) >= MIN_NEIGHBOR_COUNT);
+  return glyphs.filter(
+    (glyph) =>
+      glyph.headlineY !== null || isCenterInside(glyph, textBox) || countNeighbors(glyph) >= MIN_NEIGHBOR_COUNT,
+  );
 }
 
 /**
@@ -50,7 +53,8 @@ export function layOutPage(page) {
 
   const strips = [];
   function layOutLines(regionGlyphs) {
-    return groupSegmentsIntoLines(findSegments(regionGlyphs, MAX_WORD_GAP)).map((segments) => {
+    return groupSegmentsIntoLines(findSegments(regionGlyphs, MAX_WORD_GAP)).map((line) => {
+      const segments = line.flatMap(splitAtInkChanges);
       const stripIndexes = segments.map((_, index) => strips.length + index);
       strips.push(...segments.map((segment) => createStrip(segment, darkness, [...seals, ...drawings])));
       return { kind: 'line', centerY: getCenterY(segments[0].letters[0]), stripIndexes };

@@ -9,10 +9,20 @@ import { STROKE_EDGE_PIXELS } from '../layout/createStrip.js';
 const LETTER_FRACTION = 0.45;
 const CONTRAST_GAIN = 1.2;
 
-const DANDA_LOOKALIKE = /[|৷]/g; // the currency sign ৷
-const TRAILING_JOINER = /\u200c/g; // the ZWNJ that the models put after a visible hasanta
+/** What the Bangla models emit, and the standard encoding of the same shape. */
+const ENCODING_CORRECTIONS = [
+  ['|', '।'],
+  ['৷', '।'],
+  ['আ্যা', 'অ্যা'],
+  ['\u200c', ''],
+];
 
-const cleanText = (text) => text.replace(DANDA_LOOKALIKE, '।').replace(TRAILING_JOINER, '').normalize('NFC');
+function correctEncoding(text) {
+  return ENCODING_CORRECTIONS.reduce(
+    (result, [emitted, standard]) => result.replaceAll(emitted, standard),
+    text,
+  ).normalize('NFC');
+}
 
 /** Returns the part of a strip that holds glyphs as a PGM image, at the network's input height. */
 async function renderInput({ plane, letterHeight }, glyphs, inputHeight, widthScale) {
@@ -58,7 +68,7 @@ export async function createEngine({ language, directoryUrl, isCompressed, input
       .flatMap((block) => block.paragraphs)
       .flatMap((paragraph) => paragraph.lines)
       .flatMap((line) => line.words)
-      .map(({ text, confidence }) => ({ text: cleanText(text), confidence }));
+      .map(({ text, confidence }) => ({ text: correctEncoding(text), confidence }));
   }
 
   return { readWords };

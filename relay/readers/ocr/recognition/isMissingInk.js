@@ -1,3 +1,4 @@
+import { median } from 'd3-array';
 import { getCenterY, getHeight, getWidth } from '../imaging/box.js';
 import { groupIntoColumns } from './assignGlyphs.js';
 
@@ -11,18 +12,22 @@ const TALL_CHARACTER = /[^.,-]/g; // a digit, a slash or a bracket
 
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 
-/** Spells a column as a point (small, on the baseline), a slash (taller than a digit), 0, or a dash (anything else). */
-function spellColumn(column, letterHeight) {
-  const baseline = 2 * letterHeight;
-  if (getCenterY(column) >= baseline - 0.25 * letterHeight && getWidth(column) <= 0.5 * letterHeight) return '.';
-  if (getHeight(column) >= 1.35 * letterHeight && column.bottom >= baseline + 0.15 * letterHeight) return '/';
-  return getHeight(column) >= 0.6 * letterHeight ? '0' : '-';
+/** Spells each column of ink as 0 (tall), a slash (taller and deeper than its neighbours), a point or a dash. */
+function spellColumns(columns, letterHeight) {
+  const tallColumns = columns.filter((column) => getHeight(column) >= 0.6 * letterHeight);
+  const digitHeight = median(tallColumns, getHeight);
+  const baseline = median(tallColumns, (column) => column.bottom);
+
+  function spellColumn(column) {
+    if (getCenterY(column) >= baseline - 0.25 * letterHeight && getWidth(column) <= 0.5 * letterHeight) return '.';
+    if (getHeight(column) >= 1.3 * digitHeight && column.bottom >= baseline + 0.15 * letterHeight) return '/';
+    return tallColumns.includes(column) ? '0' : '-';
+  }
+  return columns.map(spellColumn).join('');
 }
 
 function isNumberMissingInk(text, glyphs, letterHeight) {
-  const inkText = groupIntoColumns(glyphs)
-    .map((column) => spellColumn(column, letterHeight))
-    .join('');
+  const inkText = spellColumns(groupIntoColumns(glyphs), letterHeight);
   return [POINT, TALL_CHARACTER, DESCENDING_CHARACTER].some(
     (pattern) => countMatches(inkText, pattern) > countMatches(text, pattern),
   );
@@ -30,7 +35,8 @@ function isNumberMissingInk(text, glyphs, letterHeight) {
 
 function isMissingRaisedMark(text, glyphs, letterHeight) {
   const isRaisedMark = (glyph) =>
-    glyph.bottom < letterHeight && glyph.area >= MIN_MARK_AREA_IN_LETTERS * letterHeight ** 2;
+    glyph.bottom < letterHeight &&
+    glyph.area >= Math.max(MIN_MARK_AREA_IN_LETTERS * letterHeight ** 2, (getWidth(glyph) * getHeight(glyph)) / 2);
   return glyphs.some(isRaisedMark) && !RAISED_MARK.test(text);
 }
 

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { getHorizontalGap, getWidth, uniteBoxes } from '../imaging/box.js';
 import { assignGlyphs } from './assignGlyphs.js';
+import { detachPunctuation } from './detachPunctuation.js';
 import { isHandwritten } from './isHandwritten.js';
 import { verifyWord } from './verifyWord.js';
 
@@ -67,6 +68,20 @@ function joinSplitNumbers(words, letterHeight) {
   return joinedWords;
 }
 
+async function recognizeWord(firstReading, strip, engines) {
+  const { prefix, suffix, word } = detachPunctuation(firstReading, strip.letterHeight);
+  const { glyphs } = word;
+  if (glyphs.length === 0) return { text: prefix + suffix, confidence: firstReading.confidence, isUncertain: false };
+
+  const { text, confidence, isUncertain } = await verifyWord(word, strip, engines);
+  const isObstructed = glyphs.some((glyph) => glyph.isObstructed);
+  return {
+    text: prefix + text + suffix,
+    confidence,
+    isUncertain: isUncertain || isObstructed || isHandwritten({ text, confidence, glyphs }, strip.letterHeight),
+  };
+}
+
 /** Returns a strip's words, each as `{ text, confidence, isUncertain, pageBox }`. */
 export async function recognizeStrip(strip, engines) {
   const { words, modelName } = await readStrip(strip, engines);
@@ -75,19 +90,10 @@ export async function recognizeStrip(strip, engines) {
 
   const recognizedWords = [];
   for (const word of joinSplitNumbers(assignGlyphs(words, strip), strip.letterHeight)) {
-    const { text, confidence, isUncertain } = isIllegible
+    const reading = isIllegible
       ? { text: word.text, confidence: word.confidence, isUncertain: true }
-      : await verifyWord({ ...word, modelName }, strip, engines);
-    const { glyphs } = word;
-    recognizedWords.push({
-      text,
-      confidence,
-      isUncertain:
-        isUncertain ||
-        glyphs.some((glyph) => glyph.isObstructed) ||
-        isHandwritten({ text, confidence, glyphs }, strip.letterHeight),
-      pageBox: uniteBoxes(glyphs.map((glyph) => glyph.pageBox)),
-    });
+      : await recognizeWord({ ...word, modelName }, strip, engines);
+    recognizedWords.push({ ...reading, pageBox: uniteBoxes(word.glyphs.map((glyph) => glyph.pageBox)) });
   }
   return recognizedWords.filter((word) => word.text !== '');
 }

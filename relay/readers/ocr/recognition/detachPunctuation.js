@@ -1,0 +1,32 @@
+import { getHeight, getWidth } from '../imaging/box.js';
+import { groupIntoColumns } from './assignGlyphs.js';
+
+const LEADING_NUMBER = /^\P{L}*\p{Nd}/u; // :৪১৯
+const TRAILING_NUMBER = /\p{Nd}\P{L}*$/u; // 241।
+
+function isDanda(column, letterHeight) {
+  const [width, height] = [getWidth(column), getHeight(column)];
+  return height >= 0.8 * letterHeight && width <= 0.28 * height && column.glyphs[0].area >= 0.72 * width * height;
+}
+
+function isColon({ glyphs }, letterHeight) {
+  return glyphs.length === 2 && glyphs.every((dot) => Math.max(getWidth(dot), getHeight(dot)) <= 0.4 * letterHeight);
+}
+
+/**
+ * The models read a colon before a number, or a danda after it, as one more digit. This finds both by their shape and
+ * returns them as `prefix` and `suffix`, with the `word` between them. A text that lacked them loses its confidence.
+ */
+export function detachPunctuation(word, letterHeight) {
+  const { text, confidence } = word;
+  const columns = groupIntoColumns(word.glyphs);
+  const prefix = LEADING_NUMBER.test(text) && isColon(columns[0], letterHeight) ? ':' : '';
+  const suffix = TRAILING_NUMBER.test(text) && isDanda(columns.at(-1), letterHeight) ? '।' : '';
+  const glyphs = columns.slice(prefix.length, columns.length - suffix.length).flatMap((column) => column.glyphs);
+
+  const isRead = text.startsWith(prefix) && text.endsWith(suffix);
+  const reading = isRead
+    ? { text: text.slice(prefix.length, text.length - suffix.length), confidence }
+    : { text, confidence: 0 };
+  return { prefix, suffix, word: { ...word, ...reading, glyphs } };
+}
