@@ -99,6 +99,12 @@ test('reads a company as the party, and not its officer', () => {
   assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম > সবুজ হাউজিং লিমিটেড');
 });
 
+test('reads আমমোক্তার as the recipient of a power of attorney', () => {
+  const parties = `## আমমোক্তার দাতা\n${DONOR}।\n## নিযুক্ত আমমোক্তার\n${RECIPIENT}।`;
+
+  assert.equal(formatParties(summarizeDeed({ title: '# আমমোক্তারনামা', parties })), 'আব্দুল করিম > রফিক মিয়া');
+});
+
 test('reads the borrower of a mortgage as its donor', () => {
   const parties = `ঋণ গ্রহীতা: ${DONOR}।\nঋণ দাতা: পদ্মাপাড় ব্যাংক পিএলসি, সাভার শাখা।`;
 

@@ -30,7 +30,8 @@ function findHandwrittenNumber(tokens) {
     const isMark = (token) =>
       token.breakBefore !== BREAK.paragraph && (hasTag(token, 'sign', 'number', 'itemNumber') || isUnknownWord(token));
     const marks = tokens.slice(index + 1, findRunEnd(tokens, index + 1, isMark));
-    if (!isReadClearly(marks)) return [tokens[index - 1], tokens[index], ...marks];
+    if (marks.some((mark) => !hasTag(mark, 'dot', 'colon') && mark.words[0].isUncertain))
+      return [tokens[index - 1], tokens[index], ...marks];
   }
   return null;
 }

@@ -28,13 +28,18 @@ function trimToWords(tokens) {
 function isTitle(tokens) {
   const words = tokens.filter((token) => hasTag(token, 'word'));
   const titleWordCount = words.filter((token) => hasTag(token, ...TITLE_TAGS)).length;
-  const hasTypeWord = includesTag(words, 'deedType') || getDeedCategory(joinText(words)) !== 'other';
+  const hasTypeWord =
+    includesTag(words, 'deedType') ||
+    words.some((word) => isUnknownWord(word) && getDeedCategory(word.text) !== 'other');
   return titleWordCount >= words.length / 2 && hasTypeWord && !includesTag(tokens, ...NON_TITLE_TAGS);
 }
 
 /** Returns each line that holds a deed's name and little else. */
 export function listTitles(tokens) {
-  return splitBefore(tokens, (token) => token.breakBefore !== BREAK.none)
+  return splitBefore(
+    tokens,
+    (token, index) => token.breakBefore !== BREAK.none || hasTag(tokens[index - 1], 'fullStop'),
+  )
     .filter((line) => !line[0].tableRow && isTitle(line))
     .map(trimToWords);
 }

@@ -8,6 +8,7 @@ import { NAME_WORDS } from '../vocabulary/nameWords.js';
 const MIN_COMMON_WORD_CONFIDENCE = 30;
 const MIN_REPEATED_WORD_CONFIDENCE = 55;
 const MIN_RARE_WORD_CONFIDENCE = 80;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 const COMMON_WORDS = new Set(NAME_WORDS.map((word) => word.normalize('NFC')));
 
@@ -17,10 +18,9 @@ function getConfidence(token) {
   return Math.min(...token.words.map((word) => word.confidence));
 }
 
-function isOneEditApart(left, right) {
-  return (
-    Math.min(left.length, right.length) > 3 && Math.abs(left.length - right.length) <= 1 && distance(left, right) === 1
-  );
+function isVariant(left, right, maxEditCount) {
+  const isComparable = Math.min(left.length, right.length) > 3 && Math.abs(left.length - right.length) <= maxEditCount;
+  return isComparable && left !== right && distance(left, right) <= maxEditCount;
 }
 
 /** OCR reads র্দ্দ as র্দ, so it cannot tell জোয়ার্দার from জোয়ার্দ্দার. */
@@ -28,13 +28,20 @@ function hasDoubledSpelling(text) {
   return CONSONANT_AFTER_REPH.test(text) && COMMON_WORDS.has(text.replace(CONSONANT_AFTER_REPH, 'র্$1্$1'));
 }
 
-/** A rare word is in doubt when one edit would give a common name, or another word of the deed. */
+/** A rare word is in doubt when one edit would give a common name, or when the deed has a near copy of it. */
 function isWordClear(token, deedTokens) {
   const { text } = token;
-  if (COMMON_WORDS.has(text)) return getConfidence(token) >= MIN_COMMON_WORD_CONFIDENCE && !hasDoubledSpelling(text);
-  if ([...COMMON_WORDS].some((word) => isOneEditApart(word, text))) return false;
+  if (COMMON_WORDS.has(text) || hasTag(token, 'organization'))
+    return getConfidence(token) >= MIN_COMMON_WORD_CONFIDENCE && !hasDoubledSpelling(text);
+  if ([...COMMON_WORDS].some((word) => isVariant(word, text, 1))) return false;
   const otherTokens = deedTokens.filter((other) => other.words[0] !== token.words[0]);
-  if (otherTokens.some((other) => isOneEditApart(other.text, text) && !other.text.startsWith(text))) return false;
+  if (
+    otherTokens.some(
+      (other) =>
+        isVariant(other.text, text, text.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1) && !other.text.startsWith(text),
+    )
+  )
+    return false;
   const isRepeated = otherTokens.some((other) => other.text === text);
   return getConfidence(token) >= (isRepeated ? MIN_REPEATED_WORD_CONFIDENCE : MIN_RARE_WORD_CONFIDENCE);
 }

@@ -72,11 +72,7 @@ function fillMissingRoles(groups, unmarkedGroups) {
   return filledGroups;
 }
 
-/**
- * Returns the groups of persons that the deed introduces under a role, with their attorneys and guardians.
- * @returns {{ role: 'donor' | 'recipient', isRoleStated: boolean, ordinal?: object, persons: object[] }[]}
- */
-export function findPartyGroups({ sections, tokens }) {
+function findGroups({ sections, tokens }) {
   const leadingCount = countLeadingSections(sections);
   const isPartySection = (section) =>
     PARTY_SECTION_KINDS.includes(section.kind) || sections.indexOf(section) < leadingCount;
@@ -89,4 +85,28 @@ export function findPartyGroups({ sections, tokens }) {
     markedGroups,
     groups.filter((group) => !hasMarker(group)),
   );
+}
+
+/** In a power of attorney, আমমোক্তার alone names the recipient. */
+function treatAttorneyAsRecipient({ kind, tokens }) {
+  const isBareAttorney = (token, index) => hasTag(token, 'attorney') && !hasTag(tokens[index + 1], 'donor');
+  return {
+    kind: kind === 'attorney' ? 'parties' : kind,
+    tokens: tokens.map((token, index) =>
+      isBareAttorney(token, index) ? { ...token, tags: ['word', 'recipient'] } : token,
+    ),
+  };
+}
+
+/**
+ * Returns the groups of persons that the deed introduces under a role, with their attorneys and guardians.
+ * @returns {{ role: 'donor' | 'recipient', isRoleStated: boolean, ordinal?: object, persons: object[] }[]}
+ */
+export function findPartyGroups({ sections, tokens, frontMatter }) {
+  const groups = findGroups({ sections, tokens });
+  const hasRecipient = groups.some(
+    ({ role, isRoleStated, ordinal }) => role === 'recipient' && (isRoleStated || ordinal),
+  );
+  if (hasRecipient || !includesTag(frontMatter, 'powerDeed')) return groups;
+  return findGroups({ sections: sections.map(treatAttorneyAsRecipient), tokens });
 }

@@ -10,7 +10,19 @@ const VALUE_LABEL_TAGS = [...DETAIL_LABEL_TAGS, 'office', 'mouza', 'nonParty'];
 const NON_NAME_TAGS = [
   ...[...DETAIL_LABEL_TAGS, ...ROLE_TAGS, ...PROSE_TAGS, 'nameLabel', 'functionWord', 'conjunction', 'kinship', 'deed'],
   ...['addressee', 'attorney', 'representative', 'signature', 'notApplicable', 'numberSign', 'description', 'nonParty'],
-  ...['dateLabel', 'office', 'mouza', 'land', 'photo', 'ditto', 'headingWord', 'powerDeed', 'thisDeed', 'today'],
+  ...[
+    'dateLabel',
+    'office',
+    'mouza',
+    'land',
+    'photo',
+    'ditto',
+    'owner',
+    'headingWord',
+    'powerDeed',
+    'thisDeed',
+    'today',
+  ],
 ];
 
 function isNameWord(token) {

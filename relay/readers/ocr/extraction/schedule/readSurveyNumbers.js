@@ -14,6 +14,7 @@ const LIST_TAGS = [
   'restatement',
   'respectively',
   'sign',
+  'classLabel',
 ];
 const MAX_PLOT_COUNT = 12;
 

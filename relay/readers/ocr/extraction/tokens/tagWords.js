@@ -1,10 +1,11 @@
 import { NUMBER_WORD_TYPES, tokenizeAmount } from '../../../../../src/models/deed/parsing/tokenizeAmount.js';
 import { findMisreadAmountWord, findMisreadLabel } from '../vocabulary/matchMisreadWords.js';
-import { findExactMatch, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
+import { createWordKey, findExactMatch, isNameKey, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
 import { hasTag, includesTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
 
 const TAG_BY_UNIT = { taka: 'moneyUnit', paisa: 'moneyUnit', ana: 'shareUnit', til: 'shareUnit', percent: 'shareUnit' };
 const MAX_AMOUNT_TOKEN_COUNT = 10;
+const SIDE_KEY = createWordKey('পক্ষ');
 const LABEL_ENDING_KEYS = ['নং', 'নম্বর', 'নাম'];
 
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
@@ -19,19 +20,34 @@ function listAmountTags(text) {
   return type === 'connector' || type === 'restatement' ? [type] : [];
 }
 
+/** OCR often breaks the conjunct of পক্ষ. After an ordinal, a short doubtful word in প is taken for it. */
+function isMisreadSide({ key, words }) {
+  return (
+    key.startsWith(SIDE_KEY[0]) && key.length <= SIDE_KEY.length + 1 && words[0].isUncertain && !findExactMatch(key)
+  );
+}
+
 /** Returns the longest entry that starts at startIndex. One sign may stand between its words: সি.এস, সার-সংক্ষেপ. */
 function findPhrase(tokens, startIndex) {
   let phrase = null;
   let key = '';
   let index = startIndex;
   do {
-    const match = findExactMatch(key + tokens[index].key);
+    const match =
+      findExactMatch(key + tokens[index].key) ??
+      (key && isMisreadSide(tokens[index]) ? findExactMatch(key + SIDE_KEY) : null);
     // A word of its own is not a case ending: পিতা কে. এম. হাসান.
     if (match && match.stem.length > key.length) phrase = { ...match, endIndex: index + 1 };
     key += tokens[index].key;
     index += hasTag(tokens[index + 1], 'dot', 'comma', 'colon') ? 2 : 1;
   } while (isVocabularyPrefix(key) && hasTag(tokens[index], 'word') && isContinuation(tokens[index]));
   return phrase;
+}
+
+/** The জমির of "জমির আলী" is a name, and not the genitive of জমি. */
+function isPartOfName(tokens, index) {
+  const isNameWord = (token) => token?.key.length > 2 && isNameKey(token.key);
+  return isNameWord(tokens[index]) && isNameWord(tokens[index + 1]);
 }
 
 /** A word before a colon, নং or নাম is a label, unless it is the end of a longer word or an abbreviation. */
@@ -66,7 +82,7 @@ function readTaggedWord(tokens, index) {
 
   const phrase = findPhrase(tokens, index);
   if (phrase?.endIndex > index + 1) return createGroup(tokens, index, phrase);
-  if (hasTag(token, 'number')) return null;
+  if (hasTag(token, 'number') || (phrase?.caseEnding && isPartOfName(tokens, index))) return null;
 
   const pairTags = TWO_WORD_UNIT_START.test(token.key) ? listAmountTags(joinText(tokens.slice(index, index + 2))) : [];
   if (pairTags.includes('unit')) return createGroup(tokens, index, { endIndex: index + 2, tags: pairTags });

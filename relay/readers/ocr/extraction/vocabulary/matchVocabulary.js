@@ -52,8 +52,7 @@ export function findExactMatch(key) {
   const match = listStems(key).find(({ stem }) => TAGS_BY_KEY.has(stem));
   if (!match) return null;
   const tags = TAGS_BY_KEY.get(match.stem);
-  const isFalseInflection =
-    match.stem !== key && (isNameKey(key) || tags.some((tag) => UNINFLECTED_TAGS.includes(tag)));
+  const isFalseInflection = match.stem !== key && tags.some((tag) => UNINFLECTED_TAGS.includes(tag));
   return isFalseInflection ? null : { ...match, tags };
 }
 
