@@ -1,6 +1,6 @@
 import { createMMKV } from 'react-native-mmkv';
 
-// The largest memory page of a phone, which is the size to which clearAll truncates the file.
+// clearAll truncates the file to one memory page, whose old bytes a filler of this size overwrites.
 const FIRST_PAGE_BYTE_COUNT = 16 * 1024;
 
 /** A synchronous key-value store in its own file. setString throws when the write fails. */

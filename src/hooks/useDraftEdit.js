@@ -6,8 +6,8 @@ import { StorageError } from '../services/StorageError.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
 /**
- * runEdit(editDraft) runs one call of the draft editor, and ignores a second tap while it lasts. After a failure,
- * failure holds the { title, message } that the caller must show.
+ * runEdit(editDraft) runs an asynchronous call of the draft editor, and ignores a second tap while it lasts.
+ * runSyncEdit runs a synchronous one. After an error, failure holds the { title, message } that the caller must show.
  */
 export function useDraftEdit() {
   const { t } = useTranslation();
@@ -46,5 +46,14 @@ export function useDraftEdit() {
     setIsBusy(false);
   }
 
-  return { runEdit, isBusy, failure, clearFailure: () => setFailure(null) };
+  function runSyncEdit(editDraft) {
+    setFailure(null);
+    try {
+      editDraft();
+    } catch (error) {
+      reportError(error);
+    }
+  }
+
+  return { runEdit, runSyncEdit, isBusy, failure, clearFailure: () => setFailure(null) };
 }

@@ -35,10 +35,11 @@ export function createAnalysisRunner({ adapters, draftEditor, historyRepository,
   });
 
   // If this write fails, the analysis stays `processing`, which the next startup turns into a draft.
-  function endProcessing(analysisId, errorCode = null) {
-    const status = errorCode === null || errorCode === 'offline' ? 'draft' : 'failed';
-    ignoreStorageError(() => historyRepository.updateAnalysis(analysisId, { status, errorCode }));
+  function endProcessing(analysisId, changes) {
+    ignoreStorageError(() => historyRepository.updateAnalysis(analysisId, changes));
   }
+
+  const returnToDraft = (analysisId) => endProcessing(analysisId, { status: 'draft', errorCode: null });
 
   function getTotalByteCount({ id, filePaths }) {
     const byteCounts = filePaths.map((filePath) => fileStore.getFileSize(id, filePath));
@@ -62,7 +63,7 @@ export function createAnalysisRunner({ adapters, draftEditor, historyRepository,
     if (signal.aborted) return CANCELLED_OUTCOME;
     const { provider } = run.relayInfo;
     if (isConsentRequired(provider, settingsRepository.getSettings().consentedProvider)) {
-      endProcessing(analysisId);
+      returnToDraft(analysisId);
       return { type: 'consent_required', provider };
     }
 
@@ -85,10 +86,14 @@ export function createAnalysisRunner({ adapters, draftEditor, historyRepository,
     const isOffline = CONNECTION_ERROR_CODES.includes(error.errorCode) && (await network.isOffline());
     if (controller.signal.aborted) return CANCELLED_OUTCOME;
 
-    const errorCode = isOffline ? 'offline' : error.errorCode;
-    endProcessing(analysisId, error instanceof AnalysisError ? errorCode : null);
-    if (!(error instanceof AnalysisError || error instanceof StorageError)) throw error;
-    return { type: 'failed', errorCode, relayInfo };
+    if (error instanceof AnalysisError) {
+      const errorCode = isOffline ? 'offline' : error.errorCode;
+      endProcessing(analysisId, { status: errorCode === 'offline' ? 'draft' : 'failed', errorCode });
+      return { type: 'failed', errorCode, relayInfo };
+    }
+    returnToDraft(analysisId);
+    if (error instanceof StorageError) return { type: 'failed', errorCode: error.errorCode, relayInfo };
+    throw error;
   }
 
   /**
@@ -106,7 +111,10 @@ export function createAnalysisRunner({ adapters, draftEditor, historyRepository,
     runById.set(analysisId, run);
     run.outcomePromise = readDeed(run)
       .catch((error) => recordFailure(run, error))
-      .finally(() => runById.get(analysisId) === run && runById.delete(analysisId));
+      .finally(() => {
+        // After Cancel, a later run may hold this id.
+        if (runById.get(analysisId) === run) runById.delete(analysisId);
+      });
     return run.outcomePromise;
   }
 
@@ -114,13 +122,13 @@ export function createAnalysisRunner({ adapters, draftEditor, historyRepository,
   function cancelAnalysis(analysisId) {
     if (!runById.has(analysisId)) return;
     abortRun(analysisId);
-    if (historyRepository.getRecord(analysisId).status === 'processing') endProcessing(analysisId);
+    if (historyRepository.getRecord(analysisId).status === 'processing') returnToDraft(analysisId);
   }
 
   /** Runs at startup, when no request is in flight. */
   function recoverAnalyses() {
     for (const { id, overview } of historyRepository.listEntries()) {
-      if (overview.status === 'processing') endProcessing(id);
+      if (overview.status === 'processing') returnToDraft(id);
     }
   }
 

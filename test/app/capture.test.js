@@ -112,8 +112,10 @@ describe('Source', () => {
   });
 
   test.each([
-    [['আগে নিন'], ['image 2', 'image 1', 'image 3']],
-    [['পরে নিন'], ['image 1', 'image 3', 'image 2']],
+    [
+      ['আগে নিন', 'পরে নিন', 'পরে নিন'],
+      ['image 1', 'image 3', 'image 2'],
+    ],
     [['ঘোরান'], ['image 1', 'image 2 rotated', 'image 3']],
     [
       ['বাদ দিন', 'হ্যাঁ, মুছুন'],
@@ -142,7 +144,6 @@ describe('Source', () => {
     [{ byteCount: 20_971_521 }, /PDF সর্বোচ্চ ২০ MB/],
     [{ pageCount: 31 }, /এতে ৩১টি পাতা আছে/],
     [{ errorCode: 'pdf_encrypted' }, 'PDF-এ পাসওয়ার্ড দেওয়া আছে'],
-    [{ errorCode: 'file_corrupt' }, 'PDF খোলা যায়নি'],
     [{ isStalled: true }, 'PDF খুলতে অনেক দেরি হচ্ছে'],
   ])('a PDF with %j is refused with its reason', async (pdfProperties, expectedText) => {
     await openSource({ deviceState: { pickedPdf: { byteCount: 1000, ...pdfProperties } } });

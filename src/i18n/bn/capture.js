@@ -72,7 +72,7 @@ export const importErrors = {
 export const camera = {
   title: 'পাতা {{pageNumber, number}}-এর ছবি',
   fullTitle: 'ছবি তোলা শেষ',
-  framingHint: 'পুরো পাতা চার কোণের ভেতরে রাখুন, ছায়া যেন না পড়ে',
+  framingHint: 'ভালো আলোয় পুরো পাতাটি ফ্রেমে রাখুন',
   turnTorchOn: 'আলো জ্বালান',
   turnTorchOff: 'আলো নেভান',
   shutter: 'এই পাতার ছবি তুলুন',

@@ -19,7 +19,7 @@ function describeFailure({ errorCode, relayInfo }, pageCount, t) {
       message: t(`storageErrors.${errorCode}`),
     };
   }
-  const isPossiblyHandwritten = errorCode === 'unreadable_document' && !relayInfo.supportsHandwriting;
+  const isPossiblyHandwritten = errorCode === 'unreadable_document' && !relayInfo?.supportsHandwriting;
   return {
     ...APPEARANCE_BY_ERROR_CODE[errorCode],
     title: t(`analysisErrors.${errorCode}.title`),

@@ -8,7 +8,7 @@ import { PageThumbnail, THUMBNAIL_WIDTH } from './PageThumbnail.js';
 // Without a distance, the list's pan gesture takes every touch and the screen cannot scroll over it.
 const ACTIVATION_DISTANCE = 10;
 
-export function PageStrip({ files, selectedIndex, onSelect, onMove }) {
+export function PageStrip({ files, selectedIndex, isDraggable, onSelect, onMove }) {
   const listRef = useRef(null);
 
   // The selected page stays in view, after its previous page.
@@ -24,7 +24,7 @@ export function PageStrip({ files, selectedIndex, onSelect, onMove }) {
         pageNumber={index + 1}
         isSelected={index === selectedIndex}
         onPress={() => onSelect(index)}
-        onLongPress={startDrag}
+        onLongPress={isDraggable ? startDrag : undefined}
       />
     );
   }

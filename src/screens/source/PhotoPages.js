@@ -11,19 +11,20 @@ import { Toolbar, ToolbarButton } from './Toolbar.js';
 
 const PHOTO_LIMIT = { maxPageCount: MAX_PHOTO_COUNT };
 
-/** The strip of a draft's photos, and the tools that act on the selected one. */
-export function PhotoPages({ analysisId, files, isBusy, runEdit, onView }) {
+/** The strip of a draft's photos, and the tools that act on the selected one. draftEdit is the value of useDraftEdit. */
+export function PhotoPages({ analysisId, files, draftEdit, onView }) {
   const { t } = useTranslation();
   const { draftEditor } = useServices();
   const [lastSelectedIndex, selectIndex] = useState(0);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
+  const { runEdit, runSyncEdit, isBusy } = draftEdit;
   const lastIndex = files.length - 1;
   const selectedIndex = Math.min(lastSelectedIndex, lastIndex);
   const { filePath, isMissing } = files[selectedIndex];
 
   function movePage(fromIndex, toIndex) {
-    runEdit(() => {
+    runSyncEdit(() => {
       draftEditor.movePage(analysisId, fromIndex, toIndex);
       selectIndex(toIndex);
     });
@@ -37,7 +38,13 @@ export function PhotoPages({ analysisId, files, isBusy, runEdit, onView }) {
       >
         {isBusy && <BusyLabel text={t('source.importing')} />}
       </SectionHeader>
-      <PageStrip files={files} selectedIndex={selectedIndex} onSelect={selectIndex} onMove={movePage} />
+      <PageStrip
+        files={files}
+        selectedIndex={selectedIndex}
+        isDraggable={!isBusy}
+        onSelect={selectIndex}
+        onMove={movePage}
+      />
       <Toolbar>
         <ToolbarButton
           icon="arrow-left"

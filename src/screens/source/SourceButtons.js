@@ -10,13 +10,12 @@ import { BYTES_PER_MEGABYTE, MAX_PDF_BYTES, MAX_PDF_PAGE_COUNT, MAX_PHOTO_COUNT 
 import { createStylesHook } from '../../theme/themeHooks.js';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens.js';
 
-// Scaled with the font, so that the cards stack before a word has to break.
-const MIN_CARD_WIDTH = 120;
+// In a narrower window, or with a larger font, the labels do not fit side by side.
+const MIN_TWO_COLUMN_WIDTH = 350;
 const PDF_LIMITS = { maxMegabytes: MAX_PDF_BYTES / BYTES_PER_MEGABYTE, maxPageCount: MAX_PDF_PAGE_COUNT };
 
-function SourceCard({ icon, label, hint, isExpanded, isDisabled = false, onPress }) {
+function SourceCard({ icon, label, hint, isStacked, isExpanded, isDisabled, onPress }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Touchable
@@ -25,10 +24,10 @@ function SourceCard({ icon, label, hint, isExpanded, isDisabled = false, onPress
       accessibilityHint={hint}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.card, isExpanded && styles.expandedCard, { minWidth: MIN_CARD_WIDTH * fontScale }]}
+      style={[styles.card, isStacked ? styles.stackedCard : styles.column, isExpanded && styles.expandedCard]}
     >
       <IconTile icon={icon} tone={isDisabled ? 'neutral' : 'primary'} />
-      <View>
+      <View style={styles.texts}>
         <AppText variant="section" color={isDisabled ? 'secondaryText' : 'text'}>
           {label}
         </AppText>
@@ -41,10 +40,13 @@ function SourceCard({ icon, label, hint, isExpanded, isDisabled = false, onPress
 }
 
 /** The choice of picker opens in place and not in a sheet, because iOS cannot present a picker while a modal closes. */
-export function SourceButtons({ hasRoomForPhoto, onOpenCamera, onPickPhotos, onPickPdf }) {
+export function SourceButtons({ isBusy, hasRoomForPhoto, onOpenCamera, onPickPhotos, onPickPdf }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isChoosingPicker, setIsChoosingPicker] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+
+  const isStacked = width < MIN_TWO_COLUMN_WIDTH * fontScale;
 
   function chooseSource(openSource) {
     setIsChoosingPicker(false);
@@ -53,19 +55,22 @@ export function SourceButtons({ hasRoomForPhoto, onOpenCamera, onPickPhotos, onP
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.cards, !isStacked && styles.row]}>
         <SourceCard
           icon="camera-outline"
           label={t('source.takePhoto')}
           hint={t('source.photoLimit', { maxPageCount: MAX_PHOTO_COUNT })}
-          isDisabled={!hasRoomForPhoto}
+          isStacked={isStacked}
+          isDisabled={isBusy || !hasRoomForPhoto}
           onPress={() => chooseSource(onOpenCamera)}
         />
         <SourceCard
           icon="file-upload-outline"
           label={t('source.pickFile')}
           hint={t('source.pdfLimit', PDF_LIMITS)}
+          isStacked={isStacked}
           isExpanded={isChoosingPicker}
+          isDisabled={isBusy}
           onPress={() => setIsChoosingPicker(!isChoosingPicker)}
         />
       </View>
@@ -96,10 +101,10 @@ export function SourceButtons({ hasRoomForPhoto, onOpenCamera, onPickPhotos, onP
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  cards: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   card: {
-    flexBasis: '40%',
-    flexGrow: 1,
     gap: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
@@ -107,5 +112,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  stackedCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  texts: { flexShrink: 1 },
   expandedCard: { borderColor: colors.primary },
 }));

@@ -27,11 +27,12 @@ export function SourceScreen({ navigation, route }) {
   const [analysisId, setAnalysisId] = useState(() => route.params?.analysisId ?? adapters.createId());
   const draft = useRecord(analysisId);
   const files = useAnalysisFiles(draft);
-  const { runEdit, isBusy, failure, clearFailure } = useDraftEdit();
+  const draftEdit = useDraftEdit();
   const { countPages, pdfViewProps } = usePdfPageCounter();
   const cameraPermission = useCameraPermission();
   const showSnackbar = useSnackbar();
 
+  const { runEdit, runSyncEdit, isBusy, failure, clearFailure } = draftEdit;
   const hasPdf = pdfViewProps !== null || draft?.sourceType === 'pdf';
 
   async function openCamera() {
@@ -59,7 +60,7 @@ export function SourceScreen({ navigation, route }) {
     if (pdfViewProps) return <PendingPdf {...pdfViewProps} />;
     if (files.length === 0) return <EmptyPages isBusy={isBusy} />;
     if (!hasPdf) {
-      return <PhotoPages analysisId={analysisId} files={files} isBusy={isBusy} runEdit={runEdit} onView={viewPage} />;
+      return <PhotoPages analysisId={analysisId} files={files} draftEdit={draftEdit} onView={viewPage} />;
     }
     return (
       <PdfPages
@@ -67,7 +68,7 @@ export function SourceScreen({ navigation, route }) {
         pageCount={draft.pageCount}
         isBusy={isBusy}
         onView={() => viewPage(1)}
-        onRemove={() => runEdit(() => draftEditor.removeFile(analysisId, files[0].filePath))}
+        onRemove={() => runSyncEdit(() => draftEditor.removeFile(analysisId, files[0].filePath))}
       />
     );
   }
@@ -88,6 +89,7 @@ export function SourceScreen({ navigation, route }) {
         />
       )}
       <SourceButtons
+        isBusy={isBusy}
         hasRoomForPhoto={files.length < MAX_PHOTO_COUNT}
         onOpenCamera={openCamera}
         onPickPhotos={() => runEdit(() => draftEditor.pickPhotos(analysisId))}
