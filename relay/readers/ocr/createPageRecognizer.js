@@ -3,7 +3,6 @@ import { range } from 'd3-array';
 import { Piscina } from 'piscina';
 import { AnalysisError } from '../../../src/models/errorCodes.js';
 import { assemblePage } from './assemblePage.js';
-import { unifyDigitScript } from './recognition/unifyDigitScript.js';
 
 /** Small tasks keep every worker busy to the end, also on a deed of one page. */
 const STRIPS_PER_TASK = 3;
@@ -31,7 +30,7 @@ export async function createPageRecognizer({ workerCount, workerUrl = RECOGNITIO
         pool.run(layout.strips.slice(startIndex, startIndex + STRIPS_PER_TASK), { name: 'recognizeStrips', signal }),
       ),
     );
-    return assemblePage(pageSource.pageIndex + 1, layout, unifyDigitScript(batches.flat()));
+    return assemblePage(pageSource.pageIndex + 1, layout, batches.flat());
   }
 
   /** An abort, or the failure of one page, ends the workers that are still busy with this upload. */

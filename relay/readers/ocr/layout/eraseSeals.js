@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { quantile } from 'd3-array';
 import { expandBox, getHeight, getWidth } from '../imaging/box.js';
 import { findComponents, findRuns, listRunCenterValues } from '../imaging/components.js';
 import { createPlane, cropPlane, fillBox } from '../imaging/plane.js';
@@ -12,8 +12,11 @@ const MAX_SEAL_ASPECT_RATIO = 2.4;
 const MIN_SEAL_CHROMA = 10;
 const MIN_OUTLINE_DARKNESS = 45;
 const MAX_OUTLINE_FILL_FRACTION = 0.3;
+
+/** An outline includes the print that touches it, so its lighter part is the seal's own ink. */
+const SEAL_DARKNESS_QUANTILE = 0.35;
 const PRINT_TO_SEAL_DARKNESS_RATIO = 1.5;
-const MAX_SEAL_DARKNESS = 185;
+const MAX_SEAL_DARKNESS = 165;
 
 function hasSealSize(component) {
   const longSide = Math.max(getWidth(component), getHeight(component));
@@ -25,7 +28,10 @@ const isHollow = (outline) => outline.area <= MAX_OUTLINE_FILL_FRACTION * getWid
 
 /** Seal ink is lighter than print. Within the seal's box, this erases all ink of minChroma but the darker strokes. */
 function eraseSeal({ darkness, chroma }, seal, minChroma) {
-  const sealDarkness = Math.max(MIN_OUTLINE_DARKNESS, median(listRunCenterValues(darkness, seal)));
+  const sealDarkness = Math.max(
+    MIN_OUTLINE_DARKNESS,
+    quantile(listRunCenterValues(darkness, seal), SEAL_DARKNESS_QUANTILE),
+  );
   const printDarkness = Math.min(MAX_SEAL_DARKNESS, Math.round(PRINT_TO_SEAL_DARKNESS_RATIO * sealDarkness));
   const printMask = createPlane(getWidth(seal), getHeight(seal));
   for (const run of findRuns(cropPlane(darkness, seal), printDarkness)) fillBox(printMask, expandBox(run, 1), 1);

@@ -1,5 +1,6 @@
+import { max } from 'd3-array';
 import { getHeight, getWidth, isWithinDistance } from '../imaging/box.js';
-import { connectRuns, findRuns } from '../imaging/components.js';
+import { calculateMeanValue, connectRuns, findRuns } from '../imaging/components.js';
 import { transposePlane } from '../imaging/plane.js';
 import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
 import { MIN_HAIRLINE_DARKNESS, MIN_TEXT_DARKNESS } from './inkThresholds.js';
@@ -33,13 +34,16 @@ function isRuleRun({ data, width }, run) {
 }
 
 function findHorizontalRules(darkness) {
-  return connectRuns(findRuns(darkness, MIN_HAIRLINE_DARKNESS).filter((run) => isRuleRun(darkness, run)));
+  const runs = findRuns(darkness, MIN_HAIRLINE_DARKNESS).filter((run) => isRuleRun(darkness, run));
+  const measureDarkness = (run) => calculateMeanValue(darkness, { runs: [run], area: getWidth(run) });
+  return connectRuns(runs).map((rule) => ({ ...rule, darkness: max(rule.runs, measureDarkness) }));
 }
 
 function findVerticalRules(darkness) {
   const transposeBox = ({ left, top, right, bottom }) => ({ left: top, top: left, right: bottom, bottom: right });
   return findHorizontalRules(transposePlane(darkness)).map((rule) => ({
     ...transposeBox(rule),
+    darkness: rule.darkness,
     runs: rule.runs.map(transposeBox),
   }));
 }
@@ -54,7 +58,7 @@ function discardStrokes(rules, crossRules) {
   return rules.filter((rule) => isLong(rule) || countJoints(rule) >= 2);
 }
 
-/** Returns the components of a page's table rules, frames and underlines. */
+/** Returns the components of a page's table rules, frames, underlines and creases, each with its `darkness`. */
 export function findRules(darkness) {
   const horizontalRules = findHorizontalRules(darkness);
   const verticalRules = findVerticalRules(darkness);

@@ -1,4 +1,4 @@
-import { mean, range, sort, sum } from 'd3-array';
+import { mean, median, range, sort, sum } from 'd3-array';
 import {
   getCenterX,
   getCenterY,
@@ -14,6 +14,9 @@ import { RULE_JOINT_DISTANCE } from './findRules.js';
 
 /** No text fits between rules closer than this, so they are one grid line. */
 const MIN_CELL_SIZE = LETTER_HEIGHT;
+const MAX_WIDTH_FRACTION = 0.97;
+const MAX_HEIGHT_FRACTION = 0.72;
+const MIN_RELATIVE_DARKNESS = 0.4;
 const MIN_RULED_FRACTION = 0.4;
 
 function groupJoinedRules({ horizontalRules, verticalRules }) {
@@ -83,9 +86,23 @@ function buildTable({ horizontalRules, verticalRules }) {
   return { ...bounds, columnCount, cells };
 }
 
-/** Returns the ruled tables as boxes with their cells in reading order. A frame with one column is not a table. */
-export function findTables(rules) {
-  return groupJoinedRules(rules)
+/** A crease that crosses a table is much fainter than the table's own rules. */
+function discardCreases({ horizontalRules, verticalRules }) {
+  const minDarkness = MIN_RELATIVE_DARKNESS * median([...horizontalRules, ...verticalRules], (rule) => rule.darkness);
+  const isPrinted = (rule) => rule.darkness >= minDarkness;
+  return { horizontalRules: horizontalRules.filter(isPrinted), verticalRules: verticalRules.filter(isPrinted) };
+}
+
+/**
+ * Returns the ruled tables as boxes with their cells in reading order. A frame with one column is not a table, and a
+ * rule that runs the length of the page is a border, a fold or the paper's edge.
+ */
+export function findTables(rules, { width, height }) {
+  const horizontalRules = rules.horizontalRules.filter((rule) => getWidth(rule) <= MAX_WIDTH_FRACTION * width);
+  const verticalRules = rules.verticalRules.filter((rule) => getHeight(rule) <= MAX_HEIGHT_FRACTION * height);
+  return groupJoinedRules({ horizontalRules, verticalRules })
+    .map(discardCreases)
+    .flatMap(groupJoinedRules)
     .map(buildTable)
     .filter((table) => table.columnCount >= 2);
 }

@@ -1,8 +1,10 @@
 import { groups, sort } from 'd3-array';
-import { expandBox, getCenterY, getHorizontalGap, isCenterInside, uniteBoxes } from '../imaging/box.js';
+import { getCenterY, isCenterInside } from '../imaging/box.js';
 import { fillBox } from '../imaging/plane.js';
 import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
 import { createStrip } from './createStrip.js';
+import { discardOutliers } from './discardOutliers.js';
+import { eraseRules } from './eraseRules.js';
 import { eraseSeals } from './eraseSeals.js';
 import { findGlyphs } from './findGlyphs.js';
 import { findMarginGlyphs } from './findMarginGlyphs.js';
@@ -12,30 +14,6 @@ import { findStampBand } from './findStampBand.js';
 import { findTables } from './findTables.js';
 
 const MAX_WORD_GAP = 2.2 * LETTER_HEIGHT;
-const MAX_OUTLIER_DISTANCE = 4 * LETTER_HEIGHT;
-const MIN_NEIGHBOR_COUNT = 3;
-const RULE_EDGE_PIXELS = 2;
-
-function eraseRules(darkness, { horizontalRules, verticalRules }) {
-  for (const rule of [...horizontalRules, ...verticalRules]) {
-    for (const run of rule.runs) fillBox(darkness, expandBox(run, RULE_EDGE_PIXELS), 0);
-  }
-}
-
-/** Where the sheet could not be cropped, the pattern of a cloth leaves isolated shapes all around the text. */
-function discardOutliers(glyphs) {
-  const words = glyphs.filter((glyph) => glyph.headlineY !== null && !glyph.isColored);
-  const textBox = expandBox(uniteBoxes(words.length > 0 ? words : glyphs), MAX_OUTLIER_DISTANCE);
-  const countNeighbors = (glyph) =>
-    glyphs.filter(
-      (other) =>
-        Math.abs(other.centerY - glyph.centerY) <= LETTER_HEIGHT / 2 && getHorizontalGap(glyph, other) <= MAX_WORD_GAP,
-    ).length - 1;
-  return glyphs.filter(
-    (glyph) =>
-      glyph.headlineY !== null || isCenterInside(glyph, textBox) || countNeighbors(glyph) >= MIN_NEIGHBOR_COUNT,
-  );
-}
 
 /**
  * Cuts a rectified page into strips of text, erasing from its planes what is not text. `blocks` and `marginLines` have
@@ -49,7 +27,7 @@ export function layOutPage(page) {
   eraseRules(darkness, rules);
   const seals = eraseSeals(page);
   const { glyphs, drawings } = findGlyphs(page);
-  const tables = findTables(rules);
+  const tables = findTables(rules, darkness);
 
   const strips = [];
   function layOutLines(regionGlyphs) {

@@ -1,11 +1,11 @@
 import { min } from 'd3-array';
-import { isMissingInk } from './isMissingInk.js';
+import { contradictsInk } from './contradictsInk.js';
 import { DISTINCT_LATIN_DIGIT } from './unifyDigitScript.js';
 import { voteOnReadings } from './voteOnReadings.js';
 
 /** Reading stops at decisiveMargin. One reading never reaches a number's, so every number is read at least twice. */
 const WORD_THRESHOLDS = { decisiveMargin: 2.3, clearMargin: 2.1 };
-const NUMBER_THRESHOLDS = { decisiveMargin: 4.2, clearMargin: 2.6 };
+const NUMBER_THRESHOLDS = { decisiveMargin: 4.2, clearMargin: 3.3 };
 
 const DIGIT = /\p{Nd}/u; // ৭ or 7
 const PUNCTUATION = /^[:.,;-]+$/; // :-
@@ -41,7 +41,7 @@ export async function verifyWord(word, strip, engines) {
       text === '' ||
       MIXED_DIGITS.test(text) ||
       STRAY_SYMBOL.test(text) ||
-      isMissingInk(text, word.glyphs, strip.letterHeight);
+      contradictsInk(text, word.glyphs, strip.letterHeight);
     readings.push({ modelName, text, confidence, isImplausible });
     return voteOnReadings(readings);
   }

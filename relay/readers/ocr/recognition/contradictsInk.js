@@ -2,6 +2,7 @@ import { median } from 'd3-array';
 import { getCenterY, getHeight, getWidth } from '../imaging/box.js';
 import { groupIntoColumns } from './assignGlyphs.js';
 
+const MIN_SIX_ASPECT_RATIO = 0.73;
 const MIN_MARK_AREA_IN_LETTERS = 0.02;
 
 const NUMBER = /^\P{L}*\p{Nd}\P{L}*$/u; // (১২.৫)
@@ -33,6 +34,14 @@ function isNumberMissingInk(text, glyphs, letterHeight) {
   );
 }
 
+/** Some fonts draw ১ like a narrow ৬. */
+function hasNarrowSix(text, glyphs) {
+  const columns = groupIntoColumns(glyphs);
+  const isNarrowSix = (column, index) =>
+    text[index] === '৬' && getWidth(column) < MIN_SIX_ASPECT_RATIO * getHeight(column);
+  return columns.length === text.length && columns.some(isNarrowSix);
+}
+
 function isMissingRaisedMark(text, glyphs, letterHeight) {
   const isRaisedMark = (glyph) =>
     glyph.bottom < letterHeight &&
@@ -41,11 +50,10 @@ function isMissingRaisedMark(text, glyphs, letterHeight) {
 }
 
 /**
- * Tells whether a word's ink has a point, digit, slash or chandrabindu that its text lacks. The models tend to lose
- * the same small mark, so a vote alone would confirm the mistake.
+ * Tells whether a word's ink rules out a text: it has a point, digit, slash or chandrabindu that the text lacks, or a
+ * digit of the wrong width. The models tend to make the same such mistake, so a vote alone would confirm it.
  */
-export function isMissingInk(text, glyphs, letterHeight) {
-  return NUMBER.test(text)
-    ? isNumberMissingInk(text, glyphs, letterHeight)
-    : isMissingRaisedMark(text, glyphs, letterHeight);
+export function contradictsInk(text, glyphs, letterHeight) {
+  if (!NUMBER.test(text)) return isMissingRaisedMark(text, glyphs, letterHeight);
+  return isNumberMissingInk(text, glyphs, letterHeight) || hasNarrowSix(text, glyphs);
 }
