@@ -9,6 +9,7 @@ const SENTENCE_TOKEN_COUNT = 16;
 const OTHER_DATE_TAGS = ['personalDetail', 'past', 'future', 'copy', 'otherMoney'];
 
 const GREGORIAN_ENDING = /[./-]\d*(?:19|20)\d\d$/; // the end of 6/121/1981, a misread date
+const FULL_YEAR = /\d{4}/; // 2019
 const BANGLA_YEAR = /(?:^|\D)1[2-4]\d\d(?:\D|$)/; // the 1385 of 17মাঘ1385
 
 /** Returns what the label before tokens[index] dates: 'execution', 'unspecified' or 'other'. Null means no label. */
@@ -64,5 +65,6 @@ export function extractDeedDate(deed) {
 
   const date = findGregorianDate(tokens, likelyIndex);
   const isRepeated = indexes.some((index) => tokens[index] !== date && tokens[index].key === date.key);
-  return createField([date], statedIndex !== undefined && (isReadClearly([date]) || isRepeated));
+  const isInFuture = Number(FULL_YEAR.exec(date.key)?.[0]) > new Date().getFullYear();
+  return createField([date], statedIndex !== undefined && !isInFuture && (isReadClearly([date]) || isRepeated));
 }

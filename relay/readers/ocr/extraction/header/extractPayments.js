@@ -15,6 +15,7 @@ import { listPriorCitations } from './extractPriorDeeds.js';
 const PURPOSE_TAGS = ['otherMoney', 'advance', 'valuation', 'price'];
 const PRECEDING_TOKEN_COUNT = 10;
 const FOLLOWING_TOKEN_COUNT = 4;
+const CLAUSE_TOKEN_COUNT = 24;
 const QUALIFIER_TOKEN_COUNT = 3;
 
 /** The label nearest to the sum decides, together with its qualifiers: অবশিষ্ট মূল্য is a balance, not the price. */
@@ -44,15 +45,25 @@ function findPurposeAfter(tokens, index) {
   );
 }
 
+/** Returns the tokens around tokens[index] in its sentence, between one verb and the next. */
+function listClauseTokens(tokens, index) {
+  const [preceding, following] = [listPreceding, listFollowing].map((listSide) =>
+    listSide(tokens, index, CLAUSE_TOKEN_COUNT),
+  );
+  const isInClause = (token) => !hasTag(token, 'verb');
+  return [
+    ...preceding.slice(findRunStart(preceding, preceding.length, isInClause)),
+    ...following.slice(0, findRunEnd(following, 0, isInClause)),
+  ];
+}
+
 /** Returns each sum of money that is not part of an earlier deed's story, with what it is for. */
 function listSums(deed) {
   const citedNumbers = new Set(listPriorCitations(deed).map((citation) => citation.number));
   const frontMatterTokens = new Set(deed.frontMatter);
   return deed.sections.flatMap(({ kind, heading, tokens }) =>
     listTagIndexes(tokens, 'money')
-      .filter(
-        (index) => !listNeighbors(tokens, index, 2 * PRECEDING_TOKEN_COUNT).some((token) => citedNumbers.has(token)),
-      )
+      .filter((index) => !listClauseTokens(tokens, index).some((token) => citedNumbers.has(token)))
       .map((index, sumIndex) => {
         const isUnderPriceHeading = kind === 'payment' && sumIndex === 0 && includesTag(heading, 'price');
         // A sum with no words around it is the face value of the stamp paper.

@@ -4,22 +4,17 @@ import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, findRunStart } from '../tokens/tokenRanges.js';
 import { NAME_WORDS } from '../vocabulary/nameWords.js';
 
-/** OCR seldom turns one common name into another, so a common name needs less of its confidence than a rare one. */
-const MIN_COMMON_WORD_CONFIDENCE = 30;
-const MIN_REPEATED_WORD_CONFIDENCE = 55;
-const MIN_RARE_WORD_CONFIDENCE = 80;
+const MIN_UNREPEATED_WORD_CONFIDENCE = 75;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const MIN_WORD_LENGTH = 3;
 
-const COMMON_WORDS = new Set(NAME_WORDS.map((word) => word.normalize('NFC')));
+const COMMON_WORDS = new Set(NAME_WORDS);
 
 const CONSONANT_AFTER_REPH = /র্(.)/; // the র্দ of সর্দার
 
-function getConfidence(token) {
-  return Math.min(...token.words.map((word) => word.confidence));
-}
-
 function isVariant(left, right, maxEditCount) {
-  const isComparable = Math.min(left.length, right.length) > 3 && Math.abs(left.length - right.length) <= maxEditCount;
+  const isComparable =
+    Math.max(left.length, right.length) > MIN_WORD_LENGTH && Math.abs(left.length - right.length) <= maxEditCount;
   return isComparable && left !== right && distance(left, right) <= maxEditCount;
 }
 
@@ -28,22 +23,31 @@ function hasDoubledSpelling(text) {
   return CONSONANT_AFTER_REPH.test(text) && COMMON_WORDS.has(text.replace(CONSONANT_AFTER_REPH, 'র্$1্$1'));
 }
 
-/** A rare word is in doubt when one edit would give a common name, or when the deed has a near copy of it. */
+/**
+ * OCR does not produce a common name by accident, unless another is one edit away. A rare word is in doubt when one
+ * edit would give a common name, or when the deed has a near copy of it.
+ */
 function isWordClear(token, deedTokens) {
-  const { text } = token;
-  if (COMMON_WORDS.has(text) || hasTag(token, 'organization'))
-    return getConfidence(token) >= MIN_COMMON_WORD_CONFIDENCE && !hasDoubledSpelling(text);
-  if ([...COMMON_WORDS].some((word) => isVariant(word, text, 1))) return false;
-  const otherTokens = deedTokens.filter((other) => other.words[0] !== token.words[0]);
-  if (
-    otherTokens.some(
-      (other) =>
-        isVariant(other.text, text, text.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1) && !other.text.startsWith(text),
-    )
-  )
-    return false;
-  const isRepeated = otherTokens.some((other) => other.text === text);
-  return getConfidence(token) >= (isRepeated ? MIN_REPEATED_WORD_CONFIDENCE : MIN_RARE_WORD_CONFIDENCE);
+  const { text, words } = token;
+  const isNearCommonWord = NAME_WORDS.some((word) => isVariant(word, text, 1));
+  if (COMMON_WORDS.has(text) || hasTag(token, 'organization')) {
+    return !hasDoubledSpelling(text) && (isReadClearly([token]) || !isNearCommonWord);
+  }
+  if (isNearCommonWord || !isReadClearly([token]) || text.length < MIN_WORD_LENGTH) return false;
+
+  const otherTexts = deedTokens.filter((other) => other.words[0] !== words[0]).map((other) => other.text);
+  const maxEditCount = text.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const isNearCopy = (other) =>
+    isVariant(other, text, maxEditCount) && !other.startsWith(text) && !text.startsWith(other);
+  return (
+    !otherTexts.some(isNearCopy) && (otherTexts.includes(text) || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE)
+  );
+}
+
+/** Unknown words before মোঃ or শ্রী may be a greeting or a job title. */
+function hasUnknownPrefix(words) {
+  const honorificIndex = words.findIndex((word) => hasTag(word, 'honorific'));
+  return words.slice(0, Math.max(0, honorificIndex)).some((word) => !COMMON_WORDS.has(word.text));
 }
 
 /** True when a misread sign or digit may have cut a word off the name: মৌলঙ)| তোফায়েল. */
@@ -63,6 +67,6 @@ export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
   return createField(
     [...label, ...name],
-    words.every((word) => isWordClear(word, deed.tokens)) && !isCutOff(name, deed.tokens),
+    words.every((word) => isWordClear(word, deed.tokens)) && !hasUnknownPrefix(words) && !isCutOff(name, deed.tokens),
   );
 }

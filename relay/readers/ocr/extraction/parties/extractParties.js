@@ -7,9 +7,10 @@ import { readShare } from './readShare.js';
 const MAX_LIST_MARK_DISTANCE = 5;
 const FIRST_ITEM_KEYS = ['1', '01', 'ক'];
 
-/** "উভয়ের পিতা" or "সর্ব সাং" after the last person of a list also describes those before. */
+/** "উভয়ের পিতা" or "সর্ব সাং" after the last person of a list also describes those before, and "পিতা ঐ" repeats. */
 function readOwnOrJointDetail(persons, index, readDetail) {
   const [ownDetail, ...laterDetails] = persons.slice(index).map((person) => readDetail(person.details));
+  if (ownDetail?.isDitto) return index > 0 ? readOwnOrJointDetail(persons, index - 1, readDetail) : undefined;
   return ownDetail ?? laterDetails.find((detail) => detail?.isJoint);
 }
 

@@ -97,7 +97,7 @@ function isPersonName(tokens, { startIndex, endIndex }, previousPerson) {
   const label = findLabel(tokens, startIndex);
   const isOtherValue = hasTag(label, ...VALUE_LABEL_TAGS) && !isNameAndAddressLabel(tokens, startIndex);
   const isWellFormed = words.length <= MAX_NAME_WORD_COUNT && words.some((word) => word.key.length > 2);
-  if (isOtherValue || !isWellFormed || isParentName(tokens, endIndex)) return false;
+  if (isOtherValue || !isWellFormed || hasTag(words[0], 'deceased') || isParentName(tokens, endIndex)) return false;
 
   const nextLabel = findNextLabel(tokens, endIndex);
   const isPlausible = words.some(isKnownNameWord) || words.length <= MAX_UNKNOWN_NAME_WORD_COUNT;
@@ -112,7 +112,8 @@ function isPersonName(tokens, { startIndex, endIndex }, previousPerson) {
   const isDescribed = hasTag(nextLabel, ...DETAIL_LABEL_TAGS);
   const hasKnownWords = words.filter(isKnownNameWord).length > words.length / 3;
   if (isLabelled) return isDescribed || words.some(isKnownNameWord);
-  const isListed = previousPerson?.endIndex === startIndex - 1 && hasTag(label, 'comma', 'conjunction');
+  const isListed =
+    words.length > 1 && previousPerson?.endIndex === startIndex - 1 && hasTag(label, 'comma', 'conjunction');
   return hasKnownWords && (isListed || isEntryStart(tokens, startIndex) || (isDescribed && hasTag(label, 'kinship')));
 }
 

@@ -1,4 +1,4 @@
-import { BREAK, hasTag, includesTag } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag, joinText } from '../tokens/token.js';
 import { findRunEnd, listTagIndexes, skipTags, trimSigns } from '../tokens/tokenRanges.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 import { findNameEnd } from './findPersons.js';
@@ -28,6 +28,8 @@ export function readRelation(tokens) {
   for (const labelIndex of listTagIndexes(tokens, ...RELATION_TAGS)) {
     const nameIndex = skipTags(tokens, labelIndex, ...RELATION_TAGS, 'nameLabel', 'sign');
     const name = trimSigns(tokens.slice(nameIndex, findNameEnd(tokens, nameIndex)));
+    // OCR also reads ঐ as এ.
+    if (hasTag(tokens[nameIndex], 'ditto') || joinText(name) === 'এ') return { isDitto: true };
     if (name.length > 0)
       return { label: tokens.slice(labelIndex, nameIndex), name, isJoint: isJoint(tokens, labelIndex) };
   }

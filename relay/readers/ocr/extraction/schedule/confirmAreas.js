@@ -1,24 +1,37 @@
 import { DEFAULT_UNIT_STANDARDS } from '../../../../../src/models/areaUnits.js';
-import { sumAreas } from '../../../../../src/models/deed/parsing/areaStatements.js';
 import { parseArea } from '../../../../../src/models/deed/parsing/parseArea.js';
+import { calculateTotalArea } from '../../../../../src/models/deed/totalArea.js';
+import { markUncertain } from '../createField.js';
 
-function parseDecimals(field) {
-  return field ? parseArea(field.text, DEFAULT_UNIT_STANDARDS).amountDecimal : null;
+function parseAreaField(field) {
+  return parseArea(field?.text ?? '', DEFAULT_UNIT_STANDARDS);
 }
 
 function markClear(field) {
   return { ...field, extractionStatus: 'clear' };
 }
 
-/** Rows that add up to a total written elsewhere were read correctly, whatever OCR's confidence in each was. */
-export function confirmAreas(lands, statedTotalArea) {
-  const rowDecimals = lands.map((land) => parseDecimals(land.transferredArea));
-  const isSeparateStatement = lands.every((land) => land.transferredArea?.boundingBox !== statedTotalArea?.boundingBox);
-  if (!isSeparateStatement || rowDecimals.includes(null) || sumAreas(rowDecimals) !== parseDecimals(statedTotalArea)) {
-    return { lands, statedTotalArea };
-  }
+function doubtUnlessCorroborated(field) {
+  return parseAreaField(field).isCorroborated ? field : markUncertain(field);
+}
+
+/**
+ * Rows that add up to a total written elsewhere were read correctly, whatever OCR's confidence in each was. Where they
+ * do not, any figure that its own words do not confirm may be the misread one. No value changes.
+ */
+export function confirmAreas(lands, statedTotalArea, deedCategory) {
+  const statedArea = parseAreaField(statedTotalArea);
+  const totalArea = calculateTotalArea({
+    deedCategory,
+    lands: lands.map((land) => ({ transferredArea: parseAreaField(land.transferredArea) })),
+    statedTotalArea: statedArea,
+  });
+  const isSameStatement = lands.some((land) => land.transferredArea?.boundingBox === statedTotalArea?.boundingBox);
+  if (totalArea === null || statedArea.amountDecimal === null || isSameStatement) return { lands, statedTotalArea };
+
+  const judgeField = totalArea.hasStatedTotalMismatch ? doubtUnlessCorroborated : markClear;
   return {
-    lands: lands.map((land) => ({ ...land, transferredArea: markClear(land.transferredArea) })),
-    statedTotalArea: markClear(statedTotalArea),
+    lands: lands.map((land) => ({ ...land, transferredArea: judgeField(land.transferredArea) })),
+    statedTotalArea: judgeField(statedTotalArea),
   };
 }

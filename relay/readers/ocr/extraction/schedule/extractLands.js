@@ -90,5 +90,5 @@ export function extractLands(deed, partyGroups, deedCategory) {
     fillFromSummary(land, summaryFacts),
   );
   if (lands.length === 1) lands[0].transferredArea ??= markUncertain(statedTotalArea);
-  return { hasSchedule: true, ...confirmAreas(addBoundaries(lands, boundarySets), statedTotalArea) };
+  return { hasSchedule: true, ...confirmAreas(addBoundaries(lands, boundarySets), statedTotalArea, deedCategory) };
 }

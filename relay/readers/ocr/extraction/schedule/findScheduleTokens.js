@@ -40,7 +40,7 @@ function isLandLine(paragraph) {
  * Without a heading, a schedule is a run of lines that list a dag and its area and tell no story, or else a paragraph
  * outside the history that describes land in full.
  */
-function listUnheadedTokens(sections) {
+function findUnheadedTokens(sections) {
   const splitParagraphs = (section) => splitBefore(section.tokens, (token) => token.breakBefore === BREAK.paragraph);
   const paragraphs = sections.flatMap(splitParagraphs);
   const listings = splitBefore(paragraphs, (paragraph, _, run) => isLandLine(paragraph) !== isLandLine(run[0]))
@@ -53,13 +53,14 @@ function listUnheadedTokens(sections) {
       (paragraph) =>
         includesTag(paragraph, 'mouza') && includesTag(paragraph, 'khatian') && !includesTag(paragraph, 'past'),
     );
-  return (
-    [...listings, ...descriptions].find((tokens) => includesTag(tokens, 'dag') && includesTag(tokens, 'area')) ?? []
-  );
+  return [...listings, ...descriptions].find((tokens) => includesTag(tokens, 'dag') && includesTag(tokens, 'area'));
 }
 
 /** Returns the tokens of the schedule of land, or none when the pages hold no schedule. */
 export function findScheduleTokens(sections) {
   const headedTokens = listHeadedTokens(sections);
-  return includesTag(headedTokens, 'dag', 'khatian') ? headedTokens : listUnheadedTokens(sections);
+  if (includesTag(headedTokens, 'dag', 'khatian')) return headedTokens;
+  // A schedule whose table OCR could not read is still a schedule.
+  const isUnread = includesTag(headedTokens, 'schedule') && includesTag(headedTokens, 'mouza', 'district');
+  return findUnheadedTokens(sections) ?? (isUnread ? headedTokens : []);
 }

@@ -65,9 +65,12 @@ function splitItems(list, hasLabelAfter) {
 }
 
 /** "১২,১৩" is two numbers, and so is "১২/১৩" under the label "এস.এ/আর.এস". A dot may be either a comma or noise. */
-function splitNumber(number, isPaired) {
+function splitNumber(number, next, isPaired) {
   const texts = number.text.split(isPaired ? '/' : NUMBER_SEPARATOR).filter(Boolean);
-  const isClear = isReadClearly([number]) && !number.text.includes('.');
+  // After Latin digits, OCR reads the danda that ends a sentence as a 1.
+  const mayEndInDanda =
+    number.text.endsWith('1') && !number.tableRow && !hasTag(next, 'sign', 'numberSign', 'conjunction');
+  const isClear = isReadClearly([number]) && !number.text.includes('.') && !mayEndInDanda;
   return texts.map((text) => createField([{ ...number, text }], isClear));
 }
 
@@ -100,7 +103,11 @@ export function labelNumbers(tokens, { nounIndex, startIndex, endIndex }) {
     if (listSurveys(item).length > 0) surveys = listSurveys(item);
     const token = item.find((itemToken) => hasTag(itemToken, 'number'));
     const isPaired = items.length === 1 && surveys.length > 1 && hasSlashedLabel;
-    return splitNumber(token, isPaired).map((field) => ({ token, field, surveys }));
+    return splitNumber(token, tokens[tokens.indexOf(token, startIndex) + 1], isPaired).map((field) => ({
+      token,
+      field,
+      surveys,
+    }));
   });
 
   const isRespective =

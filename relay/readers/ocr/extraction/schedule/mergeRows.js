@@ -83,12 +83,15 @@ function findGrandTotal(rows) {
 export function mergeRows(groupedRows) {
   const rows = [];
   let carriedFacts = [];
-  for (const groupedRow of transferWholePlots(groupedRows)) {
+  const plotRows = transferWholePlots(groupedRows);
+  for (const groupedRow of plotRows) {
     const row = poolRows(rows, groupedRow);
     const previous = hasKind(row, 'allottee') ? undefined : rows.at(-1);
     if (previous && isRepetition(row, rows)) {
       const isRestated = row.transferred?.isTotal || (row.transferred?.isTransferred && !hasKind(row, 'dag'));
       previous.totals.push(...(isRestated ? [row.transferred] : []), ...row.totals);
+      carriedFacts = row.facts.filter((fact) => CARRIED_KINDS.includes(fact.kind));
+    } else if (!hasKind(row, 'dag') && !hasKind(row, 'allottee') && groupedRow !== plotRows.at(-1)) {
       carriedFacts = row.facts.filter((fact) => CARRIED_KINDS.includes(fact.kind));
     } else if (previous && isOtherSurvey(row, previous)) {
       previous.facts.push(...row.facts);

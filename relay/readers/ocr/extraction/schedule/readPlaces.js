@@ -12,7 +12,7 @@ const PLACE_WORD_TAGS = ['direction', 'landClass', 'numberWord', 'honorific', 'm
 const MAX_PLACE_WORD_COUNT = 4;
 
 function isPlaceWord(token) {
-  return isUnknownWord(token) || hasTag(token, ...PLACE_WORD_TAGS);
+  return (isUnknownWord(token) && token.key.length > 1) || hasTag(token, ...PLACE_WORD_TAGS);
 }
 
 function readNameAfter(tokens, startIndex) {

@@ -1,4 +1,4 @@
-import { BREAK, hasTag, includesTag, isContinuation } from './token.js';
+import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from './token.js';
 import { findRunEnd, findRunStart } from './tokenRanges.js';
 
 const AREA_LABEL_TAGS = ['quantity', 'total', 'transferred', 'received', 'land', 'areaUnit'];
@@ -25,8 +25,8 @@ function isDeclaredUnit(tokens, index) {
 
 function findLabelUnit(label, declaredUnit) {
   const unit = label.findLast((token) => hasTag(token, 'areaUnit', 'moneyUnit'));
-  if (unit) return unit;
   const lastWord = label.findLast((token) => hasTag(token, 'word'));
+  if (unit && !isUnknownWord(lastWord)) return unit;
   return hasTag(lastWord, ...AREA_LABEL_TAGS) && !includesTag(label, ...OTHER_LABEL_TAGS) ? declaredUnit : undefined;
 }
 

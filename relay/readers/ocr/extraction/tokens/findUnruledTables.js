@@ -1,10 +1,12 @@
-import { measureSpan, measureWordBreak } from './measureBreaks.js';
-import { BREAK } from './token.js';
+import { measureGap, measureSpan } from './measureBreaks.js';
 import { findRunEnd, splitBefore } from './tokenRanges.js';
+
+/** The padding of two cells is about twice as wide as a space. */
+const MIN_CELL_GAP_CHARACTER_COUNT = 1.7;
 
 /** Returns the runs of words that column gaps separate, each with its start and end along the line. */
 function listSegments({ words }, pageMetrics) {
-  const isAfterGap = (word, index) => measureWordBreak(words[index - 1], word, pageMetrics) === BREAK.column;
+  const isAfterGap = (word, index) => measureGap(words[index - 1], word, pageMetrics) > MIN_CELL_GAP_CHARACTER_COUNT;
   return splitBefore(words, isAfterGap).map((segment) => ({
     words: segment,
     ...measureSpan(segment, pageMetrics.axis),
@@ -25,27 +27,38 @@ function createRow(segments, columns) {
   }));
 }
 
-function isInColumns(block, columns, pageMetrics) {
-  if (block.kind !== 'line') return false;
+/** Returns the line as a row, or null when it crosses the columns or has text under the first one alone. */
+function readRow(block, columns, pageMetrics) {
+  if (block?.kind !== 'line') return null;
   const segments = listSegments(block, pageMetrics);
   const isInOneColumn = (segment) => columns.filter((column) => measureOverlap(segment, column) > 0).length <= 1;
-  return segments.length > 1 && segments.every(isInOneColumn);
+  const row = createRow(segments, columns);
+  return segments.every(isInOneColumn) && row.slice(1).some((cell) => cell.lines.length > 0) ? row : null;
+}
+
+/** A line that fills fewer than half of the columns continues the cells above it. */
+function joinWrappedRows(rows) {
+  const isNewRow = (row) => row.filter((cell) => cell.lines.length > 0).length >= row.length / 2;
+  return splitBefore(rows, isNewRow).map((group) =>
+    group[0].map((cell, index) => ({ ...cell, lines: group.flatMap((row) => row[index].lines) })),
+  );
 }
 
 /** Turns a line for which isHeader(row) is true, and the lines whose words stand under its columns, into a table. */
 export function findUnruledTables(blocks, pageMetrics, isHeader) {
   const result = [];
-  for (let index = 0; index < blocks.length; index += 1) {
+  let index = 0;
+  while (index < blocks.length) {
     const columns = blocks[index].kind === 'line' ? listSegments(blocks[index], pageMetrics) : [];
     const isTableStart = columns.length > 1 && isHeader(createRow(columns, columns));
-    const endIndex = findRunEnd(blocks, index + 1, (block) => isTableStart && isInColumns(block, columns, pageMetrics));
-    if (endIndex === index + 1) {
-      result.push(blocks[index]);
-    } else {
-      const rows = blocks.slice(index, endIndex).map((line) => createRow(listSegments(line, pageMetrics), columns));
-      result.push({ kind: 'table', rows });
-      index = endIndex - 1;
-    }
+    const endIndex = findRunEnd(
+      blocks,
+      index,
+      (block) => isTableStart && readRow(block, columns, pageMetrics) !== null,
+    );
+    const rows = joinWrappedRows(blocks.slice(index, endIndex).map((line) => readRow(line, columns, pageMetrics)));
+    result.push(rows.length > 1 ? { kind: 'table', rows } : blocks[index]);
+    index = rows.length > 1 ? endIndex : index + 1;
   }
   return result;
 }

@@ -109,7 +109,11 @@ function readAmount(tokens, startIndex) {
     endIndex = nextEnd;
   }
   const parts = tokens.slice(startIndex, endIndex).map((token) => ({ ...token, text: token.amountText ?? token.text }));
-  return { token: mergeTokens(parts, [kind]), endIndex };
+  const amount = mergeTokens(parts, [kind]);
+  // A doubtful word before number words may be their misread beginning, such as সাড়ে.
+  const previous = tokens[startIndex - 1];
+  const isCutOff = hasTag(parts[0], 'numberWord') && isUnknownWord(previous) && previous.words[0].isUncertain;
+  return { token: isCutOff ? { ...amount, words: [...previous.words, ...amount.words] } : amount, endIndex };
 }
 
 /** Merges each amount, with its digits, words and units, into one token tagged 'area', 'money' or 'shareAmount'. */

@@ -1,5 +1,10 @@
 import { BREAK } from './token.js';
 
+const AXES = [
+  { position: 'x', size: 'width' },
+  { position: 'y', size: 'height' },
+];
+
 /** A line that had room for the next word within this part of the longest line was ended by the writer. */
 const FULL_LINE_RATIO = 0.88;
 
@@ -23,10 +28,13 @@ function measureExtent(words, axis) {
 
 /** Boxes are fractions of the page as uploaded, so the lines of a sideways photo run along y. */
 export function measurePage(lines) {
-  const [horizontal, vertical] = [
-    { position: 'x', size: 'width' },
-    { position: 'y', size: 'height' },
-  ].map((axis) => ({ axis, fullLength: Math.max(0, ...lines.map((line) => measureExtent(line.words, axis))) }));
+  const [horizontal, vertical] = AXES.map((axis) => {
+    const [longest = 0, secondLongest = longest] = lines
+      .map((line) => measureExtent(line.words, axis))
+      .sort((left, right) => right - left);
+    // A mark in the margin can lengthen one line.
+    return { axis, fullLength: secondLongest };
+  });
   const { axis, fullLength } = horizontal.fullLength >= vertical.fullLength ? horizontal : vertical;
 
   const characterWidths = lines
@@ -42,8 +50,12 @@ export function measureLineBreak(previousLine, line, { axis, fullLength }) {
   return filledLength < fullLength * FULL_LINE_RATIO ? BREAK.paragraph : BREAK.wrap;
 }
 
-export function measureWordBreak(previousWord, word, { axis, characterWidth }) {
+/** Returns the space between two words, in character widths. */
+export function measureGap(previousWord, word, { axis, characterWidth }) {
   const wordsLength = previousWord.boundingBox[axis.size] + word.boundingBox[axis.size];
-  const gap = measureExtent([previousWord, word], axis) - wordsLength;
-  return gap > characterWidth * MIN_COLUMN_GAP_CHARACTER_COUNT ? BREAK.column : BREAK.none;
+  return (measureExtent([previousWord, word], axis) - wordsLength) / characterWidth;
+}
+
+export function measureWordBreak(previousWord, word, pageMetrics) {
+  return measureGap(previousWord, word, pageMetrics) > MIN_COLUMN_GAP_CHARACTER_COUNT ? BREAK.column : BREAK.none;
 }

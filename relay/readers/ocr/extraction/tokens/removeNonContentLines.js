@@ -2,8 +2,9 @@ import { foldSpelling } from '../../../../../src/models/deed/parsing/foldSpellin
 
 const EDGE_LINE_COUNT = 5;
 
-/** OCR turns a signature or an ornament into words that it has no confidence in. */
+/** OCR turns a signature or an ornament into single marks, and short words that it has no confidence in. */
 const MAX_NOISE_CONFIDENCE = 50;
+const MAX_NOISE_LENGTH = 4;
 
 /** Each pattern matches the folded text of a whole line at the top or the foot of a page. */
 const EDGE_LINE_PATTERNS = {
@@ -17,7 +18,10 @@ const EDGE_LINE_PATTERNS = {
 };
 
 function isNoise({ words }) {
-  return words.every((word) => word.isUncertain && word.confidence < MAX_NOISE_CONFIDENCE);
+  return words.every(
+    ({ text, isUncertain, confidence }) =>
+      text.length === 1 || (isUncertain && confidence < MAX_NOISE_CONFIDENCE && text.length <= MAX_NOISE_LENGTH),
+  );
 }
 
 function isHeaderOrFooter({ words }) {

@@ -9,7 +9,7 @@ const SIDE_KEY = createWordKey('পক্ষ');
 const LABEL_ENDING_KEYS = ['নং', 'নম্বর', 'নাম'];
 
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
-const FINITE_VERB_ENDING = /(?:[িইেরখ]লাম|(?:তে|যা|ে)(?:ছি|ছেন|ছে)|[িইরকো](?:বে|বেন|বেক)(?:না)?|[িইর]লেন)$/; // the key of করিলাম
+const FINITE_VERB_ENDING = /(?:[িইেরখ]লাম|(?:তে|যা|ে)(?:ছি|ছেন|ছে)|[িইরক](?:বে|বেন|বেক)(?:না)?|[িইর]লেন)$/; // করিলাম
 
 /** Returns the tags for the part that a word plays in an amount. */
 function listAmountTags(text) {

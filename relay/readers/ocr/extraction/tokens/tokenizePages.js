@@ -8,7 +8,7 @@ import { measureLineBreak, measurePage, measureWordBreak } from './measureBreaks
 import { removeNonContentLines } from './removeNonContentLines.js';
 import { isHeaderRow, listNameCells } from './tableLabels.js';
 import { tagWords } from './tagWords.js';
-import { BREAK } from './token.js';
+import { BREAK, hasTag } from './token.js';
 import { tokenizeWord } from './tokenizeWord.js';
 import { findRunEnd, splitBefore } from './tokenRanges.js';
 
@@ -43,8 +43,14 @@ function isTableStart(row) {
   return isHeaderRow(row) || listNameCells(row).length > 0;
 }
 
+/** No paragraph begins with a unit or with নং, however short the line before it is. */
+function softenBreak(token) {
+  const isFalseBreak = token.breakBefore === BREAK.paragraph && hasTag(token, 'unit', 'numberSign') && !token.tableRow;
+  return isFalseBreak ? { ...token, breakBefore: BREAK.wrap } : token;
+}
+
 function groupValues(tokens) {
-  return groupAmounts(applyLabelUnits(groupDates(groupItemNumbers(tokens))));
+  return groupAmounts(applyLabelUnits(groupDates(groupItemNumbers(tokens.map(softenBreak)))));
 }
 
 function tokenizePage({ pageNumber, blocks: contentBlocks, marginLines }) {
