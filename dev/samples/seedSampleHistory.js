@@ -1,10 +1,13 @@
 import { DEFAULT_UNIT_STANDARDS } from '../../src/models/areaUnits.js';
 import { createDraftAnalysis } from '../../src/models/history/analysisSchema.js';
 import { createHistoryRepository } from '../../src/services/createHistoryRepository.js';
+import { createMemoryStore } from '../standIns/createMemoryStore.js';
+import { createLargeHistory } from './createLargeHistory.js';
 import { SAMPLE_CALCULATIONS } from './sampleCalculations.js';
 import { SAMPLE_PAGE_URIS } from './sampleFiles.js';
 import { seedSampleDeed } from './seedSampleDeed.js';
 
+const LARGE_RECORD_COUNT = 5000;
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const AGE_DAYS_BY_DEED = { complete: 0, uncertain: 6.001, saleAgreement: 20 };
 const CALCULATION_AGES_DAYS = [1, 1.003, 1.001, 6, 20.001];
@@ -43,8 +46,9 @@ function seedUnreadableData({ historyStore, settingsStore }) {
   settingsStore.setString('settings', '{');
 }
 
-/** name is 'sample', or 'unreadable' for the same with one damaged record and damaged settings. */
+/** name is 'sample'; 'unreadable', which adds a damaged record and damaged settings; or 'large', kept in memory. */
 export async function seedSampleHistory(adapters, { name }) {
+  if (name === 'large') adapters.historyStore = createMemoryStore(createLargeHistory(LARGE_RECORD_COUNT));
   await seedRecords(adapters);
   if (name === 'unreadable') seedUnreadableData(adapters);
 }

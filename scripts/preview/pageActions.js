@@ -3,6 +3,10 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+export async function pressButtons(page, ...names) {
+  for (const name of names) await pressButton(page, name);
+}
+
 export function fillField(page, label, text) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
 }

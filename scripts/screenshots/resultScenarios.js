@@ -1,11 +1,16 @@
-import { fillField, pressButton, scrollToText, waitForText } from '../preview/pageActions.js';
+import {
+  checkClaim,
+  correctField,
+  CORRECTION_LABEL,
+  openSource,
+  RS_DAG,
+  SELLER_LABEL,
+} from '../preview/deedActions.js';
+import { fillField, pressButton, pressButtons, scrollToText, waitForText } from '../preview/pageActions.js';
 
 const SAMPLE_ROW = /· আজ/; // সাফ কবলা · ৮.০০০ শতাংশ · আজ
 const LAST_RENDERED_HEADING = /জমির বিবরণ|এটি দলিল মনে হচ্ছে না/; // that of a deed, or of another document
-const RS_DAG = /^আর\.এস দাগ:/; // আর.এস দাগ: ৯৫৬, পাতা ২
 const SOLD_AREA = /^বিক্রি করা জমি:/; // বিক্রি করা জমি: ৮.০০০ শতাংশ, পাতা ২
-const CORRECTION_LABEL = 'ভুল থাকলে ঠিক করে দিন';
-const SELLER_LABEL = 'এখন যিনি বিক্রি করছেন, তাঁর নাম';
 
 /** Returns a scenario that starts on the Result screen of a sample deed. */
 function createScenario(name, sampleName, continueToState, extraQuery = '') {
@@ -15,27 +20,6 @@ function createScenario(name, sampleName, continueToState, extraQuery = '') {
     await continueToState?.(page);
   }
   return { name, query: `deed=${sampleName}&${extraQuery}`, reachState };
-}
-
-async function pressButtons(page, ...names) {
-  for (const name of names) await pressButton(page, name);
-}
-
-async function openSource(page, fieldName) {
-  await pressButton(page, fieldName);
-  await page.getByRole('dialog').locator('img').waitFor();
-}
-
-async function correctField(page, fieldName, text) {
-  await openSource(page, fieldName);
-  await fillField(page, CORRECTION_LABEL, text);
-  await pressButton(page, 'সংরক্ষণ করুন');
-}
-
-async function checkClaim(page, textByLabel, unitName = 'শতাংশ') {
-  await pressButton(page, 'তথ্য মিলিয়ে দেখুন');
-  for (const [label, text] of Object.entries(textByLabel)) await fillField(page, label, text);
-  await pressButtons(page, unitName, 'মিলিয়ে দেখুন');
 }
 
 async function searchGlossary(page, query) {

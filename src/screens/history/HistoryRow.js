@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -38,6 +38,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, isFirstOfDay, isLast
   const styles = useStyles();
   const { decimals } = useSettings();
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const isRetryable = RETRYABLE_STATUSES.includes(entry.overview.status) && entry.overview.pageCount > 0;
 
@@ -58,10 +59,12 @@ export const HistoryRow = memo(function HistoryRow({ entry, isFirstOfDay, isLast
           ref={swipeableRef}
           overshootRight={false}
           renderRightActions={renderDeleteAction}
+          onSwipeableOpenStartDrag={() => setIsSwiping(true)}
           onSwipeableOpen={confirmSwipe}
+          onSwipeableWillClose={() => setIsSwiping(false)}
           childrenContainerStyle={styles.content}
         >
-          <View style={styles.row}>
+          <View style={[styles.row, isSwiping && styles.inert]}>
             <HistoryEntryButton entry={entry} style={styles.entryButton} />
             <IconButton
               icon="trash-can-outline"
@@ -96,6 +99,7 @@ const useStyles = createStylesHook((colors) => ({
   lastFrame: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   content: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  inert: { pointerEvents: 'box-only' },
   entryButton: { flex: 1, paddingLeft: SPACING.lg },
   retryButton: {
     minHeight: MIN_TOUCH_SIZE,

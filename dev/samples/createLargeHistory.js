@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { SAMPLE_CALCULATIONS } from '../../dev/samples/sampleCalculations.js';
-import { SAMPLE_TRANSCRIPTS } from '../../dev/samples/sampleTranscripts.js';
-import { createMemoryStore } from '../../dev/standIns/createMemoryStore.js';
+import { SAMPLE_CALCULATIONS } from './sampleCalculations.js';
+import { SAMPLE_TRANSCRIPTS } from './sampleTranscripts.js';
+import { createMemoryStore } from '../standIns/createMemoryStore.js';
 import { DEFAULT_UNIT_STANDARDS } from '../../src/models/areaUnits.js';
 import { buildDeedSummary } from '../../src/models/deed/buildDeedSummary.js';
 import { createDraftAnalysis } from '../../src/models/history/analysisSchema.js';
@@ -27,7 +26,7 @@ export function createLargeHistory(recordCount) {
   const templates = listRecordTemplates();
   for (let index = 0; index < recordCount; index += 1) {
     const createdAt = new Date(Date.now() - (recordCount - index) * RECORD_INTERVAL_MS).toISOString();
-    saveRecord({ ...templates[index % templates.length], id: randomUUID(), createdAt });
+    saveRecord({ ...templates[index % templates.length], id: crypto.randomUUID(), createdAt });
   }
   // MMKV lists keys in hash order, so sorting by the random id keeps the history from loading presorted.
   const keys = store.listKeys().sort();
