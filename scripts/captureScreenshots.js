@@ -11,14 +11,10 @@ import { RESULT_SCENARIOS } from './screenshots/resultScenarios.js';
 /** A scenario is { name, query, isErrorExpected, reachState(page) }. */
 const SCENARIOS = [...HISTORY_SCENARIOS, ...CAPTURE_SCENARIOS, ...RESULT_SCENARIOS, ...CALCULATOR_SCENARIOS];
 
-const LARGE_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 640 };
 const VARIANTS = {
-  '390-light': { viewport: LARGE_VIEWPORT, colorScheme: 'light' },
-  '390-dark': { viewport: LARGE_VIEWPORT, colorScheme: 'dark' },
-  '320-light': { viewport: SMALL_VIEWPORT, colorScheme: 'light' },
-  '320-dark': { viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
-  '390-large-text': { viewport: LARGE_VIEWPORT, colorScheme: 'light', fontScale: 2 },
+  390: { viewport: { width: 390, height: 844 }, fontScale: 1, colorSchemes: ['light', 'dark'] },
+  320: { viewport: { width: 320, height: 640 }, fontScale: 1, colorSchemes: ['light', 'dark'] },
+  'large-text': { viewport: { width: 390, height: 844 }, fontScale: 2, colorSchemes: ['light'] },
 };
 const ANIMATION_DURATION_MS = 350;
 
@@ -43,22 +39,22 @@ function scaleTexts(fontScale) {
 }
 
 async function captureScenario(openApp, { name, query = '', isErrorExpected, reachState }, variantName) {
-  const { fontScale = 1, ...contextOptions } = VARIANTS[variantName];
+  const { viewport, fontScale, colorSchemes } = VARIANTS[variantName];
   const { page, consoleErrors } = await openApp({
     query: `${query}&fontScale=${fontScale}`,
+    viewport,
     deviceScaleFactor: 2,
-    ...contextOptions,
   });
   const stepErrors = [];
-  try {
-    await reachState(page);
-    await page.mouse.move(0, 0);
-    if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
+  await reachState(page).catch((error) => stepErrors.push(error.message));
+  await page.mouse.move(0, 0);
+  if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
+
+  for (const colorScheme of colorSchemes) {
+    await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-  } catch (error) {
-    stepErrors.push(error.message);
+    await page.screenshot({ path: path.join(options.output, `${variantName}-${colorScheme}`, `${name}.png`) });
   }
-  await page.screenshot({ path: path.join(options.output, variantName, `${name}.png`) });
   await page.close();
   return isErrorExpected ? stepErrors : [...stepErrors, ...consoleErrors];
 }

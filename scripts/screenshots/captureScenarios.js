@@ -1,9 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
 import { MAX_PDF_BYTES, MAX_PDF_PAGE_COUNT, MAX_PHOTO_COUNT } from '../../src/models/uploadLimits.js';
-import { pressButton, waitForText } from '../preview/pageActions.js';
+import { pickPdf, pickPhotos } from '../preview/deedActions.js';
+import { pressButton, pressButtons, waitForText } from '../preview/pageActions.js';
 
-const SAMPLE_DIRECTORY = 'dev/samples/sale-deed';
-const SAMPLE_PDF_PATH = `${SAMPLE_DIRECTORY}/document.pdf`;
 const LOCKED_PDF_PATH = 'test/relay/support/fixtures/user-password.pdf';
 
 const createPdfFile = (bytes) => ({ name: 'deed.pdf', mimeType: 'application/pdf', buffer: Buffer.from(bytes) });
@@ -12,23 +11,6 @@ async function createLongPdfFile() {
   const pdfDocument = await PDFDocument.create();
   for (let index = 0; index <= MAX_PDF_PAGE_COUNT; index += 1) pdfDocument.addPage();
   return createPdfFile(await pdfDocument.save());
-}
-
-async function pressButtons(page, ...names) {
-  for (const name of names) await pressButton(page, name);
-}
-
-async function pickFiles(page, pickerName, files) {
-  await pressButtons(page, 'দলিল বিশ্লেষণ', 'PDF / ছবি বাছুন');
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, pickerName)]);
-  await fileChooser.setFiles(files);
-}
-
-const pickPdf = (page, file = SAMPLE_PDF_PATH) => pickFiles(page, 'PDF ফাইল', file);
-
-function pickPhotos(page, photoCount = 3) {
-  const paths = Array.from({ length: photoCount }, (_, index) => `${SAMPLE_DIRECTORY}/page-${(index % 3) + 1}.jpg`);
-  return pickFiles(page, 'গ্যালারির ছবি', paths);
 }
 
 /** The third photo never finishes decoding, so the import stays in progress. */

@@ -15,7 +15,7 @@ import { useSnackbar } from './SnackbarProvider.js';
 import { Touchable } from './Touchable.js';
 
 /** Describes a history entry and opens its record. children follow the text. */
-export function HistoryEntryButton({ entry, shouldShowDate = false, style, children }) {
+export function HistoryEntryButton({ entry, shouldShowDate = false, isDisabled = false, style, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { historyRepository } = useServices();
@@ -36,7 +36,7 @@ export function HistoryEntryButton({ entry, shouldShowDate = false, style, child
   }
 
   return (
-    <Touchable onPress={openEntry} style={[styles.row, style]}>
+    <Touchable disabled={isDisabled} onPress={openEntry} style={[styles.row, style]}>
       <IconTile {...APPEARANCE_BY_KIND[entry.kind]} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>

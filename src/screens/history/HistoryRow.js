@@ -64,8 +64,8 @@ export const HistoryRow = memo(function HistoryRow({ entry, isFirstOfDay, isLast
           onSwipeableWillClose={() => setIsSwiping(false)}
           childrenContainerStyle={styles.content}
         >
-          <View style={[styles.row, isSwiping && styles.inert]}>
-            <HistoryEntryButton entry={entry} style={styles.entryButton} />
+          <View style={styles.row}>
+            <HistoryEntryButton entry={entry} isDisabled={isSwiping} style={styles.entryButton} />
             <IconButton
               icon="trash-can-outline"
               color="secondaryText"
@@ -99,7 +99,6 @@ const useStyles = createStylesHook((colors) => ({
   lastFrame: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   content: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  inert: { pointerEvents: 'box-only' },
   entryButton: { flex: 1, paddingLeft: SPACING.lg },
   retryButton: {
     minHeight: MIN_TOUCH_SIZE,
