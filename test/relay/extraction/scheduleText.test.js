@@ -180,6 +180,17 @@ test('does not take the last subtotal for the total', () => {
   assert.equal(summarizeDeed({ schedule }).transcript.statedTotalArea, null);
 });
 
+for (const [title, dagText, expected] of [
+  ['confirms a doubted dag by its words', '২৬২? (দুইশত বাষট্টি)', '২৬২'],
+  ['doubts a dag that differs from its words, and keeps its digits', '২৬২ (দুইশত তেষট্টি)', '২৬২?'],
+]) {
+  test(title, () => {
+    const [land] = summarizeDeed({ schedule: `দাগ নং ${dagText}, জমি ৮ শতক।` }).transcript.lands;
+
+    assert.equal(formatField(land.dags[0].number), expected);
+  });
+}
+
 test('confirms a doubted area by the stated total', () => {
   const parts = { schedule: 'মৌজা বকুলতলা, দাগ ৯৫৬, বিক্রীত ৮? শতক।', summary: 'জমির পরিমাণ: ৮ শতক' };
 

@@ -29,8 +29,7 @@ function listReplacements(sentence) {
     const isPair = indexes.length === 2 || includesTag(between, 'replacement', 'corrected');
     if (!isPair || first.tags[0] !== second.tags[0]) return [];
 
-    const isSecondWritten =
-      includesTag(between, 'replacement') && includesTag(sentence.slice(secondIndex, secondIndex + 4), 'written');
+    const isSecondWritten = includesTag(between, 'replacement') && includesTag(sentence.slice(secondIndex), 'written');
     const isReversed =
       isSecondWritten || (includesTag(between, 'erroneous') && !includesTag(between, 'corrected', 'verb'));
     const noun = sentence.slice(0, secondIndex).findLast((token) => hasTag(token, 'dag', 'khatian'));

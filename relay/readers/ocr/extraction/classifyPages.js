@@ -37,23 +37,22 @@ function listTitleLines(tokens) {
 /** Returns 'khatian' or 'other' for a page that is titled as another kind of paper, and otherwise null. */
 function findPaperKind({ tokens, frontMatter }) {
   if (listTitles(frontMatter).length > 0) return null;
-  const titleTokens = listTitleLines(frontMatter).flat();
+  const titleLines = listTitleLines(frontMatter);
   const isDeedText = includesTag(tokens, 'schedule', 'boundary', ...ROLE_TAGS);
-  if (includesTag(titleTokens, 'otherPaper')) return 'other';
+  if (titleLines.some((line) => includesTag(line, 'otherPaper') && !includesTag(line, 'number', 'colon')))
+    return 'other';
   const hasOwnerColumn = includesTag(tokens, 'owner') && includesTag(tokens, 'share');
-  return includesTag(titleTokens, 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
+  return includesTag(titleLines.flat(), 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
 }
 
 /** Returns what identifies the deed that a page opens, or null for any later page. */
 function readOpening(page) {
   const deedNumber = extractDeedNumber({ ...page, sections: [], marginTokens: [] });
-  const hasType =
-    listTitles(page.frontMatter).length > 0 ||
-    includesTag(page.frontMatter, 'nature') ||
-    includesTag(page.tokens, 'formulaEnd');
+  const hasTitle = listTitles(page.frontMatter).length > 0;
+  const hasType = hasTitle || includesTag(page.frontMatter, 'nature') || includesTag(page.tokens, 'formulaEnd');
   const names = findPartyGroups(page).flatMap((group) => group.persons.map((person) => person.name));
-  const evidenceCount = [deedNumber !== null, hasType, names.length > 0].filter(Boolean).length;
-  return evidenceCount >= 2 ? { deedNumber, names, tokens: page.tokens } : null;
+  const isOpening = names.length > 0 ? hasType || deedNumber !== null : hasTitle && deedNumber !== null;
+  return isOpening ? { deedNumber, names, tokens: page.tokens } : null;
 }
 
 /** A page photographed twice, or a title repeated on each sheet, opens the same deed again. */

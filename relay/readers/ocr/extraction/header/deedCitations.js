@@ -1,13 +1,14 @@
-import { hasTag } from '../tokens/token.js';
+import { hasTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listNeighbors, listTagIndexes } from '../tokens/tokenRanges.js';
 
 const MAX_DATE_DISTANCE = 12;
 const MAX_NAME_TOKEN_COUNT = 5;
 
-/** দলিল নং ২৭৭১ */
+/** দলিল নং ২৭৭১, or নং ২৭৭১ দলিল */
 function hasLabelBefore(tokens, index) {
   const signIndex = findRunStart(tokens, index, (token) => hasTag(token, 'sign')) - 1;
-  return hasTag(tokens[signIndex], 'numberSign') && hasTag(tokens[signIndex - 1], 'deed', 'deedType');
+  const noun = isContinuation(tokens[signIndex]) ? tokens[signIndex - 1] : tokens[index + 1];
+  return hasTag(tokens[signIndex], 'numberSign') && hasTag(noun, 'deed', 'deedType');
 }
 
 /** ৬১০৫ নং সাফ কবলা দলিলে */

@@ -13,6 +13,7 @@ import {
 import { listPriorCitations } from './extractPriorDeeds.js';
 
 const PURPOSE_TAGS = ['otherMoney', 'advance', 'valuation', 'price'];
+const PRICED_CATEGORIES = ['sale', 'sale_agreement', 'mortgage'];
 const PRECEDING_TOKEN_COUNT = 10;
 const FOLLOWING_TOKEN_COUNT = 4;
 const CLAUSE_TOKEN_COUNT = 24;
@@ -91,9 +92,16 @@ export function extractPayments(deed, deedCategory) {
     return { consideration: null, advancePayment: null };
 
   const sums = listSums(deed);
-  const isPriceExpected = ['sale', 'sale_agreement', 'mortgage'].includes(deedCategory);
+  const guessedPrice = PRICED_CATEGORIES.includes(deedCategory) ? markUncertain(selectSum(sums, null)) : null;
+  // The prose of a correction or a release recalls the price of an earlier deed.
+  const isPriceExpected = !['correction', 'release'].includes(deedCategory);
   return {
-    consideration: selectSum(sums, 'price') ?? (isPriceExpected ? markUncertain(selectSum(sums, null)) : null),
+    consideration: isPriceExpected
+      ? (selectSum(sums, 'price') ?? guessedPrice)
+      : selectSum(
+          sums.filter((sum) => sum.isLabelled),
+          'price',
+        ),
     advancePayment: deedCategory === 'sale_agreement' ? selectSum(sums, 'advance') : null,
   };
 }

@@ -75,7 +75,7 @@ export function groupParties(tokens) {
     if (isAfterUnmarkedGroup && !isHeading) {
       Object.assign(openGroup, { role, ordinal });
       openGroup = null;
-    } else if (isLeadingMarker(entries[index + 1])) {
+    } else if (isHeading || isLeadingMarker(entries[index + 1])) {
       openGroup = { role, ordinal, persons: [] };
       groups.push(openGroup);
     }

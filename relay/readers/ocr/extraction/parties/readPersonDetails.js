@@ -23,6 +23,13 @@ function isJoint(tokens, labelIndex) {
   );
 }
 
+/** Of "পিতা/স্বামী: স্বামী-", returns "স্বামী-". */
+function selectSpecificLabel(label) {
+  return label.slice(
+    label.findLastIndex((token, index) => hasTag(token, ...RELATION_TAGS) && !hasTag(label[index - 1], 'slash')),
+  );
+}
+
 /** Returns the father or husband who is named first, with the label. isJoint means that earlier persons share them. */
 export function readRelation(tokens) {
   for (const labelIndex of listTagIndexes(tokens, ...RELATION_TAGS)) {
@@ -31,7 +38,11 @@ export function readRelation(tokens) {
     // OCR also reads ঐ as এ.
     if (hasTag(tokens[nameIndex], 'ditto') || joinText(name) === 'এ') return { isDitto: true };
     if (name.length > 0)
-      return { label: tokens.slice(labelIndex, nameIndex), name, isJoint: isJoint(tokens, labelIndex) };
+      return {
+        label: selectSpecificLabel(tokens.slice(labelIndex, nameIndex)),
+        name,
+        isJoint: isJoint(tokens, labelIndex),
+      };
   }
   return null;
 }

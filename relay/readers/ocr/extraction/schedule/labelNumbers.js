@@ -1,11 +1,10 @@
-import { createField, isReadClearly, markUncertain } from '../createField.js';
+import { isReadClearly, markUncertain } from '../createField.js';
 import { hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
 import { findRunStart, listPreceding, splitBefore } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
+import { createNumberFields } from './createNumberFields.js';
 
 const MAX_LABEL_TOKEN_COUNT = 5;
-
-const NUMBER_SEPARATOR = /[,.]/; // the dot of ৬৭.৬৮
 
 function listSurveys(tokens) {
   return tokens.filter((token) => hasTag(token, ...SURVEY_TAGS));
@@ -64,16 +63,6 @@ function splitItems(list, hasLabelAfter) {
   }).filter((item) => includesTag(item, 'number'));
 }
 
-/** "১২,১৩" is two numbers, and so is "১২/১৩" under the label "এস.এ/আর.এস". A dot may be either a comma or noise. */
-function splitNumber(number, next, isPaired) {
-  const texts = number.text.split(isPaired ? '/' : NUMBER_SEPARATOR).filter(Boolean);
-  // After Latin digits, OCR reads the danda that ends a sentence as a 1.
-  const mayEndInDanda =
-    number.text.endsWith('1') && !number.tableRow && !hasTag(next, 'sign', 'numberSign', 'conjunction');
-  const isClear = isReadClearly([number]) && !number.text.includes('.') && !mayEndInDanda;
-  return texts.map((text) => createField([{ ...number, text }], isClear));
-}
-
 /** A word that OCR doubts, where the survey's name would stand, may be that name misread or may hide it. */
 function isSurveyInDoubt(tokens, index) {
   const isInLabel = (token, tokenIndex) =>
@@ -103,7 +92,7 @@ export function labelNumbers(tokens, { nounIndex, startIndex, endIndex }) {
     if (listSurveys(item).length > 0) surveys = listSurveys(item);
     const token = item.find((itemToken) => hasTag(itemToken, 'number'));
     const isPaired = items.length === 1 && surveys.length > 1 && hasSlashedLabel;
-    return splitNumber(token, tokens[tokens.indexOf(token, startIndex) + 1], isPaired).map((field) => ({
+    return createNumberFields(tokens, tokens.indexOf(token, startIndex), isPaired).map((field) => ({
       token,
       field,
       surveys,

@@ -66,6 +66,6 @@ export function listNameCells(row) {
       'nameLabel',
     );
   const hasRowLabel = row.length > 2 && isNameLabel(row[0]) && isLabelCell(row[0]);
-  const cells = hasRowLabel ? row.slice(1) : row.filter(isNameLabel);
+  const cells = hasRowLabel ? row.slice(1).filter(({ tokens }) => tokens.some(isUnknownWord)) : row.filter(isNameLabel);
   return cells.length >= 2 && !cells.some(isLabelCell) ? cells : [];
 }

@@ -1,5 +1,5 @@
 import { normalizeText } from '../../../../../src/models/textNormalization.js';
-import { createWordKey, findExactMatch } from '../vocabulary/matchVocabulary.js';
+import { createWordKey, findExactMatch, isNameKey } from '../vocabulary/matchVocabulary.js';
 import { JOINED_WORD_ENDINGS } from '../vocabulary/wordSpellings.js';
 import { BREAK } from './token.js';
 
@@ -19,12 +19,20 @@ const LETTERS = /(?:(?!ঃ)[\p{L}\p{M}]|\u200c|\u200d)+/u; // নাম in ন�
 const MONEY_SIGN = /\/[-=–—]|৳/u; // the /- of ৫০০/-
 const LEXEME = new RegExp(`(${NUMBER.source})|(${LETTERS.source})|(${MONEY_SIGN.source})|\\S`, 'gu');
 const MIXED_SCRIPTS = /[০-৯][0-9a-z]|[0-9a-z][০-৯]/i; // 8১৯
+const WORD_BEFORE_DANDA = /([\p{L}\p{M}]+)[।৷|!]/u; // ঠিকান।
 const JOINED_WORD = new RegExp(`^(.{2,}?)((?:${JOINED_WORD_ENDINGS.join('|')}).*)$`); // দাগ and নং in দাগনং
 
 function splitJoinedWord(text) {
   const parts = JOINED_WORD.exec(text)?.slice(1);
   const isKnown = (part) => findExactMatch(createWordKey(part)) !== null;
   return parts?.every(isKnown) && !isKnown(text) ? parts : [text];
+}
+
+/** In some fonts OCR reads a final া as a danda. The vocabulary shows where: ঠিকান। is ঠিকানা. */
+function restoreFinalVowel({ text, isUncertain }) {
+  const isKnown = (word) =>
+    findExactMatch(createWordKey(word)) !== null || (isUncertain && isNameKey(createWordKey(word)));
+  return text.replace(WORD_BEFORE_DANDA, (match, word) => (!isKnown(word) && isKnown(`${word}া`) ? `${word}া` : match));
 }
 
 function readLexemes([text, number, letters, moneySign]) {
@@ -38,7 +46,7 @@ function readLexemes([text, number, letters, moneySign]) {
 /** Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. Quotes and specks give none. */
 export function tokenizeWord(recognizedWord, breakBefore) {
   const word = MIXED_SCRIPTS.test(recognizedWord.text) ? { ...recognizedWord, isUncertain: true } : recognizedWord;
-  return [...word.text.matchAll(LEXEME)].flatMap(readLexemes).map(({ text, key, tags }, index) => ({
+  return [...restoreFinalVowel(word).matchAll(LEXEME)].flatMap(readLexemes).map(({ text, key, tags }, index) => ({
     text,
     key,
     tags,

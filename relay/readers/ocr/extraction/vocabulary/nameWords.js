@@ -84,3 +84,5 @@ export const NAME_WORDS = `
 `
   .trim()
   .split(/\s+/);
+
+export const PLACE_NAME_WORDS = 'উত্তর দক্ষিণ পূর্ব পশ্চিম মধ্য ছোট বড় নিজ নয়া নতুন চর চক বিল হাট পাড়া গ্রাম সদর'.split(' ');

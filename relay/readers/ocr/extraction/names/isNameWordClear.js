@@ -1,0 +1,60 @@
+import { distance } from 'fastest-levenshtein';
+import { isReadClearly } from '../createField.js';
+import { hasTag } from '../tokens/token.js';
+import { NAME_WORDS, PLACE_NAME_WORDS } from '../vocabulary/nameWords.js';
+
+const MIN_UNREPEATED_WORD_CONFIDENCE = 75;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const MIN_RARE_WORD_LENGTH = 3;
+const LOOKALIKE_LETTERS = { ভ: 'ত', র: 'ব', ষ: 'য', ঘ: 'য', থ: 'খ', ণ: 'ন', ঢ: 'ট' };
+
+const CONJUNCT = /.(?:্.)+/g; // the ন্দ্র of নগেন্দ্র
+const DIACRITIC = /\p{M}/gu; // the ু of নাজমুল
+const CONSONANT_AFTER_REPH = /র্(.)/; // the র্দ of সর্দার
+
+const COMMON_WORDS = new Set([...NAME_WORDS, ...PLACE_NAME_WORDS]);
+const COMMON_OUTLINES = [...COMMON_WORDS].map((word) => ({ word, outline: getOutline(word) }));
+
+/** Returns what remains of a word without the details that OCR gets wrong. */
+function getOutline(text) {
+  const letters = [...text.replace(CONJUNCT, '#').replace(DIACRITIC, '')];
+  return letters.map((letter) => LOOKALIKE_LETTERS[letter] ?? letter).join('');
+}
+
+function isLikeCommonWord(text) {
+  const textOutline = getOutline(text);
+  return COMMON_OUTLINES.some(({ word, outline }) => outline === textOutline && distance(word, text) === 1);
+}
+
+/** OCR can drop the last letter of a conjunct, so it cannot tell জোয়ার্দার from জোয়ার্দ্দার, or আলহাজ from আলহাজ্ব. */
+function hasLongerSpelling(text) {
+  const spellings = [text.replace(CONSONANT_AFTER_REPH, 'র্$1্$1'), `${text}্ব`];
+  return spellings.some((spelling) => spelling !== text && COMMON_WORDS.has(spelling));
+}
+
+/** An inflected form, such as করিমের for করিম, is not a different reading. */
+function isNearCopy(text, other) {
+  const maxEditCount = text.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  if (other.length <= MIN_RARE_WORD_LENGTH || Math.abs(text.length - other.length) > maxEditCount) return false;
+  return distance(text, other) <= maxEditCount && !other.startsWith(text) && !text.startsWith(other);
+}
+
+export function isCommonNameWord(token) {
+  return COMMON_WORDS.has(token.text) || hasTag(token, 'organization');
+}
+
+/**
+ * OCR does not produce a common name by accident, unless another resembles it. A rare word is in doubt when it
+ * resembles a common name, or when the deed has a near copy of it.
+ */
+export function isNameWordClear(token, deedTokens) {
+  const { text, words } = token;
+  if (hasLongerSpelling(text)) return false;
+  if (isCommonNameWord(token))
+    return isReadClearly([token]) || text.length < MIN_RARE_WORD_LENGTH || !isLikeCommonWord(text);
+  if (!isReadClearly([token]) || text.length < MIN_RARE_WORD_LENGTH || isLikeCommonWord(text)) return false;
+
+  const otherTexts = deedTokens.filter((other) => other.words[0] !== words[0]).map((other) => other.text);
+  if (otherTexts.some((other) => isNearCopy(text, other))) return false;
+  return otherTexts.includes(text) || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE;
+}
