@@ -1,11 +1,12 @@
 import { convertArea } from '../areaUnits.js';
 import { hasAllottees } from '../deed/categoryRules.js';
 import { getAreaTolerance, roundArea, sumAreas } from '../deed/parsing/areaStatements.js';
-import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { getStandardName } from '../deed/parsing/writtenUnits.js';
+import { isLargerArea } from '../deed/totalArea.js';
 import { isScheduleIncomplete } from './checkLocation.js';
-import { getNameReason } from './checkSeller.js';
-import { findSellerShare, WHOLE_SHARE } from './findSellerShare.js';
+import { getNameReason, hasNamedAllottee } from './checkSeller.js';
+import { hasIdentifier, isSameSurvey } from './compareSurveyNumbers.js';
+import { findAllotteeShare, findSellerShare } from './findSellerShare.js';
 
 /** People call 1.65 decimals a katha and 33 decimals a bigha, which is 0.18% less than 720 square feet gives. */
 const SPOKEN_ROUNDING_RATIO = 0.002;
@@ -18,23 +19,26 @@ function selectAllottedRows(rows, sellerNames) {
 }
 
 /** Returns why the rows' areas cannot be compared with anything, or null when they can. */
-function findAreaDoubt({ findings }, areas) {
+function findAreaDoubt({ findings, statedTotalArea }, areas) {
   const hasAreaFinding = findings.some(
     ({ code, fieldPaths }) =>
       AREA_FINDING_CODES.includes(code) &&
       (fieldPaths.includes('statedTotalArea') || areas.some((area) => fieldPaths.includes(area.fieldPath))),
   );
   if (areas.length === 0 || areas.some((area) => area.status === 'absent')) return 'value_missing';
-  if (hasAreaFinding) return 'deed_inconsistent';
+  if (hasAreaFinding || areas.some((area) => isLargerArea(area, statedTotalArea))) return 'deed_inconsistent';
   if (areas.some((area) => area.isUncertain)) return 'value_uncertain';
   return areas.some((area) => area.amountDecimal === null) ? 'unit_unknown' : null;
 }
 
 /** True when a row's area is spread over several dags of one survey, and the claim names only some of them. */
 function hasUnclaimedDag({ dags }, dagNumbers) {
-  const isClaimed = (dag) => dagNumbers.includes(dag.number.identifier);
-  const claimedLabels = dags.filter(isClaimed).map((dag) => createMatchKey(dag.surveyLabel));
-  return dags.some((dag) => !isClaimed(dag) && claimedLabels.includes(createMatchKey(dag.surveyLabel)));
+  const isClaimed = (dag) => dagNumbers.some((identifier) => hasIdentifier(dag, identifier));
+  // A list such as আর.এস ২৬২, ২৬৩ labels only its first number.
+  const mayShareSurvey = (left, right) =>
+    left.surveyLabel === '' || right.surveyLabel === '' || isSameSurvey(left, right);
+  const claimedDags = dags.filter(isClaimed);
+  return dags.some((dag) => !isClaimed(dag) && claimedDags.some((claimedDag) => mayShareSurvey(dag, claimedDag)));
 }
 
 /** Returns claimedDecimal minus limitDecimal, or 0 when rounding explains the difference. */
@@ -64,10 +68,10 @@ function findRowDoubt(location, rows, dagNumbers) {
 
 /** Checks the claimed area against the rows that checkLocation selected, and against the sellers' share of them. */
 export function checkArea(deed, { area, areaUnit, sellerNames, dagNumbers }, location, unitStandards) {
-  const isAllotted = hasAllottees(deed.deedCategory);
+  const isAllotted = hasAllottees(deed.deedCategory) || hasNamedAllottee(deed);
   const rows = isAllotted ? selectAllottedRows(location.rows, sellerNames) : location.rows;
   const areas = rows.map((row) => row.transferredArea);
-  const share = isAllotted ? WHOLE_SHARE : findSellerShare(deed, sellerNames, unitStandards);
+  const share = isAllotted ? findAllotteeShare(rows) : findSellerShare(deed, rows, sellerNames, unitStandards);
   const standardNames = new Set([getStandardName(areaUnit), ...areas.map((rowArea) => rowArea.standardName)]);
   const claimedDecimal = roundArea(convertArea(area, areaUnit, 'decimal', unitStandards));
   const item = {

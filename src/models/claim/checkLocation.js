@@ -1,6 +1,7 @@
+import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { getFieldReason, OUTCOME_BY_REASON_CODE, selectBestReason, selectWorstReason } from './claimReasons.js';
 import { compareMouzaNames } from './compareNames.js';
-import { compareSurveyNumbers } from './compareSurveyNumbers.js';
+import { compareSurveyNumbers, hasIdentifier, isSameSurvey } from './compareSurveyNumbers.js';
 
 /** True when the deed may have schedule rows that were not read. */
 export function isScheduleIncomplete({ findings, hasSchedule, totalArea, statedTotalArea }) {
@@ -71,6 +72,23 @@ function checkCriterion(deed, criterion, candidateRows, earlierGroups) {
   return { reasonCode: isMismatch(excludedReason) ? 'other_row' : excludedReason, rows: candidateRows, groups };
 }
 
+/** Each mouza and each survey numbers its own plots, so one number can stand for unrelated land in two rows. */
+function isNumberReused(rows, listName, identifier) {
+  const [firstUse, ...otherUses] = rows
+    .map((row) => ({
+      mouzaKey: createMatchKey(row.mouza.text),
+      entries: row[listName].filter((entry) => hasIdentifier(entry, identifier)),
+    }))
+    .filter(({ entries }) => entries.length > 0);
+  const isInFirstSurvey = (entry) => firstUse.entries.some((firstEntry) => isSameSurvey(entry, firstEntry));
+  return otherUses.some(({ mouzaKey, entries }) => mouzaKey !== firstUse.mouzaKey || !entries.some(isInFirstSurvey));
+}
+
+function hasReusedNumber(rows, { dagNumbers, khatianNumbers }) {
+  if (dagNumbers.length > 0) return dagNumbers.some((identifier) => isNumberReused(rows, 'dags', identifier));
+  return khatianNumbers.some((identifier) => isNumberReused(rows, 'khatians', identifier));
+}
+
 /**
  * Checks the mouza, the dags and the khatians in turn, each within the rows that the ones before it selected.
  * @returns {{ items: object[], rows: object[], rowGroups: object[][], isRowKnown: boolean }} rows are the schedule
@@ -96,5 +114,6 @@ export function checkLocation(deed, parsedClaim) {
   }
 
   const isOtherLand = items.some(({ reasonCode }) => isMismatch(reasonCode) || reasonCode === 'schedule_incomplete');
-  return { items, rows, rowGroups, isRowKnown: !isRowAmbiguous && !isOtherLand };
+  const isRowKnown = !isRowAmbiguous && !isOtherLand && !hasReusedNumber(rows, parsedClaim);
+  return { items, rows, rowGroups, isRowKnown };
 }

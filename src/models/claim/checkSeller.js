@@ -1,4 +1,5 @@
 import { hasAllottees, isOwnershipRetained } from '../deed/categoryRules.js';
+import { isPresent } from '../deed/describeField.js';
 import { hasUnnamedOthers } from '../deed/findings.js';
 import { getFieldReason, selectBestReason, selectWorstReason } from './claimReasons.js';
 import { comparePersonNames } from './compareNames.js';
@@ -58,6 +59,18 @@ function checkAllottee(deed, sellerName, rows, isRowKnown) {
   return { reasonCode: isAllottedToOthers ? 'allotted_to_other' : 'allottee_unknown', role: 'allottee' };
 }
 
+/** A gift or a sale to several people can also give each of them their own rows. */
+export function hasNamedAllottee({ lands }) {
+  return lands.some((land) => isPresent(land.allottee));
+}
+
+function checkSellerName(deed, sellerName, { rowGroups, isRowKnown }) {
+  const partyResult = checkParty(deed, sellerName);
+  const isAllotted =
+    hasAllottees(deed.deedCategory) || (partyResult.reasonCode === 'seller_is_recipient' && hasNamedAllottee(deed));
+  return isAllotted ? rowGroups.map((rows) => checkAllottee(deed, sellerName, rows, isRowKnown)) : [partyResult];
+}
+
 function listNameFields({ donors, recipients }, rows, role) {
   if (role === 'allottee') return rows.map((row) => row.allottee);
   const partiesByRole = { donor: donors, recipient: recipients, party: [...donors, ...recipients] };
@@ -66,11 +79,7 @@ function listNameFields({ donors, recipients }, rows, role) {
 
 /** Checks that the deed makes each of today's sellers an owner. role says whose names deedValues holds. */
 export function checkSeller(deed, sellerNames, location) {
-  const results = sellerNames.flatMap((sellerName) =>
-    hasAllottees(deed.deedCategory)
-      ? location.rowGroups.map((rows) => checkAllottee(deed, sellerName, rows, location.isRowKnown))
-      : checkParty(deed, sellerName),
-  );
+  const results = sellerNames.flatMap((sellerName) => checkSellerName(deed, sellerName, location));
   const reasonCode = selectWorstReason(results.map((result) => result.reasonCode));
   const { role } = results.find((result) => result.reasonCode === reasonCode);
   return { name: 'sellerName', reasonCode, role, deedValues: listNameFields(deed, location.rows, role) };

@@ -4,13 +4,16 @@ import { foldSpelling, listFoldedWords } from '../deed/parsing/foldSpelling.js';
 
 const MAX_SIMILAR_DISTANCE_RATIO = 0.25;
 
-/** Dropped from the start of a name. Abbreviations are listed without their visarga or dot. */
-const HONORIFIC_PREFIXES = [
-  ...['জনাব', 'জনাবা', 'শ্রী', 'শ্রীমতি', 'শ্রীযুক্ত', 'শ্রীমান', 'মিসেস', 'মিস', 'আলহাজ্ব', 'আলহাজ্জ', 'আলহাজ', 'হাজী'],
-  ...['মো', 'মোং', 'মু', 'মুহা', 'মোহা', 'মোহাং', 'মোহাম্মদ', 'মোহাম্মাদ', 'মুহাম্মদ', 'মুহাম্মাদ', 'মহম্মদ', 'মুহম্মদ'],
+// Honorifics are dropped from the start of a name. Abbreviations are listed without their visarga or dot.
+const MUHAMMAD_SPELLINGS = ['মোহাম্মদ', 'মোহাম্মাদ', 'মুহাম্মদ', 'মুহাম্মাদ', 'মহম্মদ', 'মুহম্মদ'];
+const MALE_HONORIFICS = [...MUHAMMAD_SPELLINGS, 'মো', 'মোং', 'মু', 'মুহা', 'মোহা', 'মোহাং', 'শ্রীমান', 'md', 'mr'];
+const FEMALE_HONORIFICS = [
   ...['মোছা', 'মোসা', 'মোছাম্মৎ', 'মোসাম্মৎ', 'মোছাম্মাৎ', 'মোসাম্মাৎ', 'মুসাম্মৎ', 'মোসাম্মদ'],
-  ...['ডা', 'ড', 'ডাক্তার', 'ডক্টর', 'অধ্যাপক', 'প্রকৌশলী', 'ইঞ্জিনিয়ার', 'অ্যাডভোকেট', 'এডভোকেট', 'মাওলানা', 'মৌলভী'],
-  ...['মৃত', 'মরহুম', 'মরহুমা', 'md', 'mst', 'mr', 'mrs', 'dr'],
+  ...['জনাবা', 'শ্রীমতি', 'মিসেস', 'মিস', 'mst', 'mrs'],
+];
+const OTHER_HONORIFICS = [
+  ...['জনাব', 'শ্রী', 'শ্রীযুক্ত', 'আলহাজ্ব', 'আলহাজ্জ', 'আলহাজ', 'হাজী', 'মাওলানা', 'মৌলভী'],
+  ...['ডা', 'ড', 'ডাক্তার', 'ডক্টর', 'অধ্যাপক', 'প্রকৌশলী', 'ইঞ্জিনিয়ার', 'অ্যাডভোকেট', 'এডভোকেট', 'dr'],
 ];
 const NAME_SUFFIXES = ['সাহেব', 'সাহেবা', 'মহাশয়', 'গং', 'গয়রহ'];
 const MOUZA_LABELS = ['মৌজা', 'মৌজার', 'মৌজে'];
@@ -25,17 +28,27 @@ const LATIN_LETTER = /[a-z]/; // the r of rokeya
 const PARTY_LABEL = /[^\s(]+\s+পক্ষ(?![\u0985-\u09e3])/; // ২য় পক্ষ
 
 const getWordSets = createLazyGetter(() => ({
-  prefixes: new Set(HONORIFIC_PREFIXES.map(foldSpelling)),
+  prefixes: new Set([...MALE_HONORIFICS, ...FEMALE_HONORIFICS, ...OTHER_HONORIFICS].map(foldSpelling)),
+  malePrefixes: new Set(MALE_HONORIFICS.map(foldSpelling)),
+  femalePrefixes: new Set(FEMALE_HONORIFICS.map(foldSpelling)),
   suffixes: new Set(NAME_SUFFIXES.map(foldSpelling)),
   variableParts: new Set(VARIABLE_NAME_PARTS.map(foldSpelling)),
 }));
 
-function listNameWords(name) {
-  const { prefixes, suffixes } = getWordSets();
+/** In মোহাম্মদ আলী, the first word is the given name. */
+function startsWithHonorific(words) {
+  const isGivenName = words.length === 2 && MUHAMMAD_SPELLINGS.includes(words[0]);
+  return words.length > 1 && getWordSets().prefixes.has(words[0]) && !isGivenName;
+}
+
+function parsePersonName(name) {
+  const { malePrefixes, femalePrefixes, suffixes } = getWordSets();
   const words = listFoldedWords(name.replace(PARTY_LABEL, ''));
-  while (words.length > 1 && prefixes.has(words[0])) words.shift();
+  const honorifics = [];
   while (words.length > 1 && suffixes.has(words.at(-1))) words.pop();
-  return words;
+  while (startsWithHonorific(words)) honorifics.push(words.shift());
+  const isFemale = honorifics.some((word) => femalePrefixes.has(word));
+  return { words, isFemale, isMale: !isFemale && honorifics.some((word) => malePrefixes.has(word)) };
 }
 
 function isSimilar(leftWords, rightWords) {
@@ -67,7 +80,10 @@ function compareWords(leftWords, rightWords) {
  * @returns {'same' | 'similar_name' | 'different_script' | 'different'}
  */
 export function comparePersonNames(left, right) {
-  return compareWords(listNameWords(left), listNameWords(right));
+  const [leftName, rightName] = [left, right].map(parsePersonName);
+  const comparison = compareWords(leftName.words, rightName.words);
+  const isManAndWoman = (leftName.isMale && rightName.isFemale) || (leftName.isFemale && rightName.isMale);
+  return comparison === 'same' && isManAndWoman ? 'similar_name' : comparison;
 }
 
 /** As comparePersonNames, but a mouza has no honorific: শ্রী পুর is not পুর. */

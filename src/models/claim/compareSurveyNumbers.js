@@ -1,10 +1,35 @@
+import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { listSurveySeries } from '../deed/parsing/surveySeries.js';
 import { getFieldReason, selectBestReason } from './claimReasons.js';
 
-/** 262/1 is a plot split from 262, and 143/560 is also called 560. Neither is certainly the same plot or another. */
-function compareIdentifiers(left, right) {
+const LEADING_ZEROS = /\b0+(?=\d)/g; // the second 0 of 70/01
+const NUMBER_RANGE = /^\d+-\d+$/; // 262-265
+
+/** 262/1 is a plot split from 262, 143/560 is also called 560, and a hyphen is either a slash or a range. */
+function mayInclude(identifier, otherIdentifier) {
+  const parts = identifier.replaceAll('-', '/').split('/');
+  if (parts.includes(otherIdentifier) || parts.join('/') === otherIdentifier) return true;
+  const [first, last] = parts.map(Number);
+  return NUMBER_RANGE.test(identifier) && first <= Number(otherIdentifier) && Number(otherIdentifier) <= last;
+}
+
+function compareIdentifiers(deedIdentifier, claimedIdentifier) {
+  const [left, right] = [deedIdentifier, claimedIdentifier].map((identifier) => identifier.replace(LEADING_ZEROS, ''));
   if (left === right) return 'same';
-  return left.split('/').includes(right) || right.split('/').includes(left) ? 'similar_number' : 'different';
+  return mayInclude(left, right) || mayInclude(right, left) ? 'similar_number' : 'different';
+}
+
+export function hasIdentifier({ number }, identifier) {
+  return compareIdentifiers(number.identifier, identifier) === 'same';
+}
+
+/** True for two dags or khatians whose labels are equal or name a common series. */
+export function isSameSurvey(left, right) {
+  const rightSeries = listSurveySeries(right.surveyLabel);
+  return (
+    createMatchKey(left.surveyLabel) === createMatchKey(right.surveyLabel) ||
+    listSurveySeries(left.surveyLabel).some((series) => rightSeries.includes(series))
+  );
 }
 
 function compareEntry({ surveyLabel, number }, identifier, survey) {

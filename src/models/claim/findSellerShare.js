@@ -1,17 +1,27 @@
 import { isOwnershipRetained } from '../deed/categoryRules.js';
+import { isPresent } from '../deed/describeField.js';
 import { hasUnnamedOthers } from '../deed/findings.js';
+import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { parseShare } from '../deed/parsing/parseShare.js';
 import { getNameReason } from './checkSeller.js';
+import { splitList } from './parseClaim.js';
 
 /** Three shares written as ০.৩৩ add up to 0.99. */
 const SHARE_SUM_TOLERANCE = 0.011;
 
-export const WHOLE_SHARE = { fraction: 1, reasonCode: null, shareFields: [] };
+const WHOLE_SHARE_TEXTS = ['সম্পূর্ণ', 'সম্পূর্ণ অংশ', 'পূর্ণ অংশ', 'সমুদয়', 'সমুদয় অংশ', 'একক'];
 
-/** An only owner with a share of ১/২ has a co-owner whom the reader missed. */
-function hasPartialShare(owner, unitStandards) {
-  const { fraction, amountDecimal } = parseShare(owner.share.text, unitStandards);
-  return fraction !== null && fraction < 1 && amountDecimal === null;
+const WHOLE_SHARE = { fraction: 1, reasonCode: null, shareFields: [] };
+
+/** True for রোকেয়া বেগম গং, and for two names in one field. */
+function hasSeveralPeople({ text }) {
+  return hasUnnamedOthers(text) || splitList(text).length > 1;
+}
+
+function parseOwnerShare({ share }, unitStandards) {
+  const parsedShare = parseShare(share.text, unitStandards);
+  const isWholeInWords = WHOLE_SHARE_TEXTS.some((text) => createMatchKey(text) === createMatchKey(share.text));
+  return isWholeInWords ? { ...parsedShare, fraction: 1 } : parsedShare;
 }
 
 function isWhole(fractions) {
@@ -20,13 +30,18 @@ function isWhole(fractions) {
 }
 
 /** Returns each owner's fraction under the reading, as fractions or as areas, in which the shares make a whole. */
-function resolveFractions(owners, totalArea, unitStandards) {
-  const shares = owners.map((owner) => parseShare(owner.share.text, unitStandards));
+function resolveFractions(shares, totalArea) {
   const readings = [
     shares.map(({ amountDecimal }) => (amountDecimal && totalArea ? amountDecimal / totalArea.amountDecimal : null)),
-    shares.map(({ fraction, isEqualShare }) => (isEqualShare ? 1 / owners.length : fraction)),
+    shares.map(({ fraction, isEqualShare }) => (isEqualShare ? 1 / shares.length : fraction)),
   ];
   return readings.find(isWhole) ?? null;
+}
+
+/** A share that is exactly one row's area may be that row, and not a part of every row. */
+function hasRowAsShare(lands, shares) {
+  const rowAmounts = lands.map((land) => land.transferredArea.amountDecimal);
+  return shares.some(({ amountDecimal }) => amountDecimal !== null && rowAmounts.includes(amountDecimal));
 }
 
 /** Returns the party of each seller, or null unless each name is certainly that of exactly one party. */
@@ -42,27 +57,34 @@ function selectOwners({ deedCategory, donors, recipients }, sellerNames) {
 }
 
 /**
- * Returns the fraction of the deed's land that the sellers own, or null with the reason that it is unknown.
+ * Returns the fraction of rows that the sellers own, or null with the reason that it is unknown.
  * @returns {{ fraction: number | null, reasonCode: string | null, shareFields: object[] }}
  */
-export function findSellerShare(deed, sellerNames, unitStandards) {
+export function findSellerShare(deed, rows, sellerNames, unitStandards) {
   const owners = selectOwners(deed, sellerNames);
   const sellers = findSellerParties(owners, sellerNames);
   const shareFields = (sellers ?? owners).map((owner) => owner.share);
   const createUnknownShare = (reasonCode) => ({ fraction: null, reasonCode, shareFields });
 
-  if ((sellers ?? owners).some((owner) => hasUnnamedOthers(owner.name.text))) {
-    return createUnknownShare('shares_unknown');
-  }
-  const isEveryOwnerSelling =
-    owners.length === 1 ? !hasPartialShare(owners[0], unitStandards) : sellers?.length === owners.length;
-  if (isEveryOwnerSelling) return WHOLE_SHARE;
+  if ((sellers ?? owners).some((owner) => hasSeveralPeople(owner.name))) return createUnknownShare('shares_unknown');
 
-  const fractions = resolveFractions(owners, deed.totalArea, unitStandards);
+  const shares = owners.map((owner) => parseOwnerShare(owner, unitStandards));
+  const fractions = resolveFractions(shares, deed.totalArea);
+  const isEveryOwnerSelling = owners.length === 1 || sellers?.length === owners.length;
+  // Stated shares that make no whole may leave a part to a co-owner whom the reader missed.
+  if (isEveryOwnerSelling && (fractions !== null || !shareFields.some(isPresent))) return WHOLE_SHARE;
+
   if (fractions === null) return createUnknownShare('shares_unknown');
+  if (rows.length < deed.lands.length && hasRowAsShare(deed.lands, shares)) return createUnknownShare('shares_unknown');
   if (sellers === null) return createUnknownShare('seller_unknown');
   if (shareFields.some((share) => share.isUncertain)) return createUnknownShare('value_uncertain');
 
   const fraction = sellers.reduce((sum, seller) => sum + fractions[owners.indexOf(seller)], 0);
   return { fraction, reasonCode: null, shareFields };
+}
+
+/** As findSellerShare, for rows that are allotted to the sellers. */
+export function findAllotteeShare(rows) {
+  const hasCoOwners = rows.some((row) => hasSeveralPeople(row.allottee));
+  return hasCoOwners ? { fraction: null, reasonCode: 'shares_unknown', shareFields: [] } : WHOLE_SHARE;
 }

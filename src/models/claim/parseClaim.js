@@ -6,7 +6,7 @@ const CLAIM_TEXT_NAMES = ['sellerName', 'mouza', 'dagNumber', 'khatianNumber', '
 
 const LIST_SEPARATOR = /[,;]|\s(?:ও|এবং)\s/; // the comma and the ও of "২৬২, ২৬৩ ও ২৭০"
 
-function splitList(text) {
+export function splitList(text) {
   return text
     .split(LIST_SEPARATOR)
     .map((item) => item.trim())

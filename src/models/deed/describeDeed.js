@@ -1,8 +1,15 @@
 import { describeField, hasText, isAwaitingReview } from './describeField.js';
 import { listFields, mapFields } from './fieldPaths.js';
 import { listFindings } from './findings.js';
-import { getDeedCategory } from './parsing/deedCategories.js';
+import { getDeedCategory, isSaleWithUnknownQualifier } from './parsing/deedCategories.js';
 import { calculateTotalArea } from './totalArea.js';
+
+/** Once the user confirms মেয়াদী কবলা, its first word is no misreading, and the deed is not known to be a sale. */
+function findDeedCategory(deedType) {
+  if (!hasText(deedType)) return null;
+  const isQualifiedSale = deedType.status === 'user_confirmed' && isSaleWithUnknownQualifier(deedType.text);
+  return isQualifiedSale ? 'other' : getDeedCategory(deedType.text);
+}
 
 /**
  * Parses a transcript once, for the summary, the screens and the claim check. The result has the transcript's shape,
@@ -14,7 +21,7 @@ import { calculateTotalArea } from './totalArea.js';
  */
 export function describeDeed(transcript, unitStandards) {
   const fields = mapFields(transcript, (field, fieldPath) => describeField(field, fieldPath, unitStandards));
-  const deedCategory = hasText(fields.deedType) ? getDeedCategory(fields.deedType.text) : null;
+  const deedCategory = findDeedCategory(fields.deedType);
   const deed = { ...fields, deedCategory, totalArea: calculateTotalArea({ ...fields, deedCategory }) };
   return {
     ...deed,

@@ -1,11 +1,11 @@
 import { MAX_PHOTO_COUNT } from '../uploadLimits.js';
 import { isOwnershipRetained } from './categoryRules.js';
 import { hasText, isAwaitingReview } from './describeField.js';
-import { isSameArea } from './parsing/areaStatements.js';
 import { createMatchKey, listFoldedWords } from './parsing/foldSpelling.js';
+import { isLargerArea } from './totalArea.js';
 
 const GOVERNMENT_KHATIAN_NUMBER = '1';
-const UNNAMED_OTHERS_WORDS = ['গং', 'গয়রহ'];
+const UNNAMED_OTHERS_WORDS = ['গং', 'গয়রহ', 'দিং', 'দিগর', 'অন্যান্য'];
 
 /** True for a name that ends in গং, "and others". */
 export function hasUnnamedOthers(name) {
@@ -36,13 +36,9 @@ function findTotalMismatch({ lands, statedTotalArea, totalArea }) {
   return [{ fields, rowsDecimal: totalArea.amountDecimal, statedDecimal: statedTotalArea.amountDecimal }];
 }
 
-function isDagExceeded({ transferredArea, dagArea }) {
-  if (transferredArea.amountDecimal === null || dagArea.amountDecimal === null) return false;
-  return transferredArea.amountDecimal > dagArea.amountDecimal && !isSameArea(transferredArea, dagArea);
-}
-
 function findExceededDags({ lands }) {
-  return lands.filter(isDagExceeded).map(({ transferredArea, dagArea, dags }) => ({
+  const exceedingRows = lands.filter(({ transferredArea, dagArea }) => isLargerArea(transferredArea, dagArea));
+  return exceedingRows.map(({ transferredArea, dagArea, dags }) => ({
     fields: [transferredArea, dagArea],
     transferredDecimal: transferredArea.amountDecimal,
     dagDecimal: dagArea.amountDecimal,

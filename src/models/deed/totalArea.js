@@ -1,5 +1,11 @@
 import { hasAllottees } from './categoryRules.js';
-import { getAreaTolerance, sumAreas } from './parsing/areaStatements.js';
+import { getAreaTolerance, isSameArea, sumAreas } from './parsing/areaStatements.js';
+
+/** True when both described areas have a value, and the first exceeds the second by more than rounding. */
+export function isLargerArea(area, limitArea) {
+  if (area.amountDecimal === null || limitArea.amountDecimal === null) return false;
+  return area.amountDecimal > limitArea.amountDecimal && !isSameArea(area, limitArea);
+}
 
 function isStatedTotalDifferent(rowAreas, rowsDecimal, statedTotalArea) {
   if (statedTotalArea.amountDecimal === null) return false;

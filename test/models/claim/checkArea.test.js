@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   createField,
+  createIllegibleField,
   createLand,
   createParty,
   createSurveyNumber,
@@ -58,6 +59,8 @@ test.each([
   ['deed_inconsistent', { transferredArea: createField('২৪ (আটাশ) শতাংশ', 'user_confirmed') }],
   ['deed_inconsistent', { dagArea: '৪ শতাংশ' }],
   ['dag_area_unknown', { dags: [createSurveyNumber('আর.এস', '২৬২'), createSurveyNumber('আর.এস', '২৬৩')] }],
+  ['dag_area_unknown', { dags: [createSurveyNumber('আর.এস', '২৬২'), createSurveyNumber('', '২৬৩')] }],
+  ['dag_area_unknown', { dags: [createSurveyNumber('এস.এ ও আর.এস', '২৬২'), createSurveyNumber('R.S', '২৬৩')] }],
 ])('cannot tell 5 decimals of dag 262 with the reason %s', (reasonCode, landOverrides) => {
   const item = checkArea({ area: '৫', dagNumber: '২৬২' }, { lands: [createLand(landOverrides)] });
 
@@ -147,6 +150,12 @@ describe('two co-owners of 6.5 decimals', () => {
     expect(checkShare({ area: '৭' }, null, null).reasonCode).toBe('area_exceeds_deed');
   });
 
+  test('both together cannot offer the whole when their shares leave a third to someone else', () => {
+    const claim = { sellerName: 'রোকেয়া বেগম, জামাল হোসেন', area: '৬.৫' };
+
+    expect(checkShare(claim, '১/৩', '১/৩').reasonCode).toBe('shares_unknown');
+  });
+
   test('both together can offer the whole without shares', () => {
     expect(checkShare({ sellerName: 'রোকেয়া বেগম, জামাল হোসেন', area: '৬.৫' }, null, null).reasonCode).toBe(
       'area_equal',
@@ -156,9 +165,68 @@ describe('two co-owners of 6.5 decimals', () => {
 
 test.each([
   ['a name ends in গং', createParty('রোকেয়া বেগম গং')],
+  ['a name ends in দিং', createParty('রোকেয়া বেগম দিং')],
+  ['one name field holds two people', createParty('রোকেয়া বেগম ও জামাল হোসেন')],
   ['the only recipient read has half', createParty('রোকেয়া বেগম', { share: '১/২ অংশ' })],
+  ['the only share is half and its area', createParty('রোকেয়া বেগম', { share: '১/২ অংশ (৩.২৫ শতাংশ)' })],
+  ['the only share is a smaller area', createParty('রোকেয়া বেগম', { share: '৩ শতাংশ' })],
+  ['the only share is 50 percent', createParty('রোকেয়া বেগম', { share: '৫০ শতাংশ' })],
+  ['the only share is in signs', createParty('রোকেয়া বেগম', { share: '৷৷' })],
+  ['the only share is illegible', createParty('রোকেয়া বেগম', { share: createIllegibleField() })],
 ])('assumes other co-owners when %s', (_, recipient) => {
   expect(checkArea({ sellerName: 'রোকেয়া বেগম', area: '৬.৫' }, { recipients: [recipient] }).reasonCode).toBe(
     'shares_unknown',
+  );
+});
+
+test.each(['ষোল আনা', '১০০%', '৬.৫ শতাংশ', 'সম্পূর্ণ অংশ'])(
+  'an only recipient with a share of %s owns it all',
+  (share) => {
+    const recipients = [createParty('রোকেয়া বেগম', { share })];
+
+    expect(checkArea({ sellerName: 'রোকেয়া বেগম', area: '৬.৫' }, { recipients }).reasonCode).toBe('area_equal');
+  },
+);
+
+test('an allottee whose name ends in গং does not own the whole row', () => {
+  const deed = { deedType: 'বণ্টননামা', lands: [createLand({ allottee: 'রোকেয়া বেগম গং' })] };
+
+  expect(checkArea({ sellerName: 'রোকেয়া বেগম', area: '৬.৫' }, deed).reasonCode).toBe('shares_unknown');
+});
+
+test("cannot tell whose a dag is when each recipient's share is the area of one row", () => {
+  const deed = {
+    recipients: [createParty('রোকেয়া বেগম', { share: '৬.৫ শতাংশ' }), createParty('জামাল হোসেন', { share: '১০ শতাংশ' })],
+    lands: [createLand(), createLand(SECOND_ROW)],
+  };
+
+  expect(checkArea({ sellerName: 'রোকেয়া বেগম', dagNumber: '৩০০', area: '৩' }, deed).reasonCode).toBe('shares_unknown');
+});
+
+describe('one number in rows of 6.5 and 10 decimals', () => {
+  test.each([
+    ['a dag of two surveys', { dagNumber: '২৬২' }, { dags: [createSurveyNumber('এস.এ', '২৬২')] }],
+    ['a dag of two mouzas', { dagNumber: '২৬২' }, { mouza: 'বকুলটেক' }],
+    ['a khatian of two mouzas', { khatianNumber: '৪৬৫' }, { mouza: 'বকুলটেক' }],
+  ])('does not add the rows of %s', (_, claim, secondRow) => {
+    const lands = [createLand(), createLand({ transferredArea: '১০ শতাংশ', ...secondRow })];
+
+    expect(checkArea({ ...claim, area: '১৬.৫' }, { lands }).reasonCode).toBe('row_unknown');
+  });
+
+  test('adds the rows of one dag that lies in two khatians', () => {
+    const secondRow = createLand({ transferredArea: '১০ শতাংশ', khatians: [createSurveyNumber('আর.এস', '৭০')] });
+
+    expect(checkArea({ dagNumber: '২৬২', area: '১৬.৫' }, { lands: [createLand(), secondRow] }).reasonCode).toBe(
+      'area_equal',
+    );
+  });
+});
+
+test('cannot tell against a row that exceeds the stated total while another row is illegible', () => {
+  const lands = [createLand(), createLand({ ...SECOND_ROW, transferredArea: createIllegibleField() })];
+
+  expect(checkArea({ dagNumber: '২৬২', area: '৬' }, { lands, statedTotalArea: '৪ শতাংশ' }).reasonCode).toBe(
+    'deed_inconsistent',
   );
 });

@@ -60,6 +60,18 @@ describe('dag', () => {
   });
 
   test.each([
+    ['৭০/১', '৭০/০১', 'same'],
+    ['৭০/১', '৭০-১', 'similar_number'],
+    ['২৬৩', '২৬২-২৬৫', 'similar_number'],
+    ['২৬৬', '২৬২-২৬৫', 'not_in_deed'],
+    ['৭০/১', '৭০/২', 'not_in_deed'],
+  ])('%s against %s gives %s', (dagNumber, deedNumber, reasonCode) => {
+    const lands = [createLand({ dags: [createSurveyNumber('আর.এস', deedNumber)] })];
+
+    expect(checkClaimItem('dagNumber', { dagNumber }, { lands }).reasonCode).toBe(reasonCode);
+  });
+
+  test.each([
     ['pages are missing', { statedSheetCount: '৯' }],
     ['the rows fall short of the stated total', { statedTotalArea: '২০ শতাংশ' }],
   ])('cannot rule a dag out when %s', (_, overrides) => {

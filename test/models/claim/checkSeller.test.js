@@ -21,6 +21,10 @@ describe("the seller's name against the recipient's", () => {
     ['রোকেয়া খাতুন', 'রোকেয়া বেগম', 'cannot_tell', 'similar_name'],
     ['রফিকুল ইসলাম', 'শফিকুল ইসলাম', 'cannot_tell', 'similar_name'],
     ['আব্দুস সাত্তার', 'আঃ ছাত্তার', 'cannot_tell', 'similar_name'],
+    ['মোঃ শাহীন আক্তার', 'মোছাঃ শাহীন আক্তার', 'cannot_tell', 'similar_name'],
+    ['মিসেস আনোয়ার হোসেন', 'মোঃ আনোয়ার হোসেন', 'cannot_tell', 'similar_name'],
+    ['হাজী আলী', 'মোহাম্মদ আলী', 'cannot_tell', 'similar_name'],
+    ['জব্বার মোল্লা', 'মৃত জব্বার মোল্লা', 'cannot_tell', 'similar_name'],
     ['Rokeya Begum', 'রোকেয়া বেগম', 'cannot_tell', 'different_script'],
     ['জামাল হোসেন', 'রোকেয়া বেগম গং', 'cannot_tell', 'unnamed_parties'],
     ['সালমা বেগম', 'রোকেয়া বেগম', 'does_not_match', 'not_in_deed'],
@@ -83,6 +87,12 @@ describe('the kind of deed', () => {
     );
   });
 
+  test.each(['মেয়াদী কবলা', 'সাফ কবলা (ফেরতের শর্তে)'])('confirming the title %s does not make it a sale', (title) => {
+    expect(checkSeller('রোকেয়া বেগম', { deedType: createField(title, 'user_confirmed') }).reasonCode).toBe(
+      'deed_type_unknown',
+    );
+  });
+
   test.each(['বায়নানামা', 'বন্ধকী দলিল', 'আমমোক্তারনামা'])('the donor of %s is not a match', (deedType) => {
     expect(checkSeller('হাশেম আলী', { deedType })).toMatchObject({
       outcome: 'cannot_tell',
@@ -111,5 +121,24 @@ describe('a partition', () => {
     const item = checkClaimItem('sellerName', { sellerName, dagNumber }, { deedType: 'বণ্টননামা', lands });
 
     expect(item).toMatchObject({ outcome, reasonCode });
+  });
+});
+
+describe('a heba that gives each recipient a row', () => {
+  const deed = {
+    deedType: 'হেবা',
+    recipients: [createParty('রোকেয়া বেগম'), createParty('জামাল হোসেন')],
+    lands: [
+      createLand({ allottee: 'রোকেয়া বেগম' }),
+      createLand({ allottee: 'জামাল হোসেন', dags: [createSurveyNumber('আর.এস', '৩০০')] }),
+    ],
+  };
+
+  test.each([
+    ['রোকেয়া বেগম', 'seller_is_allottee'],
+    ['জামাল হোসেন', 'allotted_to_other'],
+    ['হাশেম আলী', 'seller_is_donor'],
+  ])('%s offering the first row gives %s', (sellerName, reasonCode) => {
+    expect(checkClaimItem('sellerName', { sellerName, dagNumber: '২৬২' }, deed).reasonCode).toBe(reasonCode);
   });
 });
