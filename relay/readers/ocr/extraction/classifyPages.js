@@ -5,7 +5,7 @@ import { parseDeed } from './parseDeed.js';
 import { findPartyGroups } from './parties/findPartyGroups.js';
 import { BREAK, hasTag, includesTag } from './tokens/token.js';
 import { splitBefore } from './tokens/tokenRanges.js';
-import { PROSE_TAGS, ROLE_TAGS } from './vocabulary/tagGroups.js';
+import { PROSE_TAGS } from './vocabulary/tagGroups.js';
 
 const TITLE_LINE_COUNT = 7;
 const MAX_TITLE_TOKEN_COUNT = 12;
@@ -38,11 +38,11 @@ function listTitleLines(tokens) {
 function findPaperKind({ tokens, frontMatter }) {
   if (listTitles(frontMatter).length > 0) return null;
   const titleLines = listTitleLines(frontMatter);
-  const isDeedText = includesTag(tokens, 'schedule', 'boundary', ...ROLE_TAGS);
+  const isDeedText = includesTag(tokens, 'schedule', 'boundary', 'donor', 'firstParty', 'firstPerson');
   if (titleLines.some((line) => includesTag(line, 'otherPaper') && !includesTag(line, 'number', 'colon')))
     return 'other';
   const hasOwnerColumn = includesTag(tokens, 'owner') && includesTag(tokens, 'share');
-  return includesTag(titleLines.flat(), 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
+  return includesTag(frontMatter, 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
 }
 
 /** Returns what identifies the deed that a page opens, or null for any later page. */

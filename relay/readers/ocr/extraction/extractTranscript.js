@@ -4,6 +4,7 @@ import { findGlossaryEntries } from '../../../../src/models/glossary/findGlossar
 import { applyCorrections } from './applyCorrections.js';
 import { classifyPages } from './classifyPages.js';
 import { extractClauses } from './clauses/extractClauses.js';
+import { isReadClearly } from './createField.js';
 import { extractDeedDate } from './header/extractDeedDate.js';
 import { extractDeedNumber } from './header/extractDeedNumber.js';
 import { extractDeedType } from './header/extractDeedType.js';
@@ -45,8 +46,10 @@ function extractDeed(deed, pageCount) {
 /** Turns the RecognizedPage of each uploaded page into a DeedTranscript. */
 export function extractTranscript(recognizedPages) {
   const pageCount = recognizedPages.length;
-  const legiblePages = recognizedPages.filter((page) => page.isLegible);
-  const { documentKind, deed } = classifyPages(tokenizePages(legiblePages));
+  const legiblePages = tokenizePages(recognizedPages.filter((page) => page.isLegible)).filter(({ tokens }) =>
+    tokens.some((token) => token.key !== '' && isReadClearly([token])),
+  );
+  const { documentKind, deed } = classifyPages(legiblePages);
   if (documentKind === 'deed') return extractDeed(deed, pageCount);
 
   // The pages that could not be read may be a handwritten deed with printed papers behind it.

@@ -1,14 +1,26 @@
-import { hasTag, isContinuation } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listNeighbors, listTagIndexes } from '../tokens/tokenRanges.js';
 
 const MAX_DATE_DISTANCE = 12;
 const MAX_NAME_TOKEN_COUNT = 5;
 
-/** দলিল নং ২৭৭১, or নং ২৭৭১ দলিল */
+/** দলিল নং ২৭৭১, দলিল ২৭৭১, দলিল নং ও সন: ২৭৭১, or নং ২৭৭১ দলিল. The ২০২৩ of "দলিল নং ..../২০২৩" is only the year. */
 function hasLabelBefore(tokens, index) {
-  const signIndex = findRunStart(tokens, index, (token) => hasTag(token, 'sign')) - 1;
-  const noun = isContinuation(tokens[signIndex]) ? tokens[signIndex - 1] : tokens[index + 1];
-  return hasTag(tokens[signIndex], 'numberSign') && hasTag(noun, 'deed', 'deedType');
+  const isInLabel = (token) => hasTag(token, 'colon', 'dot', 'numberSign', 'count', 'conjunction', 'dateWord');
+  const nounIndex = findRunStart(tokens, index, isInLabel) - 1;
+  const [noun, sign] = [tokens[nounIndex], tokens[nounIndex + 1]];
+  const label = tokens.slice(nounIndex + 1, index);
+  const isYear = includesTag(label, 'dateWord') && !includesTag(label, 'conjunction');
+  if (isYear || tokens[index].breakBefore === BREAK.paragraph) return false;
+  if (!hasTag(sign, 'numberSign', 'count'))
+    return hasTag(noun, 'deed') && noun.caseEnding === '' && isEndOfValue(tokens[index + 1]);
+  return hasTag(noun, 'word')
+    ? hasTag(noun, 'deed', 'deedType', 'registry') && !hasTag(tokens[nounIndex - 1], 'personalDetail')
+    : hasTag(tokens[index + 1], 'deed') && isEndOfValue(tokens[index + 2]);
+}
+
+function isEndOfValue(token) {
+  return !isContinuation(token) || hasTag(token, 'comma', 'fullStop');
 }
 
 /** ৬১০৫ নং সাফ কবলা দলিলে */

@@ -28,7 +28,12 @@ function classifyLabel(tokens, index) {
 function isInExecutionSentence(tokens, index) {
   const sentence = listNeighbors(tokens, index, SENTENCE_TOKEN_COUNT);
   const isToday = includesTag(listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT + 2), 'today');
-  return isToday || (includesTag(sentence, 'execution', 'signature') && includesTag(sentence, 'thisDeed'));
+  return (
+    isToday ||
+    (includesTag(sentence, 'execution', 'signature') &&
+      includesTag(sentence, 'thisDeed', 'firstPerson') &&
+      !includesTag(sentence, 'past'))
+  );
 }
 
 /** Where the deed gives one day in both calendars, returns the Gregorian date. */

@@ -1,13 +1,19 @@
 import { createField, createIllegibleField, isReadClearly } from '../createField.js';
 import { BREAK, hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, listNeighbors, listPreceding, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import { findRunEnd, listNeighbors, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { listDeedNumberIndexes } from './deedCitations.js';
 
 const CITING_SECTION_KINDS = ['history', 'citedDeed', 'attorney', 'attachments'];
 const MAX_REGISTER_DISTANCE = 16;
 
 function isCited(tokens, index) {
-  return includesTag(listNeighbors(tokens, index, MAX_REGISTER_DISTANCE), 'past', 'firstPerson', 'erroneous');
+  return includesTag(
+    listNeighbors(tokens, index, MAX_REGISTER_DISTANCE),
+    'past',
+    'history',
+    'firstPerson',
+    'erroneous',
+  );
 }
 
 /** The office's endorsement gives the number with the book and volume, anywhere on the deed. */
@@ -23,15 +29,16 @@ function listEndorsedNumbers(tokens) {
   return [...banglaNumbers, ...englishNumbers].map((index) => tokens[index]).filter((token) => hasTag(token, 'number'));
 }
 
-/** Returns the label and the unreadable marks after it, where the office has filled in the number by hand. */
-function findHandwrittenNumber(tokens) {
-  for (const index of listTagIndexes(tokens, 'numberSign')) {
-    if (!hasTag(listPreceding(tokens, index, 1)[0], 'deed')) continue;
-    const isMark = (token) =>
-      token.breakBefore !== BREAK.paragraph && (hasTag(token, 'sign', 'number', 'itemNumber') || isUnknownWord(token));
-    const marks = tokens.slice(index + 1, findRunEnd(tokens, index + 1, isMark));
-    if (marks.some((mark) => !hasTag(mark, 'dot', 'colon') && mark.words[0].isUncertain))
-      return [tokens[index - 1], tokens[index], ...marks];
+/** Where OCR doubts what follows "দলিল নং", the number is there but was filled in by hand or is partly misread. */
+function readDoubtfulNumber(tokens) {
+  const isMark = (token) =>
+    token.breakBefore !== BREAK.paragraph && (hasTag(token, 'sign', 'number', 'itemNumber') || isUnknownWord(token));
+  for (const index of listTagIndexes(tokens, 'deed')) {
+    if (!tokens[index + 1]?.key.startsWith('ন') || isCited(tokens, index)) continue;
+    const marks = tokens.slice(index + 2, findRunEnd(tokens, index + 2, isMark));
+    if (marks.every((mark) => hasTag(mark, 'dot', 'colon') || !mark.words[0].isUncertain)) continue;
+    const isNumberRead = hasTag(marks.at(-1), 'number') && isReadClearly(marks.slice(-1));
+    return isNumberRead ? createField(marks.slice(-1), false) : createIllegibleField([tokens[index], ...marks]);
   }
   return null;
 }
@@ -50,10 +57,8 @@ export function listOwnDeedNumbers({ sections, frontMatter, marginTokens }) {
 
 export function extractDeedNumber(deed) {
   const numbers = listOwnDeedNumbers(deed);
-  if (numbers.length === 0) {
-    const handwrittenNumber = findHandwrittenNumber(deed.frontMatter);
-    return handwrittenNumber && createIllegibleField(handwrittenNumber);
-  }
+  if (numbers.length === 0) return readDoubtfulNumber(deed.frontMatter);
+
   const clearNumbers = numbers.filter((number) => isReadClearly([number]));
   const selected = clearNumbers[0] ?? numbers[0];
   const isRepeated = numbers.some((number) => number !== selected && number.key === selected.key);

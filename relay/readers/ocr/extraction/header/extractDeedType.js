@@ -14,6 +14,7 @@ const NON_TITLE_TAGS = [
   'description',
   'schedule',
   'nature',
+  'classLabel',
 ];
 
 function trimToWords(tokens) {
@@ -46,7 +47,7 @@ export function listTitles(tokens) {
 
 /** দলিলের প্রকৃতি: সাফ কবলা */
 function listLabelledTypes(tokens) {
-  return listTagIndexes(tokens, 'nature').map((labelIndex) => {
+  return listTagIndexes(tokens, 'nature', 'classLabel').map((labelIndex) => {
     const startIndex = skipTags(tokens, labelIndex + 1, 'sign');
     const isInValue = (token, index) =>
       (index === startIndex || isContinuation(token)) &&

@@ -1,10 +1,18 @@
 import { parseSheetCount } from '../../../../../src/models/deed/parsing/parseSheetCount.js';
 import { createField } from '../createField.js';
 import { hasTag, includesTag, isContinuation, joinText } from '../tokens/token.js';
-import { findRunEnd, findRunStart, listNeighbors, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import {
+  findRunEnd,
+  findRunStart,
+  listNeighbors,
+  listPreceding,
+  listTagIndexes,
+  skipTags,
+} from '../tokens/tokenRanges.js';
 
 const COUNT_TAGS = ['number', 'numberWord', 'openBracket', 'closeBracket', 'counter'];
 const CONTEXT_TOKEN_COUNT = 8;
+const MAX_COUNT_TOKEN_COUNT = 5;
 const MAX_SHEET_COUNT = 99;
 
 /** ৩ (তিন) ফর্দে লিখিত */
@@ -27,15 +35,22 @@ function isPlausibleCount(tokens) {
   return count > 0 && count <= MAX_SHEET_COUNT;
 }
 
-/** Returns the number of sheets that the deed says it has. The pages of the office's volume are not its sheets. */
+/** A page of the office's volume or of an attachment is not one of the deed's sheets. */
+function isAboutThisDeed(tokens, sheetIndex) {
+  const context = listNeighbors(tokens, sheetIndex, CONTEXT_TOKEN_COUNT);
+  if (includesTag(context, 'total', 'thisDeed')) return !includesTag(listPreceding(tokens, sheetIndex, 2), 'connector');
+  return !includesTag(context, 'register', 'attachment', 'replacement', 'textLocation');
+}
+
+/** Returns the number of sheets that the deed says it has, preferring a count that it calls the total. */
 export function extractSheetCount({ tokens }) {
-  const counts = listTagIndexes(tokens, 'sheet')
-    .filter((index) => {
-      const context = listNeighbors(tokens, index, CONTEXT_TOKEN_COUNT);
-      return includesTag(context, 'total', 'thisDeed')
-        ? !includesTag(context, 'connector')
-        : !includesTag(context, 'register', 'attachment', 'replacement');
-    })
-    .flatMap((index) => [readCountAfter(tokens, index), readCountBefore(tokens, index)]);
+  const indexes = listTagIndexes(tokens, 'sheet').filter((index) => isAboutThisDeed(tokens, index));
+  const totalIndexes = indexes.filter((index) =>
+    includesTag(listPreceding(tokens, index, MAX_COUNT_TOKEN_COUNT), 'total'),
+  );
+  const counts = [...totalIndexes, ...indexes].flatMap((index) => [
+    readCountAfter(tokens, index),
+    readCountBefore(tokens, index),
+  ]);
   return createField(counts.find(isPlausibleCount) ?? []);
 }

@@ -25,11 +25,17 @@ function isCutOff(name, deedTokens) {
   return isFragment(deedTokens[beforeIndex], name[0]) || isFragment(deedTokens[afterIndex], deedTokens[afterIndex]);
 }
 
+/** The party of "জামে মসজিদের পক্ষে" is জামে মসজিদ. */
+function removeCaseEnding(token) {
+  const { text, caseEnding } = token;
+  return hasTag(token, 'organization') ? { ...token, text: text.slice(0, text.length - caseEnding.length) } : token;
+}
+
 /** Returns the Field for the name of a person or place, after its label if one is given. */
 export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
   return createField(
-    [...label, ...name],
+    [...label, ...name.map(removeCaseEnding)],
     words.every((word) => isNameWordClear(word, deed.tokens)) &&
       !hasUnknownPrefix(words) &&
       !isCutOff(name, deed.tokens),

@@ -1,14 +1,24 @@
 import { createNameField } from '../names/createNameField.js';
 import { includesTag } from '../tokens/token.js';
+import { listPreceding } from '../tokens/tokenRanges.js';
 import { findPersons } from './findPersons.js';
 
+const INTRODUCTION_TOKEN_COUNT = 6;
 const PLACEHOLDER_TOKEN_COUNT = 6;
 
 /** The form prints this item on every deed, and uses it for a minor's guardian and a company's officer as well. */
 function findSectionAttorney({ heading, body, tokens }) {
   if (includesTag(body.slice(0, PLACEHOLDER_TOKEN_COUNT), 'notApplicable', 'negation')) return undefined;
   const isOtherRepresentative = !includesTag(heading, 'attorney') || includesTag(body, 'guardian', 'organization');
-  return isOtherRepresentative && !includesTag(body, 'attorney') ? undefined : findPersons(tokens)[0];
+  return isOtherRepresentative && !includesTag(body, 'attorney', 'powerDeed') ? undefined : findPersons(tokens)[0];
+}
+
+/** দাতার পক্ষে আমমোক্তার সেলিম খান */
+function findSigningAttorney({ tokens }) {
+  return findPersons(tokens).find(({ startIndex }) => {
+    const introduction = listPreceding(tokens, startIndex, INTRODUCTION_TOKEN_COUNT);
+    return ['donor', 'representative', 'attorney'].every((tag) => includesTag(introduction, tag));
+  });
 }
 
 /** Returns the name of an attorney who signs for a party. */
@@ -16,6 +26,7 @@ export function extractAttorney(deed, partyGroups) {
   const candidates = [
     ...deed.sections.filter((section) => section.kind === 'attorney').map(findSectionAttorney),
     ...partyGroups.flatMap((group) => group.persons.slice(1)).filter((person) => person.representation === 'attorney'),
+    ...deed.sections.filter(({ kind }) => !['history', 'attorney'].includes(kind)).map(findSigningAttorney),
   ];
   const attorney = candidates.find(Boolean);
   return attorney ? createNameField(attorney.name, deed) : null;

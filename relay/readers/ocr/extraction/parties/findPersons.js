@@ -5,6 +5,7 @@ import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabular
 
 const MAX_NAME_WORD_COUNT = 10;
 const MAX_UNKNOWN_NAME_WORD_COUNT = 3;
+const MAX_ABBREVIATION_LENGTH = 4;
 const DETAIL_LABEL_TAGS = [...RELATION_TAGS, ...ADDRESS_TAGS, 'mother', 'personalDetail', 'share'];
 const VALUE_LABEL_TAGS = [...DETAIL_LABEL_TAGS, 'office', 'mouza', 'nonParty'];
 const NON_NAME_TAGS = [
@@ -17,6 +18,7 @@ const NON_NAME_TAGS = [
     'land',
     'photo',
     'ditto',
+    'officer',
     'owner',
     'headingWord',
     'powerDeed',
@@ -37,7 +39,11 @@ function isKnownNameWord(token) {
 function isNameSign(tokens, index) {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (token.hasSpaceBefore || !isNameWord(previous)) return hasTag(previous, 'deceased') && hasTag(token, 'colon');
-  return token.text === '-' ? !next?.hasSpaceBefore || hasTag(previous, 'deceased') : hasTag(token, 'colon', 'dot');
+  if (token.text === '-') return !next?.hasSpaceBefore || hasTag(previous, 'deceased');
+  return (
+    hasTag(token, 'dot') ||
+    (hasTag(token, 'colon') && (previous.key.length <= MAX_ABBREVIATION_LENGTH || isNameKey(previous.key)))
+  );
 }
 
 export function findNameEnd(tokens, startIndex) {
@@ -58,7 +64,9 @@ function findLabel(tokens, index) {
   const [owner, label] = [tokens[labelIndex - 1], tokens[labelIndex]];
   if (!hasTag(label, 'nameLabel'))
     return tokens[index].breakBefore === BREAK.paragraph && labelIndex === index - 1 ? undefined : label;
-  return isContinuation(label) && hasTag(owner, ...VALUE_LABEL_TAGS) && owner.caseEnding !== '' ? owner : label;
+  return isContinuation(label) && hasTag(owner, ...VALUE_LABEL_TAGS, 'kinship') && owner.caseEnding !== ''
+    ? owner
+    : label;
 }
 
 /** Returns the first token after a name, past signs and a bracket such as (৪৫) or (নাবালক). */
@@ -82,7 +90,8 @@ function isEntryStart(tokens, index) {
 function isNameAndAddressLabel(tokens, index) {
   const labelIndex = findRunStart(tokens, index, (token) => hasTag(token, 'sign')) - 1;
   const nameIndex =
-    findRunStart(tokens, labelIndex, (token) => hasTag(token, 'sign', 'conjunction', 'headingWord')) - 1;
+    findRunStart(tokens, labelIndex, (token) => hasTag(token, 'sign', 'conjunction', 'headingWord', 'personalDetail')) -
+    1;
   return hasTag(tokens[labelIndex], 'address') && hasTag(tokens[nameIndex], 'nameLabel');
 }
 
@@ -95,12 +104,16 @@ function isParentName(tokens, endIndex) {
 function isPersonName(tokens, { startIndex, endIndex }, previousPerson) {
   const words = tokens.slice(startIndex, endIndex).filter((token) => hasTag(token, 'word'));
   const label = findLabel(tokens, startIndex);
-  const isOtherValue = hasTag(label, ...VALUE_LABEL_TAGS) && !isNameAndAddressLabel(tokens, startIndex);
+  const isRelative = hasTag(label, 'kinship') && hasTag(tokens[startIndex - 1], 'colon', 'nameLabel');
+  const isOtherValue = isRelative || (hasTag(label, ...VALUE_LABEL_TAGS) && !isNameAndAddressLabel(tokens, startIndex));
   const isWellFormed = words.length <= MAX_NAME_WORD_COUNT && words.some((word) => word.key.length > 2);
   if (isOtherValue || !isWellFormed || hasTag(words[0], 'deceased') || isParentName(tokens, endIndex)) return false;
 
   const nextLabel = findNextLabel(tokens, endIndex);
-  const isPlausible = words.some(isKnownNameWord) || words.length <= MAX_UNKNOWN_NAME_WORD_COUNT;
+  const isAfterName = previousPerson?.endIndex === startIndex - 1;
+  const isPlausible =
+    words.some(isKnownNameWord) ||
+    (words.length <= MAX_UNKNOWN_NAME_WORD_COUNT && !(isAfterName && hasTag(label, 'comma')));
   if (hasTag(nextLabel, ...RELATION_TAGS)) return isPlausible && ['', 'র'].includes(nextLabel.caseEnding);
 
   const isLabelled = hasTag(label, 'nameLabel') && label.caseEnding === '';
@@ -112,9 +125,27 @@ function isPersonName(tokens, { startIndex, endIndex }, previousPerson) {
   const isDescribed = hasTag(nextLabel, ...DETAIL_LABEL_TAGS);
   const hasKnownWords = words.filter(isKnownNameWord).length > words.length / 3;
   if (isLabelled) return isDescribed || words.some(isKnownNameWord);
-  const isListed =
-    words.length > 1 && previousPerson?.endIndex === startIndex - 1 && hasTag(label, 'comma', 'conjunction');
-  return hasKnownWords && (isListed || isEntryStart(tokens, startIndex) || (isDescribed && hasTag(label, 'kinship')));
+  const isListed = words.length > 1 && isAfterName && hasTag(label, 'comma', 'conjunction');
+  return (
+    hasKnownWords &&
+    (isListed ||
+      isEntryStart(tokens, startIndex) ||
+      (isDescribed && hasTag(label, 'kinship') && hasTag(tokens[startIndex - 2], 'word')))
+  );
+}
+
+/** A place that fills its line to the end must not take in the name that begins the next line. */
+function findValueEnd(tokens, startIndex) {
+  const endIndex = findNameEnd(tokens, startIndex);
+  const lineIndex = findRunEnd(
+    tokens,
+    startIndex + 1,
+    (token, index) => index < endIndex && token.breakBefore === BREAK.none,
+  );
+  const isNameOnNextLine = endIndex - lineIndex > 1 && isKnownNameWord(tokens[lineIndex]);
+  return isNameOnNextLine && hasTag(findLabel(tokens, startIndex), ...ADDRESS_TAGS, 'office', 'mouza')
+    ? lineIndex
+    : endIndex;
 }
 
 /**
@@ -126,7 +157,7 @@ export function findPersons(tokens) {
   const persons = [];
   let startIndex = 0;
   while (startIndex < tokens.length) {
-    const endIndex = findNameEnd(tokens, startIndex);
+    const endIndex = findValueEnd(tokens, startIndex);
     if (endIndex > startIndex && isPersonName(tokens, { startIndex, endIndex }, persons.at(-1))) {
       persons.push({ name: trimSigns(tokens.slice(startIndex, endIndex)), startIndex, endIndex });
     }

@@ -36,7 +36,8 @@ export function findRoleMarkers(tokens) {
   const markers = [];
   for (let startIndex = 0; startIndex < tokens.length; startIndex += 1) {
     if (!hasTag(tokens[startIndex], ...MARKER_TAGS)) continue;
-    const isInMarker = (token) => isContinuation(token) && hasTag(token, ...MARKER_TAGS, ...CONNECTING_TAGS);
+    const isInMarker = (token) =>
+      isContinuation(token) && token.text !== ';' && hasTag(token, ...MARKER_TAGS, ...CONNECTING_TAGS);
     const endIndex = hasTag(tokens[startIndex], 'addressee')
       ? startIndex + 1
       : findRunEnd(tokens, startIndex + 1, isInMarker);

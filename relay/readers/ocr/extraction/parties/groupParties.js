@@ -1,15 +1,23 @@
-import { hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS } from '../vocabulary/tagGroups.js';
 import { findPersons } from './findPersons.js';
 import { findRoleMarkers } from './findRoleMarkers.js';
 
 const MAX_DETAIL_TOKEN_COUNT = 130;
+const MAX_LABEL_TOKEN_COUNT = 5;
 const MAX_INTRODUCTION_TOKEN_COUNT = 12;
 
-function findRepresentation(introduction) {
+/** Returns the words that introduce a person, which begin after the person's list number. */
+function listIntroduction(precedingTokens) {
+  const tokens = precedingTokens.slice(-MAX_INTRODUCTION_TOKEN_COUNT);
+  return tokens.slice(tokens.findLastIndex((token) => hasTag(token, 'itemNumber')) + 1);
+}
+
+function findRepresentation(introduction, previousName) {
   if (includesTag(introduction, 'attorney', 'powerDeed')) return 'attorney';
-  return includesTag(introduction, 'representative') ? 'representative' : null;
+  const isOfficer = includesTag(previousName, 'organization') && includesTag(introduction, 'officer');
+  return isOfficer || includesTag(introduction, 'representative') ? 'representative' : null;
 }
 
 /** Returns the persons and role markers in reading order. A person's details run up to the next of either. */
@@ -30,7 +38,7 @@ function listEntries(tokens) {
       precedingTokens,
       details: tokens.slice(entry.endIndex, detailEnd),
       representation: entries[index - 1]?.name
-        ? findRepresentation(precedingTokens.slice(-MAX_INTRODUCTION_TOKEN_COUNT))
+        ? findRepresentation(listIntroduction(precedingTokens), entries[index - 1].name)
         : null,
     };
   });
@@ -42,6 +50,13 @@ export function hasMarker({ role, ordinal }) {
 
 function isListInterrupted({ precedingTokens }) {
   return precedingTokens.length > MAX_DETAIL_TOKEN_COUNT || includesTag(precedingTokens, 'verb', 'narrativeOpening');
+}
+
+/** True when the person's line begins with a label that is neither a role nor নাম, such as a misread role. */
+function hasUnknownLabel({ precedingTokens, representation }) {
+  const label = precedingTokens.slice(precedingTokens.findLastIndex((token) => token.breakBefore !== BREAK.none));
+  const isLabel = label.length <= MAX_LABEL_TOKEN_COUNT && hasTag(label.at(-1), 'colon') && !label[0].tableRow;
+  return isLabel && representation === null && !includesTag(label, 'nameLabel', 'itemNumber', 'numberSign');
 }
 
 function isLeadingMarker(nextEntry) {
@@ -62,7 +77,7 @@ export function groupParties(tokens) {
   let openGroup = null;
   entries.forEach((entry, index) => {
     if (entry.name) {
-      if (openGroup === null || isListInterrupted(entry)) {
+      if (openGroup === null || isListInterrupted(entry) || (openGroup.persons.length > 0 && hasUnknownLabel(entry))) {
         openGroup = { role: null, persons: [] };
         groups.push(openGroup);
       }
@@ -80,5 +95,5 @@ export function groupParties(tokens) {
       groups.push(openGroup);
     }
   });
-  return groups;
+  return groups.filter((group) => group.persons.length > 0);
 }

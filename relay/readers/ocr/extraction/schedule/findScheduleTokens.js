@@ -1,18 +1,21 @@
 import { BREAK, hasTag, includesTag } from '../tokens/token.js';
-import { splitBefore } from '../tokens/tokenRanges.js';
+import { listPreceding, splitBefore } from '../tokens/tokenRanges.js';
 
 /** Headings that may stand inside a schedule: a plot's boundaries, its area or price, or the party it is allotted to. */
 const INNER_KINDS = ['boundaries', 'totalArea', 'payment', 'parties', 'shares'];
 
 const LAND_LINE_TAGS = ['district', 'upazila', 'mouza', 'jlNo', 'khatian', 'dag', 'classLabel', 'area'];
 
-function isInnerSection({ kind, isNumbered, tokens }, scheduleTokens) {
-  if (!INNER_KINDS.includes(kind)) return false;
-  const isLaterFormItem = isNumbered && ['totalArea', 'payment'].includes(kind) && includesTag(scheduleTokens, 'area');
-  return (
-    !isLaterFormItem ||
-    (kind === 'totalArea' && !includesTag(scheduleTokens, 'transferred', 'connector') && includesTag(tokens, 'area'))
-  );
+/** True for a schedule that numbers its own lines, "৪। দাগ নং: ১৬", and has yet to give the area transferred. */
+function isListOfItems(tokens) {
+  const hasNumberedDag = tokens.some((token, index) => hasTag(token, 'dag') && hasTag(tokens[index - 1], 'itemNumber'));
+  const lastAreaIndex = tokens.findLastIndex((token) => hasTag(token, 'area'));
+  return lastAreaIndex === -1 || (hasNumberedDag && includesTag(listPreceding(tokens, lastAreaIndex), 'total'));
+}
+
+function isInnerSection({ kind, isNumbered }, scheduleTokens) {
+  const isLaterFormItem = isNumbered && ['totalArea', 'payment'].includes(kind) && !isListOfItems(scheduleTokens);
+  return INNER_KINDS.includes(kind) && !isLaterFormItem;
 }
 
 function listHeadedTokens(sections) {

@@ -29,7 +29,7 @@ function assignAreas(facts, isAfterOtherRows) {
     rowAreas.find(isPart) ??
     rowAreas.find((area, index) => area.isReceived && !isRowTotal(area, index));
   const unlabelled = rowAreas.filter((area, index) => !area.isWhole && !isRowTotal(area, index));
-  const transferred = stated ?? unlabelled.at(-1);
+  const transferred = stated ?? unlabelled.findLast((area) => area.sentence === unlabelled[0].sentence);
 
   const isSeparateTotal =
     transferred?.isTotal && listFacts(facts, 'dag').every((dag) => dag.sentence !== transferred.sentence);

@@ -33,7 +33,7 @@ function findLabelUnit(label, declaredUnit) {
 /** Repeats a unit that only a label or column header gives after the number: "জমি (একর): ০.১২" ends in একর. */
 export function applyLabelUnits(tokens) {
   const unitByLastIndex = new Map();
-  let declaredUnit;
+  let declaredUnit = tokens.find((_, index) => isDeclaredUnit(tokens, index));
   tokens.forEach((token, index) => {
     if (isDeclaredUnit(tokens, index)) declaredUnit = token;
     if (!hasTag(token, 'number')) return;

@@ -25,14 +25,16 @@ function skipNumberWords(tokens, startIndex) {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     const isBetweenParts = hasTag(previous, 'numberWord', 'moneySign')
       ? hasTag(next, 'numberWord', 'unit')
-      : hasTag(previous, 'number') && hasTag(next, 'scale', 'unit');
+      : hasTag(previous, 'number') && hasTag(next, 'scale', 'unit', 'closeBracket');
     return hasTag(token, 'numberWord') || (isUnknownWord(token) && isBetweenParts && isContinuation(next));
   });
 }
 
 /** Skips a bracket that repeats the amount: (আট), (সোয়া পাঁচ শতক). */
 function skipRepetition(tokens, index) {
-  if (!hasTag(tokens[index], 'openBracket')) return index;
+  // OCR may have lost the opening bracket.
+  if (hasTag(tokens[index], 'closeBracket') && hasTag(tokens[index + 1], 'unit')) return index + 1;
+  if (!hasTag(tokens[index], 'openBracket') || tokens[index].tableRow !== tokens[index - 1].tableRow) return index;
   const candidates = tokens.slice(index, index + MAX_BRACKET_TOKEN_COUNT);
   const content = candidates.slice(
     1,
@@ -75,6 +77,7 @@ function findNextQuantity(tokens, index) {
   if (hasTag(tokens[labelIndex], 'inWords') && labelIndex - index <= MAX_TOKEN_COUNT_BEFORE_WORDS) {
     return skipTags(tokens, labelIndex + 1, 'sign', 'sumPrefix');
   }
+  if (tokens[index]?.text === '=') return index + 1;
   return isContinuation(tokens[index]) ? skipOne(tokens, index, 'restatement') : tokens.length;
 }
 

@@ -1,7 +1,8 @@
+import { normalizeText } from '../../../../../src/models/textNormalization.js';
 import { BREAK, hasTag, includesTag, isContinuation, mergeTokens, replaceGroups } from './token.js';
 import { findRunEnd } from './tokenRanges.js';
 
-const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'numberWord'];
+const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'dot', 'numberWord'];
 
 const NUMERIC_DATE = /^\d{1,2}([./-])\d{1,2}\1(?:\d{2}|\d{4})$/; // 09/02/2013
 const WORDED_DATE = /^(?:\d{1,2} month \d{4}|\d{4} \d{1,2} month|\d{4} month \d{1,2})$/; // 17 month 1385
@@ -31,7 +32,10 @@ function readDate(tokens, startIndex) {
   const parts = [token, tokens[middleIndex], tokens[lastIndex]];
   const pattern = parts.map((part) => (hasTag(part, 'month') ? 'month' : part.key)).join(' ');
   const date = mergeTokens(tokens.slice(startIndex, lastIndex + 1), ['date']);
-  return WORDED_DATE.test(pattern) || COUNTED_DATE.test(date.key) ? { token: date, endIndex: lastIndex + 1 } : null;
+  const isSpacedDate = NUMERIC_DATE.test(normalizeText(date.text).replaceAll(' ', ''));
+  return isSpacedDate || WORDED_DATE.test(pattern) || COUNTED_DATE.test(date.key)
+    ? { token: date, endIndex: lastIndex + 1 }
+    : null;
 }
 
 /** Merges each date of either calendar into one token with the tag 'date'. */

@@ -54,7 +54,11 @@ function isPartOfName(tokens, index) {
 function isInLabelPosition(tokens, index) {
   const [token, next, afterNext] = tokens.slice(index, index + 3);
   const isBeforeColon = hasTag(next, 'colon') && (next.text !== '-' || afterNext?.hasSpaceBefore);
-  return token.key.length > 2 && token.hasSpaceBefore && (isBeforeColon || LABEL_ENDING_KEYS.includes(next?.key));
+  return (
+    token.key.length > 2 &&
+    (token.hasSpaceBefore || !hasTag(tokens[index - 1], 'colon')) &&
+    (isBeforeColon || LABEL_ENDING_KEYS.includes(next?.key))
+  );
 }
 
 function createGroup(tokens, startIndex, { endIndex, tags, caseEnding = '' }) {
