@@ -23,7 +23,10 @@ export function confirmAreas(lands, statedTotalArea, deedCategory) {
   const statedArea = parseAreaField(statedTotalArea);
   const totalArea = calculateTotalArea({
     deedCategory,
-    lands: lands.map((land) => ({ transferredArea: parseAreaField(land.transferredArea) })),
+    lands: lands.map((land) => ({
+      transferredArea: parseAreaField(land.transferredArea),
+      dagArea: parseAreaField(land.dagArea),
+    })),
     statedTotalArea: statedArea,
   });
   const isSameStatement = lands.some((land) => land.transferredArea?.boundingBox === statedTotalArea?.boundingBox);
