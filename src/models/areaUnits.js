@@ -5,7 +5,7 @@ export const SQFT_PER_DECIMAL = 435.6;
 export const FEET_PER_METRE = 3.28084;
 export const KATHA_PER_BIGHA = 20;
 export const CHHATAK_PER_KATHA = 16;
-export const GANDA_PER_KANI = 20;
+const GANDA_PER_KANI = 20;
 
 export const PRIMARY_AREA_UNITS = ['decimal', 'katha', 'bigha', 'acre', 'sqft'];
 export const SECONDARY_AREA_UNITS = ['ajutangsho', 'chhatak', 'kani', 'ganda', 'sqm'];

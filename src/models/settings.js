@@ -15,7 +15,3 @@ export const DEFAULT_SETTINGS = { ...DEFAULT_UNIT_STANDARDS, decimals: 3, consen
 export function getUnitStandards({ kathaSqft, kaniDecimal }) {
   return { kathaSqft, kaniDecimal };
 }
-
-export function areUnitStandardsEqual(left, right) {
-  return left.kathaSqft === right.kathaSqft && left.kaniDecimal === right.kaniDecimal;
-}

@@ -4,7 +4,8 @@ import { hasText, isAwaitingReview } from './describeField.js';
 import { createMatchKey, listFoldedWords } from './parsing/foldSpelling.js';
 import { isLargerArea } from './totalArea.js';
 
-const GOVERNMENT_KHATIAN_NUMBER = '1';
+/** Khatian 1 lists khas land, and 1/1 the vested and abandoned land that the government holds. */
+const GOVERNMENT_KHATIAN_NUMBERS = ['1', '1/1'];
 const UNNAMED_OTHERS_WORDS = ['গং', 'গয়রহ', 'দিং', 'দিগর', 'অন্যান্য'];
 
 /** True for a name that ends in গং, "and others". */
@@ -49,7 +50,7 @@ function findExceededDags({ lands }) {
 function findGovernmentKhatians({ lands }) {
   return lands
     .flatMap((land) => land.khatians)
-    .filter(({ number }) => number.identifier === GOVERNMENT_KHATIAN_NUMBER)
+    .filter(({ number }) => GOVERNMENT_KHATIAN_NUMBERS.includes(number.identifier))
     .map(({ number, surveyLabel }) => ({ fields: [number], surveyLabel }));
 }
 

@@ -17,7 +17,7 @@ function isStatedTotalDifferent(rowAreas, rowsDecimal, statedTotalArea) {
 
 /**
  * Returns the sum of the rows' transferred areas, or null when a row has no area or the rows go to different parties.
- * The sum is uncertain when a row is, or when the deed states another total.
+ * The sum is uncertain when a row is uncertain or exceeds its dag, or when the deed states another total.
  * @returns {{ amountDecimal: number, isUncertain: boolean, isRegional: boolean, hasStatedTotalMismatch: boolean,
  *   fieldPaths: string[] } | null}
  */
@@ -30,9 +30,12 @@ export function calculateTotalArea({ deedCategory, lands, statedTotalArea }) {
   const hasStatedTotalMismatch = isStatedTotalDifferent(rowAreas, amountDecimal, statedTotalArea);
   // A correction deed may list the wrong schedule as well as the right one.
   const hasSupersededRows = deedCategory === 'correction' && rowAreas.length > 1;
+  const hasDoubtfulRow = lands.some(
+    ({ transferredArea, dagArea }) => transferredArea.isUncertain || isLargerArea(transferredArea, dagArea),
+  );
   return {
     amountDecimal,
-    isUncertain: hasStatedTotalMismatch || hasSupersededRows || rowAreas.some((area) => area.isUncertain),
+    isUncertain: hasStatedTotalMismatch || hasSupersededRows || hasDoubtfulRow,
     isRegional: rowAreas.some((area) => area.isRegional),
     hasStatedTotalMismatch,
     fieldPaths: rowAreas.map((area) => area.fieldPath),

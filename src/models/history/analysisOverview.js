@@ -9,7 +9,7 @@ function createOverviewValue(field) {
 }
 
 /** Returns the values of a described deed that make its title and its row in a list. */
-export function getDeedOverview(deed) {
+function getDeedOverview(deed) {
   const dagLists = deed.lands.map(({ dags }) => selectLatestDags(dags.filter((dag) => hasText(dag.number))));
   // The title's dag and mouza come from one row, because a dag's number means nothing in another mouza.
   const rowIndex = Math.max(

@@ -9,14 +9,23 @@ export const BASIC_SIGNS = ['৴', '৵', '৶', '৷', '৸'];
 const ANA_SIGNS = ['', '৴', '৵', '৶', '৷', '৷৴', '৷৵', '৷৶', '৷৷', '৷৷৴', '৷৷৵', '৷৷৶', '৸', '৸৴', '৸৵', '৸৶', '১'];
 const KADA_SIGNS = ['', '৷', '৷৷', '৸'];
 const KRANTI_SIGNS = ['', '৴', '৴৴'];
+const SIGNS_BY_UNIT = { ana: ANA_SIGNS, kada: KADA_SIGNS, kranti: KRANTI_SIGNS };
 
-/** The characters that typists use for the signs. */
-const SIGN_BY_SUBSTITUTE = { '/': '৴', '⁄': '৴', '।': '৷', '|': '৷', '॥': '৷৷' };
+/** The units that are written with signs. Ganda and til are written with digits. */
+export const SIGN_UNITS = Object.keys(SIGNS_BY_UNIT);
 
-const PLAIN_NUMBER = /^[\d.]+$/; // 1, or 0.250
-const COMMON_FRACTION = /^\d+ ?[/⁄] ?\d+$/; // 1/3
+/** The characters that typists use for the signs, and the printed marks for no ganda (৹) and for no ana (৻). */
+const SIGN_BY_SUBSTITUTE = { '/': '৴', '⁄': '৴', '।': '৷', '|': '৷', '॥': '৷৷', '৹': '0', '৻': '0 ' };
+
+const PLAIN_NUMBERS = /^(?!0 )[\d. ]+$/; // 1, 0.250 or 5 6, but not the 0 6 that stands for six ganda
+const COMMON_FRACTION = /^\d+ ?[/⁄] ?\d*$/; // 1/3, or the 1/ that typists write for a whole holding
 // ৷৴6৷৷৴৴, or 0 6 ৷৷ ৴৴ 10. Only the ganda's digits separate ana from kada, so the smaller units require them.
 const SIGN_SEQUENCE = /^(?:0 |([৴৵৶৷৸]*) ?)(?:(\d+) ?([৷৸]*) ?(৴*) ?(\d*))?$/;
+
+/** Returns the { value, sign } of every non-zero value of one of SIGN_UNITS. */
+export function listUnitSigns(unit) {
+  return SIGNS_BY_UNIT[unit].map((sign, value) => ({ value, sign })).slice(1, MAX_VALUE_BY_SHARE_UNIT[unit] + 1);
+}
 
 /** Writes a share of at most 16 ana as a khatian does, with a space between units: 1/3 is ৷৴ ৬ ৷৷ ৴৴. */
 export function formatShareSigns(tilCount) {
@@ -52,7 +61,7 @@ export function parseShareSigns(text) {
   const latinText = normalizeText(text);
   if (latinText === '') return { tilCount: null, error: null };
   // Without a sign, 1 may be the whole holding or one ganda, and 1/3 is not one ganda, one kranti and three til.
-  if (PLAIN_NUMBER.test(latinText) || COMMON_FRACTION.test(latinText)) {
+  if (PLAIN_NUMBERS.test(latinText) || COMMON_FRACTION.test(latinText)) {
     return { tilCount: null, error: { code: 'signs_missing' } };
   }
 

@@ -21,6 +21,7 @@ import {
   createField,
   createIllegibleField,
   createLand,
+  createParty,
   createSurveyNumber,
   createTranscript,
   createUncertainField,
@@ -117,6 +118,12 @@ describe('fields', () => {
     const { lands } = correctField(createTranscript({ lands: [createLand(), createLand()] }), AREA_PATH, '৭ শতক');
 
     expect(lands.map((land) => land.transferredArea.text)).toEqual(['৭ শতক', '০৬৫০ অযুতাংশ']);
+  });
+
+  test('filling in one of two illegible names on a line leaves the other illegible', () => {
+    const donors = [createParty(createIllegibleField()), createParty(createIllegibleField())];
+
+    expect(correctField(createTranscript({ donors }), 'donors.0.name', 'করিম').donors[1].name.text).toBe('');
   });
 
   test('a new survey label changes the series', () => {

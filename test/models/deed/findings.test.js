@@ -49,6 +49,12 @@ describe('a finding is reported with its fields and values', () => {
       { transferredDecimal: 53, dagDecimal: 52 },
     ],
     ['government_khatian', { lands: createKhatianRows('০১') }, ['lands.0.khatians.0.number'], { surveyLabel: 'বি.এস' }],
+    [
+      'government_khatian',
+      { lands: createKhatianRows('১/১') },
+      ['lands.0.khatians.0.number'],
+      { surveyLabel: 'বি.এস' },
+    ],
     ['schedule_missing', { hasSchedule: false }, [], { fields: [] }],
     [
       'pages_missing',

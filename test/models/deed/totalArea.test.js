@@ -27,3 +27,7 @@ test.each([
 ])('there is no total when %s', (_, secondRowArea, overrides) => {
   expect(getTotalArea(secondRowArea, overrides)).toBeNull();
 });
+
+test('the total is uncertain when a row exceeds its dag', () => {
+  expect(getTotalArea('৬৫ শতক')).toMatchObject({ amountDecimal: 71.1, isUncertain: true });
+});

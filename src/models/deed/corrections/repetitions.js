@@ -1,7 +1,7 @@
-import { getAtPath, getFieldKind, listFields, mapFields, removePathIndexes } from '../fieldPaths.js';
+import { getAtPath, getFieldKind, getFieldName, listFields, mapFields, removePathIndexes } from '../fieldPaths.js';
 
 function canBeRepeated(field, fieldPath) {
-  return Boolean(field?.boundingBox) && getFieldKind(fieldPath) !== 'area';
+  return Boolean(field?.boundingBox) && getFieldKind(fieldPath) !== 'area' && getFieldName(fieldPath) !== 'name';
 }
 
 function getSourceKey(field, fieldPath) {
@@ -11,7 +11,8 @@ function getSourceKey(field, fieldPath) {
 
 /**
  * Returns fieldPath and the paths of the same field in other entries that were read from the same spot. A mouza or
- * khatian written once above a table is repeated in each row, and the user corrects it once. Areas are never repeated.
+ * khatian written once above a table is repeated in each row, and the user corrects it once. Areas and names are never
+ * repeated.
  */
 export function listRepetitionPaths(transcript, fieldPath) {
   const field = getAtPath(transcript, fieldPath);
