@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { range } from 'd3-array';
+import { getHeight, getWidth } from '../../../relay/readers/ocr/imaging/box.js';
+import { findComponents } from '../../../relay/readers/ocr/imaging/components.js';
+import { estimateLineDirection } from '../../../relay/readers/ocr/imaging/estimateLineDirection.js';
+import { mapPoint } from '../../../relay/readers/ocr/imaging/homography.js';
+import { loadPageImage } from '../../../relay/readers/ocr/imaging/loadPageImage.js';
+import { rectifyPage } from '../../../relay/readers/ocr/imaging/rectifyPage.js';
+import { findGlyphs } from '../../../relay/readers/ocr/layout/findGlyphs.js';
+import { createPage, createParagraph, createWord, formatBoxesAsSvg, renderPhoto } from './syntheticPages.js';
+
+const SIXTY_WORDS = formatBoxesAsSvg(createParagraph(80, 100, 10, 6));
+
+async function rectifyPhoto(content, options) {
+  return rectifyPage(await loadPageImage({ sourceType: 'photos', file: await renderPhoto(content, options) }));
+}
+
+function assertClose(actual, expected, tolerance) {
+  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
+}
+
+for (const [rotationDegrees, expectedX, expectedY] of [
+  [0, 200, 100],
+  [10, 274, 54],
+  [90, 900, 200],
+  [180, 800, 900],
+  [270, 100, 800],
+]) {
+  test(`finds the top left corner of a sheet turned by ${rotationDegrees} degrees`, async () => {
+    const { sourceMapping } = await rectifyPhoto(SIXTY_WORDS, { rotationDegrees });
+
+    const [x, y] = mapPoint(sourceMapping.homography, 0, 0);
+
+    assertClose(x, expectedX, 10);
+    assertClose(y, expectedY, 10);
+  });
+}
+
+test('scales small print up to the standard letter height', async () => {
+  const page = await rectifyPhoto(`<g transform="scale(0.7)">${SIXTY_WORDS}</g>`);
+
+  assertClose(getHeight(findGlyphs(page).glyphs[0]), 20, 3);
+});
+
+test('keeps the words on both sides of a sharp shadow', async () => {
+  const page = await rectifyPhoto(SIXTY_WORDS, { overlay: '<rect y="568" width="1000" height="432" opacity="0.4"/>' });
+
+  assert.equal(findGlyphs(page).glyphs.filter((glyph) => glyph.headlineY !== null && getWidth(glyph) < 100).length, 60);
+});
+
+test('tells blue ink from black on yellowed paper', async () => {
+  const page = await rectifyPhoto(SIXTY_WORDS + formatBoxesAsSvg(createWord(80, 700), '#239'));
+
+  assert.equal(findGlyphs(page).glyphs.filter((glyph) => glyph.isColored).length, 1);
+});
+
+test('returns null for a blank sheet', async () => {
+  assert.equal(await rectifyPhoto(''), null);
+});
+
+test('measures how lines converge under perspective', () => {
+  const words = range(-500, 501, 50).flatMap((y, lineIndex) =>
+    range(-440 + ((lineIndex * 37) % 80), 401, 80).flatMap((x) =>
+      createWord(468 + x, 700 + Math.round(y * (1 + 0.0001 * x))),
+    ),
+  );
+
+  const { convergence } = estimateLineDirection(findComponents(createPage(words).darkness, 1));
+
+  assertClose(convergence, 0.0001, 0.00001);
+});

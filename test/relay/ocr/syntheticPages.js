@@ -1,0 +1,72 @@
+import { range } from 'd3-array';
+import sharp from 'sharp';
+import { createPlane, fillBox } from '../../../relay/readers/ocr/imaging/plane.js';
+
+export const createBox = (left, top, width, height) => ({ left, top, right: left + width, bottom: top + height });
+
+/** A word is a headline with a stem every 10 pixels, 20 pixels high like a letter on a rectified page. */
+export function createWord(left, top, width = 64) {
+  return [createBox(left, top, width, 3), ...range(left, left + width, 10).map((x) => createBox(x, top, 4, 20))];
+}
+
+export function createLine(left, top, wordCount) {
+  return range(wordCount).flatMap((index) => createWord(left + 74 * index, top));
+}
+
+export function createParagraph(left, top, lineCount, wordCount) {
+  return range(lineCount).flatMap((index) => createLine(left, top + 55 * index, wordCount));
+}
+
+export function createGrid(columnLines, rowLines) {
+  const [left, top] = [columnLines[0], rowLines[0]];
+  return [
+    ...columnLines.map((x) => createBox(x, top, 2, rowLines.at(-1) - top)),
+    ...rowLines.map((y) => createBox(left, y, columnLines.at(-1) - left + 2, 2)),
+  ];
+}
+
+export function createRing(centerX, centerY, radius) {
+  return range(0, 2 * Math.PI, 1 / radius).map((angle) =>
+    createBox(Math.round(centerX + radius * Math.cos(angle)), Math.round(centerY + radius * Math.sin(angle)), 3, 3),
+  );
+}
+
+export function drawInk(page, boxes, { darkness = 255, chroma = 0 } = {}) {
+  for (const box of boxes) {
+    fillBox(page.darkness, box, darkness);
+    fillBox(page.chroma, box, chroma);
+  }
+  return page;
+}
+
+/** Returns a rectified page of 1000 x 1400 pixels with boxes in black ink. */
+export function createPage(boxes = []) {
+  return drawInk({ darkness: createPlane(1000, 1400), chroma: createPlane(1000, 1400) }, boxes);
+}
+
+export function formatBoxesAsSvg(boxes, color = '#222') {
+  const outlines = boxes.map(({ left, top, right, bottom }) => `M${left} ${top}H${right}V${bottom}H${left}Z`);
+  return `<path d="${outlines.join('')}" fill="${color}"/>`;
+}
+
+/** Returns a JPEG of 1000 x 1000 pixels: a yellowed sheet of 600 x 800 with content, centred on a brown desk. */
+export function renderPhoto(content, { rotationDegrees = 0, overlay = '' } = {}) {
+  const svg = `<svg width="1000" height="1000"><rect width="1000" height="1000" fill="#543"/>
+    <g transform="rotate(${rotationDegrees} 500 500) translate(200 100)">
+      <rect width="600" height="800" fill="#e8dcb0"/>${content}
+    </g>${overlay}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
+}
+
+/** Returns a glyph on a strip whose letters are 20 pixels high and stand on y = 40. */
+export function createGlyph(left, width, { top = 20, height = 20, ...overrides } = {}) {
+  const box = createBox(left, top, width, height);
+  const area = width <= 5 ? width * height : (width * height) / 3;
+  return { ...box, pageBox: box, area, hasHeadline: false, isColored: false, isObstructed: false, ...overrides };
+}
+
+export const createPoint = (left) => createGlyph(left, 4, { top: 36, height: 4 });
+
+export function createDigits(left, digitCount, overrides) {
+  return range(digitCount).map((index) => createGlyph(left + 16 * index, 15, overrides));
+}
