@@ -4,7 +4,10 @@ const DEFAULT_LINE_LENGTH = 84;
 const LINE_HEIGHT = 1 / 250;
 const COLUMN_GAP_LENGTH = 6;
 const PAGE_LENGTH = 400;
+const CELL_LINE_BREAK = '¶';
 const UNCERTAIN_MARK = '?';
+
+const WORD = /\S+/g; // নং-১২৩,
 
 /** Lays out monospaced lines from the top of a page. Offsets and lengths count characters. */
 function createTypesetter(lineLength) {
@@ -27,7 +30,7 @@ function createTypesetter(lineLength) {
 
   function createLine(text) {
     lineIndex += 1;
-    return { kind: 'line', words: [...text.matchAll(/\S+/g)].map((match) => createWord(match[0], match.index)) };
+    return { kind: 'line', words: [...text.matchAll(WORD)].map((match) => createWord(match[0], match.index)) };
   }
 
   function createWrappedLines(text) {
@@ -46,7 +49,7 @@ function createTypesetter(lineLength) {
 
   function createTableRow(row) {
     return row.map(({ text, columnSpan }, index) => ({
-      lines: createWrappedLines(text),
+      lines: text.split(CELL_LINE_BREAK).flatMap(createWrappedLines),
       columnIndex: row.slice(0, index).reduce((sum, cell) => sum + cell.columnSpan, 0),
       columnSpan,
       rowSpan: 1,
@@ -59,7 +62,10 @@ function createTypesetter(lineLength) {
   };
 }
 
-/** Turns text in the format of deed.txt into what OCR would return for it. A word that ends in ? is uncertain. */
+/**
+ * Turns text in the format of deed.txt into what OCR would return for it. A word that ends in ? is uncertain, and ¶
+ * breaks a line inside a table cell.
+ */
 export function createRecognizedPages(source, { lineLength = DEFAULT_LINE_LENGTH } = {}) {
   return parseDeedText(source).map(({ blocks }, index) => {
     const createBlocks = createTypesetter(lineLength);

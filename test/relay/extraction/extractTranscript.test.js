@@ -7,7 +7,8 @@ import { extractFromText, writeDeedText } from './readDeedText.js';
 const FRAGMENTS = `দাতা: গ্রহীতা: ১ম_পক্ষ নাম পিতা মোঃ করিম গং আমমোক্তার তফসিল: কৈফিয়ত: স্থলে মৌজা খতিয়ান দাগ দাগে নং আর.এস
   সাবেক মোট বিক্রীত মধ্যে শতক একর (শতাংশ) টাকা মূল্য: কথায় পাঁচ তারিখ মাঘ ফর্দ দলিল উত্তরে দক্ষিণে পূর্বে ১২ ০.৫ ৭০/১ ১।
   (২) ৯/৩/২০০৯ ৫০০/- ৩২? করিলাম না ( ) , । - / ' | | | |`
-  .split(/\s+/)
+  .replaceAll('\n ', '')
+  .split(' ')
   .map((fragment) => fragment.replace('_', ' '));
 
 const textArbitrary = fc

@@ -28,6 +28,8 @@ const CASES_BY_FIELD_NAME = {
     ['comes from an English note in the margin', { header: '> Book No. 1\n> Being No. 1142' }, '1142'],
     ['is absent when its line is blank', { header: 'দলিল নং .......... বহি নং ১' }, null],
     ['is absent when a list begins under its blank line', { header: 'দলিল নং:\n১। রেজিস্ট্রি অফিস: সাভার' }, null],
+    ['is absent when only its year is filled in', { header: 'দলিল নং ......../২০২৩' }, null],
+    ['is not that of a cited deed in the header', { header: 'বায়া দলিল নং ২২৮৯' }, null],
     ['is illegible when filled in by hand', { header: 'দলিল নং ঞৈঠ?' }, '?'],
     ['is uncertain when the endorsement differs', { closing: 'বহি নং ১, বালাম নং ১৪, দলিল নং ৪৭৩৮।' }, '৪৭৩৬?'],
   ],
@@ -40,6 +42,11 @@ const CASES_BY_FIELD_NAME = {
     ['may be in the Bangla calendar alone', { body: 'ইতি সন ১৩৮৫ সালের ১৭ই মাঘ।' }, '১৩৮৫ সালের ১৭ই মাঘ'],
     ['comes from a sentence on the signing', { body: 'এই দলিল ৫ই মার্চ, ২০১৮ তারিখে সম্পাদিত হইল।' }, '৫ই মার্চ, ২০১৮'],
     ['is not the day of registration', { summary: 'রেজিস্ট্রির তারিখ: ১৪/০৬/২০২৩\nতারিখ: ১২/০৬/২০২৩' }, '১২/০৬/২০২৩'],
+    [
+      'is not the day of presentation',
+      { header: 'তারিখ: ১২/০৬/২০২৩', closing: 'অদ্য ১৪/০৬/২০২৩ তারিখে দাখিল হইল।' },
+      '১২/০৬/২০২৩',
+    ],
     ['is not a deadline', AGREEMENT, null],
     [
       'is uncertain when only a signature is dated',
@@ -52,6 +59,16 @@ const CASES_BY_FIELD_NAME = {
     ['may have no label', { summary: 'ফুলপুর সাব-রেজিস্ট্রি অফিস' }, 'ফুলপুর সাব-রেজিস্ট্রি অফিস'],
   ],
   consideration: [
+    [
+      'is not a part payment',
+      { summary: 'মূল্য: ৫,০০০/- টাকা', closing: 'মূল্য পরিশোধ: নগদ ১,০০০/- টাকা ও চেকে ৪,০০০/- টাকা।' },
+      '৫,০০০/- টাকা',
+    ],
+    [
+      'is not the value of mortgaged land',
+      { title: '# বন্ধকী দলিল', summary: 'সম্পত্তির মূল্য: ৯,০০০/- টাকা\nঋণের পরিমাণ: ৫,০০০/- টাকা' },
+      '৫,০০০/- টাকা',
+    ],
     ['is not the rate, the advance or the balance', AGREEMENT, '৮,০০,০০০/- টাকা'],
     [
       'joins digits to words that have their own label',

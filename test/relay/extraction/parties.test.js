@@ -22,6 +22,11 @@ const PARTIES_BY_LAYOUT = {
   'a table of roles and descriptions': `| বিক্রেতা | ${DONOR} |\n| ক্রেতা | ${RECIPIENT} |`,
   'name labels that hold the role':
     'দাতার নাম: আব্দুল করিম\nদাতার পিতার নাম: রহিম উদ্দিন\nগ্রহীতার নাম: রফিক মিয়া\nগ্রহীতার পিতার নাম: কাশেম আলী',
+  'ordinals whose roles the text gives': `১ম পক্ষ: ${RECIPIENT}।\n২য় পক্ষ: ${DONOR}।\nউহা ১ম পক্ষের নিকট বিক্রয় করা হইল।`,
+  'headings that list the details': `৩। গ্রহীতার পূর্ণ নাম ও বাসস্থানঃ ${RECIPIENT}।\n৪। দাতার নাম, পিতার নাম, পেশা ও ঠিকানাঃ ${DONOR}।`,
+  'details that name a wife': `গ্রহীতা: ${RECIPIENT}, স্ত্রী: সালমা বেগম, পেশা: কৃষি।\nদাতা: ${DONOR}।`,
+  'a deed with a consenting relative': `গ্রহীতা: ${RECIPIENT}।\nদাতা: ${DONOR}।\nসম্মতি দাতা: সেলিম খান, পিতা হাতেম খান।`,
+  'a deed with a table of earlier transfers': `গ্রহীতা: ${RECIPIENT}।\nদাতা: ${DONOR}।\n| দলিল নং | দাতা | গ্রহীতা | তারিখ |\n| ৬১০৫ | হাতেম আলী | সেলিম খান | ৯/৩/১৯৮৮ |`,
   'ages in brackets': 'দাতা: আব্দুল করিম (৬২), পিতা রহিম উদ্দিন।\nগ্রহীতা: রফিক মিয়া (৩৫), পিতা কাশেম আলী।',
   'a guardian after a minor': `দাতা: ${DONOR}।\nগ্রহীতা: নাবালক ${RECIPIENT}, পক্ষে অভিভাবক মাতা সালমা বেগম, স্বামী কাশেম আলী।`,
   'headings in everyday words': `## যিনি বিক্রি করছেন (দাতা)\n${DONOR}।\n## যিনি কিনছেন (গ্রহীতা)\n${RECIPIENT}।`,
@@ -74,6 +79,17 @@ for (const [title, name, expected] of [
     assert.equal(formatField(readDonors(`${name} পিতা রহিম উদ্দিন।`)[0].name), expected);
   });
 }
+
+test('keeps a word of a name that is also a label', () => {
+  assert.equal(readDonors('মোঃ দলিল উদ্দিন, পিতা রহিম উদ্দিন।')[0].name.text, 'মোঃ দলিল উদ্দিন');
+});
+
+test('repeats the previous father for ঐ', () => {
+  assert.equal(
+    readDonors('(১) আব্দুল করিম, পিতা রহিম উদ্দিন। (২) সালমা খাতুন, পিতা ঐ।')[1].relation.text,
+    'পিতা রহিম উদ্দিন',
+  );
+});
 
 test('keeps initials that spell a survey in a name', () => {
   assert.equal(readDonors('এস. এ. করিম, পিতা কে. এম. হাসান।')[0].name.text, 'এস. এ. করিম');

@@ -69,6 +69,25 @@ const CASES = [
     expected: ['বকুলতলা | RS 146, other 602 | 873, 1164 | 42'],
   },
   {
+    title: 'splits records that are stacked in one row',
+    table: `| খতিয়ান | দাগ | বিক্রীত |
+      | ৩২৭ | ৯৫৬ ¶ ৯৫৭ | ৮ শতক ¶ ৫ শতক |`,
+    expected: ['বকুলতলা | other 327 | 956 | 8', 'বকুলতলা | other 327 | 957 | 5'],
+  },
+  {
+    title: 'leaves out a carried subtotal',
+    table: `| খতিয়ান | দাগ | বিক্রীত |
+      | ৩২৭ | ৯৫৬ | ৮ শতক |
+      | জের | < | ৮ শতক |
+      | ৩২৭ | ৯৫৭ | ৫ শতক |`,
+    expected: ['বকুলতলা | other 327 | 956 | 8', 'বকুলতলা | other 327 | 957 | 5'],
+  },
+  {
+    title: 'reads a table that a copyist wrote as headers and then values',
+    table: 'খতিয়ান নং দাগ নং শ্রেণী দাগে মোট জমি বিক্রীত জমি আর.এস ৩২৭ ৯৫৬ নাল ৪০ শতক ৮ শতক ঐ ৯৫৭ ভিটি ২০ শতক ৫ শতক',
+    expected: ['বকুলতলা | RS 327 | 956 | 8', 'বকুলতলা | RS 327 | 957 | 5'],
+  },
+  {
     title: 'reads columns that have no rules',
     table: `আর.এস খতিয়ান | দাগ | শ্রেণি | বিক্রীত (শতক)
       ৩২৭ | ৯৫৬ | নাল | ৮

@@ -105,6 +105,21 @@ const CASES = [
     expected: ['বকুলতলা | RS 327 | 956 | 8'],
   },
   {
+    title: 'reads an old survey’s larger plot as the same land',
+    schedule: 'মৌজা বকুলতলাস্থিত এস/এ ১৫৪ খতিয়ানে ৪১৯ দাগে ৯০ শতক, যাহা আর/এস ৩২৭ খতিয়ানে ৯৫৬ দাগে ৪০ শতক, তন্মধ্যে ৮ শতক।',
+    expected: ['বকুলতলা | SA 154, RS 327 | 419, 956 | 8'],
+  },
+  {
+    title: 'does not make a row of a dag that a later sentence mentions',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, ৮ শতক। ৯৫৮ দাগের উপর দিয়া চলাচলের পথ থাকিবে।',
+    expected: ['বকুলতলা | other 327 | 956 | 8'],
+  },
+  {
+    title: 'divides a list between the khatian before it and the dag after it',
+    schedule: 'মৌজা বকুলতলা, আর.এস খতিয়ান ৩২৭, সাবেক ৪১৯ দাগ, হাল ৯৫৬ দাগে ৮ শতক।',
+    expected: ['বকুলতলা | RS 327 | 419, 956 | 8'],
+  },
+  {
     title: 'reads a mouza whose name holds a label word',
     schedule: 'মৌজা- নয়া গ্রাম, খতিয়ান ৩২৭, দাগ ৯৫৬, জমি ৮ শতক।',
     expected: ['নয়া গ্রাম | other 327 | 956 | 8'],

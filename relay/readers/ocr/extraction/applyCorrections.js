@@ -59,9 +59,9 @@ function isWrongValue(field, fieldPath, { wrong, listName = '' }) {
  * A কৈফিয়ত overrides the body, as does the text of a deed of correction. A replaced value is uncertain and points to
  * the note. A value that the কৈফিয়ত only mentions is kept, and is uncertain too.
  */
-export function applyCorrections(transcript, deed, deedCategory) {
+export function applyCorrections(transcript, deed) {
   const noteTokens = listSectionTokens(deed.sections, 'corrections');
-  const replacements = splitNotes(deedCategory === 'correction' ? deed.tokens : noteTokens).flatMap(listReplacements);
+  const replacements = splitNotes(deed.category === 'correction' ? deed.tokens : noteTokens).flatMap(listReplacements);
   const correctingSentences = splitSentences(noteTokens).filter((sentence) =>
     includesTag(sentence, 'replacement', 'erroneous', 'corrected'),
   );

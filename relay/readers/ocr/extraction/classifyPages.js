@@ -1,5 +1,5 @@
 import { extractDeedNumber } from './header/extractDeedNumber.js';
-import { extractDeedType, listTitles } from './header/extractDeedType.js';
+import { listTitles } from './header/extractDeedType.js';
 import { findNameMention } from './names/findNameMention.js';
 import { parseDeed } from './parseDeed.js';
 import { findPartyGroups } from './parties/findPartyGroups.js';
@@ -36,10 +36,15 @@ function listTitleLines(tokens) {
 
 /** Returns 'khatian' or 'other' for a page that is titled as another kind of paper, and otherwise null. */
 function findPaperKind({ tokens, frontMatter }) {
+  const isLetter = frontMatter.some(
+    (token, index) => hasTag(token, 'subject') && hasTag(frontMatter[index + 1], 'colon'),
+  );
+  if (isLetter && !includesTag(frontMatter, 'nature', 'summary')) return 'other';
   if (listTitles(frontMatter).length > 0) return null;
+
   const titleLines = listTitleLines(frontMatter);
   const isDeedText = includesTag(tokens, 'schedule', 'boundary', 'donor', 'firstParty', 'firstPerson');
-  if (titleLines.some((line) => includesTag(line, 'otherPaper') && !includesTag(line, 'number', 'colon')))
+  if (titleLines.some((line) => includesTag(line, 'otherPaper') && !includesTag(line, 'number', 'colon', 'deedType')))
     return 'other';
   const hasOwnerColumn = includesTag(tokens, 'owner') && includesTag(tokens, 'share');
   return includesTag(frontMatter, 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
@@ -59,21 +64,24 @@ function readOpening(page) {
 function isAnotherDeed(opening, firstOpening) {
   const numbers = [opening, firstOpening].map(({ deedNumber }) => deedNumber);
   if (numbers.every((number) => number?.extractionStatus === 'clear')) return numbers[0].text !== numbers[1].text;
-  return firstOpening.names.length > 1 && opening.names.some((name) => !findNameMention(firstOpening.tokens, name));
+  const hasOwnName = (left, right) => left.names.some((name) => !findNameMention(right.tokens, name));
+  return hasOwnName(opening, firstOpening) && hasOwnName(firstOpening, opening);
+}
+
+/** The tenancy of a shop or the sale of a car has parties too. */
+function isAboutLand({ tokens, frontMatter }) {
+  const hasLandWord = tokens.some((token) => hasTag(token, 'land') && !hasTag(token, 'anyProperty'));
+  return includesTag(tokens, 'mouza', 'dag', 'khatian') || (hasLandWord && !includesTag(frontMatter, 'rent'));
 }
 
 function isDeed(deed) {
-  if (!deed.tokens.some((token) => hasTag(token, 'mouza', 'dag', 'khatian', 'land') && !hasTag(token, 'anyProperty')))
-    return false;
   const partyGroupCount = findPartyGroups(deed).length;
   const sectionKinds = new Set(
     deed.sections.map(({ kind }) => kind).filter((kind) => DEED_SECTION_KINDS.includes(kind)),
   );
   if (partyGroupCount >= 2 || sectionKinds.size >= MIN_DEED_SECTION_COUNT) return true;
-  return (
-    extractDeedType(deed) !== null &&
-    (partyGroupCount > 0 || sectionKinds.has('schedule') || includesTag(deed.frontMatter, 'summary'))
-  );
+  const headings = deed.sections.flatMap((section) => section.heading);
+  return deed.deedType !== null && (partyGroupCount > 0 || includesTag(headings, 'schedule', 'summary'));
 }
 
 /**
@@ -90,6 +98,7 @@ export function classifyPages(pages) {
   const [firstOpening, ...laterOpenings] = deedPages.map(readOpening).filter(Boolean);
   if (laterOpenings.some((opening) => isAnotherDeed(opening, firstOpening)))
     return { documentKind: 'multiple_deeds', deed };
-  if (isDeed(deed) && (paperKinds[0] === null || firstOpening)) return { documentKind: 'deed', deed };
+  if (isAboutLand(deed) && isDeed(deed) && (paperKinds[0] === null || firstOpening))
+    return { documentKind: 'deed', deed };
   return { documentKind: paperKinds.includes('khatian') ? 'khatian' : 'other', deed };
 }

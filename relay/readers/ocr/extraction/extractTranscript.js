@@ -1,4 +1,3 @@
-import { getDeedCategory } from '../../../../src/models/deed/parsing/deedCategories.js';
 import { createEmptyTranscript } from '../../../../src/models/deed/transcriptSchema.js';
 import { findGlossaryEntries } from '../../../../src/models/glossary/findGlossaryEntries.js';
 import { applyCorrections } from './applyCorrections.js';
@@ -7,7 +6,6 @@ import { extractClauses } from './clauses/extractClauses.js';
 import { isReadClearly } from './createField.js';
 import { extractDeedDate } from './header/extractDeedDate.js';
 import { extractDeedNumber } from './header/extractDeedNumber.js';
-import { extractDeedType } from './header/extractDeedType.js';
 import { extractPayments } from './header/extractPayments.js';
 import { extractPriorDeeds } from './header/extractPriorDeeds.js';
 import { extractRegistryOffice } from './header/extractRegistryOffice.js';
@@ -21,26 +19,24 @@ import { joinText } from './tokens/token.js';
 import { tokenizePages } from './tokens/tokenizePages.js';
 
 function extractDeed(deed, pageCount) {
-  const deedType = extractDeedType(deed);
-  const deedCategory = getDeedCategory(deedType?.text ?? '');
   const partyGroups = findPartyGroups(deed);
   const transcript = {
     ...createEmptyTranscript('deed', pageCount),
     isCertifiedCopy: isCertifiedCopy(deed),
-    deedType,
+    deedType: deed.deedType,
     deedNumber: extractDeedNumber(deed),
     deedDate: extractDeedDate(deed),
     registryOffice: extractRegistryOffice(deed),
     statedSheetCount: extractSheetCount(deed),
-    ...extractPayments(deed, deedCategory),
-    ...extractParties(deed, partyGroups, deedCategory),
+    ...extractPayments(deed),
+    ...extractParties(deed, partyGroups),
     attorney: extractAttorney(deed, partyGroups),
-    ...extractLands(deed, partyGroups, deedCategory),
+    ...extractLands(deed, partyGroups),
     priorDeeds: extractPriorDeeds(deed),
     clauses: extractClauses(deed),
     terms: findGlossaryEntries(joinText(deed.tokens)).map(({ term, meaningBn }) => ({ term, meaningBn })),
   };
-  return applyCorrections(transcript, deed, deedCategory);
+  return applyCorrections(transcript, deed);
 }
 
 /** Turns the RecognizedPage of each uploaded page into a DeedTranscript. */

@@ -6,12 +6,16 @@ import { hasTag } from './tokens/token.js';
 
 /** Parses an 'area' or 'money' token. value is in decimals or taka, or null. */
 export function parseAmount(token) {
-  const { amountTaka, amountDecimal, isCorroborated, isRegional, doubtCode } = hasTag(token, 'money')
+  const { amountTaka, amountDecimal, wordsTaka, wordsDecimal, isCorroborated, isRegional, doubtCode } = hasTag(
+    token,
+    'money',
+  )
     ? parseMoney(token.text)
     : parseArea(token.text, DEFAULT_UNIT_STANDARDS);
   return {
     token,
     value: amountTaka ?? amountDecimal ?? null,
+    wordsValue: wordsTaka ?? wordsDecimal ?? null,
     isCorroborated,
     isRegional,
     hasWordsMismatch: doubtCode === 'words_mismatch',

@@ -1,12 +1,19 @@
 import { createField, isReadClearly } from '../createField.js';
 import { hasTag, includesTag, isContinuation } from '../tokens/token.js';
-import { findRunStart, listFollowing, listNeighbors, listPreceding, listTagIndexes } from '../tokens/tokenRanges.js';
+import {
+  findRunStart,
+  listFollowing,
+  listNeighbors,
+  listPreceding,
+  listTagIndexes,
+  splitSentences,
+  trimSigns,
+} from '../tokens/tokenRanges.js';
 import { listPriorCitations } from './extractPriorDeeds.js';
 
 const QUALIFIER_TOKEN_COUNT = 4;
 const CALENDAR_TOKEN_COUNT = 9;
 const SENTENCE_TOKEN_COUNT = 16;
-const OTHER_DATE_TAGS = ['personalDetail', 'past', 'future', 'copy', 'otherMoney'];
 
 const GREGORIAN_ENDING = /[./-]\d*(?:19|20)\d\d$/; // the end of 6/121/1981, a misread date
 const FULL_YEAR = /\d{4}/; // 2019
@@ -25,15 +32,38 @@ function classifyLabel(tokens, index) {
   return hasTag(qualifiers.at(-1), 'registry') || qualifiers.at(-1)?.key.endsWith('ের') ? 'other' : 'unspecified';
 }
 
+/** এই দলিল ... তারিখে সম্পাদিত হইল */
 function isInExecutionSentence(tokens, index) {
-  const sentence = listNeighbors(tokens, index, SENTENCE_TOKEN_COUNT);
-  const isToday = includesTag(listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT + 2), 'today');
+  const following = listFollowing(tokens, index, SENTENCE_TOKEN_COUNT);
+  const isSigning = (token, position) =>
+    hasTag(token, 'execution', 'signature') && includesTag(following.slice(position, position + 3), 'verb');
   return (
-    isToday ||
-    (includesTag(sentence, 'execution', 'signature') &&
-      includesTag(sentence, 'thisDeed', 'firstPerson') &&
-      !includesTag(sentence, 'past'))
+    following.some(isSigning) &&
+    includesTag(listNeighbors(tokens, index, SENTENCE_TOKEN_COUNT), 'thisDeed', 'firstPerson')
   );
+}
+
+function isDateOfOtherEvent(tokens, index) {
+  return (
+    includesTag(
+      listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT),
+      'personalDetail',
+      'past',
+      'future',
+      'otherMoney',
+    ) ||
+    includesTag(listPreceding(tokens, index, CALENDAR_TOKEN_COUNT), 'copy', 'stampVendor') ||
+    includesTag(listFollowing(tokens, index, CALENDAR_TOKEN_COUNT), 'presentation') ||
+    includesTag(listFollowing(tokens, index, 2), 'future')
+  );
+}
+
+/** Returns the dates of earlier deeds: those beside a cited number, and the first under the heading of a cited power. */
+function listCitedDates(deed) {
+  const powerTokens = deed.sections
+    .filter(({ kind }) => kind === 'citedDeed')
+    .flatMap(({ body }) => splitSentences(trimSigns(body))[0] ?? []);
+  return new Set([...listPriorCitations(deed).map((citation) => citation.date), ...powerTokens]);
 }
 
 /** Where the deed gives one day in both calendars, returns the Gregorian date. */
@@ -47,19 +77,15 @@ function findGregorianDate(tokens, index) {
 /** Returns the date of execution: never a birth, an earlier deed, a deadline, the stamp's sale or a copy's issue. */
 export function extractDeedDate(deed) {
   const { tokens, frontMatter } = deed;
-  const citedDates = new Set(listPriorCitations(deed).map((citation) => citation.date));
-  const indexes = listTagIndexes(tokens, 'date').filter(
-    (index) =>
-      !citedDates.has(tokens[index]) &&
-      !includesTag(listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT), ...OTHER_DATE_TAGS) &&
-      !includesTag(listPreceding(tokens, index, CALENDAR_TOKEN_COUNT), 'copy') &&
-      !includesTag(listFollowing(tokens, index, 2), 'future'),
-  );
+  const citedDates = listCitedDates(deed);
+  const uncitedIndexes = listTagIndexes(tokens, 'date').filter((index) => !citedDates.has(tokens[index]));
+  const indexes = uncitedIndexes.filter((index) => !isDateOfOtherEvent(tokens, index));
 
   const hasExecutionLabel = (index) => classifyLabel(tokens, index) === 'execution';
   const isInFrontMatter = (index) => frontMatter.includes(tokens[index]);
   const statedIndex =
-    listTagIndexes(tokens, 'date').find((index) => hasExecutionLabel(index) && !citedDates.has(tokens[index])) ??
+    uncitedIndexes.find(hasExecutionLabel) ??
+    indexes.find((index) => includesTag(listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT + 2), 'today')) ??
     indexes.find((index) => isInExecutionSentence(tokens, index)) ??
     indexes.find((index) => isInFrontMatter(index) && classifyLabel(tokens, index) === 'unspecified');
   const likelyIndex =

@@ -1,18 +1,17 @@
 import { createField, createIllegibleField, isReadClearly } from '../createField.js';
 import { BREAK, hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, listNeighbors, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import { findRunEnd, listNeighbors, listPreceding, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { listDeedNumberIndexes } from './deedCitations.js';
 
 const CITING_SECTION_KINDS = ['history', 'citedDeed', 'attorney', 'attachments'];
+const CITING_TAGS = ['past', 'earlier', 'history', 'firstPerson', 'erroneous'];
+const LABEL_TOKEN_COUNT = 4;
 const MAX_REGISTER_DISTANCE = 16;
 
 function isCited(tokens, index) {
-  return includesTag(
-    listNeighbors(tokens, index, MAX_REGISTER_DISTANCE),
-    'past',
-    'history',
-    'firstPerson',
-    'erroneous',
+  return (
+    includesTag(listNeighbors(tokens, index, MAX_REGISTER_DISTANCE), ...CITING_TAGS) ||
+    includesTag(listPreceding(tokens, index, LABEL_TOKEN_COUNT), 'powerDeed')
   );
 }
 
@@ -43,6 +42,18 @@ function readDoubtfulNumber(tokens) {
   return null;
 }
 
+/** A line that begins with "দলিল নং" after the parties is probably about this deed, unless the header has a blank one. */
+function guessNumber({ sections, frontMatter }) {
+  if (includesTag(frontMatter, 'numberSign')) return null;
+  const tokens = sections
+    .filter(({ kind }) => !CITING_SECTION_KINDS.includes(kind))
+    .flatMap((section) => section.tokens);
+  const isOwnLine = (index) =>
+    hasTag(listPreceding(tokens, index)[0], 'deed') && !tokens[index].tableRow && !isCited(tokens, index);
+  const numberIndex = listDeedNumberIndexes(tokens).find(isOwnLine);
+  return numberIndex === undefined ? null : createField([tokens[numberIndex]], false);
+}
+
 /** Returns the tokens that state this deed's own number, in the header or the office's endorsement. */
 export function listOwnDeedNumbers({ sections, frontMatter, marginTokens }) {
   const headerNumbers = listDeedNumberIndexes(frontMatter)
@@ -52,12 +63,13 @@ export function listOwnDeedNumbers({ sections, frontMatter, marginTokens }) {
     ...sections.filter(({ kind }) => !CITING_SECTION_KINDS.includes(kind)),
     { tokens: marginTokens },
   ].flatMap((section) => listEndorsedNumbers(section.tokens));
-  return [...new Set([...headerNumbers, ...endorsedNumbers])];
+  const marginNumbers = listDeedNumberIndexes(marginTokens).map((index) => marginTokens[index]);
+  return [...new Set([...headerNumbers, ...endorsedNumbers, ...marginNumbers])];
 }
 
 export function extractDeedNumber(deed) {
   const numbers = listOwnDeedNumbers(deed);
-  if (numbers.length === 0) return readDoubtfulNumber(deed.frontMatter);
+  if (numbers.length === 0) return readDoubtfulNumber(deed.frontMatter) ?? guessNumber(deed);
 
   const clearNumbers = numbers.filter((number) => isReadClearly([number]));
   const selected = clearNumbers[0] ?? numbers[0];

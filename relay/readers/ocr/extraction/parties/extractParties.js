@@ -1,6 +1,6 @@
 import { createField, markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { hasTag } from '../tokens/token.js';
+import { hasTag, includesTag } from '../tokens/token.js';
 import { readAddress, readRelation } from './readPersonDetails.js';
 import { readShare } from './readShare.js';
 
@@ -11,7 +11,10 @@ const FIRST_ITEM_KEYS = ['1', '01', 'ক'];
 function readOwnOrJointDetail(persons, index, readDetail) {
   const [ownDetail, ...laterDetails] = persons.slice(index).map((person) => readDetail(person.details));
   if (ownDetail?.isDitto) return index > 0 ? readOwnOrJointDetail(persons, index - 1, readDetail) : undefined;
-  return ownDetail ?? laterDetails.find((detail) => detail?.isJoint);
+  return (
+    ownDetail ??
+    laterDetails.find((detail) => detail?.isJoint || (detail && !includesTag(persons[index].details, 'word')))
+  );
 }
 
 /** A later person with no list number or "এবং" may stand under a heading that OCR has lost. */
@@ -26,29 +29,25 @@ function createParties(group, deed, isRoleInDoubt) {
   const persons = group.persons.filter((person) => person.representation === null);
   return persons.map((person, index) => {
     const isInDoubt = isRoleInDoubt || (index > 0 && !isListed(person, persons[0]));
-    const applyDoubt = (field) => (isInDoubt ? markUncertain(field) : field);
+    const name = createNameField(person.name, deed);
     const relation = readOwnOrJointDetail(persons, index, readRelation);
+    const relationField = relation?.name ? createNameField(relation.name, deed, relation.label) : null;
     return {
-      name: applyDoubt(createNameField(person.name, deed)),
-      relation: relation ? applyDoubt(createNameField(relation.name, deed, relation.label)) : null,
+      // A name of one word may have lost its others.
+      name: isInDoubt || person.name.length === 1 ? markUncertain(name) : name,
+      relation: isInDoubt ? markUncertain(relationField) : relationField,
       address: createField(readOwnOrJointDetail(persons, index, readAddress)?.tokens ?? []),
       share: readShare(person, deed),
     };
   });
 }
 
-/**
- * Returns the donors and recipients. A name is uncertain when its role is: when the other side was not found, when the
- * role was not read, or in a sale that has only "১ম পক্ষ" and "২য় পক্ষ", either of which may be the buyer.
- */
-export function extractParties(deed, partyGroups, deedCategory) {
+/** A lost heading can swap the sides, so every party is uncertain when a side is missing or a role is a guess. */
+export function extractParties(deed, partyGroups) {
   const hasOneSide = new Set(partyGroups.map((group) => group.role)).size === 1;
-  const hasGuessedRole = partyGroups.some((group) => !group.isRoleStated && !group.ordinal);
-  const hasOnlyOrdinals = deedCategory === 'sale' && partyGroups.every((group) => !group.isRoleStated);
+  const isRoleInDoubt = hasOneSide || partyGroups.some((group) => group.isRoleGuessed);
   const [donors, recipients] = ['donor', 'recipient'].map((role) =>
-    partyGroups
-      .filter((group) => group.role === role)
-      .flatMap((group) => createParties(group, deed, hasOneSide || hasGuessedRole || hasOnlyOrdinals)),
+    partyGroups.filter((group) => group.role === role).flatMap((group) => createParties(group, deed, isRoleInDoubt)),
   );
   return { donors, recipients };
 }

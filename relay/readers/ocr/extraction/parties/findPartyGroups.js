@@ -1,39 +1,24 @@
 import { comparePersonNames } from '../../../../../src/models/claim/compareNames.js';
+import { listDeedNumberIndexes } from '../header/deedCitations.js';
 import { countLeadingSections } from '../sections/selectSections.js';
 import { hasTag, includesTag, joinText } from '../tokens/token.js';
 import { splitBefore } from '../tokens/tokenRanges.js';
+import { assignRoles } from './assignRoles.js';
 import { groupParties, hasMarker } from './groupParties.js';
 
 /** Witnesses, writers, neighbours and earlier owners are named in the other sections. */
 const PARTY_SECTION_KINDS = ['preamble', 'summary', 'totalArea', 'payment', 'parties', 'unknownPersons'];
 const PRONOUN_TAG_BY_ROLE = { donor: 'firstPerson', recipient: 'secondPerson' };
 const MAX_PRONOUN_DISTANCE = 3;
-const OPPOSITE_ROLES = { donor: 'recipient', recipient: 'donor' };
-
-/** A side with only an ordinal has the role that the other side lacks. With none stated, ১ম পক্ষ is the donor. */
-function inferRole({ ordinal }, groups) {
-  const isFirst = hasTag(ordinal, 'firstParty');
-  const otherSide = groups.find((group) => group.role && hasTag(group.ordinal, 'firstParty') !== isFirst);
-  if (otherSide) return OPPOSITE_ROLES[otherSide.role];
-  return isFirst ? 'donor' : 'recipient';
-}
-
-/** Both sides of an exchange or partition may be called দাতা, and then only their ordinals tell them apart. */
-function assignRoles(groups) {
-  const hasOneRole = groups.length > 1 && groups.every(({ role, ordinal }) => ordinal && role === groups[0].role);
-  const statedGroups = hasOneRole ? groups.map((group) => ({ ...group, role: null })) : groups;
-  return statedGroups.map((group) => ({
-    ...group,
-    role: group.role ?? inferRole(group, statedGroups),
-    isRoleStated: group.role !== null,
-  }));
-}
 
 function hasProseBetween(group, laterGroup, tokens) {
   const [startIndex, endIndex] = [group.persons.at(-1), laterGroup.persons[0]].map(({ name }) =>
     tokens.indexOf(name[0]),
   );
-  return tokens.slice(startIndex, endIndex).filter((token) => hasTag(token, 'verb', 'dag')).length > 1;
+  const between = tokens.slice(startIndex, endIndex);
+  return (
+    between.filter((token) => hasTag(token, 'verb', 'dag')).length > 1 || listDeedNumberIndexes(between).length > 0
+  );
 }
 
 /** The parties are introduced together. Groups after the deed's text has begun repeat them, or name other people. */
@@ -67,12 +52,18 @@ function fillMissingRoles(groups, unmarkedGroups) {
     const statedIndex = candidates.findIndex((group) => isIntroducedBy(group, pronounTag));
     if (statedIndex === -1 && (filledGroups.length === 0 || candidates.length === 0)) continue;
     const [group] = candidates.splice(Math.max(0, statedIndex), 1);
-    filledGroups.push({ ...group, role, isRoleStated: statedIndex !== -1 });
+    filledGroups.push({ ...group, role, isRoleGuessed: statedIndex === -1 });
   }
   return filledGroups;
 }
 
-function findGroups({ sections, tokens }) {
+/** A partition may list its co-owners with no ordinals. Each is then a side, in order. */
+function splitCoOwners(persons) {
+  return persons.map((person, index) => ({ role: index === 0 ? 'donor' : 'recipient', persons: [person] }));
+}
+
+function findGroups(deed) {
+  const { sections, tokens } = deed;
   const leadingCount = countLeadingSections(sections);
   const isPartySection = (section) =>
     PARTY_SECTION_KINDS.includes(section.kind) || sections.indexOf(section) < leadingCount;
@@ -80,11 +71,11 @@ function findGroups({ sections, tokens }) {
     sections,
     (section) => !isPartySection(section) || section.kind === 'unknownPersons',
   ).flatMap((run) => groupParties(run.filter(isPartySection).flatMap((section) => section.tokens)));
-  const markedGroups = assignRoles(selectIntroductions(groups.filter(hasMarker), tokens));
-  return fillMissingRoles(
-    markedGroups,
-    groups.filter((group) => !hasMarker(group)),
-  );
+  const markedGroups = assignRoles(selectIntroductions(groups.filter(hasMarker), tokens), deed);
+  const unmarkedGroups = groups.filter((group) => !hasMarker(group));
+  if (markedGroups.length === 0 && deed.category === 'partition')
+    return splitCoOwners(unmarkedGroups[0]?.persons ?? []);
+  return fillMissingRoles(markedGroups, unmarkedGroups);
 }
 
 /** In a power of attorney, আমমোক্তার alone names the recipient. */
@@ -100,13 +91,13 @@ function treatAttorneyAsRecipient({ kind, tokens }) {
 
 /**
  * Returns the groups of persons that the deed introduces under a role, with their attorneys and guardians.
- * @returns {{ role: 'donor' | 'recipient', isRoleStated: boolean, ordinal?: object, persons: object[] }[]}
+ * @returns {{ role: 'donor' | 'recipient', isRoleGuessed?: boolean, ordinal?: object, persons: object[] }[]}
  */
-export function findPartyGroups({ sections, tokens, frontMatter }) {
-  const groups = findGroups({ sections, tokens });
+export function findPartyGroups(deed) {
+  const groups = findGroups(deed);
   const hasRecipient = groups.some(
-    ({ role, isRoleStated, ordinal }) => role === 'recipient' && (isRoleStated || ordinal),
+    ({ role, isRoleGuessed, ordinal }) => role === 'recipient' && (!isRoleGuessed || ordinal),
   );
-  if (hasRecipient || !includesTag(frontMatter, 'powerDeed')) return groups;
-  return findGroups({ sections: sections.map(treatAttorneyAsRecipient), tokens });
+  if (hasRecipient || deed.category !== 'power_of_attorney') return groups;
+  return findGroups({ ...deed, sections: deed.sections.map(treatAttorneyAsRecipient) });
 }

@@ -1,4 +1,4 @@
-import { BREAK, hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
+import { hasTag, includesTag, isLineStart, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS } from '../vocabulary/tagGroups.js';
 import { findPersons } from './findPersons.js';
@@ -49,12 +49,15 @@ export function hasMarker({ role, ordinal }) {
 }
 
 function isListInterrupted({ precedingTokens }) {
-  return precedingTokens.length > MAX_DETAIL_TOKEN_COUNT || includesTag(precedingTokens, 'verb', 'narrativeOpening');
+  return (
+    precedingTokens.length > MAX_DETAIL_TOKEN_COUNT ||
+    includesTag(precedingTokens, 'verb', 'narrativeOpening', 'schedule')
+  );
 }
 
 /** True when the person's line begins with a label that is neither a role nor নাম, such as a misread role. */
 function hasUnknownLabel({ precedingTokens, representation }) {
-  const label = precedingTokens.slice(precedingTokens.findLastIndex((token) => token.breakBefore !== BREAK.none));
+  const label = precedingTokens.slice(precedingTokens.findLastIndex(isLineStart));
   const isLabel = label.length <= MAX_LABEL_TOKEN_COUNT && hasTag(label.at(-1), 'colon') && !label[0].tableRow;
   return isLabel && representation === null && !includesTag(label, 'nameLabel', 'itemNumber', 'numberSign');
 }

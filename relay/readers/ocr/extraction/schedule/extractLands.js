@@ -21,7 +21,7 @@ const SUMMARY_KINDS = ['district', 'upazila', 'mouza', 'landClass'];
 /** Returns all that the schedule states, in reading order. Each fact has a kind, its first token and its sentence. */
 function readFacts(tokens, context) {
   const facts = [
-    ...(hasAllottees(context.deedCategory) ? readAllottees(tokens, context) : []),
+    ...(hasAllottees(context.deed.category) ? readAllottees(tokens, context) : []),
     ...readPlaces(tokens, context.deed),
     ...readSurveyNumbers(tokens),
     ...readLandClasses(tokens),
@@ -62,14 +62,14 @@ function fillFromSummary(land, summaryFacts) {
 }
 
 /** Returns the transcript's lands, statedTotalArea and hasSchedule. */
-export function extractLands(deed, partyGroups, deedCategory) {
+export function extractLands(deed, partyGroups) {
   const scheduleTokens = findScheduleTokens(deed.sections);
   const boundarySets = findBoundaries([
     ...new Set([...scheduleTokens, ...listSectionTokens(deed.sections, 'boundaries')]),
   ]);
   const boundaryTokens = new Set(boundarySets.flat());
   const plotTokens = scheduleTokens.filter((token) => !boundaryTokens.has(token));
-  const { rows, total } = mergeRows(groupRows(readFacts(plotTokens, { deed, partyGroups, deedCategory })));
+  const { rows, total } = mergeRows(groupRows(readFacts(plotTokens, { deed, partyGroups })));
 
   const totalAreas = [...listStatedTotals(deed, scheduleTokens), ...(total ? [total] : [])];
   const statedTotalArea = selectAmount([...new Set(totalAreas.map((area) => area.token))]);
@@ -90,5 +90,5 @@ export function extractLands(deed, partyGroups, deedCategory) {
     fillFromSummary(land, summaryFacts),
   );
   if (lands.length === 1) lands[0].transferredArea ??= markUncertain(statedTotalArea);
-  return { hasSchedule: true, ...confirmAreas(addBoundaries(lands, boundarySets), statedTotalArea, deedCategory) };
+  return { hasSchedule: true, ...confirmAreas(addBoundaries(lands, boundarySets), statedTotalArea, deed.category) };
 }

@@ -1,5 +1,5 @@
-import { BREAK, hasTag } from '../tokens/token.js';
-import { findRunEnd, isSentenceStart, splitBefore } from '../tokens/tokenRanges.js';
+import { BREAK, hasTag, includesTag } from '../tokens/token.js';
+import { findRunEnd, isSentenceStart, listFollowing, splitBefore } from '../tokens/tokenRanges.js';
 
 const MAX_SIDE_TOKEN_COUNT = 22;
 const MIN_SIDE_COUNT = 3;
@@ -8,12 +8,16 @@ const MIN_SIDE_COUNT = 3;
 function isSideLabel(tokens, index) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (hasTag(token, 'directionAbbreviation')) return hasTag(next, 'colon', 'dot');
-  return hasTag(token, 'direction') && (token.caseEnding === 'ে' || hasTag(next, 'colon', 'conjunction'));
+  return hasTag(token, 'direction') && (token.caseEnding === 'ে' || hasTag(next, 'colon', 'conjunction', 'side'));
 }
 
 /** পূর্বে and পূঃ share their first two letters, and পশ্চিমে and পঃ only the first. */
 function getSide({ key }) {
   return key.startsWith('পু') ? 'পু' : key[0];
+}
+
+function isBoundarySentence(tokens, labelIndex) {
+  return isSentenceStart(tokens, labelIndex) && !includesTag(listFollowing(tokens, labelIndex), 'area');
 }
 
 /**
@@ -29,7 +33,7 @@ export function findBoundaries(tokens) {
       set.some((index) => getSide(tokens[index]) === getSide(tokens[labelIndex])),
   );
   return sets
-    .filter((set) => set.length >= MIN_SIDE_COUNT)
+    .filter((set) => set.length >= MIN_SIDE_COUNT || isBoundarySentence(tokens, set[0]))
     .map((set, setIndex, completeSets) => {
       const maxEnd = Math.min(set.at(-1) + MAX_SIDE_TOKEN_COUNT, completeSets[setIndex + 1]?.[0] ?? Infinity);
       const isInLastSide = (token, index) =>

@@ -1,5 +1,6 @@
 import { sumAreas } from '../../../../../src/models/deed/parsing/areaStatements.js';
 import { parseAmount } from '../selectAmount.js';
+import { includesTag } from '../tokens/token.js';
 import { findRunStart } from '../tokens/tokenRanges.js';
 import { listFacts } from './groupRows.js';
 
@@ -14,13 +15,12 @@ function isSameArea(left, right) {
   return left !== undefined && right !== undefined && parseAmount(left.token).value === parseAmount(right.token).value;
 }
 
-/** True when two rows give one plot's numbers in different surveys, each with the same area. */
+/** True when two rows give their dags in different surveys, so that they may be one plot. */
 function isOtherSurvey(row, previous) {
-  const listLabels = ({ facts }) => listFacts(facts, 'dag').map((dag) => dag.surveyLabel);
+  const listLabels = ({ facts }) =>
+    listFacts(facts, 'dag').map((dag) => dag.surveyLabel || (listFacts(facts, 'khatian').at(-1)?.surveyLabel ?? ''));
   const labels = [...new Set(listLabels(row)), ...new Set(listLabels(previous))];
-  return (
-    !labels.includes('') && new Set(labels).size === labels.length && isSameArea(row.transferred, previous.transferred)
-  );
+  return !labels.includes('') && new Set(labels).size === labels.length;
 }
 
 /** True for a sentence that names earlier plots again, and for a table row on a page that was sent twice. */
@@ -38,6 +38,14 @@ function isRepetition(row, earlierRows) {
 /** In "১২ দাগে ১০ শতক, ১৩ দাগে ২০ শতক, একুনে ৩০ শতকের কাতে ৮ শতক", one area is transferred out of several dags. */
 function isPooledInto(row, previous) {
   if (!row.transferred || hasKind(row, 'allottee') || row.transferred.token.tableRow) return false;
+  if (
+    row.isTransferStated &&
+    !previous.isTransferStated &&
+    row.facts[0].sentence === previous.facts.at(-1).sentence &&
+    hasKind(row, 'dag') &&
+    isOtherSurvey(row, previous)
+  )
+    return true;
   if (!previous.transferred) return !hasKind(row, 'dag') || row.whole?.isTotal === true;
   return (
     !previous.isTransferStated &&
@@ -87,13 +95,16 @@ export function mergeRows(groupedRows) {
   for (const groupedRow of plotRows) {
     const row = poolRows(rows, groupedRow);
     const previous = hasKind(row, 'allottee') ? undefined : rows.at(-1);
+    const isMention = !hasKind(row, 'area') && row.facts.every((fact) => includesTag(fact.sentence, 'verb'));
+    if (previous && isMention) continue;
+
     if (previous && isRepetition(row, rows)) {
       const isRestated = row.transferred?.isTotal || (row.transferred?.isTransferred && !hasKind(row, 'dag'));
       previous.totals.push(...(isRestated ? [row.transferred] : []), ...row.totals);
       carriedFacts = row.facts.filter((fact) => CARRIED_KINDS.includes(fact.kind));
     } else if (!hasKind(row, 'dag') && !hasKind(row, 'allottee') && groupedRow !== plotRows.at(-1)) {
       carriedFacts = row.facts.filter((fact) => CARRIED_KINDS.includes(fact.kind));
-    } else if (previous && isOtherSurvey(row, previous)) {
+    } else if (previous && isOtherSurvey(row, previous) && isSameArea(row.transferred, previous.transferred)) {
       previous.facts.push(...row.facts);
     } else {
       rows.push({ ...row, facts: [...carriedFacts, ...row.facts] });

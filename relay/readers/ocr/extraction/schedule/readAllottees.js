@@ -25,7 +25,7 @@ function listMentions(sentence, partyGroups) {
     .map(({ group, endIndex }) => ({ group, index: endIndex - 1 }));
 }
 
-function readAllottee(sentence, { partyGroups, deedCategory, deed }) {
+function readAllottee(sentence, { deed, partyGroups }) {
   const mentions = listMentions(sentence, partyGroups);
   if (mentions.length === 0) return [];
   const receiver = mentions.findLast(
@@ -35,7 +35,7 @@ function readAllottee(sentence, { partyGroups, deedCategory, deed }) {
   );
   const { index, group } = receiver ?? mentions[0];
   // An exchange lists each side's own land, which the other side receives.
-  const isGiver = deedCategory === 'exchange' && !receiver;
+  const isGiver = deed.category === 'exchange' && !receiver;
   const persons =
     (isGiver ? partyGroups.find((other) => !other.persons.includes(group?.persons[0])) : group)?.persons ?? [];
   if (isGiver && persons.length === 0) return [];

@@ -37,7 +37,7 @@ function listPredicate(tokens, index) {
 function isFollowedByConnector(tokens, index) {
   const isBetween = (token, otherIndex) =>
     otherIndex - index <= 5 &&
-    !hasTag(token, 'connector', 'area', 'direction', 'number') &&
+    !hasTag(token, 'connector', 'area', 'direction', 'number', 'today', 'verb', 'toward') &&
     token.tableRow === tokens[index].tableRow;
   return hasTag(tokens[findRunEnd(tokens, index + 1, isBetween)], 'connector');
 }
@@ -64,7 +64,7 @@ function describeArea(tokens, index) {
   const hasWholeLabel =
     (isPlotLabel && !includesTag(label, 'numberWord', 'counter')) ||
     isTotalColumn ||
-    includesTag(ownLabel, 'wholePlot');
+    (includesTag(ownLabel, 'wholePlot') && includesTag(ownLabel, 'colon', 'quantity'));
   return {
     kind: 'area',
     token: tokens[index],

@@ -37,6 +37,7 @@ function isLabelAfterList(tokens, nounIndex, list, hasLabelBefore) {
   if (!hasTag(noun, 'word') || !ending.every(isContinuation) || includesTag(ending, 'comma')) return false;
   if (includesTag(ending, 'numberSign', 'counter')) return true;
   if (!hasTag(noun, ...NOUN_TAGS) || hasTag(tokens[nounIndex + 1], 'numberSign', 'colon')) return false;
+  if (hasTag(tokens[nounIndex + 1], 'comma', 'fullStop')) return true;
   if (!hasLabelBefore && includesTag(list.slice(0, -ending.length), ...SURVEY_TAGS)) return true;
   return (
     noun.caseEnding !== '' ||

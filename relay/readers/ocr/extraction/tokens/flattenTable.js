@@ -7,6 +7,7 @@ import {
   listColumnHeads,
   listNameCells,
 } from './tableLabels.js';
+import { findCell, splitStackedRow, transposeRows } from './tableRows.js';
 import { BREAK, hasTag } from './token.js';
 import { trimSigns } from './tokenRanges.js';
 
@@ -22,10 +23,6 @@ function joinLabelAndValue(label, value) {
     .filter((token) => !hasTag(token, 'fullStop') && !isDoubtedNumber(token))
     .map((token) => ({ ...token, breakBefore: BREAK.none }));
   return startWithBreak([...inlineLabel, COLON, ...startWithBreak(value, BREAK.none)], BREAK.column);
-}
-
-function findCell(row, columnIndex) {
-  return row.find((cell) => cell.columnIndex <= columnIndex && columnIndex < cell.columnIndex + cell.columnSpan);
 }
 
 /** A row with no headers above it reads from left to right, and a label cell labels the next cell. */
@@ -74,16 +71,6 @@ function flattenRecord(row, headerRows) {
   return startWithBreak(tokens, BREAK.paragraph).map((token) => ({ ...token, tableRow: row }));
 }
 
-function transposeRows(rows) {
-  return rows[0].map((head) =>
-    rows.map((row, columnIndex) => ({
-      tokens: findCell(row, head.columnIndex)?.tokens ?? [],
-      columnIndex,
-      columnSpan: 1,
-    })),
-  );
-}
-
 /** Persons side by side read column by column. A first column that is not a person's holds the labels of the rows. */
 function flattenPersonColumns(rows, personCells) {
   const hasRowLabels = personCells[0].columnIndex > 0;
@@ -115,6 +102,8 @@ export function flattenTable(rows) {
       headerRows = headerRows.at(-1) === rows[index - 1] ? [...headerRows, row] : [row];
       return [];
     }
-    return headerRows.length > 0 ? flattenRecord(row, headerRows) : flattenPlainRow(row);
+    return headerRows.length > 0
+      ? splitStackedRow(row).flatMap((record) => flattenRecord(record, headerRows))
+      : flattenPlainRow(row);
   });
 }

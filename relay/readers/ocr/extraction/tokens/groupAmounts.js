@@ -97,20 +97,25 @@ function hasMoneyPrefix(tokens, index) {
   );
 }
 
-function readAmount(tokens, startIndex) {
-  let endIndex = skipQuantity(tokens, startIndex);
-  const kind =
-    getAmountKind(tokens.slice(startIndex, endIndex)) ?? (hasMoneyPrefix(tokens, startIndex) ? 'money' : null);
-  if (kind === null || isIdentifier(tokens, startIndex)) return null;
+/** Returns the end of an amount of the given kind whose latest quantity ends at endIndex. */
+function extendAmount(tokens, endIndex, kind) {
+  const nextStart = findNextQuantity(tokens, endIndex);
+  const next = tokens.slice(nextStart, skipQuantity(tokens, nextStart));
+  // The গন্ডা of ৫ আনা ৬ গন্ডা is part of a share, although it is also a unit of area.
+  const isSameKind = getAmountKind(next) === kind || (kind === 'shareAmount' && getAmountKind(next) === 'area');
+  // ৪০ শতক ৮ শতক is two amounts. In one table cell they stay together, so that the parser reports the doubt.
+  const isSecondAmount = hasTag(next[0], 'number') && !next[0].tableRow && next.at(-1).key === tokens[endIndex - 1].key;
+  return isSameKind && !isSecondAmount ? extendAmount(tokens, nextStart + next.length, kind) : endIndex;
+}
 
-  for (;;) {
-    const nextStart = findNextQuantity(tokens, endIndex);
-    const nextEnd = skipQuantity(tokens, nextStart);
-    const nextKind = getAmountKind(tokens.slice(nextStart, nextEnd));
-    // The গন্ডা of ৫ আনা ৬ গন্ডা is part of a share, although it is also a unit of area.
-    if (nextKind !== kind && !(kind === 'shareAmount' && nextKind === 'area')) break;
-    endIndex = nextEnd;
-  }
+function readAmount(tokens, startIndex) {
+  const quantityEnd = skipQuantity(tokens, startIndex);
+  if (quantityEnd === startIndex || isIdentifier(tokens, startIndex)) return null;
+  const kind =
+    getAmountKind(tokens.slice(startIndex, quantityEnd)) ?? (hasMoneyPrefix(tokens, startIndex) ? 'money' : null);
+  if (kind === null) return null;
+
+  const endIndex = extendAmount(tokens, quantityEnd, kind);
   const parts = tokens.slice(startIndex, endIndex).map((token) => ({ ...token, text: token.amountText ?? token.text }));
   const amount = mergeTokens(parts, [kind]);
   // A doubtful word before number words may be their misread beginning, such as সাড়ে.

@@ -1,7 +1,8 @@
 import { NUMBER_WORD_TYPES, tokenizeAmount } from '../../../../../src/models/deed/parsing/tokenizeAmount.js';
 import { findMisreadAmountWord, findMisreadLabel } from '../vocabulary/matchMisreadWords.js';
 import { createWordKey, findExactMatch, isNameKey, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
-import { hasTag, includesTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
+import { NAME_HOMONYMS } from '../vocabulary/nameWords.js';
+import { BREAK, hasTag, includesTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
 
 const TAG_BY_UNIT = { taka: 'moneyUnit', paisa: 'moneyUnit', ana: 'shareUnit', til: 'shareUnit', percent: 'shareUnit' };
 const MAX_AMOUNT_TOKEN_COUNT = 10;
@@ -39,15 +40,21 @@ function findPhrase(tokens, startIndex) {
     // A word of its own is not a case ending: পিতা কে. এম. হাসান.
     if (match && match.stem.length > key.length) phrase = { ...match, endIndex: index + 1 };
     key += tokens[index].key;
-    index += hasTag(tokens[index + 1], 'dot', 'comma', 'colon') ? 2 : 1;
+    index += hasTag(tokens[index + 1], 'dot', 'comma', 'colon', 'slash') ? 2 : 1;
   } while (isVocabularyPrefix(key) && hasTag(tokens[index], 'word') && isContinuation(tokens[index]));
   return phrase;
 }
 
-/** The জমির of "জমির আলী" is a name, and not the genitive of জমি. */
-function isPartOfName(tokens, index) {
-  const isNameWord = (token) => token?.key.length > 2 && isNameKey(token.key);
-  return isNameWord(tokens[index]) && isNameWord(tokens[index + 1]);
+/** Some words of the vocabulary are also names: জমির আলী, মোঃ দলিল উদ্দিন, আব্দুল মালিক, আবুল বাসার. */
+function isPartOfName(tokens, index, { caseEnding }) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!NAME_HOMONYMS.includes(token.text)) return caseEnding !== '' && isNameKey(token.key);
+
+  const isAfterName =
+    token.breakBefore === BREAK.none && isNameKey(tokens[tokens[index - 1]?.text === 'ঃ' ? index - 2 : index - 1]?.key);
+  const isBeforeName = next?.key.length > 2 && isNameKey(next.key) && !findExactMatch(next.key);
+
+  return isAfterName ? isBeforeName || hasTag(next, 'comma') : isBeforeName && caseEnding !== '';
 }
 
 /** A word before a colon, নং or নাম is a label, unless it is the end of a longer word or an abbreviation. */
@@ -86,7 +93,7 @@ function readTaggedWord(tokens, index) {
 
   const phrase = findPhrase(tokens, index);
   if (phrase?.endIndex > index + 1) return createGroup(tokens, index, phrase);
-  if (hasTag(token, 'number') || (phrase?.caseEnding && isPartOfName(tokens, index))) return null;
+  if (hasTag(token, 'number') || (phrase && isPartOfName(tokens, index, phrase))) return null;
 
   const pairTags = TWO_WORD_UNIT_START.test(token.key) ? listAmountTags(joinText(tokens.slice(index, index + 2))) : [];
   if (pairTags.includes('unit')) return createGroup(tokens, index, { endIndex: index + 2, tags: pairTags });

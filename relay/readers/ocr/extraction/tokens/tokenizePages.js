@@ -6,11 +6,14 @@ import { groupDates } from './groupDates.js';
 import { groupItemNumbers } from './groupItemNumbers.js';
 import { measureLineBreak, measurePage, measureWordBreak } from './measureBreaks.js';
 import { removeNonContentLines } from './removeNonContentLines.js';
+import { restoreCopiedTables } from './restoreCopiedTables.js';
 import { isHeaderRow, listNameCells } from './tableLabels.js';
 import { tagWords } from './tagWords.js';
 import { BREAK, hasTag } from './token.js';
 import { tokenizeWord } from './tokenizeWord.js';
 import { findRunEnd, splitBefore } from './tokenRanges.js';
+
+const GROUPING_STEPS = [groupItemNumbers, groupDates, applyLabelUnits, groupAmounts, restoreCopiedTables];
 
 /** Without pageMetrics every line is a wrap: in a cell or the margin, lines are too short to show a paragraph's end. */
 function measureBreak(lines, lineIndex, wordIndex, pageMetrics) {
@@ -50,7 +53,7 @@ function softenBreak(token) {
 }
 
 function groupValues(tokens) {
-  return groupAmounts(applyLabelUnits(groupDates(groupItemNumbers(tokens.map(softenBreak)))));
+  return GROUPING_STEPS.reduce((stepTokens, applyStep) => applyStep(stepTokens), tokens.map(softenBreak));
 }
 
 function tokenizePage({ pageNumber, blocks: contentBlocks, marginLines }) {
