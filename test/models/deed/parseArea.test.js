@@ -170,3 +170,29 @@ describe('properties', () => {
     fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 1000 });
   });
 });
+
+test.each([
+  '১০ শতাংশের অর্ধাংশ',
+  '১০ শতাংশ জমির আট আনা অংশ',
+  '৫২ শতাংশ জমির মধ্যে ... শতাংশ',
+  '৩৩ শতক (আংশিক)',
+  'প্রত্যেকে ৫ শতাংশ',
+  '১২০০ বর্গফুট ফ্ল্যাট',
+  '৬।। শতক',
+  '৬⅛ শতক',
+  '৬.৫ একর/শতাংশ',
+])('%s is more than its number, and so is in doubt', (text) => {
+  expect(parseText(text).doubtCode).toBe('partly_read');
+});
+
+test('a raised dot is a decimal point', () => {
+  expect(parseText('·৫ একর').amountDecimal).toBe(50);
+});
+
+test('an acre figure above one that is labelled অযুতাংশ is read as acres, in doubt', () => {
+  expect(parseText('১.২৫০০ অযুতাংশ')).toMatchObject({ amountDecimal: 125, doubtCode: 'acre_figure' });
+});
+
+test('a comma in a count of acres may be its point', () => {
+  expect(parseText('১,৫০০ একর').doubtCode).toBe('point_missing');
+});

@@ -89,3 +89,11 @@ test('words with a garbled word have no value', () => {
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+test('a dot before a scale is a decimal point', () => {
+  expect(parseMoney('১.২৫০ কোটি').amountTaka).toBe(12500000);
+});
+
+test('a rate is in doubt as a price', () => {
+  expect(parseMoney('প্রতি শতাংশ ৫০,০০০/- টাকা').doubtCode).toBe('partly_read');
+});

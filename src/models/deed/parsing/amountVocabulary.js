@@ -16,6 +16,12 @@ const FILLER_WORDS = [
   ...['জমি', 'জমির', 'ভূমি', 'ভূমির', 'সম্পত্তি', 'মূল্য', 'পণমূল্য', 'নগদ', 'অংশ', 'হিস্যা', 'tk', 'only'],
 ];
 
+/** Words beside which an amount is a part, a rate or a floor area, and not the land or the price itself. */
+const QUALIFIER_WORDS = [
+  ...['অর্ধাংশ', 'অর্দ্ধাংশ', 'তৃতীয়াংশ', 'চতুর্থাংশ', 'আংশিক', 'একাংশ', 'বাদে', 'ব্যতীত'],
+  ...['প্রতি', 'প্রত্যেকে', 'করিয়া', 'হারে', 'দরে', 'ফ্ল্যাট', 'ফ্লাট', 'অস্পষ্ট'],
+];
+
 const GENITIVE_WORDS = ['এর', 'ইহার', 'উহার'];
 const GENITIVE_ENDINGS = ['ের', 'র'];
 const UNIT_CASE_ENDINGS = ['', 'ে', 'য়', ...GENITIVE_ENDINGS];
@@ -52,4 +58,10 @@ const getTokenBySpelling = createLazyGetter(() => {
 /** @returns {{ type: string, value?: number, unit?: string, isGenitive?: boolean } | undefined} */
 export function findVocabularyToken(foldedWord) {
   return getTokenBySpelling().get(foldedWord);
+}
+
+const getQualifierKeys = createLazyGetter(() => new Set(QUALIFIER_WORDS.map(foldSpelling)));
+
+export function hasQualifier(tokens) {
+  return tokens.some((token) => getQualifierKeys().has(token.text));
 }

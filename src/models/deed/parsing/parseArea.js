@@ -1,3 +1,4 @@
+import { hasQualifier } from './amountVocabulary.js';
 import { isSameArea, listAreaStatements, roundArea, sumParts } from './areaStatements.js';
 import { isNumberToken, readQuantities, shareUnits } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
@@ -9,8 +10,8 @@ const UNITS_BELOW_DECIMAL = ['sahasrangsho', 'ajutangsho'];
 
 const NO_AREA = { amountDecimal: null, standardName: null, wordsDecimal: null, isCorroborated: false, doubtCode: null };
 
-const ACRE_FIGURE = /^0*\.\d{4}$/; // 0.3300
-const ACRES_WITHOUT_POINT = /^\d{2,}$/; // 21, which is .21 without its point
+const ACRE_FIGURE = /^0*\d?\.\d{4}$/; // 0.3300 or 1.2500
+const ACRES_WITHOUT_POINT = /^[\d,]{2,}$/; // 21, which is .21 without its point, or 1,500 for 1.500
 const DECIMALS_WITHOUT_POINT = /^0\d{2,}$/; // 0650, which is 06.50 without its point
 
 function hasValue(statement) {
@@ -24,7 +25,8 @@ function isMisread(statement) {
 /** An acre figure is often labelled with the unit that it is spoken in: ০.৩৩০০ শতাংশ, or ০.০৬ (ছয়) শতাংশ. */
 function isMislabelledAcreFigure(quantity, quantities) {
   const { notation, text, value, unit } = quantity;
-  if (notation !== 'digits' || !value || value >= 1) return false;
+  if (notation !== 'digits' || !value) return false;
+  if (value >= 1) return unit === 'ajutangsho' && ACRE_FIGURE.test(text);
   if (UNITS_BELOW_DECIMAL.includes(unit) || (unit === 'decimal' && ACRE_FIGURE.test(text))) return true;
 
   const spokenValues = SPOKEN_ACRE_FACTORS.map((factor) => roundArea(value * factor));
@@ -45,6 +47,17 @@ function selectTransferredPart(tokens) {
       tokens.slice(index).some(isNumberToken),
   );
   return connectorIndex === -1 ? tokens : tokens.slice(connectorIndex + 1);
+}
+
+/** In ৫২ শতাংশের কাতে… and ১০ শতাংশ জমির আট আনা, the area that was read is the whole, and not the part transferred. */
+function hasUnreadPart(tokens) {
+  const laterTokens = tokens.slice(tokens.findIndex(isNumberToken));
+  return hasQualifier(tokens) || laterTokens.some((token) => token.type === 'connector' || token.unit === 'ana');
+}
+
+/** A column headed একর/শতাংশ does not say which of the two its number counts. */
+function hasAdjacentUnits(tokens) {
+  return tokens.some(({ unit }, index) => unit && tokens[index + 1]?.unit && tokens[index + 1].unit !== unit);
 }
 
 /** Digits outrank words, and a unit of fixed size outranks a regional one. */
@@ -132,6 +145,8 @@ export function parseArea(text, unitStandards) {
   }
 
   const area = parseQuantities(quantities, unitStandards);
-  if (partTokens === tokens || area.amountDecimal === null) return area;
-  return { ...area, isCorroborated: false, doubtCode: area.doubtCode ?? 'several_amounts' };
+  if (area.amountDecimal === null || area.doubtCode !== null) return area;
+  if (partTokens !== tokens) return { ...area, isCorroborated: false, doubtCode: 'several_amounts' };
+  const isPartlyRead = hasUnreadPart(tokens) || (hasAdjacentUnits(tokens) && !area.isCorroborated);
+  return isPartlyRead ? { ...area, isCorroborated: false, doubtCode: 'partly_read' } : area;
 }

@@ -1,3 +1,4 @@
+import { hasQualifier } from './amountVocabulary.js';
 import { parseMoneyDigits } from './parseDigits.js';
 import { readQuantities } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
@@ -25,7 +26,8 @@ function readWordsTaka(quantities) {
   return distinctSums.length === 1 ? distinctSums[0] : null;
 }
 
-function findDoubtCode(digitQuantities, digitSums, wordsTaka) {
+function findDoubtCode(tokens, digitQuantities, digitSums, wordsTaka) {
+  if (hasQualifier(tokens)) return 'partly_read';
   if (new Set(digitSums).size > 1) return 'several_amounts';
   if (digitSums.length > 0 && wordsTaka !== null) return digitSums[0] === wordsTaka ? null : 'words_mismatch';
   return digitQuantities.some(({ value, hasStrayNeighbor }) => !value || hasStrayNeighbor) ? 'partly_read' : null;
@@ -37,14 +39,13 @@ function findDoubtCode(digitQuantities, digitSums, wordsTaka) {
  *   doubtCode: 'words_mismatch' | 'several_amounts' | 'partly_read' | null }}
  */
 export function parseMoney(text) {
-  const quantities = readQuantities(tokenizeAmount(text), parseMoneyDigits).filter(({ unit }) =>
-    MONEY_UNITS.includes(unit),
-  );
+  const tokens = tokenizeAmount(text);
+  const quantities = readQuantities(tokens, parseMoneyDigits).filter(({ unit }) => MONEY_UNITS.includes(unit));
   const digitQuantities = quantities.filter((quantity) => quantity.notation === 'digits');
   const digitSums = listSums(digitQuantities).filter(Boolean);
   const wordsTaka = readWordsTaka(quantities.filter((quantity) => quantity.notation === 'words'));
 
   const amountTaka = digitSums[0] ?? wordsTaka;
-  const doubtCode = amountTaka === null ? null : findDoubtCode(digitQuantities, digitSums, wordsTaka);
+  const doubtCode = amountTaka === null ? null : findDoubtCode(tokens, digitQuantities, digitSums, wordsTaka);
   return { amountTaka, wordsTaka, isCorroborated: doubtCode === null && digitSums[0] === wordsTaka, doubtCode };
 }

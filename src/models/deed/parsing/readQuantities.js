@@ -44,9 +44,11 @@ function createQuantity(notation, text, value) {
 function readQuantity(tokens, startIndex, endIndex, parseNumeral) {
   const numberTokens = tokens.slice(startIndex, endIndex);
   const [before, after] = [tokens[startIndex - 1], tokens[endIndex]];
+  // The dot of ১.২৫০ কোটি is a decimal point, even in money.
+  const parseToken = numberTokens.length > 1 ? parseDigits : parseNumeral;
   const value = evaluateNumberTokens(
     numberTokens.map((token) =>
-      token.type === 'digits' ? { type: 'cardinal', value: parseNumeral(token.text) } : token,
+      token.type === 'digits' ? { type: 'cardinal', value: parseToken(token.text) } : token,
     ),
   );
   const text = numberTokens.map((token) => token.text).join(' ');

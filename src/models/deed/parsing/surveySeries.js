@@ -31,8 +31,3 @@ export function listSurveySeries(surveyLabel) {
   }
   return seriesList;
 }
-
-/** @returns {'CS' | 'SA' | 'RS' | 'BS' | 'other'} */
-export function getSurveySeries(surveyLabel) {
-  return listSurveySeries(surveyLabel)[0] ?? 'other';
-}

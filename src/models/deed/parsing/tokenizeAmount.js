@@ -5,14 +5,15 @@ export const NUMBER_WORD_TYPES = ['cardinal', 'modifier', 'scale', 'point'];
 
 const JOINABLE_TYPES = [...NUMBER_WORD_TYPES, 'unit'];
 const MAX_JOINED_WORD_LENGTH = 48;
-const FRACTION_BY_SIGN = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4', '⅓': ' 1/3', '⅔': ' 2/3', '⁄': '/' };
+const TEXT_BY_NUMBER_SIGN = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4', '⅓': ' 1/3', '⅔': ' 2/3', '⁄': '/', '·': '.' };
 
-const FRACTION_SIGN = /[½¼¾⅓⅔⁄]/g; // the ½ of 4½
+const NUMBER_SIGN = /[½¼¾⅓⅔⁄·]/g; // the ½ of 4½, or the raised point of ·33
 const TWO_WORD_UNIT_START = /(বর্গ|স্কয়ার|সাহি|সাই)[ -]/g; // "বর্গ " in বর্গ ফুট
 const FRACTION = /(?:\d+ )?\d+ ?\/ ?\d+/; // 04 1/2
 const NUMERAL = /\.?\d+(?:[.,]\d+|, \d{2,3}(?![\d.]))*/; // 12,50,000 or .0525
 const WORD = /[\u0981\u0982\u0985-\u09e3]+|[a-z]+/; // শতাংশ
-const SIGN = /[()[\]{}%?*_+…\u09f4-\u09f9]/; // a bracket, a percent sign, a mark for unread text, or an ana sign such as ৶
+// A bracket, a percent sign, a mark for unread text, a fraction such as ⅛, or an ana sign such as ৶ or the ।। of 6।।
+const SIGN = /[()[\]{}%?*_+…\u2150-\u215e\u09f4-\u09f9]|(?<=\d ?)(?:।।|॥)/;
 const LEXEME = new RegExp([FRACTION, NUMERAL, WORD, SIGN].map((pattern) => pattern.source).join('|'), 'g');
 const DIGIT = /\d/; // 7
 
@@ -37,7 +38,7 @@ function splitJoinedWord(word) {
  * @returns {{ type: string, text: string, value?: number, unit?: string }[]}
  */
 export function tokenizeAmount(text) {
-  const foldedText = foldSpelling(text.replace(FRACTION_SIGN, (sign) => FRACTION_BY_SIGN[sign]));
+  const foldedText = foldSpelling(text.replace(NUMBER_SIGN, (sign) => TEXT_BY_NUMBER_SIGN[sign]));
   const lexemes = foldedText.replace(TWO_WORD_UNIT_START, '$1').match(LEXEME) ?? [];
   return lexemes.flatMap((lexeme) => {
     if (DIGIT.test(lexeme)) return { type: 'digits', text: lexeme };
