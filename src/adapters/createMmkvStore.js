@@ -20,7 +20,7 @@ export function createMmkvStore(id) {
     setString: (key, value) => storage.set(key, value),
     removeKey: (key) => storage.remove(key),
     listKeys: () => storage.getAllKeys(),
-    // MMKV appends, so a removed value stays in the file until it is trimmed.
+    // MMKV appends, so a removed value keeps its space until trim rewrites the file.
     compactStore: () => storage.trim(),
     resetStore,
   };

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { analysisSchema } from '../models/history/analysisSchema.js';
 import { calcRecordSchema } from '../models/history/calcRecordSchema.js';
 import { createHistoryEntry, createUnreadableEntry } from '../models/history/historyEntry.js';
-import { readJson, writeToStore } from './storageFormat.js';
+import { ignoreStorageError } from './ignoreStorageError.js';
+import { readJson, runWrite, writeToStore } from './storageFormat.js';
 
 const RECORD_KEY_PREFIX = 'record:';
 // Changing the number rebuilds the index, which a change to the shape of HistoryEntry requires.
@@ -16,14 +17,6 @@ function selectIds(keys, prefix) {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
-function runBestEffort(writeData) {
-  try {
-    writeData();
-  } catch {
-    // The next startup repeats the write, so its failure loses nothing.
-  }
-}
-
 /** The stored form of the history. Each sequence of writes leaves a valid store wherever the app is killed. */
 export function createHistoryStorage({ store, fileStore }) {
   /** Returns null when the record is absent or fails validation. */
@@ -34,7 +27,7 @@ export function createHistoryStorage({ store, fileStore }) {
 
   function writeEntry(record) {
     const entry = createHistoryEntry(record);
-    runBestEffort(() => store.setString(INDEX_KEY_PREFIX + record.id, JSON.stringify(entry)));
+    ignoreStorageError(() => runWrite(() => store.setString(INDEX_KEY_PREFIX + record.id, JSON.stringify(entry))));
     return entry;
   }
 
@@ -87,10 +80,10 @@ export function createHistoryStorage({ store, fileStore }) {
 
   /** Finishes interrupted deletions, and returns the index with its missing entries rebuilt. */
   function loadEntries() {
-    if (store.getString(DELETE_ALL_KEY)) runBestEffort(deleteAllRecords);
+    if (store.getString(DELETE_ALL_KEY)) ignoreStorageError(deleteAllRecords);
     const keys = store.listKeys();
     const deletedIds = selectIds(keys, TOMBSTONE_KEY_PREFIX);
-    for (const id of deletedIds) runBestEffort(() => deleteRecord(id));
+    for (const id of deletedIds) ignoreStorageError(() => deleteRecord(id));
     const remainingKeys = deletedIds.length === 0 ? keys : store.listKeys();
     return selectIds(remainingKeys, RECORD_KEY_PREFIX).map(readEntry);
   }

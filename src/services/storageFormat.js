@@ -16,16 +16,23 @@ export function readJson(store, key) {
   }
 }
 
+/** Runs writeData, and turns any failure into a StorageError. */
+export function runWrite(writeData) {
+  try {
+    writeData();
+  } catch (cause) {
+    throw new StorageError('write_failed', 'the store or the file system refused a write', { cause });
+  }
+}
+
 /** Runs writeData, unless a newer release owns the store. Any failure becomes a StorageError. */
 export function writeToStore(store, writeData) {
   if (isFromNewerVersion(store)) {
     const storedVersion = store.getString(SCHEMA_VERSION_KEY);
     throw new StorageError('newer_version', `schemaVersion ${storedVersion} exceeds SCHEMA_VERSION ${SCHEMA_VERSION}`);
   }
-  try {
+  runWrite(() => {
     store.setString(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
     writeData();
-  } catch (cause) {
-    throw new StorageError('write_failed', 'the store or the file system refused a write', { cause });
-  }
+  });
 }
