@@ -1,19 +1,15 @@
-import { fillField, pressButton, scrollToText, waitForText } from '../preview/pageActions.js';
+import { fillField } from '../preview/pageActions.js';
+import {
+  combineSteps,
+  createFillStep,
+  createPressStep,
+  createRadioStep,
+  createScrollStep,
+  createWaitStep,
+} from './scenarioSteps.js';
 
 const UNEVEN_SIDES = { 'দৈর্ঘ্য ১ (উত্তর)': '৬০', 'দৈর্ঘ্য ২ (দক্ষিণ)': '৫৪', 'প্রস্থ ১ (পূর্ব)': '৪২', 'প্রস্থ ২ (পশ্চিম)': '৩৬' };
 const DIAGONAL_LABEL = 'কোনাকুনি মাপ (কর্ণ)';
-
-// Each of these returns a step: an async function of the page.
-const createPressStep = (name) => (page) => pressButton(page, name);
-const createScrollStep = (text) => (page) => scrollToText(page, text);
-const createWaitStep = (text) => (page) => waitForText(page, text);
-const createRadioStep = (name) => (page) => page.getByRole('radio', { name }).click();
-
-function createFillStep(textByLabel) {
-  return async (page) => {
-    for (const [label, text] of Object.entries(textByLabel)) await fillField(page, label, text);
-  };
-}
 
 function createOwnerStep(ownerNumber, name, textByUnit) {
   return async (page) => {
@@ -38,7 +34,13 @@ const CONVERSION = [...CONVERTER, createFillStep({ পরিমাণ: '৩৩' 
 
 const ANA_GANDA = [createPressStep('আনা-গন্ডা')];
 const HOLDING = [...ANA_GANDA, createFillStep({ 'মোট জমি': '৭৪' })];
-const SIGNS = [...HOLDING, ...[...'৷৴৬৷৷৴৴'].map((sign) => createPressStep(new RegExp(`^${sign}`)))];
+const SIGNS = [
+  ...HOLDING,
+  createFillStep({ গন্ডা: '৬', কড়া: '২', ক্রান্তি: '২' }),
+  createPressStep('আনা'),
+  createRadioStep('৫ আনা'),
+];
+const KEYPAD = [...HOLDING, createPressStep('হুবহু লিখুন')];
 const REVERSE = [
   ...HOLDING,
   createPressStep('উল্টো হিসাব'),
@@ -108,14 +110,13 @@ const STEPS_BY_SCENARIO = {
 
   'ana-ganda-empty': ANA_GANDA,
   'ana-ganda-result': SIGNS,
+  'ana-ganda-kada-tiles': [...SIGNS, createPressStep('কড়া'), createScrollStep('মোট জমি')],
+  'ana-ganda-keypad': [...KEYPAD, createFillStep({ 'খতিয়ানের চিহ্ন': '৷৴৬৷৷৴৴' }), createScrollStep('খতিয়ানের চিহ্ন')],
   'ana-ganda-invalid': [...HOLDING, createFillStep({ গন্ডা: '২৫' })],
-  'ana-ganda-invalid-signs': [
-    ...HOLDING,
-    createFillStep({ 'খতিয়ানের চিহ্ন': '৷৷৷' }),
-    createScrollStep('খতিয়ানের চিহ্ন'),
-  ],
+  'ana-ganda-invalid-signs': [...KEYPAD, createFillStep({ 'খতিয়ানের চিহ্ন': '৷৷৷' }), createScrollStep('খতিয়ানের চিহ্ন')],
   'ana-ganda-reverse': REVERSE,
   'ana-ganda-owners': OWNERS,
+  'ana-ganda-owners-signs': [...OWNERS, createPressStep('চিহ্ন দেখে লিখুন'), createScrollStep('মালিক ২-এর নাম')],
   'ana-ganda-owners-leave': [...OWNERS, GO_BACK],
   'ana-ganda-owners-read-only': [...OWNERS, ...REOPEN],
   'ana-ganda-save-sheet': [...SIGNS, ...SAVE_SHEET],
@@ -139,7 +140,5 @@ const QUERY_BY_SCENARIO = { 'converter-uncertain': 'deed=uncertain' };
 export const CALCULATOR_SCENARIOS = Object.entries(STEPS_BY_SCENARIO).map(([name, steps]) => ({
   name,
   query: QUERY_BY_SCENARIO[name],
-  async reachState(page) {
-    for (const runStep of steps) await runStep(page);
-  },
+  reachState: combineSteps(steps),
 }));

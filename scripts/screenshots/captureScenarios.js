@@ -1,7 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
 import { MAX_PDF_BYTES, MAX_PDF_PAGE_COUNT, MAX_PHOTO_COUNT } from '../../src/models/uploadLimits.js';
 import { pickPdf, pickPhotos } from '../preview/deedActions.js';
-import { pressButton, pressButtons, waitForText } from '../preview/pageActions.js';
+import { pressButton, pressButtons } from '../preview/pageActions.js';
+import { combineSteps, createPressStep, createWaitStep } from './scenarioSteps.js';
 
 const LOCKED_PDF_PATH = 'test/relay/support/fixtures/user-password.pdf';
 
@@ -34,11 +35,6 @@ async function zoomPhoto(page) {
   await page.getByRole('img', { name: 'পাতা ১' }).waitFor({ state: 'attached' });
   await page.mouse.dblclick(160, 330, { delay: 40 });
 }
-
-const createPressStep =
-  (...names) =>
-  (page) =>
-    pressButtons(page, ...names);
 
 /** Each row is a scenario's name, its query, the text that shows that it is reached, and its steps. */
 const SCENARIO_ROWS = [
@@ -82,8 +78,5 @@ const SCENARIO_ROWS = [
 export const CAPTURE_SCENARIOS = SCENARIO_ROWS.map(([name, query, expectedText, ...steps]) => ({
   name,
   query,
-  async reachState(page) {
-    for (const runStep of steps) await runStep(page);
-    await waitForText(page, expectedText);
-  },
+  reachState: combineSteps([...steps, createWaitStep(expectedText)]),
 }));

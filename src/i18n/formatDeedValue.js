@@ -1,13 +1,17 @@
 import { getCertainCategory } from '../models/deed/categoryRules.js';
 import { hasAmount, hasText } from '../models/deed/describeField.js';
 import { getFieldName } from '../models/deed/fieldPaths.js';
+import { formatSurveyLabel } from '../models/deed/formatSurveyLabel.js';
 import { formatTakaAmount } from '../models/deed/formatTakaAmount.js';
 import { UNCERTAIN_MARK } from '../models/deed/summary/summarySentences.js';
 import { convertToBanglaDigits } from '../models/numerals.js';
 import { formatArea } from './formatArea.js';
+import { formatRelation } from './formatRelation.js';
 import { i18n } from './i18n.js';
 
-const DIRECTION_SEPARATOR = /[,;।\s]+(?=(?:উত্তরে|দক্ষিণে|পূর্বে|পশ্চিমে)[\s:ঃ-])/g; // the "; " of রাস্তা; দক্ষিণে: খাল
+const DIRECTION_SPELLINGS = ['উত্তরে', 'দক্ষিণে', 'পূর্বে', 'পুর্বে', 'পশ্চিমে', 'উঃ', 'দঃ', 'পূঃ', 'পুঃ', 'পঃ'];
+// The "; " of রাস্তা; দক্ষিণে: খাল
+const DIRECTION_SEPARATOR = new RegExp(`[,;।\\s]+(?=(?:${DIRECTION_SPELLINGS.join('|')})[\\s:ঃ-])`, 'g');
 
 export function appendUncertainMark(text, isUncertain) {
   return isUncertain ? text + UNCERTAIN_MARK : text;
@@ -40,12 +44,14 @@ export function formatFieldValue(field, decimalPlaceCount) {
     return field.kind === 'area' ? formatDeedArea(field, decimalPlaceCount) : formatTaka(field.amountTaka);
   }
   if (getFieldName(field.fieldPath) === 'boundaries') return field.text.replace(DIRECTION_SEPARATOR, '\n');
+  if (getFieldName(field.fieldPath) === 'relation') return formatRelation(field.text);
   return field.identifier ? convertToBanglaDigits(field.identifier) : formatWrittenText(field);
 }
 
 /** As formatFieldValue, after the field's surveyLabel if it has one, and with its uncertainty: আর.এস ২৬২ (অস্পষ্ট). */
 export function formatMarkedFieldValue(field, decimalPlaceCount) {
-  const value = [field.surveyLabel, formatFieldValue(field, decimalPlaceCount)].filter(Boolean).join(' ');
+  const surveyLabel = field.surveyLabel && formatSurveyLabel(field.surveyLabel);
+  const value = [surveyLabel, formatFieldValue(field, decimalPlaceCount)].filter(Boolean).join(' ');
   return appendUncertainMark(value, field.isUncertain && field.status !== 'illegible');
 }
 

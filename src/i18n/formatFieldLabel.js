@@ -1,6 +1,7 @@
 import { getCertainCategory } from '../models/deed/categoryRules.js';
 import { getSurveyLabel } from '../models/deed/corrections/fieldCorrections.js';
 import { getFieldName, removePathIndexes } from '../models/deed/fieldPaths.js';
+import { formatSurveyLabel } from '../models/deed/formatSurveyLabel.js';
 import { i18n } from './i18n.js';
 
 const CATEGORY_DEPENDENT_FIELD_NAMES = ['transferredArea', 'consideration'];
@@ -15,7 +16,8 @@ export function formatFieldLabel(deed, fieldPath) {
 
 /** Returns a label that identifies a field away from its card: আর.এস দাগ (জমি ২). */
 export function formatFullFieldLabel(deed, fieldPath) {
-  const label = [getSurveyLabel(deed, fieldPath), formatFieldLabel(deed, fieldPath)].filter(Boolean).join(' ');
+  const surveyLabel = formatSurveyLabel(getSurveyLabel(deed, fieldPath) ?? '');
+  const label = [surveyLabel, formatFieldLabel(deed, fieldPath)].filter(Boolean).join(' ');
   const [listName, index] = fieldPath.split('.');
   if (index === undefined || deed[listName].length === 1) return label;
 

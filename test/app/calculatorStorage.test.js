@@ -94,7 +94,7 @@ describe('a saved calculation', () => {
 
     await saveCalculation('উত্তর ভিটা');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/ফোনে লেখা যায়নি/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/ফোনে তথ্য রাখা যায়নি/);
     expect(screen.queryByText('সংরক্ষণ হয়েছে')).not.toBeOnTheScreen();
   });
 });

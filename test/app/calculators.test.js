@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { fillField, pressButton, renderApp } from '../support/appActions.js';
-import { enterRectangle, fillFields } from '../support/calculatorActions.js';
+import { enterRectangle, fillFields, pressRadio } from '../support/calculatorActions.js';
 
 let adapters;
 
@@ -46,13 +46,14 @@ describe('the land calculator', () => {
 
     expect(screen.getByLabelText('প্রস্থ')).toHaveDisplayValue('12,5');
     expect(screen.getByRole('alert')).toHaveTextContent(/^প্রস্থ: কমা/);
+    expect(screen.getByText('নিচের ভুলটি ঠিক করুন')).toBeOnTheScreen();
     expect(screen.queryByText('৪.১৩২')).not.toBeOnTheScreen();
   });
 
   test('pins the result in the header once the form is scrolled', async () => {
     await enterRectangle();
 
-    fireEvent.scroll(screen.getByText('মুখের হিসাবে'), { nativeEvent: { contentOffset: { y: 200 } } });
+    fireEvent.scroll(screen.getByText('চলতি কথায়'), { nativeEvent: { contentOffset: { y: 200 } } });
 
     expect(screen.getByText('৪.১৩২ শতাংশ')).toBeOnTheScreen();
   });
@@ -137,10 +138,27 @@ describe('the ana-ganda calculator', () => {
 
   test('turns signs copied on the keypad into land', async () => {
     await fillField('মোট জমি', '৭৪');
+    await pressButton('হুবহু লিখুন');
 
     for (const sign of '৷৴৬৷৷৴৴') fireEvent.press(screen.getByText(sign));
 
     expect(screen.getByText('২৪.৬৬৭')).toBeOnTheScreen();
+  });
+
+  test("fills in the focused unit from its sign's tile", () => {
+    fireEvent(screen.getByLabelText('কড়া'), 'focus');
+
+    fireEvent.press(screen.getByText('৷৷'));
+
+    expect(screen.getByLabelText('কড়া')).toHaveDisplayValue('২');
+  });
+
+  test('clears a unit when its selected tile is pressed', async () => {
+    await fillField('আনা', '5');
+
+    await pressRadio('৫ আনা');
+
+    expect(screen.getByLabelText('আনা')).toHaveDisplayValue('');
   });
 
   test('turns a fraction into signs', async () => {

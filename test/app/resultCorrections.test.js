@@ -54,6 +54,12 @@ describe('the source of a value', () => {
 });
 
 describe('correcting a value', () => {
+  test('an uncertain boundary is marked itself, and not on its schedule row', async () => {
+    await openResult({ lands: [createLand({ boundaries: createUncertainField('উত্তরে রাস্তা') }), createLand()] });
+
+    expect(screen.getAllByText('মিলিয়ে নিন')).toHaveLength(1);
+  });
+
   test('a correction rewrites the title and the summary', async () => {
     await openResult(MISREAD_DAG);
 
@@ -129,7 +135,7 @@ describe('correcting a value', () => {
 
     await correctField(RS_DAG, '২৬৩');
 
-    expect(screen.getByText(/ফোনে লেখা যায়নি/)).toBeOnTheScreen();
+    expect(screen.getByText(/ফোনে তথ্য রাখা যায়নি/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('২৬৩')).toBeOnTheScreen();
   });
 

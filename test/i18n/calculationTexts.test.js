@@ -30,7 +30,7 @@ describe('an input error', () => {
     [{ code: 'misplaced_comma' }, 'কমা (,)'],
     [{ code: 'too_large', maxValue: 1000000 }, '১০,০০,০০০ বা তার কম'],
     [{ code: 'whole_holding' }, '১৬ আনা মানে পুরো জমি'],
-    [{ code: 'diagonal_out_of_range', minValue: 0, maxValue: 110 }, '০ থেকে বেশি আর ১১০ থেকে কম'],
+    [{ code: 'diagonal_out_of_range', minValue: 0, maxValue: 110 }, '০-এর বেশি আর ১১০-এর কম'],
   ])('names the cause of %j', (error, expected) => {
     expect(formatInputError(error)).toContain(expected);
   });
@@ -58,10 +58,10 @@ describe('a report', () => {
   });
 
   test.each([
-    [{ ...UNEVEN_PLOT, diagonal: '80.62' }, 'গড় পদ্ধতিতে হতো ৮.৭৮১ শতাংশ, ০.৯৭৬ বেশি।'],
+    [{ ...UNEVEN_PLOT, diagonal: '80.62' }, 'গড় পদ্ধতিতে হতো ৮.৭৮১ শতাংশ, মানে ০.৯৭৬ শতাংশ বেশি।'],
     [
       { shape: 'quadrilateral', north: '40', south: '40', east: '30', west: '30', diagonal: '50' },
-      'গড় পদ্ধতিতেও শতাংশে একই ফল হয়।',
+      'গড় পদ্ধতিতেও একই পরিমাণ হয়।',
     ],
   ])('compares %j with its average', (form, expected) => {
     expect(createCalculationReport(calculatePlot(form), 3).note).toBe(expected);
@@ -105,7 +105,7 @@ describe('shared text', () => {
     expect(formatCalculationText(record, 3).split('\n\n')).toEqual([
       'উত্তর ভিটা\nজমির মাপ',
       'জমির আকার: আয়তাকার\nদৈর্ঘ্য: ৬০ ফুট\nপ্রস্থ: ৩০ ফুট',
-      'জমির পরিমাণ: ৪.১৩২ শতাংশ\nবর্গফুট: ১,৮০০\nকাঠা: ২.৫০০\nবিঘা: ০.১২৫\nএকর: ০.০৪১\nমুখের হিসাবে: ২ কাঠা ৮ ছটাক',
+      'জমির পরিমাণ: ৪.১৩২ শতাংশ\nবর্গফুট: ১,৮০০\nকাঠা: ২.৫০০\nবিঘা: ০.১২৫\nএকর: ০.০৪১\nচলতি কথায়: ২ কাঠা ৮ ছটাক',
       '১ কাঠা = ৭২০ বর্গফুট ধরে হিসাব।\nষোল আনা অ্যাপে হিসাব করা',
     ]);
   });

@@ -52,10 +52,25 @@ describe('labels and values', () => {
     ).not.toMatch(LATIN_LETTER);
   });
 
-  test('each direction of a boundary is on its own line', () => {
-    const { deed } = createDeedContext(createLandOverrides({ boundaries: 'উত্তরে: রাস্তা, দক্ষিণে: খাল' }));
+  test.each([
+    ['উত্তরে: রাস্তা, দক্ষিণে: খাল', 'উত্তরে: রাস্তা\nদক্ষিণে: খাল'],
+    ['উঃ রাস্তা, দঃ খাল', 'উঃ রাস্তা\nদঃ খাল'],
+  ])('each direction of the boundary %s is on its own line', (boundaries, expected) => {
+    const { deed } = createDeedContext(createLandOverrides({ boundaries }));
 
-    expect(formatFieldValue(deed.lands[0].boundaries)).toBe('উত্তরে: রাস্তা\nদক্ষিণে: খাল');
+    expect(formatFieldValue(deed.lands[0].boundaries)).toBe(expected);
+  });
+
+  test.each([
+    ['পিং মৃত গহর আলী', 'পিতা: মৃত গহর আলী'],
+    ['জং মৃত যোগেন্দ্র কর', 'স্বামী: মৃত যোগেন্দ্র কর'],
+    ['পিতার নামঃ- করিম', 'পিতা: করিম'],
+    ['পিতা বা স্বামী: করিম', 'পিতা বা স্বামী: করিম'],
+    ['পিতাম্বর দাস', 'পিতাম্বর দাস'],
+  ])('the relation %s is shown as %s', (relation, expected) => {
+    const { deed } = createDeedContext({ donors: [createParty('রহিম', { relation })] });
+
+    expect(formatFieldValue(deed.donors[0].relation)).toBe(expected);
   });
 
   test('every kind of deed has its labels', () => {

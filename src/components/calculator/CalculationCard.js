@@ -1,9 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
+import { bindNumbersToUnits } from '../../i18n/noBreakSpaces.js';
 import { createStylesHook } from '../../theme/themeHooks.js';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
 import { ResultCard } from '../ResultCard.js';
-import { bindNumbersToUnits } from './bindNumbersToUnits.js';
 import { FittedNumber } from './FittedNumber.js';
 
 export const EMPTY_VALUE = '–';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import { bindNumbersToUnits } from '../../i18n/noBreakSpaces.js';
 import { createStylesHook } from '../../theme/themeHooks.js';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
 import { ScreenHeader } from '../ScreenHeader.js';
-import { bindNumbersToUnits } from './bindNumbersToUnits.js';
 
 const MAX_SHORT_RESULT_LENGTH = 24;
 // The result card has the same text at full scale. Here it would cover the form.

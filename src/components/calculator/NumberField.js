@@ -10,12 +10,13 @@ export const NEXT_FIELD_PROPS = {
 };
 const LAST_FIELD_PROPS = { returnKeyType: 'done' };
 
-/** A TextField with a number pad, which calls onChange(name, text). Unless isLast, Return moves the focus on. */
+/** A TextField with a number pad. It calls onChange(name, text) and onFocus(name). Unless isLast, Return moves on. */
 export const NumberField = memo(function NumberField({
   name,
   isInteger = false,
   isLast = false,
   onChange,
+  onFocus,
   ...fieldProps
 }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export const NumberField = memo(function NumberField({
       // An iOS number pad has no return key. React Native adds a toolbar button, in English unless it is named here.
       inputAccessoryViewButtonLabel={isLast ? t('calculator.lastField') : t('calculator.nextField')}
       onChangeText={(text) => onChange(name, text)}
+      onFocus={() => onFocus?.(name)}
       {...(isLast ? LAST_FIELD_PROPS : NEXT_FIELD_PROPS)}
       {...fieldProps}
     />

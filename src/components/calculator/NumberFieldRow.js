@@ -10,7 +10,7 @@ const DEFAULT_FIELD_WIDTH = 130;
  * Number fields side by side, which wrap at large font scales. Their errors take the full width below them.
  * @param {{ name: string, label: string }[]} props.fields Any other member is a prop of NumberField.
  */
-export function NumberFieldRow({ fields, texts, errors, minFieldWidth = DEFAULT_FIELD_WIDTH, onChange }) {
+export function NumberFieldRow({ fields, texts, errors, minFieldWidth = DEFAULT_FIELD_WIDTH, onChange, onFocus }) {
   const { fontScale } = useWindowDimensions();
   const invalidFields = fields.filter((field) => errors[field.name]);
 
@@ -24,6 +24,7 @@ export function NumberFieldRow({ fields, texts, errors, minFieldWidth = DEFAULT_
               value={texts[field.name]}
               hasError={invalidFields.includes(field)}
               onChange={onChange}
+              onFocus={onFocus}
             />
           </View>
         ))}

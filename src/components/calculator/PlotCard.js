@@ -4,11 +4,11 @@ import { CalculationCard } from './CalculationCard.js';
 import { PlotSketch } from './PlotSketch.js';
 
 /** inputs may be incomplete, in which case report is null. */
-export function PlotCard({ inputs, report }) {
+export function PlotCard({ inputs, report, isInvalid = false }) {
   const { t } = useTranslation();
   const placeholder = {
     caption: t('plot.caption'),
-    prompt: t('plot.prompt'),
+    prompt: isInvalid ? t('calculator.invalidPrompt') : t('plot.prompt'),
     detailLabels: PLOT_DETAIL_UNITS.map((unit) => t(`areaUnits.${unit}`)),
   };
   return <CalculationCard report={report} placeholder={placeholder} picture={<PlotSketch inputs={inputs} />} />;

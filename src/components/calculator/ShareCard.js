@@ -8,11 +8,11 @@ const DETAIL_KEYS_BY_MODE = {
   owners: ['shares.proportion', 'areaUnits.decimal', 'areaUnits.katha'],
 };
 
-export function ShareCard({ mode, shareFraction = 0, report }) {
+export function ShareCard({ mode, shareFraction = 0, report, isInvalid = false }) {
   const { t } = useTranslation();
   const placeholder = {
     caption: t(`shares.captions.${mode}`),
-    prompt: t(`shares.prompts.${mode}`),
+    prompt: isInvalid ? t('calculator.invalidPrompt') : t(`shares.prompts.${mode}`),
     detailLabels: DETAIL_KEYS_BY_MODE[mode].map((key) => t(key)),
   };
   return (

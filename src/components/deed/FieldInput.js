@@ -8,12 +8,19 @@ import { SURVEY_LABEL_CHOICES } from '../../models/deed/corrections/fieldCorrect
 import { validateFieldText } from '../../models/deed/corrections/validateFieldText.js';
 import { describeField } from '../../models/deed/describeField.js';
 import { getFieldKind } from '../../models/deed/fieldPaths.js';
+import { formatSurveyLabel } from '../../models/deed/formatSurveyLabel.js';
 import { AppText } from '../AppText.js';
 import { TextField } from '../TextField.js';
 import { LabeledChips } from './LabeledChips.js';
 
 const AMOUNT_KINDS = ['area', 'money'];
 const MAX_SINGLE_LINE_LENGTH = 24;
+
+/** The deed's own label is first, and replaces the choice that differs from it only in punctuation. */
+function listSurveyLabels(writtenLabel) {
+  const otherLabels = [...SURVEY_LABEL_CHOICES, ''].filter((label) => label !== formatSurveyLabel(writtenLabel));
+  return [writtenLabel, ...otherLabels];
+}
 
 /** Says how a typed amount is understood, or offers the units that a bare number lacks. */
 function AmountFeedback({ fieldPath, text, onChangeText }) {
@@ -47,7 +54,6 @@ export function FieldInput({ fieldPath, draft, initialSurveyLabel, onChange, ...
   const [isMultiline] = useState(draft.text.length > MAX_SINGLE_LINE_LENGTH);
 
   const kind = getFieldKind(fieldPath);
-  const surveyLabels = [...new Set([initialSurveyLabel, ...SURVEY_LABEL_CHOICES, ''])];
   const changeText = (text) => onChange({ ...draft, text });
 
   return (
@@ -68,7 +74,10 @@ export function FieldInput({ fieldPath, draft, initialSurveyLabel, onChange, ...
         <LabeledChips
           isScrollable
           label={t('fieldSheet.survey')}
-          options={surveyLabels.map((value) => ({ value, label: value || t('fieldSheet.noSurvey') }))}
+          options={listSurveyLabels(initialSurveyLabel).map((value) => ({
+            value,
+            label: formatSurveyLabel(value) || t('fieldSheet.noSurvey'),
+          }))}
           value={draft.surveyLabel}
           onChange={(surveyLabel) => onChange({ ...draft, surveyLabel })}
         />

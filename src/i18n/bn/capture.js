@@ -81,7 +81,7 @@ export const camera = {
   photoPosition: '{{pageCount, number}}/{{maxPageCount, number}}',
   finish: 'শেষ',
   unavailableTitle: 'ক্যামেরা চালু হয়নি',
-  unavailableMessage: 'ক্যামেরা চালানো অন্য অ্যাপ বন্ধ করে আবার আসুন, অথবা ফিরে গিয়ে ছবি বাছুন।',
+  unavailableMessage: 'অন্য অ্যাপে ক্যামেরা চালু থাকলে তা বন্ধ করে আবার আসুন, অথবা ফিরে গিয়ে ছবি বাছুন।',
 };
 
 export const viewer = {

@@ -51,8 +51,8 @@ export const deedCategories = {
   },
   mortgage: {
     name: 'ঋণের জামানত',
-    donors: 'দাতা · যিনি বন্ধক রেখেছেন',
-    recipients: 'গ্রহীতা · যাঁর কাছে বন্ধক',
+    donors: 'দাতা · যিনি বন্ধক দিয়েছেন',
+    recipients: 'গ্রহীতা · যিনি বন্ধক নিয়েছেন',
     transferredArea: 'বন্ধক রাখা জমি',
     consideration: 'ঋণের পরিমাণ',
   },

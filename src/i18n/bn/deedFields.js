@@ -6,6 +6,7 @@ export const deedValues = {
   asWritten: 'দলিলে: {{text}}',
   labelInRow: '{{label}} (জমি {{entryNumber, number}})',
   labelInList: '{{label}} ({{entryNumber, number}})',
+  relations: { father: 'পিতা: {{name}}', husband: 'স্বামী: {{name}}' },
   taka: '{{amount}} টাকা',
   approximateArea: 'প্রায় {{area}}',
 };
@@ -68,7 +69,7 @@ export const fieldSheet = {
   saved: 'তথ্যটি রাখা হয়েছে',
   unsavedQuestion: 'যা লিখেছেন তা এখনো রাখা হয়নি। রাখবেন?',
   discard: 'না, রাখব না',
-  originalReading: 'অ্যাপের পড়া: {{text}}',
+  originalReading: 'অ্যাপ পড়েছিল: {{text}}',
   restore: 'ফিরিয়ে আনুন',
   restored: 'অ্যাপের পড়া তথ্য ফিরিয়ে আনা হয়েছে',
   remove: 'দলিলে নেই, মুছে দিন',

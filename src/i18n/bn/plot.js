@@ -26,9 +26,9 @@ export const plot = {
   estimateBadge: 'আনুমানিক',
   estimatedValue: '{{value}} (আনুমানিক)',
   estimateWarning: 'এটি গড় ধরে আনুমানিক হিসাব; আসল জমি এর চেয়ে কম হতে পারে। সঠিক হিসাবের জন্য কোনাকুনি মাপটি দিন।',
-  averageExcess: 'গড় পদ্ধতিতে হতো {{average}}, {{excess}} বেশি।',
-  averageEqual: 'গড় পদ্ধতিতেও শতাংশে একই ফল হয়।',
-  spokenArea: 'মুখের হিসাবে',
+  averageExcess: 'গড় পদ্ধতিতে হতো {{average}}, মানে {{excess}} শতাংশ বেশি।',
+  averageEqual: 'গড় পদ্ধতিতেও একই পরিমাণ হয়।',
+  spokenArea: 'চলতি কথায়',
   working: {
     title: 'হিসাবটি যেভাবে হলো',
     averageLength: 'গড় দৈর্ঘ্য',
@@ -40,6 +40,6 @@ export const plot = {
     triangleArea: '{{triangle}}: ক্ষেত্রফল (হিরনের সূত্র)',
     squareRoot: '({{product}})-এর বর্গমূল',
     triangleSum: 'দুই ত্রিভুজের যোগফল',
-    roundingNote: 'ধাপের সংখ্যাগুলো ছোট করে দেখানো; হিসাব হয়েছে পুরো সংখ্যা দিয়ে।',
+    roundingNote: 'এখানে দশমিকের পরের কয়েকটি ঘর দেখানো হয়েছে; আসল হিসাবে সব ঘর ধরা আছে।',
   },
 };

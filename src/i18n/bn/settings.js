@@ -7,7 +7,7 @@ export const settings = {
   defaultStandard: 'প্রচলিত মাপ · {{equivalent}}',
   customStandards: { kathaSqft: 'নিজের এলাকার কাঠা', kaniDecimal: 'নিজের এলাকার কানি' },
   customHints: { kathaSqft: 'বর্গফুট বা শতাংশে লিখুন', kaniDecimal: 'শতাংশে লিখুন' },
-  notation: 'মাপটি কীভাবে জানা আছে',
+  notation: 'কোন মাপটি আপনি জানেন',
   notations: { kathaSqft: 'কাঠা, বর্গফুটে', kathaDecimal: 'কাঠা, শতাংশে', bighaDecimal: 'বিঘা, শতাংশে' },
   notationFields: {
     kathaSqft: 'কত বর্গফুটে ১ কাঠা',
@@ -40,8 +40,7 @@ export const about = {
   disclaimers: {
     summary: {
       title: 'সারাংশে ভুল থাকতে পারে',
-      message:
-        'দলিলের সারাংশ কৃত্রিম বুদ্ধিমত্তা (এআই) দিয়ে তৈরি। নাম, দাগ, খতিয়ান ও জমির পরিমাণ মূল দলিলের সঙ্গে মিলিয়ে নিন।',
+      message: 'দলিলের সারাংশ কৃত্রিম বুদ্ধিমত্তা (AI) দিয়ে তৈরি। নাম, দাগ, খতিয়ান ও জমির পরিমাণ মূল দলিলের সঙ্গে মিলিয়ে নিন।',
     },
     ownership: {
       title: 'এটি আইনি পরামর্শ নয়',

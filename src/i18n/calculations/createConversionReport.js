@@ -35,7 +35,7 @@ export function summarizeConversion({ inputs, outputs }, decimalPlaceCount) {
   const targetUnit = getMainTargetUnit(inputs.unit);
   return {
     subtitle: `${formatSourceArea(inputs)} = ${formatArea(outputs[targetUnit], targetUnit, decimalPlaceCount)}`,
-    caveat: isConversionUncertain(inputs) ? i18n.t('converter.uncertainBadge') : null,
+    caveat: isConversionUncertain(inputs) ? i18n.t('deedValues.uncertain') : null,
   };
 }
 

@@ -4,7 +4,7 @@ import { getFieldName } from './fieldPaths.js';
 /** A misreading of these changes neither who owns the land, nor which land, nor how much. */
 const MINOR_FIELD_NAMES = ['registryOffice', 'address', 'district', 'upazila', 'boundaries', 'quote'];
 
-function isMinorField({ fieldPath }) {
+export function isMinorField({ fieldPath }) {
   return fieldPath.startsWith('priorDeeds.') || MINOR_FIELD_NAMES.includes(getFieldName(fieldPath));
 }
 

@@ -63,6 +63,13 @@ function evaluateReverseForm(form, unitStandards) {
   return { values, errors, calculation };
 }
 
+/** True when a share that the form's mode shows has an error in its own texts. */
+export function hasShareTextErrors({ mode, shareTexts, ownerForms }) {
+  const isInvalid = (texts) => hasErrors(parseShareTexts(texts).errors);
+  if (mode === 'owners') return ownerForms.some((ownerForm) => isInvalid(ownerForm.shareTexts));
+  return mode === 'single' && isInvalid(shareTexts);
+}
+
 const EVALUATOR_BY_MODE = { single: evaluateSingleForm, reverse: evaluateReverseForm, owners: evaluateOwnersForm };
 
 /**

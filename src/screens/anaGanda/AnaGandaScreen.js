@@ -8,9 +8,10 @@ import { ShareCard } from '../../components/calculator/ShareCard.js';
 import { useCalculator } from '../../hooks/useCalculator.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { i18n } from '../../i18n/i18n.js';
+import { hasErrors } from '../../models/numberInput.js';
 import { hasOwnerText } from '../../models/shares/ownerForms.js';
 import { SHARE_MODES } from '../../models/shares/shareCalculation.js';
-import { createShareForm, evaluateShareForm } from '../../models/shares/shareForm.js';
+import { createShareForm, evaluateShareForm, hasShareTextErrors } from '../../models/shares/shareForm.js';
 import { OwnerList } from './OwnerList.js';
 import { ReverseFields } from './ReverseFields.js';
 import { ShareFields } from './ShareFields.js';
@@ -39,7 +40,12 @@ export function AnaGandaScreen({ route }) {
       sourceRecord={sourceRecord}
       shouldConfirmLeave={hasEditedOwners}
     >
-      <ShareCard mode={form.mode} shareFraction={calculation?.outputs.shareFraction} report={report} />
+      <ShareCard
+        mode={form.mode}
+        shareFraction={calculation?.outputs.shareFraction}
+        report={report}
+        isInvalid={hasErrors(errors) || hasShareTextErrors(form)}
+      />
       <ChoiceField
         name="mode"
         label={t('shares.mode')}
@@ -49,7 +55,9 @@ export function AnaGandaScreen({ route }) {
         onChange={setField}
       />
       <WholeField form={form} errors={errors} onChange={setField} />
-      {form.mode === 'single' && <ShareFields hasKeypad shareTexts={form.shareTexts} onUpdate={updateShareTexts} />}
+      {form.mode === 'single' && (
+        <ShareFields shouldShowSigns shareTexts={form.shareTexts} onUpdate={updateShareTexts} />
+      )}
       {form.mode === 'owners' && (
         <OwnerList ownerForms={form.ownerForms} wholeDecimal={values.wholeDecimal} onUpdate={updateOwnerForms} />
       )}

@@ -19,7 +19,7 @@ export const OwnerFields = memo(function OwnerFields({ ownerForm, index, wholeDe
   const { t } = useTranslation();
   const styles = useStyles();
   const { decimals } = useSettings();
-  const [hasKeypad, setHasKeypad] = useState(false);
+  const [shouldShowSigns, setShouldShowSigns] = useState(false);
 
   const { key, name, shareTexts } = ownerForm;
   const { tilCount } = parseShareTexts(shareTexts);
@@ -54,12 +54,12 @@ export const OwnerFields = memo(function OwnerFields({ ownerForm, index, wholeDe
           onPress={() => onRemove(ownerForm)}
         />
       </View>
-      <ShareFields shareTexts={shareTexts} hasKeypad={hasKeypad} onUpdate={updateShareTexts} />
+      <ShareFields shareTexts={shareTexts} shouldShowSigns={shouldShowSigns} onUpdate={updateShareTexts} />
       <ActionNote
         text={describeLand()}
         isStrong={Boolean(tilCount && wholeDecimal)}
-        actionLabel={hasKeypad ? t('shares.hideKeypad') : t('shares.showKeypad')}
-        onPress={() => setHasKeypad(!hasKeypad)}
+        actionLabel={shouldShowSigns ? t('shares.hideSigns') : t('shares.showSigns')}
+        onPress={() => setShouldShowSigns(!shouldShowSigns)}
       />
     </View>
   );

@@ -1,20 +1,14 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { ErrorText } from '../../components/ErrorText.js';
 import { IconButton } from '../../components/IconButton.js';
 import { TextField } from '../../components/TextField.js';
-import { formatInputError } from '../../i18n/calculations/formatInputError.js';
 import { editShareTexts } from '../../models/shares/shareTexts.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens.js';
 import { SignKeypad } from './SignKeypad.js';
 
-/**
- * A share's signs and their keypad. onUpdate receives a function from the previous ShareTexts to the next. The error is
- * below the keys, so that they do not move between two presses.
- */
-export function SignEntry({ signs, error, onUpdate }) {
+/** A share's signs and their keypad. onUpdate receives a function from the previous ShareTexts to the next. */
+export function SignEntry({ signs, hasError, onUpdate }) {
   const { t } = useTranslation();
 
   const appendSign = useCallback(
@@ -27,15 +21,15 @@ export function SignEntry({ signs, error, onUpdate }) {
   }
 
   return (
-    <View style={styles.container}>
+    <>
       <View style={styles.fieldRow}>
         <TextField
           label={t('shares.signs')}
           placeholder={t('shares.signsPlaceholder')}
           enterKeyHint="done"
-          suffix={error && t('shares.signsUnreadable')}
+          suffix={hasError && t('shares.signsUnreadable')}
           value={signs}
-          hasError={Boolean(error)}
+          hasError={hasError}
           onChangeText={replaceSigns}
           style={styles.field}
         />
@@ -48,19 +42,11 @@ export function SignEntry({ signs, error, onUpdate }) {
         />
       </View>
       <SignKeypad onPressKey={appendSign} />
-      {error ? (
-        <ErrorText message={formatInputError(error)} />
-      ) : (
-        <AppText variant="caption" color="secondaryText">
-          {t('shares.signsHint')}
-        </AppText>
-      )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
   fieldRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   field: { flex: 1 },
   deleteButton: { minHeight: MIN_TOUCH_SIZE + SPACING.xs },

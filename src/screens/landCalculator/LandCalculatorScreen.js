@@ -10,6 +10,7 @@ import { useCalculator } from '../../hooks/useCalculator.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { formatInputError } from '../../i18n/calculations/formatInputError.js';
 import { i18n } from '../../i18n/i18n.js';
+import { hasErrors } from '../../models/numberInput.js';
 import { createPlotForm, evaluatePlotForm } from '../../models/plot/plotForm.js';
 import { LENGTH_UNITS, PLOT_SHAPES } from '../../models/plot/plotSides.js';
 import { DiagonalHint } from './DiagonalHint.js';
@@ -28,7 +29,7 @@ export function LandCalculatorScreen({ route }) {
 
   return (
     <CalculatorLayout kind="area" calculation={calculation} report={report} sourceRecord={sourceRecord}>
-      <PlotCard inputs={inputs} report={report} />
+      <PlotCard inputs={inputs} report={report} isInvalid={hasErrors(errors)} />
       <ChoiceField
         name="shape"
         label={t('plot.shape')}

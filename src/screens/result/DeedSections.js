@@ -33,8 +33,7 @@ export const DeedSections = memo(function DeedSections({ isEditing }) {
       <DeedHeaderCard />
       <SummaryCard />
       <WarningList />
-      <PartySection listPath="donors" isEditing={isEditing} />
-      <PartySection listPath="recipients" isEditing={isEditing} />
+      <PartySection isEditing={isEditing} />
       <DeferredSections isEditing={isEditing} />
     </>
   );

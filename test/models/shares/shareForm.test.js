@@ -1,5 +1,5 @@
 import { formatAreaValue } from '../../../src/models/areaUnits.js';
-import { createShareForm } from '../../../src/models/shares/shareForm.js';
+import { createShareForm, hasShareTextErrors } from '../../../src/models/shares/shareForm.js';
 import { evaluateShare, typeOwnerForms, typeShareTexts } from '../../support/calculationBuilders.js';
 
 const OWNERS_FORM = { mode: 'owners', wholeDecimal: '74' };
@@ -61,4 +61,13 @@ test.each([
   const { calculation } = evaluateShare(form);
 
   expect(evaluateShare(createShareForm(calculation.inputs, calculation.owners)).calculation).toEqual(calculation);
+});
+
+test.each([
+  ['single', { shareTexts: typeShareTexts({ ganda: '25' }) }, true],
+  ['single', { ownerForms: typeOwnerForms([{ ganda: '25' }]) }, false],
+  ['owners', { ownerForms: typeOwnerForms([{ ana: '8' }, { ganda: '25' }]) }, true],
+  ['reverse', { shareTexts: typeShareTexts({ ganda: '25' }) }, false],
+])('reports only the share errors that the mode %s shows (case %#)', (mode, formOverrides, expected) => {
+  expect(hasShareTextErrors({ ...createShareForm({ mode }), ...formOverrides })).toBe(expected);
 });

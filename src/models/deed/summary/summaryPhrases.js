@@ -1,6 +1,7 @@
 import { convertToBanglaDigits, formatMeasurement, formatNumber } from '../../numerals.js';
 import { hasAllottees } from '../categoryRules.js';
 import { hasText } from '../describeField.js';
+import { formatSurveyLabel } from '../formatSurveyLabel.js';
 import { formatTakaAmount } from '../formatTakaAmount.js';
 import { getHeadlineArea } from '../getHeadlineArea.js';
 import { createMatchKey } from '../parsing/foldSpelling.js';
@@ -86,12 +87,12 @@ export function writeMoneySentence(template, moneyField) {
 
 /** দাগ নম্বর: এস.এ ১২৮, আর.এস ২৬২। Returns no segments when no number was read. */
 export function writeSurveyNumberSentence(template, surveyNumbers) {
-  const labelledFields = surveyNumbers.map(({ surveyLabel, number }) => ({
+  const labeledFields = surveyNumbers.map(({ surveyLabel, number }) => ({
     ...number,
-    text: hasText(number) ? `${surveyLabel} ${convertToBanglaDigits(number.identifier)}`.trim() : '',
+    text: hasText(number) ? `${formatSurveyLabel(surveyLabel)} ${convertToBanglaDigits(number.identifier)}`.trim() : '',
   }));
-  if (!labelledFields.some(hasText)) return [];
-  const items = abbreviateList(listDistinctFields(labelledFields), MAX_LISTED_NUMBER_COUNT, PHRASES.moreItems);
+  if (!labeledFields.some(hasText)) return [];
+  const items = abbreviateList(listDistinctFields(labeledFields), MAX_LISTED_NUMBER_COUNT, PHRASES.moreItems);
   return fillTemplate(template, { numbers: joinPhrases(items.map(writeValue), ', ') });
 }
 

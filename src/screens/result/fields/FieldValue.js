@@ -7,6 +7,7 @@ import { FieldStatusBadge } from '../../../components/deed/FieldStatusBadge.js';
 import { useSettings } from '../../../hooks/useSettings.js';
 import { formatFieldValue, formatWrittenText } from '../../../i18n/formatDeedValue.js';
 import { hasAmount, hasText } from '../../../models/deed/describeField.js';
+import { formatSurveyLabel } from '../../../models/deed/formatSurveyLabel.js';
 import { SPACING } from '../../../theme/tokens.js';
 import { PageNumber } from './PageNumber.js';
 
@@ -24,7 +25,7 @@ export function FieldValue({ field, surveyLabel, variant = 'bodyStrong', color =
     <View style={styles.row}>
       <View style={styles.texts}>
         <View style={styles.valueRow}>
-          {Boolean(surveyLabel) && <Badge label={surveyLabel} />}
+          {Boolean(surveyLabel) && <Badge label={formatSurveyLabel(surveyLabel)} />}
           {field.status === 'illegible' && <AppIcon name="eye-off-outline" size="sm" color="warning" />}
           <AppText variant={hasText(field) ? variant : 'body'} color={getValueColor(field, color)} style={styles.value}>
             {formatFieldValue(field, decimals)}

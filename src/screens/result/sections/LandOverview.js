@@ -8,6 +8,7 @@ import { useSettings } from '../../../hooks/useSettings.js';
 import { formatMarkedFieldValue } from '../../../i18n/formatDeedValue.js';
 import { isPresent } from '../../../models/deed/describeField.js';
 import { listFields } from '../../../models/deed/fieldPaths.js';
+import { isMinorField } from '../../../models/deed/listFieldsToReview.js';
 import { SPACING } from '../../../theme/tokens.js';
 
 function listNumberFields(surveyNumbers) {
@@ -31,7 +32,8 @@ export function LandOverview({ land, label, isExpanded, onPress }) {
   const { decimals } = useSettings();
 
   const { transferredArea, mouza, dags, khatians, allottee } = land;
-  const hasUncertainField = listFields(land).some((field) => field.isUncertain);
+  // A row's minor fields, such as its boundaries, are shown and marked outside its card.
+  const hasUncertainField = listFields(land).some((field) => field.isUncertain && !isMinorField(field));
 
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.container}>

@@ -6,13 +6,22 @@ import { FieldSheet } from '../../../components/deed/FieldSheet.js';
 import { TermSheet } from '../../../components/deed/TermSheet.js';
 import { useSheetStack } from '../../../components/SheetStackProvider.js';
 import { useDeed } from '../../../hooks/useDeed.js';
+import { bindNumbersToLabels, bindNumbersToUnits } from '../../../i18n/noBreakSpaces.js';
+import { getFieldName } from '../../../models/deed/fieldPaths.js';
 import { UNCERTAIN_MARK } from '../../../models/deed/summary/summarySentences.js';
 import { createStylesHook } from '../../../theme/themeHooks.js';
 import { FONT_FAMILY } from '../../../theme/tokens.js';
 
-function SummarySegment({ segment: { text, term, fieldPath } }) {
+function SummarySegment({ segment }) {
   const styles = useStyles();
   const { openSheet } = useSheetStack();
+
+  const { term, fieldPath } = segment;
+  const fieldName = fieldPath && getFieldName(fieldPath);
+  const text = fieldName === 'number' ? bindNumbersToLabels(segment.text) : bindNumbersToUnits(segment.text);
+  const isUncertain = segment.text.endsWith(UNCERTAIN_MARK);
+  // Bangla has no capitals, so a plain name would run into the mouza's name after it.
+  const isPartyName = fieldName === 'name';
 
   if (term) {
     return (
@@ -21,7 +30,7 @@ function SummarySegment({ segment: { text, term, fieldPath } }) {
       </Text>
     );
   }
-  if (!text.endsWith(UNCERTAIN_MARK)) return text;
+  if (!isUncertain) return isPartyName ? <Text style={styles.partyName}>{text}</Text> : text;
   if (!fieldPath) return <Text style={styles.uncertainValue}>{text}</Text>;
   return (
     <Text role="link" onPress={() => openSheet(FieldSheet, { fieldPath })} style={styles.uncertainValue}>
@@ -55,5 +64,6 @@ const useStyles = createStylesHook((colors) => ({
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',
   },
+  partyName: { fontFamily: FONT_FAMILY.semiBold },
   uncertainValue: { fontFamily: FONT_FAMILY.semiBold, color: colors.warning, backgroundColor: colors.warningContainer },
 }));

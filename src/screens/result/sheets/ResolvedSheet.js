@@ -3,7 +3,7 @@ import { BottomSheet } from '../../../components/BottomSheet.js';
 import { Button } from '../../../components/Button.js';
 import { Notice } from '../../../components/Notice.js';
 
-/** Takes the place of a warning's sheet when the user's corrections have removed the warning. */
+/** Replaces a warning's sheet when the user's corrections have removed the warning. */
 export function ResolvedSheet({ title, onClose }) {
   const { t } = useTranslation();
   const footer = <Button label={t('result.returnToSummary')} onPress={onClose} />;
