@@ -25,7 +25,7 @@ export const ABBREVIATION_ENTRIES = [
     meaningBn: 'মোকাম, মানে জায়গা বা ঠিকানা। নামের আগে থাকলে মোহাম্মদ। জমির পরিমাণের আগেও বসতে পারে।',
   },
   { term: 'খং', variants: [], difficulty: 3, meaningBn: 'খতিয়ান শব্দের ছোট রূপ।' },
-  { term: 'দং', variants: [], difficulty: 3, meaningBn: 'জায়গা বুঝে দখল, অথবা দরুন (বাবদ)।' },
+  { term: 'দং', variants: [], difficulty: 3, meaningBn: 'দখল, অথবা দরুন (বাবদ)। কোনটি, তা আগে-পরের কথা দেখে বুঝতে হয়।' },
   {
     term: 'নিং',
     variants: [],
@@ -36,7 +36,7 @@ export const ABBREVIATION_ENTRIES = [
     term: 'বং',
     variants: ['বকলম', 'বকলমে'],
     difficulty: 3,
-    meaningBn: 'বকলম। যিনি সই করতে পারেন না, তাঁর নাম যিনি লিখে দিয়েছেন, সেই লোকের নামের আগে বসে।',
+    meaningBn: 'বকলম। কেউ সই করতে না পারলে আরেকজন তাঁর নাম লিখে দেন। এর পরের নামটি সেই লেখকের।',
   },
   { term: 'দিং', variants: ['দিগর'], difficulty: 3, meaningBn: 'এবং অন্যরা। একজনের বেশি লোক বোঝায়।' },
   { term: 'হিং', variants: [], difficulty: 3, meaningBn: 'হিস্যা শব্দের ছোট রূপ; মানে অংশ।' },

@@ -23,7 +23,7 @@ export const FORMULA_ENTRIES = [
   { term: 'অদ্য', variants: ['অদ্যকার'], difficulty: 2, meaningBn: 'আজ; মানে দলিল লেখার দিন।' },
   { term: 'এতদর্থে', variants: ['এতদ্বার্থে'], difficulty: 3, meaningBn: 'এই উদ্দেশ্যে। দলিলের শেষ কথার শুরুতে বসে।' },
   { term: 'এইক্ষণ', variants: ['এক্ষণে'], difficulty: 2, meaningBn: 'এখন।' },
-  { term: 'মূলে', variants: [], difficulty: 2, meaningBn: 'সূত্রে বা বলে। দলিল মূলে মালিক মানে ওই দলিলের জোরে মালিক।' },
+  { term: 'মূলে', variants: [], difficulty: 2, meaningBn: 'সূত্রে। দলিল মূলে মালিক মানে ওই দলিলের জোরে মালিক।' },
   { term: 'খরিদ সূত্রে', variants: ['খরিদা'], difficulty: 2, meaningBn: 'কিনে পাওয়া।' },
   { term: 'লোকান্তরে', variants: [], difficulty: 3, meaningBn: 'মারা যাওয়ার পরে।' },
   {
@@ -41,7 +41,7 @@ export const FORMULA_ENTRIES = [
   },
   { term: 'বহাল তবিয়তে', variants: [], difficulty: 2, meaningBn: 'সুস্থ শরীরে ও সুস্থ মনে।' },
   { term: 'সজ্ঞানে', variants: ['স্বজ্ঞানে'], difficulty: 1, meaningBn: 'জেনে ও বুঝে।' },
-  { term: 'বিনা প্ররোচনায়', variants: [], difficulty: 2, meaningBn: 'কারও উসকানি বা ফুসলানি ছাড়া, নিজের ইচ্ছায়।' },
+  { term: 'বিনা প্ররোচনায়', variants: [], difficulty: 2, meaningBn: 'কারও উসকানি বা কুপরামর্শ ছাড়া, নিজের ইচ্ছায়।' },
   {
     term: 'মোকাবেলায়',
     variants: ['মোকাবিলায়'],
@@ -54,10 +54,10 @@ export const FORMULA_ENTRIES = [
     difficulty: 1,
     meaningBn: 'অনুযায়ী। দুই তারিখের মাঝে থাকলে বোঝায়, বাংলা ও ইংরেজি তারিখ দুটি একই দিনের।',
   },
-  { term: 'মায়', variants: [], difficulty: 3, meaningBn: 'সহ, সমেত। মায় গাছপালা মানে গাছপালা সহ।' },
+  { term: 'মায়', variants: [], difficulty: 3, meaningBn: 'সহ, সমেত। মায় গাছপালা মানে গাছপালাসহ।' },
   { term: 'হকহকুক', variants: [], difficulty: 3, meaningBn: 'জমির সঙ্গে থাকা সব রকম অধিকার।' },
   { term: 'যদৃচ্ছা', variants: [], difficulty: 3, meaningBn: 'যেমন ইচ্ছা তেমন।' },
   { term: 'গর্ভের বয়ান', variants: [], difficulty: 3, meaningBn: 'দলিলের ভেতরে লেখা মূল কথা।' },
   { term: 'তজ্জন্য', variants: [], difficulty: 2, meaningBn: 'সেই জন্য।' },
-  { term: 'বর্তায়', variants: ['বর্তাইবে', 'বর্তিবে'], difficulty: 2, meaningBn: 'অধিকার বা দায় কারও ওপর এসে পড়ে।' },
+  { term: 'বর্তায়', variants: ['বর্তাইবে', 'বর্তিবে'], difficulty: 2, meaningBn: 'অধিকার বা দায় কারও উপর এসে পড়ে।' },
 ];
