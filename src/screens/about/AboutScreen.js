@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon } from '../../components/AppIcon.js';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { FactRow } from '../../components/FactRow.js';
 import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -16,18 +16,6 @@ const ICON_BY_DISCLAIMER = {
   government: 'bank-off-outline',
 };
 const ICON_BY_CREDIT = { font: 'format-font', icons: 'shape-outline' };
-
-function AboutRow({ icon, iconColor, title, message }) {
-  return (
-    <View accessible style={styles.row}>
-      <AppIcon name={icon} color={iconColor} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText color="secondaryText">{message}</AppText>
-      </View>
-    </View>
-  );
-}
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -44,10 +32,9 @@ export function AboutScreen() {
       <SectionHeader title={t('about.disclaimerTitle')} />
       <Card isList>
         {Object.entries(ICON_BY_DISCLAIMER).map(([name, icon]) => (
-          <AboutRow
+          <FactRow
             key={name}
             icon={icon}
-            iconColor="warning"
             title={t(`about.disclaimers.${name}.title`)}
             message={t(`about.disclaimers.${name}.message`)}
           />
@@ -56,10 +43,9 @@ export function AboutScreen() {
       <SectionHeader title={t('about.creditsTitle')} />
       <Card isList>
         {Object.entries(ICON_BY_CREDIT).map(([name, icon]) => (
-          <AboutRow
+          <FactRow
             key={name}
             icon={icon}
-            iconColor="primary"
             title={t(`about.credits.${name}.title`)}
             message={t(`about.credits.${name}.message`)}
           />
@@ -71,6 +57,4 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.sm },
-  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
-  texts: { flex: 1 },
 });

@@ -69,6 +69,7 @@ export function ClaimForm({ onSubmit }) {
   return (
     <Screen header={<ScreenHeader title={t('claim.title')} />} footer={footer}>
       <AppText>{t('claim.introduction')}</AppText>
+      <Footnote text={t('claim.listHint')} />
       <TextField {...NEXT_FIELD_PROPS} {...getFieldProps('sellerName')} />
       <TextField {...NEXT_FIELD_PROPS} {...getFieldProps('mouza')} />
       <TextField {...NEXT_FIELD_PROPS} {...getFieldProps('dagNumber')} keyboardType={NUMBER_KEYBOARD_TYPE} />
@@ -76,7 +77,6 @@ export function ClaimForm({ onSubmit }) {
       <SurveyChips survey={claim.survey} onChangeClaim={changeClaim} />
       <NumberField isLast {...getFieldProps('area')} suffix={t(`areaUnits.${claim.areaUnit}`)} />
       <AreaUnitChips areaUnit={claim.areaUnit} onChangeClaim={changeClaim} />
-      <Footnote text={t('claim.listHint')} />
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ function SourceCard({ icon, label, hint, isStacked, isExpanded, isDisabled, onPr
 }
 
 /** The choice of picker opens in place and not in a sheet, because iOS cannot present a picker while a modal closes. */
-export function SourceButtons({ isBusy, hasRoomForPhoto, onOpenCamera, onPickPhotos, onPickPdf }) {
+export function SourceButtons({ isBusy, isBelowPhotoLimit, onOpenCamera, onPickPhotos, onPickPdf }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isChoosingPicker, setIsChoosingPicker] = useState(false);
@@ -61,7 +61,7 @@ export function SourceButtons({ isBusy, hasRoomForPhoto, onOpenCamera, onPickPho
           label={t('source.takePhoto')}
           hint={t('source.photoLimit', { maxPageCount: MAX_PHOTO_COUNT })}
           isStacked={isStacked}
-          isDisabled={isBusy || !hasRoomForPhoto}
+          isDisabled={isBusy || !isBelowPhotoLimit}
           onPress={() => chooseSource(onOpenCamera)}
         />
         <SourceCard
@@ -84,7 +84,7 @@ export function SourceButtons({ isBusy, hasRoomForPhoto, onOpenCamera, onPickPho
             description={t('source.pickPdfHint')}
             onPress={() => chooseSource(onPickPdf)}
           />
-          {hasRoomForPhoto && (
+          {isBelowPhotoLimit && (
             <ListRow
               hasChevron
               icon="image-multiple-outline"

@@ -90,7 +90,7 @@ export function SourceScreen({ navigation, route }) {
       )}
       <SourceButtons
         isBusy={isBusy}
-        hasRoomForPhoto={files.length < MAX_PHOTO_COUNT}
+        isBelowPhotoLimit={files.length < MAX_PHOTO_COUNT}
         onOpenCamera={openCamera}
         onPickPhotos={() => runEdit(() => draftEditor.pickPhotos(analysisId))}
         onPickPdf={() => runEdit(pickPdf)}

@@ -11,10 +11,10 @@ export function usePdfPageCounter() {
     let timer;
     try {
       return await new Promise((resolve, reject) => {
-        const refusePdf = (errorCode) =>
+        const rejectPdf = (errorCode) =>
           reject(new ImportError(errorCode, `the PDF failed with errorCode ${errorCode}`));
-        timer = setTimeout(() => refusePdf('pdf_timeout'), LOAD_TIMEOUT_MS);
-        setPdfViewProps({ uri, onLoad: resolve, onError: refusePdf });
+        timer = setTimeout(() => rejectPdf('pdf_timeout'), LOAD_TIMEOUT_MS);
+        setPdfViewProps({ uri, onLoad: resolve, onError: rejectPdf });
       });
     } finally {
       clearTimeout(timer);

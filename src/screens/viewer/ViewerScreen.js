@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useAnalysisFiles } from '../../hooks/useAnalysisFiles.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { useServices } from '../../hooks/useServices.js';
-import { PageTurner } from './PageTurner.js';
+import { PageNavigator } from './PageNavigator.js';
 import { PhotoGallery } from './PhotoGallery.js';
 
 function PageViewer({ analysis, files, requestedPageNumber, onPdfError }) {
@@ -20,7 +20,7 @@ function PageViewer({ analysis, files, requestedPageNumber, onPdfError }) {
   const firstPageNumber = Math.min(requestedPageNumber, analysis.pageCount);
   const [pageNumber, setPageNumber] = useState(firstPageNumber);
 
-  function turnPage(nextPageNumber) {
+  function changePage(nextPageNumber) {
     pagesRef.current.showPage(nextPageNumber);
     setPageNumber(nextPageNumber);
   }
@@ -40,7 +40,7 @@ function PageViewer({ analysis, files, requestedPageNumber, onPdfError }) {
       ) : (
         <PhotoGallery ref={pagesRef} files={files} pageNumber={firstPageNumber} onPageChange={setPageNumber} />
       )}
-      <PageTurner pageNumber={pageNumber} pageCount={analysis.pageCount} onTurn={turnPage} />
+      <PageNavigator pageNumber={pageNumber} pageCount={analysis.pageCount} onChangePage={changePage} />
     </MediaScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { createStylesHook } from '../../theme/themeHooks.js';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens.js';
 
-export function PageTurner({ pageNumber, pageCount, onTurn }) {
+export function PageNavigator({ pageNumber, pageCount, onChangePage }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const position = t('viewer.pagePosition', { pageNumber, pageCount });
@@ -19,7 +19,7 @@ export function PageTurner({ pageNumber, pageCount, onTurn }) {
         color="onMedia"
         label={t('viewer.previousPage')}
         isDisabled={pageNumber === 1}
-        onPress={() => onTurn(pageNumber - 1)}
+        onPress={() => onChangePage(pageNumber - 1)}
         style={styles.button}
       />
       <View style={styles.texts}>
@@ -35,7 +35,7 @@ export function PageTurner({ pageNumber, pageCount, onTurn }) {
         color="onMedia"
         label={t('viewer.nextPage')}
         isDisabled={pageNumber === pageCount}
-        onPress={() => onTurn(pageNumber + 1)}
+        onPress={() => onChangePage(pageNumber + 1)}
         style={styles.button}
       />
     </View>
