@@ -76,7 +76,8 @@ function checkCriterion(deed, criterion, candidateRows, earlierGroups) {
 function isNumberReused(rows, listName, identifier) {
   const [firstUse, ...otherUses] = rows
     .map((row) => ({
-      mouzaKey: createMatchKey(row.mouza.text),
+      // Two illegible mouzas may be different ones.
+      mouzaKey: row.mouza.status === 'illegible' ? row.mouza.fieldPath : createMatchKey(row.mouza.text),
       entries: row[listName].filter((entry) => hasIdentifier(entry, identifier)),
     }))
     .filter(({ entries }) => entries.length > 0);

@@ -214,6 +214,13 @@ describe('one number in rows of 6.5 and 10 decimals', () => {
     expect(checkArea({ ...claim, area: '১৬.৫' }, { lands }).reasonCode).toBe('row_unknown');
   });
 
+  test('does not add the rows of a dag whose mouzas are illegible', () => {
+    const mouza = createIllegibleField();
+    const lands = [createLand({ mouza }), createLand({ mouza, transferredArea: '১০ শতাংশ' })];
+
+    expect(checkArea({ dagNumber: '২৬২', area: '১৬.৫' }, { lands }).reasonCode).toBe('row_unknown');
+  });
+
   test('adds the rows of one dag that lies in two khatians', () => {
     const secondRow = createLand({ transferredArea: '১০ শতাংশ', khatians: [createSurveyNumber('আর.এস', '৭০')] });
 

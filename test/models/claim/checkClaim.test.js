@@ -51,6 +51,9 @@ test('nothing matches a correction deed, which also holds the wrong values', () 
 
 test('a claim of spaces is empty', () => {
   expect(isClaimEmpty({ ...EMPTY_CLAIM, mouza: ' ', survey: 'RS' })).toBe(true);
+});
+
+test('a claim with one text is not empty', () => {
   expect(isClaimEmpty({ ...EMPTY_CLAIM, mouza: 'শিমুলতলী' })).toBe(false);
 });
 
