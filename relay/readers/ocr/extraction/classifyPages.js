@@ -44,8 +44,9 @@ function findPaperKind({ tokens, frontMatter }) {
 
   const titleLines = listTitleLines(frontMatter);
   const isDeedText = includesTag(tokens, 'schedule', 'boundary', 'donor', 'firstParty', 'firstPerson');
-  if (titleLines.some((line) => includesTag(line, 'otherPaper') && !includesTag(line, 'number', 'colon', 'deedType')))
+  if (titleLines.some((line) => includesTag(line, 'otherPaper') && !includesTag(line, 'number', 'colon', 'deedType'))) {
     return 'other';
+  }
   const hasOwnerColumn = includesTag(tokens, 'owner') && includesTag(tokens, 'share');
   return includesTag(frontMatter, 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
 }
@@ -96,9 +97,11 @@ export function classifyPages(pages) {
   const deed = parseDeed(deedPages);
 
   const [firstOpening, ...laterOpenings] = deedPages.map(readOpening).filter(Boolean);
-  if (laterOpenings.some((opening) => isAnotherDeed(opening, firstOpening)))
+  if (laterOpenings.some((opening) => isAnotherDeed(opening, firstOpening))) {
     return { documentKind: 'multiple_deeds', deed };
-  if (isAboutLand(deed) && isDeed(deed) && (paperKinds[0] === null || firstOpening))
+  }
+  if (isAboutLand(deed) && isDeed(deed) && (paperKinds[0] === null || firstOpening)) {
     return { documentKind: 'deed', deed };
+  }
   return { documentKind: paperKinds.includes('khatian') ? 'khatian' : 'other', deed };
 }

@@ -18,6 +18,10 @@ import { extractLands } from './schedule/extractLands.js';
 import { joinText } from './tokens/token.js';
 import { tokenizePages } from './tokens/tokenizePages.js';
 
+function hasClearText({ tokens }) {
+  return tokens.some((token) => token.key !== '' && isReadClearly([token]));
+}
+
 function extractDeed(deed, pageCount) {
   const partyGroups = findPartyGroups(deed);
   const transcript = {
@@ -42,9 +46,7 @@ function extractDeed(deed, pageCount) {
 /** Turns the RecognizedPage of each uploaded page into a DeedTranscript. */
 export function extractTranscript(recognizedPages) {
   const pageCount = recognizedPages.length;
-  const legiblePages = tokenizePages(recognizedPages.filter((page) => page.isLegible)).filter(({ tokens }) =>
-    tokens.some((token) => token.key !== '' && isReadClearly([token])),
-  );
+  const legiblePages = tokenizePages(recognizedPages.filter((page) => page.isLegible)).filter(hasClearText);
   const { documentKind, deed } = classifyPages(legiblePages);
   if (documentKind === 'deed') return extractDeed(deed, pageCount);
 

@@ -1,5 +1,5 @@
 import { createField } from '../createField.js';
-import { mayHoldPersonalData } from '../parties/readPersonDetails.js';
+import { isPersonalData } from '../parties/readPersonDetails.js';
 import { hasTag, includesTag } from '../tokens/token.js';
 import { skipTags, splitSentences } from '../tokens/tokenRanges.js';
 import { createWordKey } from '../vocabulary/matchVocabulary.js';
@@ -56,7 +56,7 @@ export function extractClauses({ sections }) {
   const statedMeanings = new Set();
   const sentences = sections
     .flatMap((section) => splitSentences(section.body))
-    .filter((sentence) => includesTag(sentence, 'verb', 'negation') && !sentence.some(mayHoldPersonalData));
+    .filter((sentence) => includesTag(sentence, 'verb', 'negation') && !sentence.some(isPersonalData));
 
   return sentences.flatMap((sentence) => {
     const words = sentence.filter((token) => !hasTag(token, 'sign', 'itemNumber'));

@@ -1,4 +1,4 @@
-import { BREAK, hasTag, includesTag, isContinuation } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listNeighbors, listTagIndexes } from '../tokens/tokenRanges.js';
 
 const MAX_DATE_DISTANCE = 12;
@@ -12,8 +12,9 @@ function hasLabelBefore(tokens, index) {
   const label = tokens.slice(nounIndex + 1, index);
   const isYear = includesTag(label, 'dateWord') && !includesTag(label, 'conjunction');
   if (isYear || tokens[index].breakBefore === BREAK.paragraph) return false;
-  if (!hasTag(sign, 'numberSign', 'count'))
-    return hasTag(noun, 'deed') && noun.caseEnding === '' && isEndOfValue(tokens[index + 1]);
+  if (!hasTag(sign, 'numberSign', 'count')) {
+    return hasTag(noun, 'deed') && isNominative(noun) && isEndOfValue(tokens[index + 1]);
+  }
   return hasTag(noun, 'word')
     ? hasTag(noun, 'deed', 'deedType', 'registry') && !hasTag(tokens[nounIndex - 1], 'personalDetail')
     : hasTag(tokens[index + 1], 'deed') && isEndOfValue(tokens[index + 2]);

@@ -1,7 +1,7 @@
 import { createField, isReadClearly } from '../createField.js';
 import { hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import {
-  findRunStart,
+  findIndexBefore,
   listFollowing,
   listNeighbors,
   listPreceding,
@@ -21,7 +21,7 @@ const BANGLA_YEAR = /(?:^|\D)1[2-4]\d\d(?:\D|$)/; // the 1385 of 17মাঘ1385
 
 /** Returns what the label before tokens[index] dates: 'execution', 'unspecified' or 'other'. Null means no label. */
 function classifyLabel(tokens, index) {
-  const labelIndex = findRunStart(tokens, index, (token) => hasTag(token, 'sign', 'dateWord', 'conjunction')) - 1;
+  const labelIndex = findIndexBefore(tokens, index, 'sign', 'dateWord', 'conjunction');
   const label = tokens[labelIndex];
   if (hasTag(label, 'execution') && hasTag(tokens[labelIndex + 1], 'colon')) return 'execution';
   if (!hasTag(label, 'dateLabel') || label.caseEnding !== '') return null;

@@ -22,8 +22,9 @@ function guessPrice(sums) {
 }
 
 function selectConsideration(sums, category) {
-  if (category === 'mortgage')
+  if (category === 'mortgage') {
     return selectSum(sums, 'loan') ?? markUncertain(selectSum(sums, 'price')) ?? guessPrice(sums);
+  }
   if (category === 'sale' || category === 'sale_agreement') return selectSum(sums, 'price') ?? guessPrice(sums);
   if (category === 'lease' || category === 'other') return selectSum(sums, 'price');
   // In a power of attorney, release or correction, a price may be a valuation or that of an earlier deed.

@@ -28,8 +28,9 @@ function findPurposeBefore(tokens, index) {
     labelIndex !== -1 &&
     includesTag(label.slice(labelIndex), 'earlier', 'connector') &&
     hasTag(label[labelIndex], 'price')
-  )
+  ) {
     return findPurposeAfter(tokens, index) === 'advance' ? 'advance' : 'otherMoney';
+  }
 
   const isQualifier = (token, otherIndex) =>
     hasTag(token, 'word') &&

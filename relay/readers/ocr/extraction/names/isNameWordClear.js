@@ -50,8 +50,9 @@ export function isCommonNameWord(token) {
 export function isNameWordClear(token, deedTokens) {
   const { text, words } = token;
   if (hasLongerSpelling(text)) return false;
-  if (isCommonNameWord(token))
+  if (isCommonNameWord(token)) {
     return isReadClearly([token]) || text.length < MIN_RARE_WORD_LENGTH || !isLikeCommonWord(text);
+  }
   if (!isReadClearly([token]) || text.length < MIN_RARE_WORD_LENGTH || isLikeCommonWord(text)) return false;
 
   const otherTexts = deedTokens.filter((other) => other.words[0] !== words[0]).map((other) => other.text);

@@ -73,8 +73,9 @@ function findGroups(deed) {
   ).flatMap((run) => groupParties(run.filter(isPartySection).flatMap((section) => section.tokens)));
   const markedGroups = assignRoles(selectIntroductions(groups.filter(hasMarker), tokens), deed);
   const unmarkedGroups = groups.filter((group) => !hasMarker(group));
-  if (markedGroups.length === 0 && deed.category === 'partition')
+  if (markedGroups.length === 0 && deed.category === 'partition') {
     return splitCoOwners(unmarkedGroups[0]?.persons ?? []);
+  }
   return fillMissingRoles(markedGroups, unmarkedGroups);
 }
 

@@ -1,4 +1,4 @@
-import { hasTag, includesTag, isContinuation } from '../tokens/token.js';
+import { hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
 import { findRunEnd } from '../tokens/tokenRanges.js';
 import { ORDINAL_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
@@ -19,13 +19,13 @@ function getExplicitRole(marker, previous) {
 
 /** True for the নাম of "দাতার নাম", and not for the নামে of "দাতা নামে অভিহিত". */
 function isDetailLabel(token) {
-  return hasTag(token, ...DETAIL_TAGS) && token.caseEnding === '' && isContinuation(token);
+  return hasTag(token, ...DETAIL_TAGS) && isNominative(token) && isContinuation(token);
 }
 
 /** দাতার নাম introduces a party. দাতার স্বাক্ষর, দাতার পুত্র and গ্রহীতাকে only mention one. */
 function isIntroduction(marker, next) {
   const lastRole = marker.findLast((token) => hasTag(token, ...MARKER_TAGS));
-  return lastRole.caseEnding === '' || isDetailLabel(next);
+  return isNominative(lastRole) || isDetailLabel(next);
 }
 
 /**

@@ -1,7 +1,7 @@
+import { findNameEnd } from '../names/findNameEnd.js';
 import { BREAK, hasTag, includesTag, joinText } from '../tokens/token.js';
 import { findRunEnd, listTagIndexes, skipTags, trimSigns } from '../tokens/tokenRanges.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
-import { findNameEnd } from './findPersons.js';
 
 const MAX_ADDRESS_TOKEN_COUNT = 45;
 const NON_ADDRESS_TAGS = [
@@ -12,7 +12,7 @@ const NON_ADDRESS_TAGS = [
 /** A house or postal number is shorter. A longer one may be a national ID or phone number whose label was misread. */
 const LONG_NUMBER = /(?:\d\D?){6}/; // 01712-345678
 
-export function mayHoldPersonalData(token) {
+export function isPersonalData(token) {
   return hasTag(token, 'personalDetail') || (hasTag(token, 'number') && LONG_NUMBER.test(token.key));
 }
 
@@ -37,12 +37,13 @@ export function readRelation(tokens) {
     const name = trimSigns(tokens.slice(nameIndex, findNameEnd(tokens, nameIndex)));
     // OCR also reads ঐ as এ.
     if (hasTag(tokens[nameIndex], 'ditto') || joinText(name) === 'এ') return { isDitto: true };
-    if (name.length > 0)
+    if (name.length > 0) {
       return {
         label: selectSpecificLabel(tokens.slice(labelIndex, nameIndex)),
         name,
         isJoint: isJoint(tokens, labelIndex),
       };
+    }
   }
   return null;
 }
@@ -55,7 +56,7 @@ export function readAddress(tokens) {
   const endIndex = findRunEnd(tokens, startIndex, (token, index) => {
     const isConnected =
       index === startIndex || token.breakBefore < BREAK.column || hasTag(token, ...ADDRESS_TAGS, 'colon');
-    const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !mayHoldPersonalData(token);
+    const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !isPersonalData(token);
     return isConnected && isAddressPart && index - startIndex < MAX_ADDRESS_TOKEN_COUNT;
   });
   return { tokens: trimSigns(tokens.slice(startIndex, endIndex)), isJoint: isJoint(tokens, labelIndex) };

@@ -1,7 +1,7 @@
 import { createEmptyLand } from '../../../../../src/models/deed/transcriptSchema.js';
 import { createField } from '../createField.js';
 import { parseAmount } from '../selectAmount.js';
-import { listFacts } from './groupRows.js';
+import { listFacts } from './facts.js';
 
 /** A schedule states these once, and they hold for each later row until it states them again. */
 const INHERITED_KINDS = ['district', 'upazila', 'mouza', 'jlNo', 'allottee'];

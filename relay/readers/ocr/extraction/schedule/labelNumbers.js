@@ -1,14 +1,12 @@
 import { isReadClearly, markUncertain } from '../createField.js';
-import { hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
-import { findRunStart, listPreceding, splitBefore } from '../tokens/tokenRanges.js';
+import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
+import { findRunStart, splitBefore } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 import { createNumberFields } from './createNumberFields.js';
+import { listNounSurveys, listSurveys } from './listNounSurveys.js';
 
 const MAX_LABEL_TOKEN_COUNT = 5;
-
-function listSurveys(tokens) {
-  return tokens.filter((token) => hasTag(token, ...SURVEY_TAGS));
-}
+const MAX_INITIAL_LENGTH = 2;
 
 /** বি.এস নামজারি খতিয়ান is a mutation khatian, which is numbered apart from the survey's own. */
 function formatSurveyLabel(surveys) {
@@ -17,97 +15,61 @@ function formatSurveyLabel(surveys) {
   return (mutations.length > 0 ? mutations : surveys).map((token) => token.text).join(separator);
 }
 
-/** Returns the surveys before a noun (আর.এস খতিয়ান), or else the one in the জরিপ column of its table row. */
-function listNounSurveys(tokens, nounIndex) {
-  const isInLabel = (token, index) =>
-    hasTag(
-      token,
-      ...SURVEY_TAGS,
-      'surveyWord',
-      'conjunction',
-      'dot',
-      'slash',
-      'colon',
-      'openBracket',
-      'closeBracket',
-    ) && isContinuation(tokens[index + 1]);
-  const startIndex = findRunStart(tokens, nounIndex, isInLabel);
-  const isPreviousBracket = hasTag(tokens[startIndex], 'openBracket') && hasTag(tokens[startIndex - 1], 'number');
-  const surveys = isPreviousBracket ? [] : listSurveys(tokens.slice(startIndex, nounIndex));
-  if (surveys.length > 0) return surveys;
-
-  const line = listPreceding(tokens, nounIndex);
-  const firstValueIndex = line.findIndex((token) => hasTag(token, 'khatian', 'dag'));
-  const lineLabel = firstValueIndex === -1 ? line : line.slice(0, firstValueIndex);
-  const isOwnCell =
-    tokens[nounIndex].tableRow &&
-    hasTag(
-      lineLabel.findLast((token) => hasTag(token, 'word')),
-      ...SURVEY_TAGS,
-    ) &&
-    !isContinuation(line[firstValueIndex] ?? tokens[nounIndex]);
-  return isOwnCell || includesTag(lineLabel, 'surveyWord') ? listSurveys(lineLabel).slice(-1) : [];
+/** Splits a list into items of one number. A survey begins an item, except in "১৫৪ (এস.এ)" and "১৫৪ নং এস.এ দাগ". */
+function splitItems(list, isBeforeNoun) {
+  function isItemStart(token, index) {
+    if (!hasTag(token, ...SURVEY_TAGS)) return hasTag(token, 'number');
+    if (hasTag(list[index - 1], 'openBracket')) return includesTag(list.slice(index + 1, index + 3), 'number');
+    return !isBeforeNoun || includesTag(list.slice(index), 'number');
+  }
+  const items = splitBefore(list, (token, index, item) => includesTag(item, 'number') && isItemStart(token, index));
+  return items.filter((item) => includesTag(item, 'number'));
 }
 
-/** Splits a list into items of one number. A survey in brackets, or after নং at the list's end, follows its number. */
-function splitItems(list, hasLabelAfter) {
-  const lastNumberIndex = list.findLastIndex((token) => hasTag(token, 'number'));
-  return splitBefore(list, (token, index, item) => {
-    const isTrailingSurvey = hasTag(list[index - 1], 'openBracket') || (hasLabelAfter && index > lastNumberIndex);
-    const hasOwnNumber =
-      hasTag(list[index - 1], 'openBracket') && includesTag(list.slice(index + 1, index + 3), 'number');
-    return (
-      includesTag(item, 'number') &&
-      (hasTag(token, 'number') || (hasTag(token, ...SURVEY_TAGS) && (!isTrailingSurvey || hasOwnNumber)))
-    );
-  }).filter((item) => includesTag(item, 'number'));
-}
-
-/** A word that OCR doubts, where the survey's name would stand, may be that name misread or may hide it. */
+/** A doubtful word where the survey's name would stand may be that name misread, or may cut it off. */
 function isSurveyInDoubt(tokens, index) {
   const isInLabel = (token, tokenIndex) =>
-    index - tokenIndex <= MAX_LABEL_TOKEN_COUNT &&
-    isContinuation(tokens[tokenIndex + 1]) &&
-    !hasTag(token, 'number', 'comma', 'khatian', 'dag');
-  const label = tokens.slice(findRunStart(tokens, index, isInLabel), index);
-  return label.some(
-    (token) =>
-      hasTag(token, ...SURVEY_TAGS) || (isUnknownWord(token) && (token.key.length <= 2 || !isReadClearly([token]))),
-  );
+    isContinuation(tokens[tokenIndex + 1]) && !hasTag(token, 'number', 'comma', 'khatian', 'dag');
+  const label = tokens.slice(findRunStart(tokens, index, isInLabel), index).slice(-MAX_LABEL_TOKEN_COUNT);
+  const isDoubtful = (word) => word.key.length <= MAX_INITIAL_LENGTH || !isReadClearly([word]);
+  return includesTag(label, ...SURVEY_TAGS) || label.filter(isUnknownWord).some(isDoubtful);
 }
 
-/** Gives each number in tokens[startIndex, endIndex) the survey that it belongs to. */
-export function labelNumbers(tokens, { nounIndex, startIndex, endIndex }) {
-  const hasLabelAfter = nounIndex >= endIndex;
-  const list = tokens.slice(startIndex, endIndex);
-  const items = splitItems(list, hasLabelAfter);
-  const nounSurveys = hasLabelAfter ? [] : listNounSurveys(tokens, nounIndex);
-  const hasSlashedLabel = includesTag(
-    [...tokens.slice(Math.max(0, startIndex - MAX_LABEL_TOKEN_COUNT), startIndex), ...(items[0] ?? [])],
-    'slash',
-  );
+/** A number that nothing joins to the one before it may be an area that has lost its unit, or another column's. */
+function isDetached(tokens, index) {
+  const isNextLineOfCell = tokens[index].tableRow && tokens[index].breakBefore === BREAK.wrap;
+  return hasTag(tokens[index - 1], 'number') && !isNextLineOfCell;
+}
 
-  let surveys = nounSurveys;
+/** Gives each number in tokens[startIndex, endIndex) its survey: its own, or else the latest one before it. */
+export function labelNumbers(tokens, { nounIndex, startIndex, endIndex }) {
+  const isBeforeNoun = nounIndex === endIndex;
+  const list = tokens.slice(startIndex, endIndex);
+  const items = splitItems(list, isBeforeNoun);
+  const label = [...tokens.slice(Math.max(0, startIndex - MAX_LABEL_TOKEN_COUNT), startIndex), ...(items[0] ?? [])];
+  const hasSlashedLabel = includesTag(label, 'slash');
+
+  let surveys = isBeforeNoun ? [] : listNounSurveys(tokens, nounIndex);
   const numbers = items.flatMap((item) => {
-    if (listSurveys(item).length > 0) surveys = listSurveys(item);
-    const token = item.find((itemToken) => hasTag(itemToken, 'number'));
-    const isPaired = items.length === 1 && surveys.length > 1 && hasSlashedLabel;
-    return createNumberFields(tokens, tokens.indexOf(token, startIndex), isPaired).map((field) => ({
-      token,
-      field,
-      surveys,
-    }));
+    if (includesTag(item, ...SURVEY_TAGS)) surveys = listSurveys(item);
+    const numberToken = item.find((token) => hasTag(token, 'number'));
+    const tokenIndex = tokens.indexOf(numberToken, startIndex);
+    const isPaired = hasSlashedLabel && items.length === 1 && surveys.length > 1;
+    return createNumberFields(tokens, tokenIndex, isPaired).map((field) => ({ tokenIndex, field, surveys }));
   });
 
-  const isRespective =
-    (hasSlashedLabel || includesTag(list, 'respectively')) &&
-    numbers.every((number) => number.surveys === surveys) &&
-    numbers.length === surveys.length;
+  // "এস.এ/আর.এস: ১৫৪/৩২৭" and "এস.এ ও আর.এস যথাক্রমে ১৫৪ ও ৩২৭" give each survey one number.
+  const hasOneLabel = numbers.every((number) => number.surveys === surveys);
+  const isInOrder =
+    (hasSlashedLabel || includesTag(list, 'respectively')) && hasOneLabel && numbers.length === surveys.length;
   const isLabelInDoubt =
-    hasTag(tokens[nounIndex], 'khatian') && isSurveyInDoubt(tokens, hasLabelAfter ? startIndex : nounIndex);
-  return numbers.map(({ token, field, surveys: numberSurveys }, index) => ({
-    token,
-    surveyLabel: formatSurveyLabel(isRespective ? [surveys[index]] : numberSurveys),
-    field: numberSurveys.length === 0 && isLabelInDoubt ? markUncertain(field) : field,
-  }));
+    hasTag(tokens[nounIndex], 'khatian') && isSurveyInDoubt(tokens, Math.min(startIndex, nounIndex));
+  return numbers.map((number, index) => {
+    const isInDoubt = (number.surveys.length === 0 && isLabelInDoubt) || isDetached(tokens, number.tokenIndex);
+    return {
+      token: tokens[number.tokenIndex],
+      surveyLabel: formatSurveyLabel(isInOrder ? [surveys[index]] : number.surveys),
+      field: isInDoubt ? markUncertain(number.field) : number.field,
+    };
+  });
 }

@@ -1,5 +1,5 @@
 import { createField } from '../createField.js';
-import { hasTag, isContinuation, isUnknownWord } from '../tokens/token.js';
+import { hasTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 
 const MAX_CLASS_TOKEN_COUNT = 4;
@@ -12,9 +12,7 @@ function readLabelledClass(tokens, labelIndex) {
     (index === startIndex || isContinuation(token)) &&
     index - startIndex < MAX_CLASS_TOKEN_COUNT &&
     (isClassWord(token) || (hasTag(token, 'conjunction') && isClassWord(tokens[index + 1])));
-  return tokens[labelIndex].caseEnding === ''
-    ? tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInClass))
-    : [];
+  return isNominative(tokens[labelIndex]) ? tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInClass)) : [];
 }
 
 /** "নাল ৫৮ শতক", "নাল জমি" or "নাল শ্রেণির" */

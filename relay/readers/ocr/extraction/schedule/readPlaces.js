@@ -1,11 +1,11 @@
 import { createField } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { hasTag, isContinuation, isUnknownWord } from '../tokens/token.js';
+import { hasTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, findRunStart, skipTags } from '../tokens/tokenRanges.js';
 
 const PLACE_KINDS = ['district', 'upazila', 'mouza'];
-const PLACE_LABEL_TAGS = [...PLACE_KINDS, 'otherPlace', 'registry', 'jlNo'];
-const LABEL_JOINING_TAGS = ['conjunction', 'slash', 'comma', 'nameLabel', 'office', 'dot', 'numberSign'];
+const PLACE_LABEL_TAGS = [...PLACE_KINDS, 'otherPlace', 'registry'];
+const LABEL_JOINING_TAGS = ['conjunction', 'slash', 'comma', 'nameLabel', 'office', 'dot', 'jlNo', 'numberSign'];
 
 /** Vocabulary words that also occur in the names of places: উত্তর কমলাটিলা, পাঁচ বাড়ী. */
 const PLACE_WORD_TAGS = ['direction', 'landClass', 'numberWord', 'honorific', 'month', 'organization', 'unit'];
@@ -15,24 +15,21 @@ function isPlaceWord(token) {
   return (isUnknownWord(token) && token.key.length > 1) || hasTag(token, ...PLACE_WORD_TAGS);
 }
 
-function readNameAfter(tokens, startIndex) {
-  const isInName = (token, index) => {
-    const isHyphen =
-      token.text === '-' &&
-      !token.hasSpaceBefore &&
-      isPlaceWord(tokens[index + 1]) &&
-      !tokens[index + 1].hasSpaceBefore;
-    // গ্রাম with no value after it ends a name: নয়া গ্রাম.
-    const isLastWord =
-      hasTag(token, 'address') &&
-      (hasTag(tokens[index + 1], 'comma', 'fullStop') || !isContinuation(tokens[index + 1]));
-    return (isPlaceWord(token) || isHyphen || isLastWord) && (index === startIndex || isContinuation(token));
-  };
-  return tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInName));
+/** A hyphen joins two words of a name, and গ্রাম with no value after it ends one: নয়া গ্রাম. */
+function isPlaceNamePart(tokens, index) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (token.text === '-') return !token.hasSpaceBefore && isPlaceWord(next) && !next.hasSpaceBefore;
+  if (hasTag(token, 'address')) return hasTag(next, 'comma', 'fullStop') || !isContinuation(next);
+  return isPlaceWord(token);
 }
 
-function readNameBefore(tokens, endIndex) {
-  const isInName = (token, index) => isPlaceWord(token) && isContinuation(tokens[index + 1]);
+function readNameAfter(tokens, startIndex) {
+  const isInName = (token, index) => isContinuation(token) && isPlaceNamePart(tokens, index);
+  return tokens.slice(startIndex, findRunEnd(tokens, startIndex + 1, isInName));
+}
+
+function readNameBefore(tokens, endIndex, minIndex) {
+  const isInName = (token, index) => index >= minIndex && isPlaceWord(token) && isContinuation(tokens[index + 1]);
   return tokens.slice(findRunStart(tokens, endIndex, isInName), endIndex);
 }
 
@@ -54,19 +51,25 @@ function readLabelledPlaces(tokens, labelIndex, previousEndIndex) {
   const isInLabel = (token) => isContinuation(token) && hasTag(token, ...PLACE_LABEL_TAGS, ...LABEL_JOINING_TAGS);
   const labelEnd = findRunEnd(tokens, labelIndex + 1, isInLabel);
   const labels = tokens.slice(labelIndex, labelEnd);
-  const kinds = [...new Set(labels.map((label) => PLACE_LABEL_TAGS.find((tag) => hasTag(label, tag))))].filter(
-    (kind) => kind && kind !== 'jlNo',
-  );
+  const kinds = [...new Set(labels.flatMap((label) => PLACE_LABEL_TAGS.find((tag) => hasTag(label, tag)) ?? []))];
 
-  const isNominative = labels[0].caseEnding === '' || hasTag(labels[1], 'nameLabel');
+  const isBeforeName = isNominative(labels[0]) || hasTag(labels[1], 'nameLabel');
   const valueIndex = skipTags(tokens, labelEnd, 'colon');
   const nameIndex = hasTag(tokens[valueIndex + 1], 'numberSign') ? valueIndex + 2 : valueIndex;
   const { names, endIndex } = readNameList(tokens, nameIndex, kinds.length);
-  if (isNominative && names.length > 0 && !hasTag(tokens[labelEnd - 1], 'comma')) {
+  if (isBeforeName && names.length > 0 && !hasTag(tokens[labelEnd - 1], 'comma')) {
     return { places: kinds.map((kind, index) => ({ kind, name: names[index] ?? names.at(-1) })), endIndex };
   }
-  const name = readNameBefore(tokens, labelIndex).slice(Math.min(0, previousEndIndex - labelIndex) || Infinity);
+  const name = readNameBefore(tokens, labelIndex, previousEndIndex);
   return { places: name.length > 0 ? [{ kind: kinds[0], name }] : [], endIndex: labelIndex + 1 };
+}
+
+/** The number of "১২৬ নং কামিনীডাঙ্গা মৌজা" is the mouza's J.L. number. */
+function readMouzaNumber(tokens, { kind, token }) {
+  const nameIndex = tokens.indexOf(token);
+  const [number, sign] = [tokens[nameIndex - 2], tokens[nameIndex - 1]];
+  if (kind !== 'mouza' || !hasTag(number, 'number') || !hasTag(sign, 'numberSign')) return [];
+  return [{ kind: 'jlNo', token: number, field: createField([number]) }];
 }
 
 /** Finds each district, upazila and mouza, as { kind, token, field }. */
@@ -79,11 +82,12 @@ export function readPlaces(tokens, deed) {
     places.push(...labelled.places);
     endIndex = labelled.endIndex;
   });
-  return places
+  const placeFacts = places
     .filter(({ kind }) => PLACE_KINDS.includes(kind))
     .map(({ kind, name }) => ({
       kind,
       token: name[0],
       field: name.length < MAX_PLACE_WORD_COUNT ? createNameField(name, deed) : createField(name, false),
     }));
+  return placeFacts.flatMap((fact) => [...readMouzaNumber(tokens, fact), fact]);
 }

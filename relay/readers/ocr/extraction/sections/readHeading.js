@@ -1,4 +1,4 @@
-import { BREAK, hasTag, includesTag, isContinuation, isLineStart } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag, isContinuation, isLineStart, isNominative } from '../tokens/token.js';
 import { findRunEnd, isSentenceStart, skipTags } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS, VALUE_TAGS } from '../vocabulary/tagGroups.js';
 import { HEADING_FILLER_TAGS, HEADING_RULES } from './headingRules.js';
@@ -10,7 +10,7 @@ const HEADING_TAGS = [...HEADING_FILLER_TAGS, ...HEADING_RULES.flatMap((rule) =>
 
 /** An excluded word counts only in the nominative: "দাতার আমমোক্তার" is an attorney, and "আমমোক্তার দাতা" is not. */
 function findKind(heading, { isNumbered, isRunIn }) {
-  const nominatives = heading.filter((token) => token.caseEnding === '');
+  const nominatives = heading.filter((token) => isNominative(token));
   const rule = HEADING_RULES.find(
     ({ required, excluded = [] }) =>
       required.every((tags) => includesTag(heading, ...tags)) && !includesTag(nominatives, ...excluded),
@@ -76,7 +76,7 @@ function readRunInHeading(tokens, startIndex, isNumbered) {
   const isConfirmedByKind = {
     schedule: includesTag(tokens.slice(endIndex, endIndex + 3), 'district', 'upazila', 'mouza'),
     parties: isNumbered || includesTag(heading, 'address'),
-    signatures: isNumbered || (isSentenceStart(tokens, startIndex) && heading[0].caseEnding === ''),
+    signatures: isNumbered || (isSentenceStart(tokens, startIndex) && isNominative(heading[0])),
   };
   return (isConfirmedByKind[kind] ?? isNumbered) ? { kind, heading } : null;
 }

@@ -1,5 +1,5 @@
 import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from './token.js';
-import { findRunEnd, findRunStart } from './tokenRanges.js';
+import { findIndexBefore, findRunEnd, findRunStart } from './tokenRanges.js';
 
 const AREA_LABEL_TAGS = ['quantity', 'total', 'transferred', 'received', 'land', 'areaUnit'];
 const OTHER_LABEL_TAGS = ['numberSign', 'price', 'register', 'classLabel'];
@@ -19,7 +19,7 @@ function listLabelTokens(tokens, index) {
 
 /** True for a unit that belongs to no number: the শতাংশ of "পরিমাণ (শতাংশ)" or of "জমির পরিমাণ শতাংশে". */
 function isDeclaredUnit(tokens, index) {
-  const previous = tokens[findRunStart(tokens, index, (token) => hasTag(token, 'sign')) - 1];
+  const previous = tokens[findIndexBefore(tokens, index, 'sign')];
   return hasTag(tokens[index], 'areaUnit') && hasTag(previous, 'quantity', 'land');
 }
 

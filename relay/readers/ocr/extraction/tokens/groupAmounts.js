@@ -1,5 +1,13 @@
-import { hasTag, includesTag, isContinuation, isUnknownWord, mergeTokens, replaceGroups } from './token.js';
-import { findRunEnd, findRunStart, skipTags } from './tokenRanges.js';
+import {
+  hasTag,
+  includesTag,
+  isContinuation,
+  isNominative,
+  isUnknownWord,
+  mergeTokens,
+  replaceGroups,
+} from './token.js';
+import { findIndexBefore, findRunEnd, skipTags } from './tokenRanges.js';
 
 const MAX_BRACKET_TOKEN_COUNT = 18;
 const MAX_TOKEN_COUNT_BEFORE_WORDS = 4;
@@ -44,8 +52,9 @@ function skipRepetition(tokens, index) {
     ),
   );
   const endIndex = index + content.length + 2;
-  if (content.length === 0 || (content.length > 1 && includesTag(content, 'dag', 'connector', 'otherMoney')))
+  if (content.length === 0 || (content.length > 1 && includesTag(content, 'dag', 'connector', 'otherMoney'))) {
     return index;
+  }
   const isAmount = hasTag(content[0], 'number')
     ? includesTag(content, 'unit')
     : includesTag(content, 'numberWord', 'unit');
@@ -84,13 +93,13 @@ function findNextQuantity(tokens, index) {
 /** In "দাগ নং ৪৫ দশ শতক", the words do not repeat the number. */
 function isIdentifier(tokens, index) {
   const label = tokens[index - 1];
-  const isLabelled = hasTag(label, 'numberSign', 'dag', 'khatian') && label.caseEnding === '';
+  const isLabelled = hasTag(label, 'numberSign', 'dag', 'khatian') && isNominative(label);
   return isLabelled && hasTag(tokens[index], 'number') && !hasTag(tokens[index + 1], 'unit');
 }
 
 /** "মং ৮৫০০০", or "পণমূল্য: টাকা ৮৫০০০". */
 function hasMoneyPrefix(tokens, index) {
-  const labelIndex = findRunStart(tokens, index, (token) => hasTag(token, 'colon', 'dot', 'moneyUnit')) - 1;
+  const labelIndex = findIndexBefore(tokens, index, 'colon', 'dot', 'moneyUnit');
   return (
     hasTag(tokens[index], 'number') &&
     (hasTag(tokens[labelIndex], 'sumPrefix') || (labelIndex < index - 1 && hasTag(tokens[labelIndex], 'price')))

@@ -26,8 +26,9 @@ function readDate(tokens, startIndex) {
   if (lastIndex >= tokens.length || !tokens.slice(startIndex + 1, lastIndex + 1).every(isInSameLineOrCell)) return null;
 
   // In "দলিল নং ১৯৮৪ তারিখ: ১৫ মার্চ", the first number is not the year.
-  if (includesTag(tokens.slice(startIndex, middleIndex), 'dateLabel') && !hasTag(tokens[startIndex + 1], 'dateWord'))
+  if (includesTag(tokens.slice(startIndex, middleIndex), 'dateLabel') && !hasTag(tokens[startIndex + 1], 'dateWord')) {
     return null;
+  }
 
   const parts = [token, tokens[middleIndex], tokens[lastIndex]];
   const pattern = parts.map((part) => (hasTag(part, 'month') ? 'month' : part.key)).join(' ');

@@ -1,25 +1,13 @@
-import { NUMBER_WORD_TYPES, tokenizeAmount } from '../../../../../src/models/deed/parsing/tokenizeAmount.js';
-import { findMisreadAmountWord, findMisreadLabel } from '../vocabulary/matchMisreadWords.js';
 import { createWordKey, findExactMatch, isNameKey, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
 import { NAME_HOMONYMS } from '../vocabulary/nameWords.js';
-import { BREAK, hasTag, includesTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
+import { listAmountTags } from './listAmountTags.js';
+import { tagMisreadWord } from './tagMisreadWord.js';
+import { BREAK, hasTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
 
-const TAG_BY_UNIT = { taka: 'moneyUnit', paisa: 'moneyUnit', ana: 'shareUnit', til: 'shareUnit', percent: 'shareUnit' };
-const MAX_AMOUNT_TOKEN_COUNT = 10;
 const SIDE_KEY = createWordKey('পক্ষ');
-const LABEL_ENDING_KEYS = ['নং', 'নম্বর', 'নাম'];
 
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
 const FINITE_VERB_ENDING = /(?:[িইেরখ]লাম|(?:তে|যা|ে)(?:ছি|ছেন|ছে)|[িইরক](?:বে|বেন|বেক)(?:না)?|[িইর]লেন)$/; // করিলাম
-
-/** Returns the tags for the part that a word plays in an amount. */
-function listAmountTags(text) {
-  const parts = tokenizeAmount(text);
-  const { type, unit } = parts.at(-1) ?? {};
-  if (type === 'unit') return ['unit', TAG_BY_UNIT[unit] ?? 'areaUnit'];
-  if (NUMBER_WORD_TYPES.includes(type)) return parts.length === 1 ? ['numberWord', type] : ['numberWord'];
-  return type === 'connector' || type === 'restatement' ? [type] : [];
-}
 
 /** OCR often breaks the conjunct of পক্ষ. After an ordinal, a short doubtful word in প is taken for it. */
 function isMisreadSide({ key, words }) {
@@ -50,64 +38,34 @@ function isPartOfName(tokens, index, { caseEnding }) {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!NAME_HOMONYMS.includes(token.text)) return caseEnding !== '' && isNameKey(token.key);
 
-  const isAfterName =
-    token.breakBefore === BREAK.none && isNameKey(tokens[tokens[index - 1]?.text === 'ঃ' ? index - 2 : index - 1]?.key);
-  const isBeforeName = next?.key.length > 2 && isNameKey(next.key) && !findExactMatch(next.key);
-
+  const previous = tokens[index - 1]?.text === 'ঃ' ? tokens[index - 2] : tokens[index - 1];
+  const isAfterName = token.breakBefore === BREAK.none && isNameKey(previous?.key);
+  const isBeforeName = isNameKey(next?.key) && next.key.length > 2 && !findExactMatch(next.key);
   return isAfterName ? isBeforeName || hasTag(next, 'comma') : isBeforeName && caseEnding !== '';
 }
 
-/** A word before a colon, নং or নাম is a label, unless it is the end of a longer word or an abbreviation. */
-function isInLabelPosition(tokens, index) {
-  const [token, next, afterNext] = tokens.slice(index, index + 3);
-  const isBeforeColon = hasTag(next, 'colon') && (next.text !== '-' || afterNext?.hasSpaceBefore);
-  return (
-    token.key.length > 2 &&
-    (token.hasSpaceBefore || !hasTag(tokens[index - 1], 'colon')) &&
-    (isBeforeColon || LABEL_ENDING_KEYS.includes(next?.key))
-  );
+function findTwoWordUnit(tokens, index) {
+  if (!TWO_WORD_UNIT_START.test(tokens[index].key)) return null;
+  const tags = listAmountTags(joinText(tokens.slice(index, index + 2)));
+  return tags.includes('unit') ? { tags, caseEnding: '', endIndex: index + 2 } : null;
 }
 
-function createGroup(tokens, startIndex, { endIndex, tags, caseEnding = '' }) {
-  return { token: { ...mergeTokens(tokens.slice(startIndex, endIndex), ['word', ...tags]), caseEnding }, endIndex };
-}
-
-/** A misread number word or unit gets its spelling as amountText, because the amount is parsed from its text. */
-function tagMisreadWord(tokens, index) {
+function tagSingleWord(tokens, index, match) {
   const token = tokens[index];
-  const isAfterNumber = includesTag(tokens.slice(Math.max(0, index - MAX_AMOUNT_TOKEN_COUNT), index), 'number');
-  const amountWord = isAfterNumber ? findMisreadAmountWord(token.key) : null;
-  if (amountWord) return { ...token, amountText: amountWord, tags: ['word', ...listAmountTags(amountWord)] };
-
-  const label = findMisreadLabel(token.key, {
-    isLabelPosition: isInLabelPosition(tokens, index),
-    isUncertain: token.words[0].isUncertain,
-  });
-  return label ? { ...token, tags: ['word', ...label.tags], caseEnding: label.caseEnding } : token;
+  if (match && isPartOfName(tokens, index, match)) return token;
+  const formTags = FINITE_VERB_ENDING.test(token.key) ? ['verb'] : listAmountTags(token.text);
+  if (!match && formTags.length === 0) return tagMisreadWord(tokens, index);
+  return { ...token, tags: ['word', ...formTags, ...(match?.tags ?? [])], caseEnding: match?.caseEnding ?? '' };
 }
 
 function readTaggedWord(tokens, index) {
-  const token = tokens[index];
-  if (token.text === '%') return createGroup(tokens, index, { endIndex: index + 1, tags: listAmountTags('%') });
-  if (!hasTag(token, 'word', 'number')) return null;
-
-  const phrase = findPhrase(tokens, index);
-  if (phrase?.endIndex > index + 1) return createGroup(tokens, index, phrase);
-  if (hasTag(token, 'number') || (phrase && isPartOfName(tokens, index, phrase))) return null;
-
-  const pairTags = TWO_WORD_UNIT_START.test(token.key) ? listAmountTags(joinText(tokens.slice(index, index + 2))) : [];
-  if (pairTags.includes('unit')) return createGroup(tokens, index, { endIndex: index + 2, tags: pairTags });
-
-  if (FINITE_VERB_ENDING.test(token.key)) {
-    return createGroup(tokens, index, { endIndex: index + 1, tags: ['verb', ...(phrase?.tags ?? [])] });
+  if (!hasTag(tokens[index], 'word', 'number', 'percent')) return null;
+  const match = findTwoWordUnit(tokens, index) ?? findPhrase(tokens, index);
+  if (match?.endIndex > index + 1) {
+    const phrase = mergeTokens(tokens.slice(index, match.endIndex), ['word', ...match.tags]);
+    return { token: { ...phrase, caseEnding: match.caseEnding }, endIndex: match.endIndex };
   }
-
-  const tags = [...listAmountTags(token.text), ...(phrase?.tags ?? [])];
-  const taggedToken =
-    tags.length > 0
-      ? { ...token, tags: ['word', ...tags], caseEnding: phrase?.caseEnding ?? '' }
-      : tagMisreadWord(tokens, index);
-  return { token: taggedToken, endIndex: index + 1 };
+  return hasTag(tokens[index], 'number') ? null : { token: tagSingleWord(tokens, index, match), endIndex: index + 1 };
 }
 
 /** Adds the vocabulary's tags to each word, and merges the words of a phrase into one token. */

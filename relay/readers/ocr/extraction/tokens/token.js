@@ -28,6 +28,11 @@ export function isUnknownWord(token) {
   return hasTag(token, 'word') && token.tags.length === 1;
 }
 
+/** True for দাগ, and false for দাগের and দাগে. */
+export function isNominative(token) {
+  return token.caseEnding === '';
+}
+
 /** The position after the last token counts as the start of a line. */
 export function isLineStart(token) {
   return token === undefined || token.breakBefore === BREAK.wrap || token.breakBefore === BREAK.paragraph;

@@ -21,6 +21,11 @@ export function skipTags(tokens, startIndex, ...tags) {
   return findRunEnd(tokens, startIndex, (token) => hasTag(token, ...tags));
 }
 
+/** Returns the index of the nearest token before index that has none of tags, or -1. */
+export function findIndexBefore(tokens, index, ...tags) {
+  return findRunStart(tokens, index, (token) => hasTag(token, ...tags)) - 1;
+}
+
 export function listTagIndexes(tokens, ...tags) {
   return [...tokens.keys()].filter((index) => hasTag(tokens[index], ...tags));
 }

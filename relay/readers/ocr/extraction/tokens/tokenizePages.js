@@ -76,8 +76,13 @@ function countColumns({ rows }) {
 /** Repeats the headers of a table that ends one page above its rows at the top of the next. */
 function repeatTableHeaders(page, previousPage) {
   const [table, previousTable] = [page.blocks[0], previousPage?.blocks.at(-1)];
-  if (table?.kind !== 'table' || previousTable?.kind !== 'table' || countColumns(table) !== countColumns(previousTable))
+  if (
+    table?.kind !== 'table' ||
+    previousTable?.kind !== 'table' ||
+    countColumns(table) !== countColumns(previousTable)
+  ) {
     return page;
+  }
 
   const isHeader = (row) => isHeaderRow(tokenizeRow(row, page.pageNumber));
   if (isHeader(table.rows[0])) return page;

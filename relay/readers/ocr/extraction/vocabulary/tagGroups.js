@@ -6,6 +6,8 @@ export const RELATION_TAGS = ['father', 'husband'];
 
 export const ADDRESS_TAGS = ['address', 'postOffice', 'upazila', 'district', 'otherPlace'];
 
+export const PERSON_DETAIL_TAGS = [...RELATION_TAGS, ...ADDRESS_TAGS, 'mother', 'personalDetail', 'share'];
+
 export const SURVEY_TAGS = ['survey', 'relativeSurvey', 'mutation'];
 
 /** Words that occur in sentences, and never in a heading or a name. */

@@ -1,0 +1,67 @@
+import { BREAK, hasTag, isContinuation, isNominative } from '../tokens/token.js';
+import { findIndexBefore, isSentenceStart, skipTags } from '../tokens/tokenRanges.js';
+import { PERSON_DETAIL_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
+
+const VALUE_LABEL_TAGS = [...PERSON_DETAIL_TAGS, 'office', 'mouza', 'nonParty'];
+const HEADING_END_TAGS = ['sign', 'address', 'description', 'nameLabel', 'conjunction', 'kinship'];
+const INTRODUCING_TAGS = [...ROLE_TAGS, 'itemNumber', 'addressee', 'attorney', 'representative'];
+const MAX_BRACKET_TOKEN_COUNT = 8;
+
+/** Returns the token that labels tokens[index]: পিতার for "পিতার নাম :", and নাম for a name label of its own. */
+export function findLabel(tokens, index) {
+  const labelIndex = findIndexBefore(tokens, index, 'colon', 'dot');
+  const [owner, label] = [tokens[labelIndex - 1], tokens[labelIndex]];
+  if (hasTag(label, 'nameLabel')) {
+    const hasOwner = isContinuation(label) && hasTag(owner, ...VALUE_LABEL_TAGS, 'kinship') && !isNominative(owner);
+    return hasOwner ? owner : label;
+  }
+  const isEndOfOtherParagraph = tokens[index].breakBefore === BREAK.paragraph && labelIndex === index - 1;
+  return isEndOfOtherParagraph ? undefined : label;
+}
+
+/** Returns the first token after a name, past signs and a bracket such as (৪৫) or (নাবালক). */
+function findNextLabel(tokens, endIndex) {
+  const bracket = hasTag(tokens[endIndex], 'openBracket')
+    ? tokens.slice(endIndex, endIndex + MAX_BRACKET_TOKEN_COUNT)
+    : [];
+  const closingOffset = bracket.findIndex((token) => hasTag(token, 'closeBracket'));
+  return tokens[skipTags(tokens, endIndex + closingOffset + 1, 'sign', 'jointly')];
+}
+
+/** True after a heading, a role or a list number. In "দাতার আবেদনে" the role only owns the next word. */
+function isEntryStart(tokens, index) {
+  const previousIndex = findIndexBefore(tokens, index, ...HEADING_END_TAGS);
+  const previous = tokens[previousIndex];
+  return hasTag(previous, ...INTRODUCING_TAGS) && (isNominative(previous) || previousIndex < index - 1);
+}
+
+/** True after "নাম ও ঠিকানা:", where a name comes before the address. */
+function isAfterNameAndAddress(tokens, index) {
+  const labelIndex = findIndexBefore(tokens, index, 'sign');
+  const nameIndex = findIndexBefore(tokens, labelIndex, 'sign', 'conjunction', 'headingWord', 'personalDetail');
+  return hasTag(tokens[labelIndex], 'address') && hasTag(tokens[nameIndex], 'nameLabel');
+}
+
+/** True for the father in "রহিম উদ্দিনের পুত্র" and "রহিম উদ্দিন এর পুত্র". */
+function isBeforeChild(tokens, endIndex) {
+  const genitiveIndex = tokens[endIndex]?.key === 'এর' ? endIndex : endIndex - 1;
+  return tokens[genitiveIndex].key.endsWith('র') && hasTag(tokens[genitiveIndex + 1], 'kinship');
+}
+
+/** Returns what the tokens around a possible name, tokens[startIndex, endIndex), say about it. */
+export function describeNameContext(tokens, startIndex, endIndex) {
+  const label = findLabel(tokens, startIndex);
+  const nextLabel = findNextLabel(tokens, endIndex);
+  const isRelativeValue = hasTag(label, 'kinship') && hasTag(tokens[startIndex - 1], 'colon', 'nameLabel');
+  const isDetailValue = hasTag(label, ...VALUE_LABEL_TAGS) && !isAfterNameAndAddress(tokens, startIndex);
+  return {
+    label,
+    isAboutSomeoneElse: isRelativeValue || isDetailValue || isBeforeChild(tokens, endIndex),
+    hasNameLabel: hasTag(label, 'nameLabel') && isNominative(label),
+    hasRelation: hasTag(nextLabel, ...RELATION_TAGS) && ['', 'র'].includes(nextLabel.caseEnding),
+    hasDetails: hasTag(nextLabel, ...PERSON_DETAIL_TAGS),
+    isEntryStart: isEntryStart(tokens, startIndex),
+    isClauseStart: hasTag(label, 'verb') || isSentenceStart(tokens, startIndex),
+    isIntroducedAsKin: hasTag(label, 'kinship') && hasTag(tokens[startIndex - 2], 'word'),
+  };
+}

@@ -1,0 +1,43 @@
+import { listFacts } from './facts.js';
+
+/** মোট after a plain area adds it to earlier rows. As a row's first area, or after a whole, it is the row's own. */
+function isSumOfRows(area, index, areas) {
+  return area.isTotal && index > 0 && !areas[index - 1].isWhole && !areas[index - 1].isTotal;
+}
+
+/** True for Y in "X এর মধ্যে Y". */
+function isLastPart(area, index, areas) {
+  return !area.hasPart && areas[index - 1]?.hasPart;
+}
+
+/**
+ * Tells a row's transferred area from its dag's whole area and from the totals that follow the row.
+ * @returns {{ transferred?: object, whole?: object, totals: object[], isTransferStated: boolean,
+ *   isTransferInDoubt: boolean }}
+ */
+export function assignAreas(facts, isAfterOtherRows) {
+  const areas = listFacts(facts, 'area').filter((area) => !area.isRemainder);
+  const rowAreas = areas.filter((area) => !area.isTotalRow);
+  const ownAreas = rowAreas.filter((area, index) => !isSumOfRows(area, index, rowAreas));
+  const stated =
+    ownAreas.find((area) => area.isTransferred) ??
+    rowAreas.find(isLastPart) ??
+    ownAreas.find((area) => area.isReceived);
+  const unlabelledAreas = ownAreas.filter((area) => !area.isWhole);
+  const transferred = stated ?? unlabelledAreas.findLast((area) => area.sentence === unlabelledAreas[0].sentence);
+
+  // A total in a sentence of its own may cover the earlier rows too.
+  const isSeparateTotal =
+    transferred?.isTotal && listFacts(facts, 'dag').every((dag) => dag.sentence !== transferred.sentence);
+  const transferredIndex = transferred ? areas.indexOf(transferred) : rowAreas.length;
+  const [firstWhole, ...laterWholes] = areas.slice(0, transferredIndex);
+  return {
+    transferred,
+    whole: laterWholes.find((area) => area.isTotal) ?? firstWhole,
+    totals: areas.filter(
+      (area, index) => area.isTotal && !area.isWhole && (area.isTotalRow || index > transferredIndex),
+    ),
+    isTransferStated: stated !== undefined,
+    isTransferInDoubt: (!stated && unlabelledAreas.length > 1) || (isAfterOtherRows && isSeparateTotal),
+  };
+}
