@@ -17,9 +17,9 @@ export function createHomography({ width, height }, [[x0, y0], [x1, y1], [x2, y2
   ];
 }
 
-export function mapPoint(homography, x, y) {
-  const [mappedX, mappedY, depth] = homography.map((row) => row[0] * x + row[1] * y + row[2]);
-  return [mappedX / depth, mappedY / depth];
+export function mapPoint([xRow, yRow, depthRow], x, y) {
+  const depth = depthRow[0] * x + depthRow[1] * y + depthRow[2];
+  return [(xRow[0] * x + xRow[1] * y + xRow[2]) / depth, (yRow[0] * x + yRow[1] * y + yRow[2]) / depth];
 }
 
 /** Maps a box on the rectified page to its bounding box in fractions of the page as uploaded. */

@@ -1,27 +1,24 @@
-import { expandBox, getHorizontalGap, isCenterInside, uniteBoxes } from '../imaging/box.js';
+import { getHorizontalGap, getVerticalGap, uniteBoxes } from '../imaging/box.js';
 import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
 
-const MAX_DISTANCE_FROM_TEXT = 5 * LETTER_HEIGHT;
-const MAX_NEIGHBOR_GAP = 3 * LETTER_HEIGHT;
-const MAX_NEIGHBOR_OFFSET = 0.5 * LETTER_HEIGHT;
-const MIN_NEIGHBOR_COUNT = 3;
+const MAX_DISTANCE_FROM_TEXT = 4 * LETTER_HEIGHT;
+const MAX_OUTLIER_LETTER_COUNT = 3;
 
-function isNeighbor(glyph, other) {
-  return (
-    other !== glyph &&
-    Math.abs(other.centerY - glyph.centerY) <= MAX_NEIGHBOR_OFFSET &&
-    getHorizontalGap(glyph, other) <= MAX_NEIGHBOR_GAP
-  );
-}
+/**
+ * Where the sheet could not be cropped, the pattern of a cloth leaves short segments all around the text. Black ones
+ * above or below the text stay, because the last rows of a table may hold only numbers.
+ */
+export function discardOutliers(segments, pageGlyphs) {
+  const textBox = uniteBoxes(pageGlyphs.filter((glyph) => glyph.headlineY !== null && !glyph.isColored));
 
-/** Where the sheet could not be cropped, the pattern of a cloth leaves isolated shapes all around the text. */
-export function discardOutliers(glyphs) {
-  const words = glyphs.filter((glyph) => glyph.headlineY !== null && !glyph.isColored);
-  const textBox = expandBox(uniteBoxes(words.length > 0 ? words : glyphs), MAX_DISTANCE_FROM_TEXT);
-  return glyphs.filter(
-    (glyph) =>
-      glyph.headlineY !== null ||
-      isCenterInside(glyph, textBox) ||
-      glyphs.filter((other) => isNeighbor(glyph, other)).length >= MIN_NEIGHBOR_COUNT,
-  );
+  function isOutlier(segment) {
+    const { letters } = segment;
+    if (letters.length > MAX_OUTLIER_LETTER_COUNT || letters.some((letter) => letter.headlineY !== null)) return false;
+    const isColored = letters.some((letter) => letter.isColored);
+    return (
+      getHorizontalGap(segment, textBox) > MAX_DISTANCE_FROM_TEXT ||
+      (isColored && getVerticalGap(segment, textBox) > MAX_DISTANCE_FROM_TEXT)
+    );
+  }
+  return segments.filter((segment) => !isOutlier(segment));
 }

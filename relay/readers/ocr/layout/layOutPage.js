@@ -29,9 +29,12 @@ export function layOutPage(page) {
   const { glyphs, drawings } = findGlyphs(page);
   const tables = findTables(rules, darkness);
 
+  const selectGlyphsInside = (box) => glyphs.filter((glyph) => isCenterInside(glyph, box));
+  const findFreeSegments = (regionGlyphs) => discardOutliers(findSegments(regionGlyphs, MAX_WORD_GAP), glyphs);
+
   const strips = [];
-  function layOutLines(regionGlyphs) {
-    return groupSegmentsIntoLines(findSegments(regionGlyphs, MAX_WORD_GAP)).map((line) => {
+  function layOutLines(regionSegments) {
+    return groupSegmentsIntoLines(regionSegments).map((line) => {
       const segments = line.flatMap(splitAtInkChanges);
       const stripIndexes = segments.map((_, index) => strips.length + index);
       strips.push(...segments.map((segment) => createStrip(segment, darkness, [...seals, ...drawings])));
@@ -42,7 +45,7 @@ export function layOutPage(page) {
   function layOutTable(table) {
     const rows = groups(table.cells, (cell) => cell.rowIndex).map(([, cells]) =>
       cells.map((cell) => ({
-        lines: layOutLines(glyphs.filter((glyph) => isCenterInside(glyph, cell))),
+        lines: layOutLines(findSegments(selectGlyphsInside(cell), MAX_WORD_GAP)),
         columnIndex: cell.columnIndex,
         columnSpan: cell.columnSpan,
         rowSpan: cell.rowSpan,
@@ -51,9 +54,9 @@ export function layOutPage(page) {
     return { kind: 'table', centerY: getCenterY(table), rows };
   }
 
-  const freeGlyphs = discardOutliers(glyphs).filter((glyph) => !tables.some((table) => isCenterInside(glyph, table)));
+  const freeGlyphs = glyphs.filter((glyph) => !tables.some((table) => isCenterInside(glyph, table)));
   const marginGlyphs = findMarginGlyphs(freeGlyphs, darkness.width);
-  const bodyLines = layOutLines(freeGlyphs.filter((glyph) => !marginGlyphs.has(glyph)));
+  const bodyLines = layOutLines(findFreeSegments(freeGlyphs.filter((glyph) => !marginGlyphs.has(glyph))));
   const blocks = sort([...bodyLines, ...tables.map(layOutTable)], (block) => block.centerY);
-  return { blocks, marginLines: layOutLines([...marginGlyphs]), strips };
+  return { blocks, marginLines: layOutLines(findFreeSegments([...marginGlyphs])), strips };
 }

@@ -5,8 +5,8 @@ import { expandBox, uniteBoxes } from '../imaging/box.js';
 import { cropPlane } from '../imaging/plane.js';
 import { STROKE_EDGE_PIXELS } from '../layout/createStrip.js';
 
-/** The share of the network's input height that a letter fills. Both Bangla models read best near this value. */
-const LETTER_FRACTION = 0.45;
+/** The share of the network's input height that a letter's height becomes, across and down. Time is proportional to x. */
+const DEFAULT_SCALE = { x: 0.41, y: 0.43 };
 const CONTRAST_GAIN = 1.2;
 
 /** What the Bangla models emit, and the standard encoding of the same shape. */
@@ -25,17 +25,17 @@ function correctEncoding(text) {
 }
 
 /** Returns the part of a strip that holds glyphs as a PGM image, at the network's input height. */
-async function renderInput({ plane, letterHeight }, glyphs, inputHeight, widthScale) {
+async function renderInput({ plane, letterHeight }, glyphs, inputHeight, scale) {
   // The models were trained on tight crops, and read any blank margin as punctuation.
   const { left, right } = expandBox(uniteBoxes(glyphs), STROKE_EDGE_PIXELS);
-  const padding = Math.round((letterHeight / LETTER_FRACTION - letterHeight) / 2);
+  const padding = Math.round((letterHeight / scale.y - letterHeight) / 2);
   const { data, width, height } = cropPlane(plane, {
     left,
     top: letterHeight - padding,
     right,
     bottom: 2 * letterHeight + padding,
   });
-  const inputWidth = Math.ceil((width * widthScale * inputHeight) / height);
+  const inputWidth = Math.ceil((width * scale.x * inputHeight) / letterHeight);
   const pixels = await sharp(data, { raw: { width, height, channels: 1 } })
     .resize(inputWidth, inputHeight, { fit: 'fill' })
     .linear(-CONTRAST_GAIN, 255)
@@ -61,8 +61,8 @@ export async function createEngine({ language, directoryUrl, isCompressed, input
     debug_file: '/dev/null',
   });
 
-  async function readWords(strip, glyphs, widthScale = 1) {
-    const image = await renderInput(strip, glyphs, inputHeight, widthScale);
+  async function readWords(strip, glyphs, scale = DEFAULT_SCALE) {
+    const image = await renderInput(strip, glyphs, inputHeight, scale);
     const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
     return data.blocks
       .flatMap((block) => block.paragraphs)

@@ -21,7 +21,8 @@ export function detachPunctuation(word, letterHeight) {
   const { text, confidence } = word;
   const columns = groupIntoColumns(word.glyphs);
   const prefix = LEADING_NUMBER.test(text) && isColon(columns[0], letterHeight) ? ':' : '';
-  const suffix = TRAILING_NUMBER.test(text) && isDanda(columns.at(-1), letterHeight) ? '।' : '';
+  const suffix =
+    (columns.length === 1 || TRAILING_NUMBER.test(text)) && isDanda(columns.at(-1), letterHeight) ? '।' : '';
   const glyphs = columns.slice(prefix.length, columns.length - suffix.length).flatMap((column) => column.glyphs);
 
   const isRead = text.startsWith(prefix) && text.endsWith(suffix);

@@ -1,8 +1,9 @@
 import { sum } from 'd3-array';
-import { getHorizontalGap, getWidth, uniteBoxes } from '../imaging/box.js';
+import { getWidth, uniteBoxes } from '../imaging/box.js';
 import { assignGlyphs } from './assignGlyphs.js';
 import { detachPunctuation } from './detachPunctuation.js';
 import { isHandwritten } from './isHandwritten.js';
+import { joinSplitNumbers } from './joinSplitNumbers.js';
 import { verifyWord } from './verifyWord.js';
 
 const MIN_BANGLA_CONFIDENCE = 75;
@@ -12,10 +13,8 @@ const MAX_ENGLISH_HEADLINE_FRACTION = 0.3;
 /** A long strip below this confidence is handwriting or texture, and further readings would only cost time. */
 const MIN_PRINT_CONFIDENCE = 40;
 const MIN_LONG_STRIP_WIDTH_IN_LETTERS = 15;
-const MIN_SPACE_WIDTH_IN_LETTERS = 0.33;
 
 const ENGLISH_WORD = /[A-Za-z]{3}|^No\b/; // Being
-const SPLIT_NUMBER = /\p{Nd}[./-]? [./-]?\p{Nd}/u; // ৩১,৪ ১,০০০
 
 function calculateConfidence(words) {
   return (
@@ -44,30 +43,6 @@ async function readStrip(strip, engines) {
   return { words, modelName: 'fastBangla' };
 }
 
-/** A narrow digit has room around it, which a model can read as a space. */
-function joinSplitNumbers(words, letterHeight) {
-  const joinedWords = [];
-  for (const word of words) {
-    const previous = joinedWords.at(-1);
-    const isSplit =
-      previous &&
-      SPLIT_NUMBER.test(`${previous.text} ${word.text}`) &&
-      getHorizontalGap(uniteBoxes(previous.glyphs), uniteBoxes(word.glyphs)) <
-        MIN_SPACE_WIDTH_IN_LETTERS * letterHeight;
-    if (isSplit) {
-      joinedWords.pop();
-      joinedWords.push({
-        text: previous.text + word.text,
-        confidence: Math.min(previous.confidence, word.confidence),
-        glyphs: [...previous.glyphs, ...word.glyphs],
-      });
-    } else {
-      joinedWords.push(word);
-    }
-  }
-  return joinedWords;
-}
-
 async function recognizeWord(firstReading, strip, engines) {
   const { prefix, suffix, word } = detachPunctuation(firstReading, strip.letterHeight);
   const { glyphs } = word;
@@ -78,7 +53,11 @@ async function recognizeWord(firstReading, strip, engines) {
   return {
     text: prefix + text + suffix,
     confidence,
-    isUncertain: isUncertain || isObstructed || isHandwritten({ text, confidence, glyphs }, strip.letterHeight),
+    isUncertain:
+      isUncertain ||
+      word.hasAmbiguousGap ||
+      isObstructed ||
+      isHandwritten({ text, confidence, glyphs }, strip.letterHeight),
   };
 }
 

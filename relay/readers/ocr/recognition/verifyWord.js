@@ -1,32 +1,54 @@
 import { min } from 'd3-array';
+import { distance } from 'fastest-levenshtein';
 import { contradictsInk } from './contradictsInk.js';
+import { isFrequentWord } from './isFrequentWord.js';
 import { DISTINCT_LATIN_DIGIT } from './unifyDigitScript.js';
 import { voteOnReadings } from './voteOnReadings.js';
 
 /** Reading stops at decisiveMargin. One reading never reaches a number's, so every number is read at least twice. */
 const WORD_THRESHOLDS = { decisiveMargin: 2.3, clearMargin: 2.1 };
 const NUMBER_THRESHOLDS = { decisiveMargin: 4.2, clearMargin: 3.3 };
+const MIN_TRUSTED_CONFIDENCE = 75;
+const MAX_CHANGED_FRACTION = 0.7;
 
 const DIGIT = /\p{Nd}/u; // ৭ or 7
 const PUNCTUATION = /^[:.,;-]+$/; // :-
 const MIXED_DIGITS = /\d.*[০-৯]|[০-৯].*\d/; // 8৭৩৬
 const STRAY_SYMBOL = /[&!?_$»€£₹¢©@ৰ]/; // the ! of শাহিদ!
 
-/** In order of use. A change of width moves the network's time steps, which changes the marks that it misses. */
+/**
+ * In order of use. A change of scale moves the network's time steps, which changes the marks that it misses. A number
+ * is stretched so that its points get steps of their own.
+ */
 const BANGLA_WORD_READINGS = [
-  { modelName: 'bestBangla', widthScale: 0.95 },
-  { modelName: 'fastBangla', widthScale: 0.92 },
+  { modelName: 'bestBangla', scale: { x: 0.38, y: 0.39 } },
+  { modelName: 'fastBangla', scale: { x: 0.45, y: 0.47 } },
 ];
 const BANGLA_NUMBER_READINGS = [
-  { modelName: 'bestBangla', widthScale: 1.15 },
-  { modelName: 'fastBangla', widthScale: 0.92 },
-  { modelName: 'bestBangla', widthScale: 1.03 },
+  { modelName: 'bestBangla', scale: { x: 0.51, y: 0.45 } },
+  { modelName: 'fastBangla', scale: { x: 0.46, y: 0.47 } },
+  { modelName: 'bestBangla', scale: { x: 0.42, y: 0.4 } },
 ];
 const LATIN_NUMBER_READINGS = [
-  { modelName: 'english', widthScale: 1.1 },
-  { modelName: 'fastBangla', widthScale: 0.92 },
-  { modelName: 'bestBangla', widthScale: 1.15 },
+  { modelName: 'english', scale: { x: 0.5, y: 0.45 } },
+  { modelName: 'fastBangla', scale: { x: 0.46, y: 0.47 } },
+  { modelName: 'bestBangla', scale: { x: 0.51, y: 0.45 } },
 ];
+
+function isImplausible(text, word, letterHeight) {
+  // A text unlike a confident first reading means that the crop holds a different word.
+  const isDifferentWord =
+    word.confidence >= MIN_TRUSTED_CONFIDENCE &&
+    word.text.length > 2 &&
+    distance(text, word.text) > MAX_CHANGED_FRACTION * word.text.length;
+  return (
+    text === '' ||
+    (isDifferentWord && !DIGIT.test(word.text)) ||
+    MIXED_DIGITS.test(text) ||
+    STRAY_SYMBOL.test(text) ||
+    contradictsInk(text, word.glyphs, letterHeight)
+  );
+}
 
 function selectFurtherReadings({ text, modelName }) {
   if (!DIGIT.test(text)) return modelName === 'english' || PUNCTUATION.test(text) ? [] : BANGLA_WORD_READINGS;
@@ -37,21 +59,22 @@ function selectFurtherReadings({ text, modelName }) {
 export async function verifyWord(word, strip, engines) {
   const readings = [];
   function addReading(modelName, { text, confidence }) {
-    const isImplausible =
-      text === '' ||
-      MIXED_DIGITS.test(text) ||
-      STRAY_SYMBOL.test(text) ||
-      contradictsInk(text, word.glyphs, strip.letterHeight);
-    readings.push({ modelName, text, confidence, isImplausible });
+    readings.push({
+      modelName,
+      text,
+      confidence,
+      isFrequent: !DIGIT.test(text) && isFrequentWord(text),
+      isImplausible: isImplausible(text, word, strip.letterHeight),
+    });
     return voteOnReadings(readings);
   }
   const getThresholds = () =>
     readings.some((reading) => DIGIT.test(reading.text)) ? NUMBER_THRESHOLDS : WORD_THRESHOLDS;
 
   let result = addReading(word.modelName, word);
-  for (const { modelName, widthScale } of selectFurtherReadings(word)) {
+  for (const { modelName, scale } of selectFurtherReadings(word)) {
     if (result.margin >= getThresholds().decisiveMargin) break;
-    const parts = await engines[modelName].readWords(strip, word.glyphs, widthScale);
+    const parts = await engines[modelName].readWords(strip, word.glyphs, scale);
     result = addReading(modelName, {
       text: parts.map((part) => part.text).join(''),
       confidence: min(parts, (part) => part.confidence) ?? 0,

@@ -6,11 +6,16 @@ const REPEATED_MODEL_WEIGHT = 0.4;
 /** A reading that contradicts the ink wins only where every reading does. */
 const IMPLAUSIBLE_READING_WEIGHT = 0.1;
 
+/** A misreading seldom spells one of the frequent words of a deed. */
+const FREQUENT_WORD_EVIDENCE = 1.4;
+
 const IGNORED_CHARACTERS = /^['"“([|]+|[\s\p{Cf}]|['"”)\]|,;:।৷.-]+$/gu; // the brackets and comma of (আট),
 
-/** 0.7 at confidence 50, 2.3 at 90 and 3.2 at 96. */
-function calculateEvidence({ confidence, isImplausible }) {
-  return -Math.log(1 - Math.min(99, Math.max(1, confidence)) / 100) * (isImplausible ? IMPLAUSIBLE_READING_WEIGHT : 1);
+/** Confidence alone gives 0.7 at 50, 2.3 at 90 and 3.2 at 96. */
+function calculateEvidence({ confidence, isFrequent, isImplausible }) {
+  const evidence =
+    -Math.log(1 - Math.min(99, Math.max(1, confidence)) / 100) + (isFrequent ? FREQUENT_WORD_EVIDENCE : 0);
+  return isImplausible ? IMPLAUSIBLE_READING_WEIGHT * evidence : evidence;
 }
 
 function sumEvidence(readings) {
