@@ -79,6 +79,16 @@ test('keeps a point that precedes a line', () => {
   assert.deepEqual(countBodyGlyphs(createPage([createBox(293, 616, 4, 4), ...createLine(300, 600, 2)])), [3]);
 });
 
+test('keeps a number and its point far below the last word', () => {
+  const number = [createBox(300, 916, 4, 4), createBox(307, 900, 12, 20)];
+
+  assert.deepEqual(countBodyGlyphs(createPage([...createLine(300, 600, 2), ...number])), [2, 2]);
+});
+
+test('drops a lone shape far beside the text', () => {
+  assert.deepEqual(countBodyGlyphs(createPage([...createLine(300, 600, 2), createBox(900, 600, 15, 20)])), [2]);
+});
+
 test('drops the dots of a line to be filled in', () => {
   const dots = range(372, 500, 8).map((x) => createBox(x, 617, 3, 3));
 

@@ -98,6 +98,16 @@ test('joins a number that was split where its ink has no space', async () => {
   assert.equal(await recognizeText(createDigits(0, 4), { fast: ['৩৪ ১২@90'], best: ['৩৪১২@95'] }), '৩৪১২');
 });
 
+test('doubts a number with a gap beside ১ that may be a space', async () => {
+  const glyphs = [...createDigits(0, 3), createGlyph(55, 11)];
+
+  assert.equal(await recognizeText(glyphs, { fast: ['১৯৭ ১@95'], best: ['১৯৭১@95'] }), '১৯৭১?');
+});
+
+test('prefers a frequent word of deeds to a more confident non-word', async () => {
+  assert.equal(await recognizeText([createWordGlyph(0, 60)], { fast: ['ফর্দে@65'], best: ['ফদে@90'] }), 'ফর্দে');
+});
+
 test('doubts a name whose chandrabindu every model lost', async () => {
   const glyphs = [createWordGlyph(0, 50), createGlyph(10, 4, { top: 10, height: 4 })];
 
