@@ -6,7 +6,7 @@ import { summarizeDeed } from './readDeedText.js';
 const CASES = [
   ['the price received', 'পণের সাকুল্য টাকা নগদ বুঝিয়া পাইলাম।', 'টাকা বুঝে পেয়েছেন'],
   ['no price received', 'ইহার বিনিময়ে আমি কোন টাকা গ্রহণ করি নাই।', 'নেননি বা পাননি'],
-  ['an advance', 'অদ্য বায়না বাবদ ২,০০,০০০/- টাকা বুঝিয়া পাইলাম।', 'অগ্রিম'],
+  ['an advance', 'অদ্য বায়না বাবদ ২,০০,০০০/- টাকা বুঝিয়া পাইলাম।', 'আগাম'],
   ['possession given', 'অদ্যই সরেজমিনে দখল বুঝাইয়া দিলাম।', 'দখল বুঝিয়ে দেওয়া হয়েছে'],
   ['possession promised', 'রেজিস্ট্রির দিন দখল বুঝাইয়া দিব।', 'এখনই নয়'],
   ['possession withheld', 'জমির দখল হস্তান্তর করা হয়নি।', 'দখল দেওয়া হয়নি'],
@@ -54,7 +54,7 @@ for (const [title, sentence] of [
 test('does not carry a later clause’s negation back to the price', () => {
   const [clause] = readClauses('সমুদয় টাকা বুঝিয়া পাইয়া বিক্রয় করিলাম, ইহাতে আমার কোন স্বত্ব রহিল না।');
 
-  assert.equal(clause.meaningBn, 'দাতা এই টাকা বুঝে পেয়েছেন বলে স্বীকার করেছেন।');
+  assert.equal(clause.meaningBn, 'দাতা স্বীকার করেছেন যে তিনি টাকা বুঝে পেয়েছেন।');
 });
 
 test('does not let a distant negation turn a participle around', () => {

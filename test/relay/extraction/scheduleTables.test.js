@@ -75,6 +75,13 @@ const CASES = [
     expected: ['বকুলতলা | other 327 | 956 | 8', 'বকুলতলা | other 327 | 957 | 5'],
   },
   {
+    title: 'does not give a row’s area to the next dag when its own dag was not read',
+    table: `| খতিয়ান | দাগ | বিক্রীত |
+      | ৩২৭ | চ? | ৮ শতক |
+      | ৩২৭ | ৯৫৭ | ৫ শতক |`,
+    expected: ['বকুলতলা | other 327 |  | 8', 'বকুলতলা | other 327 | 957 | 5'],
+  },
+  {
     title: 'leaves out a carried subtotal',
     table: `| খতিয়ান | দাগ | বিক্রীত |
       | ৩২৭ | ৯৫৬ | ৮ শতক |

@@ -206,6 +206,16 @@ for (const [title, dagText, expected] of [
   });
 }
 
+test('removes a mouza’s case ending when the summary shows the name without it', () => {
+  const parts = { summary: 'মৌজা: বকুলতলা', schedule: 'মৌজা বকুলতলার ৯৫৬ দাগে ৮ শতক।' };
+
+  assert.equal(summarizeDeed(parts).lands[0].mouza, 'বকুলতলা');
+});
+
+test('reads the number before a mouza’s name as its J.L. number', () => {
+  assert.equal(summarizeDeed({ schedule: '১২৬ নং বকুলতলা মৌজার ৯৫৬ দাগে ৮ শতক।' }).lands[0].jlNo, '126');
+});
+
 test('confirms a doubted area by the stated total', () => {
   const parts = { schedule: 'মৌজা বকুলতলা, দাগ ৯৫৬, বিক্রীত ৮? শতক।', summary: 'জমির পরিমাণ: ৮ শতক' };
 

@@ -9,9 +9,6 @@ import { readMood } from './readMood.js';
 const MAX_SENTENCE_WORD_COUNT = 90;
 const DEFAULT_MAX_DISTANCE = 16;
 
-/** A quote is prose: one doubtful word in ten leaves it readable. */
-const MAX_UNCERTAIN_WORD_RATIO = 0.1;
-
 function parsePhrases(commaSeparatedPhrases = '') {
   return commaSeparatedPhrases
     .split(',')
@@ -68,10 +65,9 @@ export function extractClauses({ sections }) {
     if (meanings.length === 0) return [];
 
     meanings.forEach((meaning) => statedMeanings.add(meaning));
-    const uncertainCount = words.filter((word) => word.words.some(({ isUncertain }) => isUncertain)).length;
     const quote = sentence.slice(skipTags(sentence, 0, 'sign', 'itemNumber'));
     return {
-      quote: createField(quote, uncertainCount <= words.length * MAX_UNCERTAIN_WORD_RATIO),
+      quote: createField(quote),
       meaningBn: meanings.join(' '),
     };
   });

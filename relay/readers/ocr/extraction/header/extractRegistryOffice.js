@@ -2,7 +2,7 @@ import { createField } from '../createField.js';
 import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listTagIndexes, skipTags, trimSigns } from '../tokens/tokenRanges.js';
 
-const OFFICE_NAME_TAGS = ['registry', 'office', 'comma', 'colon', 'district', 'direction', 'landClass'];
+const OFFICE_NAME_TAGS = ['registry', 'nonParty', 'office', 'comma', 'colon', 'district', 'direction', 'landClass'];
 
 function isOfficeNamePart(token) {
   return isUnknownWord(token) || hasTag(token, ...OFFICE_NAME_TAGS);

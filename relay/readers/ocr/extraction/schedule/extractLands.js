@@ -20,17 +20,23 @@ function selectAllotments(lands) {
   return allotments.length > 0 ? allotments : lands;
 }
 
-/** One set of boundaries for each row goes to that row. Otherwise the first row has them all. */
+/** One set of boundaries for each row goes to that row. Otherwise the first row has them all, in doubt if several. */
 function addBoundaries(lands, boundarySets) {
-  const sets = boundarySets.length === lands.length ? boundarySets : [boundarySets.flat()];
-  return lands.map((land, index) => ({ ...land, boundaries: createField(trimSigns(sets[index] ?? [])) }));
+  const fields = boundarySets.map((set) => createField(trimSigns(set)));
+  const isUnmatched = fields.length > 1 && fields.length !== lands.length;
+  const rowFields = isUnmatched ? [createField(trimSigns(boundarySets.flat()), false)] : fields;
+  return lands.map((land, index) => ({ ...land, boundaries: rowFields[index] ?? null }));
 }
 
+/** The summary does not say which of several rows a place or a class belongs to. */
 function fillFromSummary(lands, deed) {
-  const summaryFacts = [...readPlaces(deed.frontMatter, deed), ...readLandClasses(deed.frontMatter)];
+  const summaryFacts = [
+    ...readPlaces(deed.frontMatter, deed),
+    ...(lands.length > 1 ? [] : readLandClasses(deed.frontMatter)),
+  ];
   return lands.map((land) => {
     const filledLand = { ...land };
-    for (const { kind, field } of summaryFacts) filledLand[kind] ??= field;
+    for (const { kind, field } of summaryFacts) filledLand[kind] ??= lands.length > 1 ? markUncertain(field) : field;
     return filledLand;
   });
 }

@@ -1,4 +1,4 @@
-import { createField } from '../createField.js';
+import { createField, markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
 import { hasTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, findRunStart, skipTags } from '../tokens/tokenRanges.js';
@@ -9,7 +9,10 @@ const LABEL_JOINING_TAGS = ['conjunction', 'slash', 'comma', 'nameLabel', 'offic
 
 /** Vocabulary words that also occur in the names of places: উত্তর কমলাটিলা, পাঁচ বাড়ী. */
 const PLACE_WORD_TAGS = ['direction', 'landClass', 'numberWord', 'honorific', 'month', 'organization', 'unit'];
+const GOVERNED_TAGS = ['functionWord', 'connector', 'survey', 'number'];
 const MAX_PLACE_WORD_COUNT = 4;
+
+const GENITIVE_ENDING = /(?:ের|(?<=[ািী])র)$/; // the র of চান্দিনার
 
 function isPlaceWord(token) {
   return (isUnknownWord(token) && token.key.length > 1) || hasTag(token, ...PLACE_WORD_TAGS);
@@ -64,6 +67,19 @@ function readLabelledPlaces(tokens, labelIndex, previousEndIndex) {
   return { places: name.length > 0 ? [{ kind: kinds[0], name }] : [], endIndex: labelIndex + 1 };
 }
 
+/** The র of "উপজেলা চান্দিনার অধীন" may be a case ending or, as in সাভার, part of the name. Only the deed can tell. */
+function createPlaceField(name, tokens, deed) {
+  if (name.length >= MAX_PLACE_WORD_COUNT) return createField(name, false);
+  const field = createNameField(name, deed);
+  const lastWord = name.at(-1);
+  const next = tokens[tokens.indexOf(lastWord) + 1];
+  if (!GENITIVE_ENDING.test(lastWord.text) || !isContinuation(next) || !hasTag(next, ...GOVERNED_TAGS)) return field;
+
+  const stem = lastWord.text.replace(GENITIVE_ENDING, '');
+  const hasStemElsewhere = deed.tokens.some((token) => token.text === stem);
+  return hasStemElsewhere ? { ...field, text: field.text.replace(GENITIVE_ENDING, '') } : markUncertain(field);
+}
+
 /** The number of "১২৬ নং কামিনীডাঙ্গা মৌজা" is the mouza's J.L. number. */
 function readMouzaNumber(tokens, { kind, token }) {
   const nameIndex = tokens.indexOf(token);
@@ -87,7 +103,7 @@ export function readPlaces(tokens, deed) {
     .map(({ kind, name }) => ({
       kind,
       token: name[0],
-      field: name.length < MAX_PLACE_WORD_COUNT ? createNameField(name, deed) : createField(name, false),
+      field: createPlaceField(name, tokens, deed),
     }));
   return placeFacts.flatMap((fact) => [...readMouzaNumber(tokens, fact), fact]);
 }

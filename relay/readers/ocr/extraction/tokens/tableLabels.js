@@ -6,7 +6,7 @@ const COLUMN_LABEL_TAGS = [
   ...['nameLabel', 'father', 'husband', 'mother', 'address', 'personalDetail', 'share', ...ROLE_TAGS],
   ...['district', 'upazila', 'otherPlace', 'mouza', 'jlNo', 'khatian', 'dag', 'otherNumbered', 'classLabel'],
   ...['survey', 'relativeSurvey', 'mutation', 'surveyWord', 'land', 'quantity', 'total', 'transferred', 'received'],
-  ...['unit', 'direction', 'boundary', 'allotment', 'inDigits', 'inWords', 'erroneous', 'corrected'],
+  ...['unit', 'boundary', 'allotment', 'inDigits', 'inWords', 'erroneous', 'corrected'],
 ];
 
 /** In a header, such a number is a piece of a rule or a seal. */
@@ -23,6 +23,9 @@ export function isLabelCell(cell) {
   const { tokens } = cell;
   const hasValueAfterColon = tokens.some((token, index) => hasTag(tokens[index - 1], 'colon') && isUnknownWord(token));
   const words = tokens.filter((token) => hasTag(token, 'word'));
+  // "উত্তরে খাল" is a boundary, not a label.
+  if (hasTag(words[0], 'direction')) return words.length === 1;
+
   const isMostlyKnown = words.filter(isUnknownWord).length <= words.length / 2;
   return (
     includesTag(tokens, ...COLUMN_LABEL_TAGS) &&

@@ -43,8 +43,12 @@ export function isContinuation(token) {
   return token !== undefined && token.breakBefore <= BREAK.wrap;
 }
 
+function hasVisibleSpace(token) {
+  return token.hasSpaceBefore && !hasTag(token, 'comma', 'fullStop');
+}
+
 export function joinText(tokens) {
-  return tokens.map((token, index) => (index > 0 && token.hasSpaceBefore ? ` ${token.text}` : token.text)).join('');
+  return tokens.map((token, index) => (index > 0 && hasVisibleSpace(token) ? ` ${token.text}` : token.text)).join('');
 }
 
 export function mergeTokens(tokens, tags) {
