@@ -1,4 +1,3 @@
-import '../support/mockPageLibraries.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage.js';

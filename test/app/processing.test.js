@@ -1,4 +1,3 @@
-import '../support/mockPageLibraries.js';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { createFakeAnalyzer } from '../../dev/standIns/createFakeAnalyzer.js';

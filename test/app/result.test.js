@@ -1,4 +1,3 @@
-import '../support/mockPageLibraries.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressButton, renderApp } from '../support/appActions.js';
 import { correctField, MISREAD_DAG, openResult, selectMenuItem } from '../support/resultActions.js';
@@ -178,12 +177,13 @@ describe('claim check', () => {
     expect(screen.getByText('• এই দলিলে জমির মালিকানা বদলায় না')).toBeOnTheScreen();
   });
 
-  test('a malformed number is refused beside its field', async () => {
+  test('a malformed number is refused with its field and its cause', async () => {
     await openResult();
 
     await checkClaim('দাগ নম্বর', '২৬.২');
 
     expect(screen.getByText(/নম্বরটি এভাবে লিখুন/)).toBeOnTheScreen();
+    expect(screen.getByText(/“দাগ নম্বর” ঘরে ভুল আছে/)).toBeOnTheScreen();
   });
 
   test('correcting an uncertain dag turns "cannot tell" into a match', async () => {

@@ -1,4 +1,3 @@
-import '../support/mockPageLibraries.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage.js';
 import { fillField, pressButton } from '../support/appActions.js';
@@ -196,7 +195,7 @@ describe('adding and removing', () => {
     await openResult();
 
     await pressButton(RS_DAG);
-    await pressButton('দলিলে নেই, মুছে দিন');
+    await pressButton('দলিলে না থাকলে মুছে দিন');
     await pressButton('হ্যাঁ, মুছুন');
 
     expect(screen.getByText(/দাগ নম্বর: এস.এ ১২৮।/)).toBeOnTheScreen();
