@@ -48,7 +48,10 @@ async function captureScenario(openApp, { name, query = '', isErrorExpected, rea
   const stepErrors = [];
   await reachState(page).catch((error) => stepErrors.push(error.message));
   await page.mouse.move(0, 0);
-  if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
+  if (fontScale !== 1) {
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.evaluate(scaleTexts, fontScale);
+  }
 
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });

@@ -44,6 +44,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable = fals
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -5,6 +5,7 @@ import { useServices } from '../hooks/useServices.js';
 import { useSettings } from '../hooks/useSettings.js';
 import { describeEntry } from '../i18n/describeEntry.js';
 import { formatRelativeDate } from '../i18n/formatDate.js';
+import { bindNumbersToUnits } from '../i18n/noBreakSpaces.js';
 import { getRecordRoute } from '../routes/getRecordRoute.js';
 import { APPEARANCE_BY_KIND } from '../theme/kindAppearances.js';
 import { SPACING } from '../theme/tokens.js';
@@ -46,7 +47,7 @@ export function HistoryEntryButton({ entry, shouldShowDate = false, isDisabled =
           {badge && <Badge {...badge} />}
         </View>
         <AppText variant="caption" color="secondaryText">
-          {hasDate ? `${subtitle} · ${formatRelativeDate(entry.createdAt)}` : subtitle}
+          {bindNumbersToUnits(hasDate ? `${subtitle} · ${formatRelativeDate(entry.createdAt)}` : subtitle)}
         </AppText>
       </View>
       {children}

@@ -5,6 +5,9 @@ import { SPACING } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 
+// The header does not scroll, so a larger title would take its height from the content.
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 /** The back button, the title, and icon buttons (children). */
 export function ScreenHeader({ title, color = 'text', children }) {
   const { t } = useTranslation();
@@ -13,7 +16,14 @@ export function ScreenHeader({ title, color = 'text', children }) {
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} color={color} onPress={() => navigation.goBack()} />
-      <AppText variant="title" role="heading" color={color} numberOfLines={2} style={styles.title}>
+      <AppText
+        variant="title"
+        role="heading"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

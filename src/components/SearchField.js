@@ -5,6 +5,9 @@ import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '../t
 import { AppIcon } from './AppIcon.js';
 import { IconButton } from './IconButton.js';
 
+// The placeholder is the field's label, and cannot wrap.
+const MAX_FONT_SCALE = 1.4;
+
 export function SearchField({ label, value, onChangeText }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -19,6 +22,7 @@ export function SearchField({ label, value, onChangeText }) {
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}

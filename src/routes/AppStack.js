@@ -22,7 +22,12 @@ const Stack = createNativeStackNavigator();
 
 export function AppStack() {
   const isMotionReduced = useReducedMotion();
-  const screenOptions = { headerShown: false, animation: isMotionReduced ? 'none' : 'default' };
+  const screenOptions = {
+    headerShown: false,
+    // On iOS 26 a swipe anywhere would otherwise go back, which cancels an upload and competes with the viewer.
+    fullScreenGestureEnabled: false,
+    animation: isMotionReduced ? 'none' : 'default',
+  };
 
   return (
     <Stack.Navigator initialRouteName={ROUTES.home} screenOptions={screenOptions}>

@@ -1,14 +1,20 @@
 import { StyleSheet } from 'react-native';
-import Svg, { G, Polygon } from 'react-native-svg';
+import Svg, { Defs, G, Polygon, RadialGradient, Stop } from 'react-native-svg';
 import { GOLD_PARCEL_INDEX, PARCEL_POLYGONS } from '../../components/Logo.js';
 import { useColors } from '../../theme/themeHooks.js';
 
-/** A faint mouza map that covers its parent from the top right corner. */
+/** A mouza map that fades out from its parent's top right corner. */
 export function MouzaPattern() {
   const colors = useColors();
   return (
-    <Svg aria-hidden width={150} height={170} viewBox="1 7 53 56" preserveAspectRatio="none" style={styles.pattern}>
-      <G stroke={colors.onResultCard} strokeOpacity={0.1} strokeWidth={0.4} fillOpacity={0.4}>
+    <Svg aria-hidden width={120} height={120} viewBox="1 7 56 56" style={styles.pattern}>
+      <Defs>
+        <RadialGradient id="fade" cx={57} cy={7} r={56} gradientUnits="userSpaceOnUse">
+          <Stop offset={0} stopColor={colors.onResultCard} stopOpacity={0.4} />
+          <Stop offset={1} stopColor={colors.onResultCard} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <G stroke="url(#fade)" strokeWidth={0.5} fillOpacity={0.45}>
         {PARCEL_POLYGONS.map((points, index) => (
           <Polygon key={points} points={points} fill={index === GOLD_PARCEL_INDEX ? colors.accent : 'none'} />
         ))}

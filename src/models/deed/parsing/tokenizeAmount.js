@@ -14,7 +14,11 @@ const NUMERAL = /\.?\d+(?:[.,]\d+|, \d{2,3}(?![\d.]))*/; // 12,50,000 or .0525
 const WORD = /[\u0981\u0982\u0985-\u09e3]+|[a-z]+/; // শতাংশ
 // A bracket, a percent sign, a mark for unread text, a fraction such as ⅛, or an ana sign such as ৶ or the ।। of 6।।
 const SIGN = /[()[\]{}%?*_+…\u2150-\u215e\u09f4-\u09f9]|(?<=\d ?)(?:।।|॥)/;
-const LEXEME = new RegExp([FRACTION, NUMERAL, WORD, SIGN].map((pattern) => pattern.source).join('|'), 'g');
+const DETACHED_POINT = /(?<=^| )\.(?= \d)/; // the point of ". 5"
+const LEXEME = new RegExp(
+  [FRACTION, NUMERAL, WORD, SIGN, DETACHED_POINT].map((pattern) => pattern.source).join('|'),
+  'g',
+);
 const DIGIT = /\d/; // 7
 
 /** Splits দুইশতবাষট্টি into its words. Returns null unless the vocabulary covers every letter. */
