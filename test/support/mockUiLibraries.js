@@ -12,6 +12,9 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => false,
 }));
 
+// Metro uses this source build too; the prebuilt one prints a warning about its JSX transform.
+jest.mock('react-native-draggable-flatlist', () => jest.requireActual('react-native-draggable-flatlist/src'));
+
 const ReactNative = jest.requireActual('react-native');
 
 // The draggable list reads InteractionManager, whose getter prints a deprecation notice.

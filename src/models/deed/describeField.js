@@ -9,7 +9,7 @@ import { parseSheetCount } from './parsing/parseSheetCount.js';
 const ABSENT_FIELD = { text: '', pageNumber: null, extractionStatus: 'absent', boundingBox: null };
 
 /** These amounts are unusual, but they have one meaning. */
-const CONFIRMABLE_DOUBT_CODES = ['below_one_decimal', 'point_missing'];
+const CONFIRMABLE_DOUBT_CODES = ['below_one_decimal', 'point_missing', 'possible_acre_figure'];
 
 /** Each parser returns a doubtCode and the values of its kind. */
 const PARSER_BY_KIND = {

@@ -92,7 +92,7 @@ describe('doubt', () => {
     ['৮ শতাংশ + ৮ শতাংশ', 8, 'several_amounts'],
     ['১ ২ শতাংশ', 2, 'partly_read'],
     ['. ৫ একর', 500, 'partly_read'],
-    ['১.২৫০০ শতাংশ', 1.25, 'acre_figure'],
+    ['১.২৫০০ শতাংশ', 1.25, 'possible_acre_figure'],
     ['l২ শতাংশ', 2, 'partly_read'],
     ['১? শতাংশ', 1, 'partly_read'],
     ['৪১/২ (সাড়ে চার) শতক', 4.5, 'partly_read'],

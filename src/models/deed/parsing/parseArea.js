@@ -78,7 +78,7 @@ function isContradictedByDigits(wordStatement, digitStatements) {
 function findMagnitudeDoubt(parts) {
   const [{ text, value, unit }] = parts;
   if (unit === 'decimal' && value < 1 && text.includes('.')) return 'below_one_decimal';
-  if (unit === 'decimal' && ACRE_FIGURE.test(text)) return 'acre_figure';
+  if (unit === 'decimal' && ACRE_FIGURE.test(text)) return 'possible_acre_figure';
   if (unit === 'decimal' && DECIMALS_WITHOUT_POINT.test(text)) return 'point_missing';
   return unit === 'acre' && parts.length === 1 && ACRES_WITHOUT_POINT.test(text) ? 'point_missing' : null;
 }
