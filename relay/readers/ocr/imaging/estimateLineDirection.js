@@ -6,6 +6,11 @@ const FINE_POINT_COUNT = 8000;
 const COARSE_BIN_PIXELS = 6;
 const FINE_BIN_PIXELS = 2;
 
+/** Each search tries stepCount steps to either side of the last one's result. */
+const COARSE_SEARCH = { stepCount: 6, stepDegrees: 0.6, convergenceStep: 2.5e-5 };
+const MEDIUM_SEARCH = { stepCount: 3, stepDegrees: 0.15, convergenceStep: 6e-6 };
+const FINE_SEARCH = { stepCount: 2, stepDegrees: 0.05, convergenceStep: 2e-6 };
+
 function samplePoints(components, pointCount) {
   const interval = Math.ceil(sum(components, (component) => component.area) / pointCount);
   const points = [];
@@ -51,7 +56,7 @@ function createDirectionScorer(points, center, binPixels) {
   };
 }
 
-function listNearbyDirections({ center, angle, convergence }, stepCount, stepDegrees, convergenceStep) {
+function listNearbyDirections({ center, angle, convergence }, { stepCount, stepDegrees, convergenceStep }) {
   const steps = range(-stepCount, stepCount + 1);
   return cross(steps, steps, (angleSteps, convergenceSteps) => ({
     center,
@@ -77,7 +82,7 @@ export function estimateLineDirection(components) {
     convergence: 0,
   }));
   let direction = greatest(parallelDirections, scoreCoarsely);
-  direction = greatest(listNearbyDirections(direction, 6, 0.6, 2.5e-5), scoreCoarsely);
-  direction = greatest(listNearbyDirections(direction, 3, 0.15, 6e-6), scoreFinely);
-  return greatest(listNearbyDirections(direction, 2, 0.05, 2e-6), scoreFinely);
+  direction = greatest(listNearbyDirections(direction, COARSE_SEARCH), scoreCoarsely);
+  direction = greatest(listNearbyDirections(direction, MEDIUM_SEARCH), scoreFinely);
+  return greatest(listNearbyDirections(direction, FINE_SEARCH), scoreFinely);
 }

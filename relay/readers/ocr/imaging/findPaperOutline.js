@@ -10,6 +10,7 @@ const MIN_REGION_AREA_FRACTION = 0.01;
 const MIN_WORD_ASPECT_RATIO = 1.6;
 const MIN_WORD_DENSITY_RATIO = 0.05;
 const MIN_SHADOW_BRIGHTNESS_RATIO = 0.4;
+const MIN_SURROUNDING_SIZE_RATIO = 1.1;
 const MAX_HUE_DISTANCE = 0.08;
 
 /** Marks the cells where the background has no edge. The outermost cells stay unmarked. */
@@ -51,7 +52,8 @@ function describeRegion(region, background, words) {
 function isSamePaper(region, mainRegion) {
   const hueDistance = sum(region.hue, (value, index) => Math.abs(value - mainRegion.hue[index]));
   const isSurrounding =
-    getWidth(region) > 1.1 * getWidth(mainRegion) && getHeight(region) > 1.1 * getHeight(mainRegion);
+    getWidth(region) > MIN_SURROUNDING_SIZE_RATIO * getWidth(mainRegion) &&
+    getHeight(region) > MIN_SURROUNDING_SIZE_RATIO * getHeight(mainRegion);
   return (
     hueDistance <= MAX_HUE_DISTANCE &&
     region.brightness >= MIN_SHADOW_BRIGHTNESS_RATIO * mainRegion.brightness &&

@@ -24,6 +24,9 @@ const MAX_TEXT_SIDE_FRACTION = 0.15;
 const MIN_TEXT_FILL_FRACTION = 0.15;
 const MIN_TEXT_COMPONENT_COUNT = 5;
 
+/** More than any printed page has. A texture such as gravel would take minutes to lay out. */
+const MAX_TEXT_COMPONENT_COUNT = 5000;
+
 /** Faded print and blurred photos need a lower threshold than a clean scan. */
 function selectInkThreshold({ data }) {
   const samples = range(0, data.length, SAMPLE_INTERVAL_PIXELS).map((offset) => data[offset]);
@@ -58,7 +61,7 @@ function calculateRectifiedSize([topLeft, topRight, bottomRight, bottomLeft], le
 
 /**
  * Turns a page image into ink planes that are cropped to the sheet, upright, free of perspective and shadow, at full
- * contrast and at the scale of LETTER_HEIGHT. `sourceMapping` leads back to the image. Returns null for a blank page.
+ * contrast and at the scale of LETTER_HEIGHT. `sourceMapping` leads back to the image. Returns null for no text.
  */
 export function rectifyPage(image) {
   const background = estimateBackground(image);
@@ -67,7 +70,8 @@ export function rectifyPage(image) {
   const outline = findPaperOutline(background, candidates);
   const components = candidates.filter((box) => polygonContains(outline, [getCenterX(box), getCenterY(box)]));
   const strokeDarkness = median(components, (component) => max(listRunCenterValues(ink.darkness, component)));
-  if (components.length < MIN_TEXT_COMPONENT_COUNT || strokeDarkness < MIN_STROKE_DARKNESS) return null;
+  const isBlank = components.length < MIN_TEXT_COMPONENT_COUNT || strokeDarkness < MIN_STROKE_DARKNESS;
+  if (isBlank || components.length > MAX_TEXT_COMPONENT_COUNT) return null;
 
   const lineDirection = estimateLineDirection(components);
   const { letterHeight, isUpsideDown } = measureWordShapes(components, createLineProjection(lineDirection));

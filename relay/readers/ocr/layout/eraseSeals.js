@@ -26,13 +26,13 @@ function hasSealSize(component) {
 
 const isHollow = (outline) => outline.area <= MAX_OUTLINE_FILL_FRACTION * getWidth(outline) * getHeight(outline);
 
-/** Seal ink is lighter than print. Within the seal's box, this erases all ink of minChroma but the darker strokes. */
-function eraseSeal({ darkness, chroma }, seal, minChroma) {
-  const sealDarkness = Math.max(
-    MIN_OUTLINE_DARKNESS,
-    quantile(listRunCenterValues(darkness, seal), SEAL_DARKNESS_QUANTILE),
-  );
-  const printDarkness = Math.min(MAX_SEAL_DARKNESS, Math.round(PRINT_TO_SEAL_DARKNESS_RATIO * sealDarkness));
+function estimatePrintDarkness(darkness, outline) {
+  const sealDarkness = quantile(listRunCenterValues(darkness, outline), SEAL_DARKNESS_QUANTILE);
+  return Math.min(MAX_SEAL_DARKNESS, Math.round(PRINT_TO_SEAL_DARKNESS_RATIO * sealDarkness));
+}
+
+/** Seal ink is lighter than print. In the seal's box, this erases ink of minChroma except strokes of printDarkness. */
+function eraseSeal({ darkness, chroma }, seal, { minChroma, printDarkness }) {
   const printMask = createPlane(getWidth(seal), getHeight(seal));
   for (const run of findRuns(cropPlane(darkness, seal), printDarkness)) fillBox(printMask, expandBox(run, 1), 1);
 
@@ -48,10 +48,14 @@ function eraseSeal({ darkness, chroma }, seal, minChroma) {
 /** Erases seals and thumbprints from a page's planes, keeps the print under them, and returns their boxes. */
 export function eraseSeals(page) {
   const coloredSeals = findComponents(page.chroma, MIN_SEAL_CHROMA).filter(hasSealSize);
-  for (const seal of coloredSeals) eraseSeal(page, seal, MIN_SEAL_CHROMA / 2);
+  for (const seal of coloredSeals) {
+    eraseSeal(page, seal, { minChroma: MIN_SEAL_CHROMA, printDarkness: MAX_SEAL_DARKNESS });
+  }
 
   // On a photocopy, only its large and hollow outline tells a seal from print.
   const graySeals = findComponents(page.darkness, MIN_OUTLINE_DARKNESS).filter(hasSealSize).filter(isHollow);
-  for (const seal of graySeals) eraseSeal(page, seal, 0);
+  for (const seal of graySeals) {
+    eraseSeal(page, seal, { minChroma: 0, printDarkness: estimatePrintDarkness(page.darkness, seal) });
+  }
   return [...coloredSeals, ...graySeals];
 }

@@ -10,9 +10,13 @@ export const RULE_JOINT_DISTANCE = 0.25 * LETTER_HEIGHT;
 
 const MIN_RUN_LENGTH = 1.6 * LETTER_HEIGHT;
 const MIN_LONE_RULE_LENGTH = 3.5 * LETTER_HEIGHT;
-const RIDGE_RADIUS = 4;
+
+/** A pixel lies on a ridge when it is darker than the pixels this far above and below it. */
+const RIDGE_RADIUS_PIXELS = 4;
+const MIN_RIDGE_CONTRAST = 1.5;
 const MIN_RIDGE_FRACTION = 0.7;
-const STEM_DEPTH = 7;
+const UNBROKEN_RIDGE_FRACTION = 0.95;
+const STEM_DEPTH_PIXELS = 7;
 const MAX_STEM_FRACTION = 0.2;
 
 /** A word's headline is long and thin too, but letters hang from it. */
@@ -23,13 +27,16 @@ function isRuleRun({ data, width }, run) {
   let ridgeCount = 0;
   let stemCount = 0;
   for (let offset = run.top * width + run.left; offset < run.top * width + run.right; offset += 1) {
-    const flankDarkness = Math.max(data[offset - RIDGE_RADIUS * width] ?? 0, data[offset + RIDGE_RADIUS * width] ?? 0);
-    if (data[offset] > 1.5 * flankDarkness) ridgeCount += 1;
-    if (data[offset + STEM_DEPTH * width] >= MIN_TEXT_DARKNESS) stemCount += 1;
+    const flankDarkness = Math.max(
+      data[offset - RIDGE_RADIUS_PIXELS * width] ?? 0,
+      data[offset + RIDGE_RADIUS_PIXELS * width] ?? 0,
+    );
+    if (data[offset] > MIN_RIDGE_CONTRAST * flankDarkness) ridgeCount += 1;
+    if (data[offset + STEM_DEPTH_PIXELS * width] >= MIN_TEXT_DARKNESS) stemCount += 1;
   }
   return (
     ridgeCount >= MIN_RIDGE_FRACTION * length &&
-    (stemCount <= MAX_STEM_FRACTION * length || ridgeCount >= 0.95 * length)
+    (stemCount <= MAX_STEM_FRACTION * length || ridgeCount >= UNBROKEN_RIDGE_FRACTION * length)
   );
 }
 

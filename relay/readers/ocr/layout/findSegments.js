@@ -3,12 +3,14 @@ import { getHeight, getHorizontalGap, getVerticalGap, getWidth, uniteBoxes } fro
 import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
 
 const MIN_LETTER_HEIGHT = 0.5 * LETTER_HEIGHT;
+const MIN_FULL_LETTER_HEIGHT = 0.8 * LETTER_HEIGHT;
 const MIN_LETTER_AREA = 25;
 const MAX_LETTER_OFFSET = 0.55 * LETTER_HEIGHT;
 const MAX_MARK_OFFSET = 1.15 * LETTER_HEIGHT;
 const MAX_LINE_OFFSET = 0.7 * LETTER_HEIGHT;
 const MIN_DASH_WIDTH = 0.35 * LETTER_HEIGHT;
 const MIN_SPACE_WIDTH = 0.3 * LETTER_HEIGHT;
+const MAX_COMMA_GAP = 0.5 * LETTER_HEIGHT;
 const MAX_DOT_GAP = 0.9 * LETTER_HEIGHT;
 const NEIGHBOR_COUNT = 4;
 
@@ -52,6 +54,12 @@ function findHostSegment(glyph, segments, maxGap) {
   return least(candidates, ({ segment, offset }) => offset + Math.max(0, getHorizontalGap(segment, glyph)))?.segment;
 }
 
+/** A comma or a detached vowel sign can be as tall as a small letter, and then starts a chain of its own. */
+function isTallMark(letter, longerChains) {
+  const maxGap = getHeight(letter) < MIN_FULL_LETTER_HEIGHT ? MAX_COMMA_GAP : 0;
+  return findHostSegment(letter, longerChains, maxGap) !== undefined;
+}
+
 /** A low stroke, such as that of ং, can start a new chain that the following letters continue. */
 function mergeNeighbors(line, maxGap) {
   const segments = [];
@@ -71,11 +79,7 @@ export function findSegments(glyphs, maxGap) {
   const marks = glyphs.filter((glyph) => !isLetter(glyph));
   const chains = [];
   for (const chain of sort(chainLetters(glyphs.filter(isLetter), maxGap), (segment) => -getWidth(segment))) {
-    // A comma or a detached vowel sign can be as tall as a small letter, and then starts a chain of its own.
-    const isChainOfMarks = chain.letters.every((letter) =>
-      findHostSegment(letter, chains, getHeight(letter) < 0.8 * LETTER_HEIGHT ? LETTER_HEIGHT / 2 : 0),
-    );
-    if (isChainOfMarks) marks.push(...chain.letters);
+    if (chain.letters.every((letter) => isTallMark(letter, chains))) marks.push(...chain.letters);
     else chains.push(chain);
   }
 

@@ -2,6 +2,10 @@ import { median } from 'd3-array';
 import { getCenterY, getHeight, getWidth } from '../imaging/box.js';
 import { groupIntoColumns } from './assignGlyphs.js';
 
+const MIN_DIGIT_HEIGHT_IN_LETTERS = 0.6;
+const MAX_POINT_SIZE_IN_LETTERS = 0.5;
+const MIN_SLASH_DEPTH_IN_LETTERS = 0.15;
+const MIN_SLASH_HEIGHT_IN_DIGITS = 1.3;
 const MIN_SIX_ASPECT_RATIO = 0.73;
 const MIN_MARK_AREA_IN_LETTERS = 0.02;
 
@@ -15,13 +19,15 @@ const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 
 /** Spells each column of ink as 0 (tall), a slash (taller and deeper than its neighbours), a point or a dash. */
 function spellColumns(columns, letterHeight) {
-  const tallColumns = columns.filter((column) => getHeight(column) >= 0.6 * letterHeight);
+  const tallColumns = columns.filter((column) => getHeight(column) >= MIN_DIGIT_HEIGHT_IN_LETTERS * letterHeight);
   const digitHeight = median(tallColumns, getHeight);
   const baseline = median(tallColumns, (column) => column.bottom);
 
   function spellColumn(column) {
-    if (getCenterY(column) >= baseline - 0.25 * letterHeight && getWidth(column) <= 0.5 * letterHeight) return '.';
-    if (getHeight(column) >= 1.3 * digitHeight && column.bottom >= baseline + 0.15 * letterHeight) return '/';
+    const maxPointSize = MAX_POINT_SIZE_IN_LETTERS * letterHeight;
+    const isDescending = column.bottom >= baseline + MIN_SLASH_DEPTH_IN_LETTERS * letterHeight;
+    if (getCenterY(column) >= baseline - maxPointSize / 2 && getWidth(column) <= maxPointSize) return '.';
+    if (isDescending && getHeight(column) >= MIN_SLASH_HEIGHT_IN_DIGITS * digitHeight) return '/';
     return tallColumns.includes(column) ? '0' : '-';
   }
   return columns.map(spellColumn).join('');

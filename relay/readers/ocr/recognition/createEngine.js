@@ -4,25 +4,11 @@ import { createWorker, OEM, PSM } from 'tesseract.js';
 import { expandBox, uniteBoxes } from '../imaging/box.js';
 import { cropPlane } from '../imaging/plane.js';
 import { STROKE_EDGE_PIXELS } from '../layout/createStrip.js';
+import { correctEncoding } from './correctEncoding.js';
 
-/** The share of the network's input height that a letter's height becomes, across and down. Time is proportional to x. */
+/** A letter's height as a fraction of the network's input height, across and down. Time is proportional to x. */
 const DEFAULT_SCALE = { x: 0.41, y: 0.43 };
 const CONTRAST_GAIN = 1.2;
-
-/** What the Bangla models emit, and the standard encoding of the same shape. */
-const ENCODING_CORRECTIONS = [
-  ['|', '।'],
-  ['৷', '।'],
-  ['আ্যা', 'অ্যা'],
-  ['\u200c', ''],
-];
-
-function correctEncoding(text) {
-  return ENCODING_CORRECTIONS.reduce(
-    (result, [emitted, standard]) => result.replaceAll(emitted, standard),
-    text,
-  ).normalize('NFC');
-}
 
 /** Returns the part of a strip that holds glyphs as a PGM image, at the network's input height. */
 async function renderInput({ plane, letterHeight }, glyphs, inputHeight, scale) {

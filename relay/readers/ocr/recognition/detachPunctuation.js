@@ -1,16 +1,28 @@
 import { getHeight, getWidth } from '../imaging/box.js';
 import { groupIntoColumns } from './assignGlyphs.js';
 
+const MIN_DANDA_HEIGHT_IN_LETTERS = 0.8;
+const MAX_DANDA_ASPECT_RATIO = 0.28;
+const MIN_DANDA_FILL_FRACTION = 0.72;
+const MAX_DOT_SIZE_IN_LETTERS = 0.4;
+
 const LEADING_NUMBER = /^\P{L}*\p{Nd}/u; // :৪১৯
 const TRAILING_NUMBER = /\p{Nd}\P{L}*$/u; // 241।
 
 function isDanda(column, letterHeight) {
   const [width, height] = [getWidth(column), getHeight(column)];
-  return height >= 0.8 * letterHeight && width <= 0.28 * height && column.glyphs[0].area >= 0.72 * width * height;
+  return (
+    height >= MIN_DANDA_HEIGHT_IN_LETTERS * letterHeight &&
+    width <= MAX_DANDA_ASPECT_RATIO * height &&
+    column.glyphs[0].area >= MIN_DANDA_FILL_FRACTION * width * height
+  );
 }
 
 function isColon({ glyphs }, letterHeight) {
-  return glyphs.length === 2 && glyphs.every((dot) => Math.max(getWidth(dot), getHeight(dot)) <= 0.4 * letterHeight);
+  return (
+    glyphs.length === 2 &&
+    glyphs.every((dot) => Math.max(getWidth(dot), getHeight(dot)) <= MAX_DOT_SIZE_IN_LETTERS * letterHeight)
+  );
 }
 
 /**
