@@ -8,7 +8,7 @@ import { mapPoint } from '../../../relay/readers/ocr/imaging/homography.js';
 import { loadPageImage } from '../../../relay/readers/ocr/imaging/loadPageImage.js';
 import { rectifyPage } from '../../../relay/readers/ocr/imaging/rectifyPage.js';
 import { findGlyphs } from '../../../relay/readers/ocr/layout/findGlyphs.js';
-import { createPage, createParagraph, createWord, formatBoxesAsSvg, renderPhoto } from './syntheticPages.js';
+import { createBox, createPage, createParagraph, createWord, formatBoxesAsSvg, renderPhoto } from './syntheticPages.js';
 
 const SIXTY_WORDS = formatBoxesAsSvg(createParagraph(80, 100, 10, 6));
 
@@ -57,6 +57,14 @@ test('tells blue ink from black on yellowed paper', async () => {
 
 test('returns null for a blank sheet', async () => {
   assert.equal(await rectifyPhoto(''), null);
+});
+
+test('returns null for a texture', () => {
+  const spots = range(0, 1400, 14).flatMap((y) => range(0, 1000, 14).map((x) => createBox(x, y, 7, 7)));
+  const { data, width, height } = createPage(spots).darkness;
+  const pixels = new Uint8Array(3 * data.length).map((_, offset) => 255 - data[Math.floor(offset / 3)]);
+
+  assert.equal(rectifyPage({ data: pixels, width, height, channelCount: 3 }), null);
 });
 
 test('measures how lines converge under perspective', () => {
