@@ -120,6 +120,11 @@ const CASES = [
     expected: ['বকুলতলা | RS 327 | 419, 956 | 8'],
   },
   {
+    title: 'does not take the position of the land in its dag for a boundary',
+    schedule: 'মৌজা বকুলতলা, ৯৫৬ দাগে ২১ শতকের কাতে পূর্ব পাশে ৮ শতক। উত্তরে খাল, দক্ষিণে বিল, পূর্বে নিজ।',
+    expected: ['বকুলতলা |  | 956 | 8'],
+  },
+  {
     title: 'reads a mouza whose name holds a label word',
     schedule: 'মৌজা- নয়া গ্রাম, খতিয়ান ৩২৭, দাগ ৯৫৬, জমি ৮ শতক।',
     expected: ['নয়া গ্রাম | other 327 | 956 | 8'],

@@ -16,6 +16,15 @@ function getSide({ key }) {
   return key.startsWith('পু') ? 'পু' : key[0];
 }
 
+/** "পূর্ব পাশে ৮ শতক বিক্রীত।" says where in the dag the land lies, and does not join the boundaries that follow. */
+function isNewSet(tokens, labelIndex, set) {
+  const previousSide = tokens.slice(set.at(-1), labelIndex);
+  const isPosition =
+    set.length === 1 && includesTag(previousSide, 'area') && includesTag(previousSide, 'fullStop', 'transferred');
+  const isRepeatedSide = set.some((index) => getSide(tokens[index]) === getSide(tokens[labelIndex]));
+  return isPosition || isRepeatedSide || previousSide.length > MAX_SIDE_TOKEN_COUNT;
+}
+
 function isBoundarySentence(tokens, labelIndex) {
   return isSentenceStart(tokens, labelIndex) && !includesTag(listFollowing(tokens, labelIndex), 'area');
 }
@@ -26,12 +35,7 @@ function isBoundarySentence(tokens, labelIndex) {
  */
 export function findBoundaries(tokens) {
   const labelIndexes = [...tokens.keys()].filter((index) => isSideLabel(tokens, index));
-  const sets = splitBefore(
-    labelIndexes,
-    (labelIndex, _, set) =>
-      labelIndex - set.at(-1) > MAX_SIDE_TOKEN_COUNT ||
-      set.some((index) => getSide(tokens[index]) === getSide(tokens[labelIndex])),
-  );
+  const sets = splitBefore(labelIndexes, (labelIndex, _, set) => isNewSet(tokens, labelIndex, set));
   return sets
     .filter((set) => set.length >= MIN_SIDE_COUNT || isBoundarySentence(tokens, set[0]))
     .map((set, setIndex, completeSets) => {
