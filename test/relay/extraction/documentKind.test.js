@@ -26,6 +26,11 @@ for (const [title, pages, expectedKind] of [
   ['a deed with supporting papers behind it', [DEED, KHATIAN, RECEIPT], 'deed'],
   ['a deed behind a supporting paper', [KHATIAN, DEED], 'deed'],
   ['a page that was photographed twice', [DEED, DEED], 'deed'],
+  [
+    'a deed whose history runs on to the next page',
+    [DEED, `${'উক্ত জমি '.repeat(6)}কেনার প্রমাণ ২২৮৯ নং রেজিস্ট্রিকৃত সাফ কবলা দলিল।`],
+    'deed',
+  ],
   ['a later sheet of a deed', [LATER_SHEET], 'deed'],
   ['deeds with different parties', [DEED, OTHER_DEED], 'multiple_deeds'],
   [
@@ -51,6 +56,12 @@ test('reads no land from a supporting paper', () => {
     lands.flatMap((land) => land.dags.map((dag) => dag.number.text)),
     ['৯৫৬'],
   );
+});
+
+test('keeps a page whose prose mentions a receipt in its first line', () => {
+  const body = `---\nসন সন খাজনা দিয়া দাখিলা গ্রহণে ${'নির্বিবাদে '.repeat(8)}ভোগ করিতেছি।`;
+
+  assert.equal(extractFromText(writeDeedText({ body })).hasSchedule, true);
 });
 
 test('does not double the land of a page that was photographed twice', () => {

@@ -91,6 +91,10 @@ test('repeats the previous father for ঐ', () => {
   );
 });
 
+test('keeps a donor who has the recipient’s name and another father', () => {
+  assert.equal(readDonors('রফিক মিয়া, পিতা রহিম উদ্দিন।')[0].name.text, 'রফিক মিয়া');
+});
+
 test('keeps initials that spell a survey in a name', () => {
   assert.equal(readDonors('এস. এ. করিম, পিতা কে. এম. হাসান।')[0].name.text, 'এস. এ. করিম');
 });

@@ -1,14 +1,11 @@
+import { findPaperKind } from './findPaperKind.js';
 import { extractDeedNumber } from './header/extractDeedNumber.js';
 import { listTitles } from './header/extractDeedType.js';
 import { findNameMention } from './names/findNameMention.js';
 import { parseDeed } from './parseDeed.js';
 import { findPartyGroups } from './parties/findPartyGroups.js';
 import { BREAK, hasTag, includesTag } from './tokens/token.js';
-import { splitBefore } from './tokens/tokenRanges.js';
-import { PROSE_TAGS } from './vocabulary/tagGroups.js';
 
-const TITLE_LINE_COUNT = 7;
-const MAX_TITLE_TOKEN_COUNT = 12;
 const MIN_DEED_SECTION_COUNT = 3;
 const DEED_SECTION_KINDS = [
   'history',
@@ -21,35 +18,6 @@ const DEED_SECTION_KINDS = [
   'affidavit',
   'signatures',
 ];
-
-function listTitleLines(tokens) {
-  return splitBefore(tokens, (token) => token.breakBefore !== BREAK.none)
-    .slice(0, TITLE_LINE_COUNT)
-    .filter(
-      (line) =>
-        line.length <= MAX_TITLE_TOKEN_COUNT &&
-        !line[0].tableRow &&
-        !includesTag(line, ...PROSE_TAGS, 'fullStop', 'nonParty') &&
-        !hasTag(line[0], 'itemNumber'),
-    );
-}
-
-/** Returns 'khatian' or 'other' for a page that is titled as another kind of paper, and otherwise null. */
-function findPaperKind({ tokens, frontMatter }) {
-  const isLetter = frontMatter.some(
-    (token, index) => hasTag(token, 'subject') && hasTag(frontMatter[index + 1], 'colon'),
-  );
-  if (isLetter && !includesTag(frontMatter, 'nature', 'summary')) return 'other';
-  if (listTitles(frontMatter).length > 0) return null;
-
-  const titleLines = listTitleLines(frontMatter);
-  const isDeedText = includesTag(tokens, 'schedule', 'boundary', 'donor', 'firstParty', 'firstPerson');
-  if (titleLines.some((line) => includesTag(line, 'otherPaper') && !includesTag(line, 'number', 'colon', 'deedType'))) {
-    return 'other';
-  }
-  const hasOwnerColumn = includesTag(tokens, 'owner') && includesTag(tokens, 'share');
-  return includesTag(frontMatter, 'khatian') && hasOwnerColumn && !isDeedText ? 'khatian' : null;
-}
 
 /** Returns what identifies the deed that a page opens, or null for any later page. */
 function readOpening(page) {

@@ -50,6 +50,6 @@ export function listDeedCitations(tokens) {
       .filter((token) => hasTag(token, 'date') && !takenDates.has(token))
       .sort((left, right) => getDistance(left) - getDistance(right));
     takenDates.add(date);
-    return { index, number: tokens[index], date };
+    return { number: tokens[index], date };
   });
 }

@@ -4,15 +4,23 @@ import { findRunEnd, listNeighbors, listPreceding, listTagIndexes, skipTags } fr
 import { listDeedNumberIndexes } from './deedCitations.js';
 
 const CITING_SECTION_KINDS = ['history', 'citedDeed', 'attorney', 'attachments'];
-const CITING_TAGS = ['past', 'earlier', 'history', 'firstPerson', 'erroneous'];
+const CITING_TAGS = ['past', 'history', 'firstPerson', 'erroneous'];
 const LABEL_TOKEN_COUNT = 4;
 const MAX_REGISTER_DISTANCE = 16;
 
 function isCited(tokens, index) {
-  return (
-    includesTag(listNeighbors(tokens, index, MAX_REGISTER_DISTANCE), ...CITING_TAGS) ||
-    includesTag(listPreceding(tokens, index, LABEL_TOKEN_COUNT), 'powerDeed')
-  );
+  const sentence = listNeighbors(tokens, index, MAX_REGISTER_DISTANCE);
+  const isStory = includesTag(sentence, 'verb') && !includesTag(sentence, 'register', 'thisDeed');
+  return isStory || includesTag(sentence, ...CITING_TAGS) || hasQualifier(tokens, index, 'earlier');
+}
+
+function hasQualifier(tokens, index, tag) {
+  return includesTag(listPreceding(tokens, index, LABEL_TOKEN_COUNT), tag);
+}
+
+/** Returns the tokens of each section that is not about other deeds. */
+function listOwnPassages(sections) {
+  return sections.filter(({ kind }) => !CITING_SECTION_KINDS.includes(kind)).map((section) => section.tokens);
 }
 
 /** The office's endorsement gives the number with the book and volume, anywhere on the deed. */
@@ -45,9 +53,7 @@ function readDoubtfulNumber(tokens) {
 /** A line that begins with "দলিল নং" after the parties is probably about this deed, unless the header has a blank one. */
 function guessNumber({ sections, frontMatter }) {
   if (includesTag(frontMatter, 'numberSign')) return null;
-  const tokens = sections
-    .filter(({ kind }) => !CITING_SECTION_KINDS.includes(kind))
-    .flatMap((section) => section.tokens);
+  const tokens = listOwnPassages(sections).flat();
   const isOwnLine = (index) =>
     hasTag(listPreceding(tokens, index)[0], 'deed') && !tokens[index].tableRow && !isCited(tokens, index);
   const numberIndex = listDeedNumberIndexes(tokens).find(isOwnLine);
@@ -55,14 +61,12 @@ function guessNumber({ sections, frontMatter }) {
 }
 
 /** Returns the tokens that state this deed's own number, in the header or the office's endorsement. */
-export function listOwnDeedNumbers({ sections, frontMatter, marginTokens }) {
+export function listOwnDeedNumbers({ sections, frontMatter, marginTokens, category }) {
+  const isCitedPower = (index) => category !== 'power_of_attorney' && hasQualifier(frontMatter, index, 'powerDeed');
   const headerNumbers = listDeedNumberIndexes(frontMatter)
-    .filter((index) => !isCited(frontMatter, index))
+    .filter((index) => !isCited(frontMatter, index) && !isCitedPower(index))
     .map((index) => frontMatter[index]);
-  const endorsedNumbers = [
-    ...sections.filter(({ kind }) => !CITING_SECTION_KINDS.includes(kind)),
-    { tokens: marginTokens },
-  ].flatMap((section) => listEndorsedNumbers(section.tokens));
+  const endorsedNumbers = [...listOwnPassages(sections), marginTokens].flatMap(listEndorsedNumbers);
   const marginNumbers = listDeedNumberIndexes(marginTokens).map((index) => marginTokens[index]);
   return [...new Set([...headerNumbers, ...endorsedNumbers, ...marginNumbers])];
 }

@@ -1,7 +1,7 @@
 import { getDeedCategory } from '../../../../../src/models/deed/parsing/deedCategories.js';
 import { createField, isReadClearly } from '../createField.js';
 import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord, joinText } from '../tokens/token.js';
-import { findRunEnd, findRunStart, listTagIndexes, skipTags, splitBefore } from '../tokens/tokenRanges.js';
+import { findRunEnd, findRunStart, listStandaloneLines, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS, ROLE_TAGS, VALUE_TAGS } from '../vocabulary/tagGroups.js';
 
 const TITLE_TAGS = ['deedType', 'titleWord', 'deed', 'land'];
@@ -37,12 +37,7 @@ function isTitle(tokens) {
 
 /** Returns each line that holds a deed's name and little else. */
 export function listTitles(tokens) {
-  return splitBefore(
-    tokens,
-    (token, index) => token.breakBefore !== BREAK.none || hasTag(tokens[index - 1], 'fullStop'),
-  )
-    .filter((line) => !line[0].tableRow && isTitle(line))
-    .map(trimToWords);
+  return listStandaloneLines(tokens).filter(isTitle).map(trimToWords);
 }
 
 /** দলিলের প্রকৃতি: সাফ কবলা */

@@ -24,11 +24,11 @@ function findPurposeBefore(tokens, index) {
   const preceding = listPreceding(tokens, index, PRECEDING_TOKEN_COUNT);
   const label = preceding.slice(findRunStart(preceding, preceding.length, (token) => !hasTag(token, 'money')));
   const labelIndex = label.findLastIndex((token) => hasTag(token, ...PURPOSE_TAGS));
-  if (
-    labelIndex !== -1 &&
-    includesTag(label.slice(labelIndex), 'earlier', 'connector') &&
-    hasTag(label[labelIndex], 'price')
-  ) {
+  if (labelIndex === -1) return undefined;
+
+  // "মূল্যের মধ্যে" and "মূল্য বাবদ পূর্বে" introduce a part of the price.
+  const isPart = hasTag(label[labelIndex + 1], 'connector') || includesTag(label.slice(labelIndex), 'earlier');
+  if (isPart && hasTag(label[labelIndex], 'price')) {
     return findPurposeAfter(tokens, index) === 'advance' ? 'advance' : 'otherMoney';
   }
 

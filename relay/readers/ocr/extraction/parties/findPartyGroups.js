@@ -5,6 +5,7 @@ import { hasTag, includesTag, joinText } from '../tokens/token.js';
 import { splitBefore } from '../tokens/tokenRanges.js';
 import { assignRoles } from './assignRoles.js';
 import { groupParties, hasMarker } from './groupParties.js';
+import { readRelation } from './readPersonDetails.js';
 
 /** Witnesses, writers, neighbours and earlier owners are named in the other sections. */
 const PARTY_SECTION_KINDS = ['preamble', 'summary', 'totalArea', 'payment', 'parties', 'unknownPersons'];
@@ -21,17 +22,23 @@ function hasProseBetween(group, laterGroup, tokens) {
   );
 }
 
+/** Two cousins may share a name, so different fathers make different persons. */
+function isSamePerson(left, right) {
+  const compareNames = (leftName, rightName) => comparePersonNames(joinText(leftName), joinText(rightName));
+  if (compareNames(left.name, right.name) !== 'same') return false;
+  const relationNames = [left, right].map(({ details }) => readRelation(details)?.name);
+  return relationNames.includes(undefined) || compareNames(...relationNames) !== 'different';
+}
+
 /** The parties are introduced together. Groups after the deed's text has begun repeat them, or name other people. */
 function selectIntroductions(groups, tokens) {
   const introductions = [];
-  const names = [];
+  const parties = [];
   for (const group of groups) {
     const sides = new Set(introductions.map(({ role, ordinal }) => ordinal?.key ?? role));
     if (sides.size > 1 && hasProseBetween(introductions.at(-1), group, tokens)) break;
-    const persons = group.persons.filter((person) =>
-      names.every((name) => comparePersonNames(name, joinText(person.name)) !== 'same'),
-    );
-    names.push(...persons.filter((person) => person.representation === null).map((person) => joinText(person.name)));
+    const persons = group.persons.filter((person) => !parties.some((party) => isSamePerson(party, person)));
+    parties.push(...persons.filter((person) => person.representation === null));
     if (persons.length > 0) introductions.push({ ...group, persons });
   }
   return introductions;
@@ -62,15 +69,17 @@ function splitCoOwners(persons) {
   return persons.map((person, index) => ({ role: index === 0 ? 'donor' : 'recipient', persons: [person] }));
 }
 
+/** Returns the tokens of each run of sections in which parties may be introduced. */
+function listPartyPassages(sections) {
+  const leadingSections = sections.slice(0, countLeadingSections(sections));
+  const isPartySection = (section) => PARTY_SECTION_KINDS.includes(section.kind) || leadingSections.includes(section);
+  const runs = splitBefore(sections, (section) => !isPartySection(section) || section.kind === 'unknownPersons');
+  return runs.map((run) => run.filter(isPartySection).flatMap((section) => section.tokens));
+}
+
 function findGroups(deed) {
   const { sections, tokens } = deed;
-  const leadingCount = countLeadingSections(sections);
-  const isPartySection = (section) =>
-    PARTY_SECTION_KINDS.includes(section.kind) || sections.indexOf(section) < leadingCount;
-  const groups = splitBefore(
-    sections,
-    (section) => !isPartySection(section) || section.kind === 'unknownPersons',
-  ).flatMap((run) => groupParties(run.filter(isPartySection).flatMap((section) => section.tokens)));
+  const groups = listPartyPassages(sections).flatMap(groupParties);
   const markedGroups = assignRoles(selectIntroductions(groups.filter(hasMarker), tokens), deed);
   const unmarkedGroups = groups.filter((group) => !hasMarker(group));
   if (markedGroups.length === 0 && deed.category === 'partition') {

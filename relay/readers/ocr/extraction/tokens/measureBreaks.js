@@ -8,8 +8,10 @@ const AXES = [
 /** A line that had room for the next word within this part of the longest line was ended by the writer. */
 const FULL_LINE_RATIO = 0.88;
 
-/** On a page of short lines, even the longest is not full. */
-const MIN_FULL_LINE_CHARACTER_COUNT = 60;
+/** Several lines of about the same length are wrapped prose. On a form, even the longest line may not be full. */
+const MIN_PROSE_LINE_COUNT = 5;
+const MIN_PROSE_LINE_CHARACTER_COUNT = 40;
+const MIN_FORM_LINE_CHARACTER_COUNT = 60;
 
 /** Justified text stretches a space to about two characters. */
 const MIN_COLUMN_GAP_CHARACTER_COUNT = 4;
@@ -28,20 +30,22 @@ function measureExtent(words, axis) {
 
 /** Boxes are fractions of the page as uploaded, so the lines of a sideways photo run along y. */
 export function measurePage(lines) {
-  const [horizontal, vertical] = AXES.map((axis) => {
-    const [longest = 0, secondLongest = longest] = lines
-      .map((line) => measureExtent(line.words, axis))
-      .sort((left, right) => right - left);
-    // A mark in the margin can lengthen one line.
-    return { axis, fullLength: secondLongest };
-  });
-  const { axis, fullLength } = horizontal.fullLength >= vertical.fullLength ? horizontal : vertical;
+  const [horizontal, vertical] = AXES.map((axis) => ({
+    axis,
+    lengths: lines.map((line) => measureExtent(line.words, axis)).sort((left, right) => right - left),
+  }));
+  const { axis, lengths } = vertical.lengths[0] > horizontal.lengths[0] ? vertical : horizontal;
 
   const characterWidths = lines
     .flatMap((line) => line.words.map((word) => word.boundingBox[axis.size] / word.text.length))
     .sort((left, right) => left - right);
   const characterWidth = characterWidths[Math.floor(characterWidths.length / 2)];
-  return { axis, characterWidth, fullLength: Math.max(fullLength, characterWidth * MIN_FULL_LINE_CHARACTER_COUNT) };
+
+  // A mark in the margin can lengthen one line, so the second longest is the measure.
+  const longLength = lengths[1] ?? lengths[0];
+  const hasProse = lengths[MIN_PROSE_LINE_COUNT - 1] > longLength * FULL_LINE_RATIO;
+  const minLength = characterWidth * (hasProse ? MIN_PROSE_LINE_CHARACTER_COUNT : MIN_FORM_LINE_CHARACTER_COUNT);
+  return { axis, characterWidth, fullLength: Math.max(longLength, minLength) };
 }
 
 export function measureLineBreak(previousLine, line, { axis, fullLength }) {

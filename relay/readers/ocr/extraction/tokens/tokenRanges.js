@@ -1,4 +1,4 @@
-import { BREAK, hasTag } from './token.js';
+import { BREAK, hasTag, includesTag } from './token.js';
 
 /** Bounds every search for a sentence's ends, so that text without punctuation still takes linear time. */
 const MAX_SENTENCE_TOKEN_COUNT = 60;
@@ -52,6 +52,14 @@ export function isSentenceStart(tokens, index) {
 
 export function splitSentences(tokens) {
   return splitBefore(tokens, (_, index) => isSentenceStart(tokens, index));
+}
+
+/** Returns the lines and columns outside tables that could be titles: they are not part of a wrapped paragraph. */
+export function listStandaloneLines(tokens) {
+  const lines = splitBefore(tokens, (token) => token.breakBefore !== BREAK.none);
+  const isRunOn = (index) => lines[index + 1]?.[0].breakBefore === BREAK.wrap;
+  const isEndOfProse = (line) => line[0].breakBefore === BREAK.wrap && includesTag(line, 'fullStop');
+  return lines.filter((line, index) => !line[0].tableRow && !isRunOn(index) && !isEndOfProse(line));
 }
 
 /** Returns at most maxCount tokens that precede tokens[index] in its sentence. */
