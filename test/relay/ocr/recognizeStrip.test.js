@@ -108,6 +108,12 @@ test('prefers a frequent word of deeds to a more confident non-word', async () =
   assert.equal(await recognizeText([createWordGlyph(0, 60)], { fast: ['ফর্দে@65'], best: ['ফদে@90'] }), 'ফর্দে');
 });
 
+test('doubts a number whose ink has a space in it', async () => {
+  const glyphs = [...createDigits(0, 2), ...createDigits(45, 2)];
+
+  assert.equal(await recognizeText(glyphs, { fast: ['২৮৩৫@96'], best: ['২৮ ৩৫@96'] }), '২৮৩৫?');
+});
+
 test('doubts a name whose chandrabindu every model lost', async () => {
   const glyphs = [createWordGlyph(0, 50), createGlyph(10, 4, { top: 10, height: 4 })];
 

@@ -49,6 +49,12 @@ test('keeps the words on both sides of a sharp shadow', async () => {
   assert.equal(findGlyphs(page).glyphs.filter((glyph) => glyph.headlineY !== null && getWidth(glyph) < 100).length, 60);
 });
 
+test('keeps the words outside a shaded box that holds most of the text', async () => {
+  const page = await rectifyPhoto(`<rect x="60" y="192" width="480" height="448" fill="#cfc9b8"/>${SIXTY_WORDS}`);
+
+  assert.equal(findGlyphs(page).glyphs.length, 60);
+});
+
 test('tells blue ink from black on yellowed paper', async () => {
   const page = await rectifyPhoto(SIXTY_WORDS + formatBoxesAsSvg(createWord(80, 700), '#239'));
 

@@ -9,6 +9,7 @@ const MAX_SMOOTH_CONTRAST = 0.06;
 const MIN_REGION_AREA_FRACTION = 0.01;
 const MIN_WORD_ASPECT_RATIO = 1.6;
 const MIN_WORD_DENSITY_RATIO = 0.05;
+const MIN_WORD_COUNT_RATIO = 0.05;
 const MIN_SHADOW_BRIGHTNESS_RATIO = 0.4;
 const MIN_SURROUNDING_SIZE_RATIO = 1.1;
 const MAX_HUE_DISTANCE = 0.08;
@@ -62,6 +63,11 @@ function isSamePaper(region, mainRegion) {
   );
 }
 
+/** Where most of the text is in a shaded box, the main region is that box and the sheet is brighter. */
+function isBrighterPaper(region, mainRegion) {
+  return region.brightness > mainRegion.brightness && region.wordCount >= MIN_WORD_COUNT_RATIO * mainRegion.wordCount;
+}
+
 /**
  * Returns the sheet's convex outline as [x, y] pixels, anticlockwise. Where the sheet cannot be told from its
  * surroundings the outline is the whole image, so that no text is cropped.
@@ -76,7 +82,7 @@ export function findPaperOutline(background, textComponents) {
     .map((region) => describeRegion(region, background, words));
   const mainRegion = greatest(regions, (region) => region.wordCount * region.brightness ** 3);
   const paperRuns = regions
-    .filter((region) => region === mainRegion || isSamePaper(region, mainRegion))
+    .filter((region) => region === mainRegion || isSamePaper(region, mainRegion) || isBrighterPaper(region, mainRegion))
     .flatMap((region) => region.runs);
 
   const listCorners = ({ left, top, right, bottom }) => [

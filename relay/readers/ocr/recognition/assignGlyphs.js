@@ -5,6 +5,8 @@ const CONJUNCT_TAIL = /\u09cd\p{L}/gu; // the ্ত of স্ত
 const NONSPACING_MARK = /\p{Mn}|\p{Cf}/gu; // ু
 const NARROW_CHARACTER = /[ািীেৈংঃ\p{P}|৷]/gu; // া or a comma
 
+const SPACE_WIDTH_IN_LETTERS = 0.5;
+
 /** The cost of a word whose width is far from what its text predicts, relative to the gain from a wide gap. */
 const WIDTH_MISMATCH_WEIGHT = 0.4;
 
@@ -34,8 +36,7 @@ export function assignGlyphs(words, { glyphs, letterHeight }) {
   }
 
   const lengths = words.map((word) => estimateWidthInLetters(word.text));
-  const spaceLength = 0.5;
-  const letterWidth = getWidth(uniteBoxes(columns)) / (sum(lengths) + spaceLength * words.length);
+  const letterWidth = getWidth(uniteBoxes(columns)) / (sum(lengths) + SPACE_WIDTH_IN_LETTERS * words.length);
 
   function calculateCost(length, startIndex, endIndex) {
     const { right } = columns[endIndex - 1];

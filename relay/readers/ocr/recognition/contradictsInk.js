@@ -1,15 +1,17 @@
-import { median } from 'd3-array';
-import { getCenterY, getHeight, getWidth } from '../imaging/box.js';
+import { median, pairs } from 'd3-array';
+import { getCenterY, getHeight, getHorizontalGap, getWidth } from '../imaging/box.js';
 import { groupIntoColumns } from './assignGlyphs.js';
 
 const MIN_DIGIT_HEIGHT_IN_LETTERS = 0.6;
 const MAX_POINT_SIZE_IN_LETTERS = 0.5;
 const MIN_SLASH_DEPTH_IN_LETTERS = 0.15;
 const MIN_SLASH_HEIGHT_IN_DIGITS = 1.3;
+const MIN_SPACE_WIDTH_IN_LETTERS = 0.55;
 const MIN_SIX_ASPECT_RATIO = 0.73;
 const MIN_MARK_AREA_IN_LETTERS = 0.02;
 
 const NUMBER = /^\P{L}*\p{Nd}\P{L}*$/u; // (১২.৫)
+const INTEGER = /^\p{Nd}+$/u; // ১২৮২৬২
 const RAISED_MARK = /ঁ|র্|['"“”A-Za-z]/; // the chandrabindu of চাঁন
 const POINT = /[.,](?=.*\p{Nd})/gu; // the point of ১২.৫
 const DESCENDING_CHARACTER = /[^\p{Nd}.-]/gu; // a slash, a bracket or a comma
@@ -40,6 +42,12 @@ function isNumberMissingInk(text, glyphs, letterHeight) {
   );
 }
 
+/** A model can run two neighbouring numbers together. */
+function hasLostSpace(text, glyphs, letterHeight) {
+  const gaps = pairs(groupIntoColumns(glyphs), getHorizontalGap);
+  return INTEGER.test(text) && gaps.some((gap) => gap >= MIN_SPACE_WIDTH_IN_LETTERS * letterHeight);
+}
+
 /** Some fonts draw ১ like a narrow ৬. */
 function hasNarrowSix(text, glyphs) {
   const columns = groupIntoColumns(glyphs);
@@ -56,10 +64,14 @@ function isMissingRaisedMark(text, glyphs, letterHeight) {
 }
 
 /**
- * Tells whether a word's ink rules out a text: it has a point, digit, slash or chandrabindu that the text lacks, or a
- * digit of the wrong width. The models tend to make the same such mistake, so a vote alone would confirm it.
+ * Tells whether a word's ink rules out a text: it has a point, digit, slash, space or chandrabindu that the text lacks,
+ * or a digit of the wrong width. The models tend to share such a mistake, so a vote alone would confirm it.
  */
 export function contradictsInk(text, glyphs, letterHeight) {
   if (!NUMBER.test(text)) return isMissingRaisedMark(text, glyphs, letterHeight);
-  return isNumberMissingInk(text, glyphs, letterHeight) || hasNarrowSix(text, glyphs);
+  return (
+    isNumberMissingInk(text, glyphs, letterHeight) ||
+    hasLostSpace(text, glyphs, letterHeight) ||
+    hasNarrowSix(text, glyphs)
+  );
 }

@@ -17,30 +17,23 @@ const MIN_LONG_STRIP_WIDTH_IN_LETTERS = 15;
 const ENGLISH_WORD = /[A-Za-z]{3}|^No\b/; // Being
 
 function calculateConfidence(words) {
-  return (
-    sum(words, (word) => word.confidence * word.text.length) /
-    Math.max(
-      1,
-      sum(words, (word) => word.text.length),
-    )
-  );
+  const characterCount = sum(words, (word) => word.text.length);
+  return characterCount === 0 ? 0 : sum(words, (word) => word.confidence * word.text.length) / characterCount;
 }
 
+/** Reads a strip as Bangla, and again as English where that goes badly and the strip has few headlines. */
 async function readStrip(strip, engines) {
-  const words = await engines.fastBangla.readWords(strip, strip.glyphs);
-  const confidence = calculateConfidence(words);
-  const headlineWidth = sum(
-    strip.glyphs.filter((glyph) => glyph.hasHeadline),
-    getWidth,
-  );
-  if (confidence < MIN_BANGLA_CONFIDENCE && headlineWidth <= MAX_ENGLISH_HEADLINE_FRACTION * strip.plane.width) {
-    const englishWords = await engines.english.readWords(strip, strip.glyphs);
-    const isEnglish =
-      englishWords.some((word) => ENGLISH_WORD.test(word.text)) &&
-      calculateConfidence(englishWords) >= Math.max(confidence, MIN_ENGLISH_CONFIDENCE);
-    if (isEnglish) return { words: englishWords, modelName: 'english' };
+  const banglaReading = { modelName: 'fastBangla', words: await engines.fastBangla.readWords(strip, strip.glyphs) };
+  const banglaConfidence = calculateConfidence(banglaReading.words);
+  const headlineFraction = sum(strip.glyphs, (glyph) => (glyph.hasHeadline ? getWidth(glyph) : 0)) / strip.plane.width;
+  if (banglaConfidence >= MIN_BANGLA_CONFIDENCE || headlineFraction > MAX_ENGLISH_HEADLINE_FRACTION) {
+    return banglaReading;
   }
-  return { words, modelName: 'fastBangla' };
+
+  const words = await engines.english.readWords(strip, strip.glyphs);
+  const isMoreConfident = calculateConfidence(words) >= Math.max(banglaConfidence, MIN_ENGLISH_CONFIDENCE);
+  const isEnglish = isMoreConfident && words.some((word) => ENGLISH_WORD.test(word.text));
+  return isEnglish ? { modelName: 'english', words } : banglaReading;
 }
 
 async function recognizeWord(firstReading, strip, engines) {
