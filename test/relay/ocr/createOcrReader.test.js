@@ -35,7 +35,8 @@ function renderHandwrittenPhoto() {
     return `<polyline points="${points.join(' ')}" fill="none" stroke="#222" stroke-width="2"/>`;
   }
   const words = range(470, 900, 55).flatMap((top) => range(320, 1150, 100).map((left) => formatWord(left, top)));
-  const svg = `<svg width="1500" height="2000"><path d="M228 390L1338 430L1262 1938L165 1870Z" fill="#e6e2cf"/>${words.join('')}</svg>`;
+  const blankBody = '<path d="M228 390L1338 430L1262 1938L165 1870Z" fill="#e6e2cf"/>';
+  const svg = `<svg width="1500" height="2000">${blankBody}${words.join('')}</svg>`;
   return sharp(samplePhotos[0])
     .composite([{ input: Buffer.from(svg) }])
     .toBuffer();

@@ -1,7 +1,8 @@
 import { max, min } from 'd3-array';
 
 /**
- * @typedef {{ left: number, top: number, right: number, bottom: number }} Box In pixels; right and bottom are exclusive.
+ * A box is in pixels, with right and bottom exclusive.
+ * @typedef {{ left: number, top: number, right: number, bottom: number }} Box
  */
 
 export const getWidth = (box) => box.right - box.left;

@@ -6,7 +6,7 @@ const MIN_COLORED_PRINT_CONFIDENCE = 90;
 const MAX_PRINTED_DIGIT_HEIGHT = 1.4 * LETTER_HEIGHT;
 const MAX_BASELINE_OFFSET_IN_LETTERS = 0.3;
 
-/** A model can read a handwritten digit wrongly and confidently, so a number's ink decides: its colour, size and baseline. */
+/** A model can misread a handwritten digit confidently, so a number's colour, size and baseline decide. */
 export function isHandwritten({ text, confidence, glyphs }, letterHeight) {
   const letters = glyphs.filter((glyph) => getHeight(glyph) >= letterHeight / 2);
   const isColored = letters.some((glyph) => glyph.isColored);
