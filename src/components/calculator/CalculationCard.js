@@ -13,6 +13,9 @@ export const MIN_SUMMARY_WIDTH = 116;
 const MIN_SUMMARY_HEIGHT = 100;
 const MIN_WINDOW_WIDTH_PER_DETAIL = 85;
 
+// A longer number would wrap between its digits on a small phone.
+const MAX_NUMBER_LENGTH_BESIDE_PICTURE = 13;
+
 function MainResult({ report, prompt }) {
   if (!report?.mainArea) {
     return (
@@ -39,7 +42,11 @@ export function CalculationCard({ report, placeholder, picture }) {
 
   const detailRows = report?.detailRows ?? placeholder.detailLabels.map((label) => ({ label, value: EMPTY_VALUE }));
   const hasTwoColumns = width < detailRows.length * MIN_WINDOW_WIDTH_PER_DETAIL * fontScale;
-  const summarySize = { flexBasis: MIN_SUMMARY_WIDTH * fontScale, minHeight: MIN_SUMMARY_HEIGHT * fontScale };
+  const isLongNumber = report?.mainArea?.value.length > MAX_NUMBER_LENGTH_BESIDE_PICTURE;
+  const summarySize = {
+    flexBasis: isLongNumber ? '100%' : MIN_SUMMARY_WIDTH * fontScale,
+    minHeight: MIN_SUMMARY_HEIGHT * fontScale,
+  };
 
   return (
     <ResultCard>

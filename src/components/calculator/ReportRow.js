@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { bindNumbersToUnits } from '../../i18n/noBreakSpaces.js';
 import { SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
 
@@ -9,7 +10,7 @@ export function ReportRow({ label, value, description, style, ...viewProps }) {
       <View style={styles.line}>
         <AppText style={styles.label}>{label}</AppText>
         <AppText variant="section" style={styles.value}>
-          {value}
+          {bindNumbersToUnits(value)}
         </AppText>
       </View>
       {description && (

@@ -11,6 +11,7 @@ import { ButtonRow } from '../ButtonRow.js';
 import { ErrorText } from '../ErrorText.js';
 import { Notice } from '../Notice.js';
 import { useSnackbar } from '../SnackbarProvider.js';
+import { DoubtNotice } from './DoubtNotice.js';
 import { FieldInput } from './FieldInput.js';
 import { FieldSource } from './FieldSource.js';
 import { FieldStatusBadge } from './FieldStatusBadge.js';
@@ -65,6 +66,7 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
 
   return (
     <BottomSheet title={title} badge={<FieldStatusBadge field={field} />} footer={footer} onClose={requestClose}>
+      {field.doubtCode && <DoubtNotice doubtCode={field.doubtCode} />}
       <FieldSource field={field} onLeave={() => onSuspend(draft)} />
       <FieldInput
         label={hasText(field) ? t('fieldSheet.correctLabel') : t('fieldSheet.fillLabel')}
@@ -74,7 +76,6 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
         errorMessage={errorCode && t(`fieldSheet.errors.${errorCode}`)}
         onChange={changeDraft}
       />
-      {!isChanged && field.doubtCode && <Notice message={t(`fieldSheet.doubts.${field.doubtCode}`)} />}
       {!isChanged && children}
     </BottomSheet>
   );

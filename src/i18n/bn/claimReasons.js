@@ -4,9 +4,9 @@ const ASK_FOR_TITLE = 'বিক্রেতা কীভাবে মালি�
 
 /** A key is a reason code. A suffix such as _sellerName is an i18next context: the wording for that item. */
 export const claimReasons = {
-  seller_is_recipient: { explanation: 'এই দলিলে তিনিই জমি পেয়েছেন।' },
+  seller_is_recipient: { explanation: 'এই দলিলে বিক্রেতা জমি পেয়েছেন।' },
   seller_is_allottee: { explanation: 'এই দলিলে জমিটি তাঁর ভাগে পড়েছে।' },
-  area_equal: { explanation: 'দলিলের পুরো জমির কথাই বলছেন।' },
+  area_equal: { explanation: 'দলিলে যতটুকু লেখা, ঠিক ততটুকু জমির কথাই বলছেন।' },
   area_part: { explanation: 'দলিলের জমির একটি অংশের কথা বলছেন।' },
   area_within_share: { explanation: 'জমিটুকু বিক্রেতার অংশের মধ্যেই আছে।' },
 
@@ -22,7 +22,8 @@ export const claimReasons = {
     explanation: 'মৌজার নাম কাছাকাছি, কিন্তু হুবহু এক নয়।',
     explanation_sellerName: 'বিক্রেতার নাম কাছাকাছি, কিন্তু হুবহু এক নয়। ইনি অন্য মানুষও হতে পারেন।',
     action: 'খতিয়ানে মৌজার নাম ও জে.এল. নম্বর মিলিয়ে নিন।',
-    action_sellerName: 'জাতীয় পরিচয়পত্র দেখে তাঁর নাম এবং পিতা বা স্বামীর নাম মিলিয়ে নিন।',
+    action_sellerName:
+      'জাতীয় পরিচয়পত্র দেখে তাঁর নাম এবং পিতা বা স্বামীর নাম মিলিয়ে নিন। একই মানুষ হলে দলিলের বানানে পুরো নাম লিখে আবার দেখুন।',
   },
   similar_number: {
     explanation: '{{label}} নম্বর কাছাকাছি, কিন্তু হুবহু এক নয়। এটি আলাদা জমিও হতে পারে।',

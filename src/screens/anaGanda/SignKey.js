@@ -1,12 +1,19 @@
+import { useWindowDimensions } from 'react-native';
 import { Touchable } from '../../components/Touchable.js';
 import { createStylesHook, useColors } from '../../theme/themeHooks.js';
 import { BORDER_WIDTH, RADIUS } from '../../theme/tokens.js';
+
+// The width of the widest sign, ৷৷৶, which would read as another value if it wrapped.
+const MIN_KEY_WIDTH = 40;
 
 /** One key of a SignKeyGrid. background is the name of a colour token. */
 export function SignKey({ background = 'surface', ...touchableProps }) {
   const styles = useStyles();
   const colors = useColors();
-  return <Touchable style={[styles.key, { backgroundColor: colors[background] }]} {...touchableProps} />;
+  const { fontScale } = useWindowDimensions();
+
+  const keyStyle = { minWidth: MIN_KEY_WIDTH * fontScale, backgroundColor: colors[background] };
+  return <Touchable style={[styles.key, keyStyle]} {...touchableProps} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

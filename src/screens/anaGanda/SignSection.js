@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
+import { StableHeightView } from '../../components/calculator/StableHeightView.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { ErrorText } from '../../components/ErrorText.js';
 import { Footnote } from '../../components/Footnote.js';
@@ -14,6 +15,8 @@ import { SignEntry } from './SignEntry.js';
 import { SignTiles } from './SignTiles.js';
 
 const KEYPAD_TAB = 'keypad';
+// These keep the height of the tab before them, so that the screen does not scroll when one is chosen.
+const ONE_ROW_TABS = ['kada', 'kranti'];
 
 const SignTabs = memo(function SignTabs({ tab, onChange }) {
   const { t } = useTranslation();
@@ -35,25 +38,27 @@ export function SignSection({ shareTexts, error, tab, onChangeTab, onChangeUnit,
   const hint = isKeypad ? t('shares.signsHint') : t(`shares.unitHints.${tab}`);
 
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('shares.signSection')}>
-        {!isKeypad && (
-          <AppText variant="bodyStrong" color={error ? 'error' : 'primary'}>
-            {shareTexts.signs}
-          </AppText>
+    <StableHeightView shouldKeepHeight={ONE_ROW_TABS.includes(tab)}>
+      <View style={styles.section}>
+        <SectionHeader title={t('shares.signSection')}>
+          {!isKeypad && (
+            <AppText variant="bodyStrong" color={error ? 'error' : 'primary'}>
+              {shareTexts.signs}
+            </AppText>
+          )}
+        </SectionHeader>
+        <SignTabs tab={tab} onChange={onChangeTab} />
+        {isKeypad ? (
+          <SignEntry signs={shareTexts.signs} hasError={Boolean(error)} onUpdate={onUpdate} />
+        ) : (
+          <SignTiles unit={tab} selectedValue={parseNumberInput(shareTexts[tab]).value} onChange={onChangeUnit} />
         )}
-      </SectionHeader>
-      <SignTabs tab={tab} onChange={onChangeTab} />
-      {isKeypad ? (
-        <SignEntry signs={shareTexts.signs} hasError={Boolean(error)} onUpdate={onUpdate} />
-      ) : (
-        <SignTiles unit={tab} selectedValue={parseNumberInput(shareTexts[tab]).value} onChange={onChangeUnit} />
-      )}
-      {error ? <ErrorText message={formatInputError(error)} /> : <Footnote text={hint} />}
-    </View>
+        {error ? <ErrorText message={formatInputError(error)} /> : <Footnote text={hint} />}
+      </View>
+    </StableHeightView>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, marginTop: -SPACING.sm },
+  section: { gap: SPACING.sm, marginTop: -SPACING.xs },
 });

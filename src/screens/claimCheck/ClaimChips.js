@@ -12,7 +12,6 @@ export const SurveyChips = memo(function SurveyChips({ survey, onChangeClaim }) 
   const { t } = useTranslation();
   return (
     <LabeledChips
-      isScrollable
       label={t('claim.survey')}
       options={[UNKNOWN_SURVEY, ...CLAIM_SURVEYS].map((value) => ({ value, label: t(`claim.surveys.${value}`) }))}
       value={survey ?? UNKNOWN_SURVEY}

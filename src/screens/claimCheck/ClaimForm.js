@@ -33,6 +33,7 @@ export function ClaimForm({ onSubmit }) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const errorCodes = hasSubmitted ? validateClaim(claim) : {};
+  const [invalidFieldName] = Object.keys(errorCodes);
 
   const changeClaim = useCallback((changes) => setClaim((currentClaim) => ({ ...currentClaim, ...changes })), []);
   const saveClaim = () => attemptWrite(() => historyRepository.updateAnalysis(analysis.id, { claim }));
@@ -58,8 +59,9 @@ export function ClaimForm({ onSubmit }) {
 
   const footer = (
     <>
-      {hasSubmitted && !isClaimCheckable(claim) && (
-        <ErrorText message={isClaimEmpty(claim) ? t('claim.errors.empty') : t('claim.errors.invalid')} />
+      {hasSubmitted && isClaimEmpty(claim) && <ErrorText message={t('claim.errors.empty')} />}
+      {invalidFieldName && (
+        <ErrorText message={t('claim.errors.invalid', { label: t(`claim.fields.${invalidFieldName}`) })} />
       )}
       {writeErrorMessage && <ErrorText message={writeErrorMessage} />}
       <Button label={t('claim.compare')} onPress={submitClaim} />

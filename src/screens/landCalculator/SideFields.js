@@ -7,6 +7,8 @@ const SIDE_ROWS_BY_SHAPE = {
   quadrilateral: [['north', 'south'], ['east', 'west'], ['diagonal']],
   triangle: [['firstSide', 'secondSide'], ['thirdSide']],
 };
+// Keeps a side's feet and inches in one row at 200% font scale.
+const MIN_FOOT_INCH_FIELD_WIDTH = 80;
 
 /** The sides of the chosen shape: two to a row, or in feet and inches one to a row. */
 export function SideFields({ form, errors, onChange }) {
@@ -34,10 +36,10 @@ export function SideFields({ form, errors, onChange }) {
     ];
   }
 
-  const fieldRows =
-    form.lengthUnit === 'footInch'
-      ? sideNames.map(createFeetAndInchesFields)
-      : SIDE_ROWS_BY_SHAPE[form.shape].map((rowSideNames) => rowSideNames.map(createLengthField));
+  const hasInches = form.lengthUnit === 'footInch';
+  const fieldRows = hasInches
+    ? sideNames.map(createFeetAndInchesFields)
+    : SIDE_ROWS_BY_SHAPE[form.shape].map((rowSideNames) => rowSideNames.map(createLengthField));
 
   return fieldRows.map((fields) => (
     <NumberFieldRow
@@ -45,6 +47,7 @@ export function SideFields({ form, errors, onChange }) {
       fields={fields}
       texts={form}
       errors={errors}
+      minFieldWidth={hasInches ? MIN_FOOT_INCH_FIELD_WIDTH : undefined}
       onChange={onChange}
     />
   ));

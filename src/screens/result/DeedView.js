@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { ButtonRow } from '../../components/ButtonRow.js';
 import { Footnote } from '../../components/Footnote.js';
@@ -17,8 +18,14 @@ import { MenuSheet } from './sheets/MenuSheet.js';
 
 // The scroll offset at which the title in the green card has left the screen.
 const TITLE_SCROLL_OFFSET = 96;
-// The header would cut a longer title short, perhaps before the mark of an uncertain value.
-const MAX_HEADER_TITLE_LENGTH = 22;
+const HEADER_BUTTONS_WIDTH = 160;
+const TITLE_CHARACTER_WIDTH = 10;
+
+/** A longer title would wrap and move the content, or be cut off before the mark of an uncertain value. */
+function useMaxHeaderTitleLength() {
+  const { width, fontScale } = useWindowDimensions();
+  return (width - HEADER_BUTTONS_WIDTH) / (TITLE_CHARACTER_WIDTH * fontScale);
+}
 
 function ReadingFooter({ analysisId }) {
   const { t } = useTranslation();
@@ -49,6 +56,7 @@ export function DeedView() {
   const deedContext = useDeed();
   const { openSheet } = useSheetStack();
   const { copyText } = useTextExport();
+  const maxHeaderTitleLength = useMaxHeaderTitleLength();
   const [isEditing, setIsEditing] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
   // A sheet or the footer answers the tap, and the long list of sections follows in an interruptible render.
@@ -56,7 +64,7 @@ export function DeedView() {
   const shouldShowEditControls = useDeferredValue(isEditing);
 
   const { analysis, title } = deedContext;
-  const isTitleInHeader = isScrolled && title.length <= MAX_HEADER_TITLE_LENGTH;
+  const isTitleInHeader = isScrolled && title.length <= maxHeaderTitleLength;
 
   const copySummary = () => copyText(formatSummaryText(deedContext));
   const openMenu = () => openSheet(MenuSheet, { onStartEditing: () => setIsEditing(true) });

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_SIDE_BY_SIDE_WIDTH = 340;
 
 /** False on a narrow screen or with large text, where two texts do not fit in one row of a card. */
-export function useIsSideBySide(minWindowWidth = MIN_SIDE_BY_SIDE_WIDTH) {
+export function useIsSideBySide() {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= minWindowWidth;
+  return width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
 }

@@ -12,21 +12,26 @@ import { createStylesHook } from '../../../theme/themeHooks.js';
 import { BORDER_WIDTH, SPACING } from '../../../theme/tokens.js';
 import { FieldButton } from '../fields/FieldButton.js';
 import { PageNumber } from '../fields/PageNumber.js';
+import { useIsSideBySide } from '../fields/useIsSideBySide.js';
 
+/** One of three columns, or a full row with its page at the end where the columns do not fit. */
 function HeaderFact({ label, value, pageNumber, isUncertain }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSideBySide = useIsSideBySide();
 
   return (
-    <View style={styles.fact}>
-      <AppText variant="caption" color="onResultCardSecondary">
-        {label}
-      </AppText>
-      <AppText variant="bodyStrong" color="onResultCard">
-        {value}
-      </AppText>
+    <View style={isSideBySide ? styles.fact : styles.factRow}>
+      <View style={styles.factTexts}>
+        <AppText variant="caption" color="onResultCardSecondary">
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong" color={isUncertain ? 'accent' : 'onResultCard'}>
+          {value}
+        </AppText>
+        {isUncertain && <Badge tone="accent" label={t('deedValues.uncertain')} style={styles.factBadge} />}
+      </View>
       <PageNumber pageNumber={pageNumber} color="onResultCardSecondary" />
-      {isUncertain && <Badge tone="accent" label={t('deedValues.uncertain')} style={styles.factBadge} />}
     </View>
   );
 }
@@ -67,6 +72,7 @@ export function DeedHeaderCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { deed, title } = useDeed();
+  const isSideBySide = useIsSideBySide();
 
   return (
     <ResultCard>
@@ -77,7 +83,7 @@ export function DeedHeaderCard() {
       <AppText variant="headline" role="heading" color="onResultCard">
         {title}
       </AppText>
-      <View style={styles.facts}>
+      <View style={[styles.facts, isSideBySide && styles.factColumns]}>
         <FieldFact label={t('fieldLabels.deedNumber')} field={deed.deedNumber} />
         <FieldFact label={t('fieldLabels.deedDate')} field={deed.deedDate} />
         <AreaFact />
@@ -98,14 +104,14 @@ const useStyles = createStylesHook((colors) => ({
     marginVertical: -SPACING.sm,
   },
   facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
+    gap: SPACING.xs,
     paddingTop: SPACING.sm,
     borderTopWidth: BORDER_WIDTH.thin,
     borderTopColor: colors.resultCardOutline,
   },
-  fact: { maxWidth: '100%', alignItems: 'flex-start' },
-  factBadge: { marginTop: SPACING.xs },
+  factColumns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.md },
+  fact: { maxWidth: '100%' },
+  factRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  factTexts: { flexShrink: 1, alignItems: 'flex-start' },
+  factBadge: { marginBottom: SPACING.xs },
 }));

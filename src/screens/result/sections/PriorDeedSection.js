@@ -4,36 +4,23 @@ import { AppText } from '../../../components/AppText.js';
 import { hasStatusBadge } from '../../../components/deed/FieldStatusBadge.js';
 import { SectionHeader } from '../../../components/SectionHeader.js';
 import { useDeed } from '../../../hooks/useDeed.js';
+import { formatFieldValue } from '../../../i18n/formatDeedValue.js';
+import { hasText } from '../../../models/deed/describeField.js';
 import { SPACING } from '../../../theme/tokens.js';
 import { ExpandableCard } from '../fields/ExpandableCard.js';
 import { FieldButton } from '../fields/FieldButton.js';
 import { FieldRow } from '../fields/FieldRow.js';
-import { FieldValue } from '../fields/FieldValue.js';
-import { useIsSideBySide } from '../fields/useIsSideBySide.js';
+import { PageNumber } from '../fields/PageNumber.js';
 
 const INITIAL_DEED_COUNT = 3;
-const MIN_ONE_LINE_WIDTH = 380;
 
-function InlineValue({ label, field, shouldShowPage, style }) {
-  return (
-    <FieldButton field={field} style={[styles.button, style]}>
-      <AppText variant="caption" color="secondaryText">
-        {label}
-      </AppText>
-      <View style={styles.value}>
-        <FieldValue field={field} shouldShowPage={shouldShowPage} />
-      </View>
-    </FieldButton>
-  );
-}
+const isUnmarkedText = (field) => hasText(field) && !hasStatusBadge(field);
 
-/** One line, unless the screen is narrow or a value needs the width for a badge or for its own page. */
+/** One line, unless a value needs its own row for its status or its page. */
 function PriorDeedRow({ priorDeed: { deedNumber, deedDate } }) {
   const { t } = useTranslation();
-  const isSideBySide = useIsSideBySide(MIN_ONE_LINE_WIDTH);
 
-  const isOnOnePage = deedNumber.pageNumber === deedDate.pageNumber;
-  const isOneLine = isSideBySide && isOnOnePage && ![deedNumber, deedDate].some(hasStatusBadge);
+  const isOneLine = deedNumber.pageNumber === deedDate.pageNumber && [deedNumber, deedDate].every(isUnmarkedText);
 
   if (!isOneLine) {
     return (
@@ -45,13 +32,18 @@ function PriorDeedRow({ priorDeed: { deedNumber, deedDate } }) {
   }
   return (
     <View style={styles.row}>
-      <InlineValue
-        label={t('fieldLabels.deedNumber')}
-        field={deedNumber}
-        shouldShowPage={false}
-        style={styles.number}
-      />
-      <InlineValue label={t('fieldLabels.deedDate')} field={deedDate} style={styles.date} />
+      <View style={styles.values}>
+        <FieldButton field={deedNumber} style={styles.button}>
+          <AppText variant="bodyStrong">
+            <AppText color="secondaryText">{`${t('fieldLabels.deedNumber')} `}</AppText>
+            {formatFieldValue(deedNumber)}
+          </AppText>
+        </FieldButton>
+        <FieldButton field={deedDate} style={styles.button}>
+          <AppText>{formatFieldValue(deedDate)}</AppText>
+        </FieldButton>
+      </View>
+      <PageNumber pageNumber={deedDate.pageNumber} />
     </View>
   );
 }
@@ -74,9 +66,7 @@ export function PriorDeedSection() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
-  value: { flex: 1 },
-  number: { flex: 2 },
-  date: { flex: 3 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  values: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  button: { maxWidth: '100%', justifyContent: 'center' },
 });
