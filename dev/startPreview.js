@@ -19,7 +19,7 @@ export async function startPreview({ port, relayUrl, isProduction = false, stdou
   const modeFlags = isProduction ? ['--no-dev', '--minify'] : [];
   const expoProcess = spawn(
     process.execPath,
-    [EXPO_CLI_PATH, 'start', '--web', '--localhost', '--port', String(port), ...modeFlags],
+    [EXPO_CLI_PATH, 'start', '--localhost', '--port', String(port), ...modeFlags],
     {
       cwd: import.meta.dirname,
       env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_RELAY_URL: relayUrl },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,8 @@ export function Screen({ header, footer, isScrollable = true, onScroll, children
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // The header and footer answer the tap that opens the screen, and the content follows in an interruptible render.
+  const isContentReady = useDeferredValue(true, false);
 
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -35,10 +37,10 @@ export function Screen({ header, footer, isScrollable = true, onScroll, children
           style={styles.body}
           contentContainerStyle={styles.scrollContent}
         >
-          {children}
+          {isContentReady && children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.body}>{children}</View>
+        <View style={styles.body}>{isContentReady && children}</View>
       )}
       {footer && (
         <KeyboardStickyView
