@@ -4,7 +4,7 @@ import { createStylesHook, useColors } from '../../theme/themeHooks.js';
 import { BORDER_WIDTH, RADIUS } from '../../theme/tokens.js';
 
 // The width of the widest sign, ৷৷৶, which would read as another value if it wrapped.
-const MIN_KEY_WIDTH = 40;
+const MIN_KEY_WIDTH = 48;
 
 /** One key of a SignKeyGrid. background is the name of a colour token. */
 export function SignKey({ background = 'surface', ...touchableProps }) {

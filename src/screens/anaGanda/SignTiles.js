@@ -17,7 +17,7 @@ const SignTile = memo(function SignTile({ unit, value, sign, isSelected, onChang
       background={isSelected ? 'primary' : 'surface'}
       onPress={() => onChange(unit, isSelected ? '' : formatNumberInput(value))}
     >
-      <AppText variant="title" color={isSelected ? 'onPrimary' : 'text'}>
+      <AppText variant="headline" color={isSelected ? 'onPrimary' : 'text'}>
         {sign}
       </AppText>
       <AppText variant="small" color={isSelected ? 'onPrimary' : 'secondaryText'}>
