@@ -51,14 +51,16 @@ function parsePersonName(name) {
   return { words, isFemale, isMale: !isFemale && honorifics.some((word) => malePrefixes.has(word)) };
 }
 
+function isSimilarSpelling(left, right) {
+  const maxDistance = Math.max(1, Math.max(left.length, right.length) * MAX_SIMILAR_DISTANCE_RATIO);
+  return distance(left, right) <= maxDistance;
+}
+
 function isSimilar(leftWords, rightWords) {
   if (leftWords.length === 0 || rightWords.length === 0) return false;
   const [shorterWords, longerWords] = [leftWords, rightWords].sort((left, right) => left.length - right.length);
-  if (shorterWords.every((word) => longerWords.includes(word))) return true;
-
-  const [leftKey, rightKey] = [leftWords.join(''), rightWords.join('')];
-  const maxDistance = Math.max(1, Math.max(leftKey.length, rightKey.length) * MAX_SIMILAR_DISTANCE_RATIO);
-  return distance(leftKey, rightKey) <= maxDistance;
+  const isPartOfLonger = shorterWords.every((word) => longerWords.some((other) => isSimilarSpelling(word, other)));
+  return isPartOfLonger || isSimilarSpelling(leftWords.join(''), rightWords.join(''));
 }
 
 function removeVariableParts(words) {

@@ -20,6 +20,7 @@ describe("the seller's name against the recipient's", () => {
     ['রোকেয়া', 'রোকেয়া বেগম', 'cannot_tell', 'similar_name'],
     ['রোকেয়া খাতুন', 'রোকেয়া বেগম', 'cannot_tell', 'similar_name'],
     ['রফিকুল ইসলাম', 'শফিকুল ইসলাম', 'cannot_tell', 'similar_name'],
+    ['মোকসেদ আলী', 'শেখ মোকছেদ আলী', 'cannot_tell', 'similar_name'],
     ['আব্দুস সাত্তার', 'আঃ ছাত্তার', 'cannot_tell', 'similar_name'],
     ['মোঃ শাহীন আক্তার', 'মোছাঃ শাহীন আক্তার', 'cannot_tell', 'similar_name'],
     ['মিসেস আনোয়ার হোসেন', 'মোঃ আনোয়ার হোসেন', 'cannot_tell', 'similar_name'],
