@@ -43,7 +43,6 @@ export function CustomStandardSheet({ standardName, initialValue, note, onSave, 
       <Footnote text={note} />
       {notations.length > 1 && (
         <ChipGroup
-          isScrollable
           label={t('settings.notation')}
           options={notations.map((name) => ({ value: name, label: t(`settings.notations.${name}`) }))}
           value={notation}

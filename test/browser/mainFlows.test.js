@@ -14,6 +14,8 @@ import {
 import { dragRowLeft, fillField, pressButton, pressButtons, waitForText } from '../../scripts/preview/pageActions.js';
 import { startPreviewStack } from '../../scripts/preview/startPreviewStack.js';
 
+// An analysis is slow while the other test suites share the processor.
+const STEP_TIMEOUT_MS = 90_000;
 const SEARCH_LABEL = 'নাম, দাগ বা খতিয়ান খুঁজুন';
 
 describe('the app in Chromium', () => {
@@ -23,6 +25,7 @@ describe('the app in Chromium', () => {
 
   async function openApp(query) {
     ({ page, consoleErrors } = await stack.openApp({ query }));
+    page.setDefaultTimeout(STEP_TIMEOUT_MS);
   }
 
   /** Fails unless each text becomes visible. */
