@@ -4,7 +4,7 @@ import { listTitles } from './header/extractDeedType.js';
 import { findNameMention } from './names/findNameMention.js';
 import { parseDeed } from './parseDeed.js';
 import { findPartyGroups } from './parties/findPartyGroups.js';
-import { BREAK, hasTag, includesTag } from './tokens/token.js';
+import { hasTag, includesTag } from './tokens/token.js';
 
 const MIN_DEED_SECTION_COUNT = 3;
 const DEED_SECTION_KINDS = [

@@ -1,6 +1,6 @@
 import { getDeedCategory } from '../../../../../src/models/deed/parsing/deedCategories.js';
 import { createField, isReadClearly } from '../createField.js';
-import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord, joinText } from '../tokens/token.js';
+import { hasTag, includesTag, isContinuation, isUnknownWord, joinText } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listStandaloneLines, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS, ROLE_TAGS, VALUE_TAGS } from '../vocabulary/tagGroups.js';
 

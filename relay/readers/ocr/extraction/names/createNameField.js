@@ -1,7 +1,8 @@
 import { createField, isReadClearly } from '../createField.js';
-import { BREAK, hasTag } from '../tokens/token.js';
+import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, findRunStart } from '../tokens/tokenRanges.js';
 import { LABEL_SPELLINGS } from '../vocabulary/labelSpellings.js';
+import { RELATION_TAGS } from '../vocabulary/tagGroups.js';
 import { isCommonNameWord, isNameWordClear } from './isNameWordClear.js';
 
 /** Unknown words before মোঃ or শ্রী may be a greeting or a job title. */
@@ -25,6 +26,15 @@ function isCutOff(name, deedTokens) {
   return isFragment(deedTokens[beforeIndex], name[0]) || isFragment(deedTokens[afterIndex], deedTokens[afterIndex]);
 }
 
+/** True when the next line begins with words and a comma, which may be the wrapped end of the name. */
+function isWrapped(name, deedTokens) {
+  const endIndex = deedTokens.indexOf(name.at(-1)) + 1;
+  const wordsEnd = findRunEnd(deedTokens, endIndex, isUnknownWord);
+  return (
+    wordsEnd > endIndex && hasTag(deedTokens[wordsEnd], 'comma') && !hasTag(deedTokens[wordsEnd + 1], ...RELATION_TAGS)
+  );
+}
+
 /** The party of "জামে মসজিদের পক্ষে" is জামে মসজিদ. */
 function removeCaseEnding(token) {
   const { text, caseEnding } = token;
@@ -34,10 +44,7 @@ function removeCaseEnding(token) {
 /** Returns the Field for the name of a person or place, after its label if one is given. */
 export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
-  return createField(
-    [...label, ...name.map(removeCaseEnding)],
-    words.every((word) => isNameWordClear(word, deed.tokens)) &&
-      !hasUnknownPrefix(words) &&
-      !isCutOff(name, deed.tokens),
-  );
+  const hasClearEnds = !hasUnknownPrefix(words) && !isCutOff(name, deed.tokens) && !isWrapped(name, deed.tokens);
+  const hasClearWords = words.every((word) => isNameWordClear(word, deed.tokens));
+  return createField([...label, ...name.map(removeCaseEnding)], hasClearEnds && hasClearWords);
 }
