@@ -100,6 +100,7 @@ const CASES_BY_FIELD_NAME = {
   advancePayment: [['is the sum paid as বায়না', AGREEMENT, '২,০০,০০০/- টাকা']],
   statedSheetCount: [
     ['precedes ফর্দ', { closing: 'সনদ নং ১১৭। অত্র দলিল ৩ (তিন) ফর্দে লিখিত।' }, '৩ (তিন) ফর্দে'],
+    ['is not the writer’s licence number', { closing: 'সনদ নং ৩১ ফর্দ সংখ্যা ২।' }, '২'],
     ['may follow its label', { closing: 'মোট ফর্দ সংখ্যা: ৫' }, '৫'],
     ['is not a page of the office’s volume', { closing: '১৪ বালামের ২৩ হইতে ২৫ পৃষ্ঠায় নকল হইল।' }, null],
   ],

@@ -15,11 +15,12 @@ const CONTEXT_TOKEN_COUNT = 8;
 const MAX_COUNT_TOKEN_COUNT = 5;
 const MAX_SHEET_COUNT = 99;
 
-/** ৩ (তিন) ফর্দে লিখিত */
+/** ৩ (তিন) ফর্দে লিখিত, but not the writer's licence in "সনদ নং ৩১ ফর্দ সংখ্যা ২". */
 function readCountBefore(tokens, sheetIndex) {
   const isInCount = (token, index) =>
     hasTag(token, ...COUNT_TAGS) && isContinuation(tokens[index + 1]) && !hasTag(tokens[index + 1], 'number');
-  return tokens.slice(findRunStart(tokens, sheetIndex, isInCount), sheetIndex + 1);
+  const startIndex = findRunStart(tokens, sheetIndex, isInCount);
+  return hasTag(tokens[startIndex - 1], 'numberSign') ? [] : tokens.slice(startIndex, sheetIndex + 1);
 }
 
 /** মোট ফর্দ সংখ্যা: ৫ */

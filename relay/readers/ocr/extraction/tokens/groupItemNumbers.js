@@ -2,7 +2,16 @@ import { BREAK, hasTag, isLineStart, mergeTokens, replaceGroups } from './token.
 import { findRunStart } from './tokenRanges.js';
 
 const ITEM_KEY = /^(?:[0-3]?\d|[কখগঘঙচছজঝঞ]|[ivx]{1,4})$/; // 07 or খ
-const NUMBER_LABEL_TAGS = ['numberSign', 'dag', 'khatian', 'jlNo', 'survey', 'relativeSurvey', 'otherNumbered'];
+const NUMBER_LABEL_TAGS = [
+  'numberSign',
+  'count',
+  'dag',
+  'khatian',
+  'jlNo',
+  'survey',
+  'relativeSurvey',
+  'otherNumbered',
+];
 
 /** In "খতিয়ান নং ১।" the number is a value that ends a sentence. */
 function isLabelledValue(tokens, index) {

@@ -16,6 +16,11 @@ function isMisreadSide({ key, words }) {
   );
 }
 
+/** OCR drops the dots of "...... ১ম", so the line before পক্ষ can look like the end of a paragraph. */
+function isInSamePhrase(token) {
+  return isContinuation(token) || token.key === SIDE_KEY;
+}
+
 /** Returns the longest entry that starts at startIndex. One sign may stand between its words: সি.এস, সার-সংক্ষেপ. */
 function findPhrase(tokens, startIndex) {
   let phrase = null;
@@ -29,7 +34,7 @@ function findPhrase(tokens, startIndex) {
     if (match && match.stem.length > key.length) phrase = { ...match, endIndex: index + 1 };
     key += tokens[index].key;
     index += hasTag(tokens[index + 1], 'dot', 'comma', 'colon', 'slash') ? 2 : 1;
-  } while (isVocabularyPrefix(key) && hasTag(tokens[index], 'word') && isContinuation(tokens[index]));
+  } while (isVocabularyPrefix(key) && hasTag(tokens[index], 'word') && isInSamePhrase(tokens[index]));
   return phrase;
 }
 

@@ -3,6 +3,7 @@ import { createWordKey, findExactMatch, isNameKey } from '../vocabulary/matchVoc
 import { JOINED_WORD_ENDINGS } from '../vocabulary/wordSpellings.js';
 import { BREAK } from './token.js';
 
+const SURVEY_INITIALS = ['এ', 'এস'];
 const SIGNS_BY_TAG = {
   colon: [':', 'ঃ', '-', '–', '—', '='],
   comma: [',', ';'],
@@ -21,12 +22,12 @@ const LEXEME = new RegExp(`(${NUMBER.source})|(${LETTERS.source})|(${MONEY_SIGN.
 const MIXED_SCRIPTS = /[০-৯][0-9a-z]|[0-9a-z][০-৯]/i; // 8১৯
 const WORD_BEFORE_DANDA = /([\p{L}\p{M}]+)[।৷|!]/u; // ঠিকান।
 const LOCATED_PLACE = /^(.{4,})(স্থিত)$/; // বকুলতলাস্থিত
-const JOINED_WORD = new RegExp(`^(.{2,}?)((?:${JOINED_WORD_ENDINGS.join('|')}).*)$`); // দাগ and নং in দাগনং
+const JOINED_WORD = new RegExp(`^(.+?)((?:${JOINED_WORD_ENDINGS.join('|')}).*)$`); // দাগ and নং in দাগনং
 
 function splitJoinedWord(text) {
   if (LOCATED_PLACE.test(text) && !findExactMatch(createWordKey(text))) return LOCATED_PLACE.exec(text).slice(1);
   const parts = JOINED_WORD.exec(text)?.slice(1);
-  const isKnown = (part) => findExactMatch(createWordKey(part)) !== null;
+  const isKnown = (part) => SURVEY_INITIALS.includes(part) || findExactMatch(createWordKey(part)) !== null;
   return parts?.every(isKnown) && !isKnown(text) ? parts : [text];
 }
 
