@@ -45,6 +45,6 @@ function removeCaseEnding(token) {
 export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
   const hasClearEnds = !hasUnknownPrefix(words) && !isCutOff(name, deed.tokens) && !isWrapped(name, deed.tokens);
-  const hasClearWords = words.every((word) => isNameWordClear(word, deed.tokens));
+  const hasClearWords = words.every((word) => isNameWordClear(word, deed.countByWord));
   return createField([...label, ...name.map(removeCaseEnding)], hasClearEnds && hasClearWords);
 }

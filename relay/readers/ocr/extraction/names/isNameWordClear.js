@@ -47,7 +47,7 @@ export function isCommonNameWord(token) {
  * OCR does not produce a common name by accident, unless another resembles it. A rare word is in doubt when it
  * resembles a common name, or when the deed has a near copy of it.
  */
-export function isNameWordClear(token, deedTokens) {
+export function isNameWordClear(token, countByWord) {
   const { text, words } = token;
   if (hasLongerSpelling(text)) return false;
   if (isCommonNameWord(token)) {
@@ -55,7 +55,6 @@ export function isNameWordClear(token, deedTokens) {
   }
   if (!isReadClearly([token]) || text.length < MIN_RARE_WORD_LENGTH || isLikeCommonWord(text)) return false;
 
-  const otherTexts = deedTokens.filter((other) => other.words[0] !== words[0]).map((other) => other.text);
-  if (otherTexts.some((other) => isNearCopy(text, other))) return false;
-  return otherTexts.includes(text) || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE;
+  if ([...countByWord.keys()].some((other) => isNearCopy(text, other))) return false;
+  return countByWord.get(text) > 1 || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE;
 }
