@@ -26,6 +26,8 @@ const { values: options } = parseArgs({
   },
 });
 
+const selectedScenarios = SCENARIOS.filter(({ name }) => name.startsWith(options.filter));
+
 /** Runs in the page. A browser has no system font scale, so this enlarges each text as a phone would. */
 function scaleTexts(fontScale) {
   const textSizes = [...document.querySelectorAll('body *:not(svg *)')]
@@ -38,36 +40,42 @@ function scaleTexts(fontScale) {
   }
 }
 
-async function captureScenario(openApp, { name, query = '', isErrorExpected, reachState }, variantName) {
-  const { viewport, fontScale, colorSchemes } = VARIANTS[variantName];
-  const { page, consoleErrors } = await openApp({
-    query: `${query}&fontScale=${fontScale}`,
-    viewport,
-    deviceScaleFactor: 2,
-  });
-  const stepErrors = [];
-  await reachState(page).catch((error) => stepErrors.push(error.message));
-  await page.mouse.move(0, 0);
-  if (fontScale !== 1) {
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.evaluate(scaleTexts, fontScale);
-  }
+/** Starts the app afresh in the same page, which keeps the compiled bundle. */
+async function resetApp(page, query) {
+  const { origin } = new URL(page.url());
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await session.detach();
+  await page.goto(`${origin}/?${query}`);
+}
 
-  for (const colorScheme of colorSchemes) {
-    await page.emulateMedia({ colorScheme });
+async function captureVariant(openApp, variantName) {
+  const { viewport, fontScale, colorSchemes } = VARIANTS[variantName];
+  const { page, consoleErrors } = await openApp({ viewport, deviceScaleFactor: 1.5 });
+
+  for (const { name, query = '', isErrorExpected, reachState } of selectedScenarios) {
+    const errors = [];
+    await page.emulateMedia({ colorScheme: colorSchemes[0] });
+    await resetApp(page, `${query}&fontScale=${fontScale}`);
+    await reachState(page).catch((error) => errors.push(error.message));
+    await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: path.join(options.output, `${variantName}-${colorScheme}`, `${name}.png`) });
+    if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
+
+    for (const colorScheme of colorSchemes) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: path.join(options.output, `${variantName}-${colorScheme}`, `${name}.png`) });
+    }
+
+    const loggedErrors = consoleErrors.splice(0);
+    if (!isErrorExpected) errors.push(...loggedErrors);
+    console.log([`${variantName} ${name}`, ...errors].join('\n  error: '));
+    if (errors.length > 0) process.exitCode = 1;
   }
-  await page.close();
-  return isErrorExpected ? stepErrors : [...stepErrors, ...consoleErrors];
 }
 
 const { openApp, stopStack } = await startPreviewStack();
-for (const scenario of SCENARIOS.filter(({ name }) => name.startsWith(options.filter))) {
-  const errorLists = await Promise.all(options.variant.map((name) => captureScenario(openApp, scenario, name)));
-  const errors = [...new Set(errorLists.flat())];
-  console.log([scenario.name, ...errors].join('\n  error: '));
-  if (errors.length > 0) process.exitCode = 1;
-}
+await Promise.all(options.variant.map((variantName) => captureVariant(openApp, variantName)));
 await stopStack();
 console.log(`Screenshots are in ${options.output}`);

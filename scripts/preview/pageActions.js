@@ -11,7 +11,7 @@ export function fillField(page, label, text) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
 }
 
-export function findVisibleText(page, text) {
+function findVisibleText(page, text) {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
