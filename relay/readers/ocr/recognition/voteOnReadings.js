@@ -1,5 +1,8 @@
 import { greatest, groups, max, sort, sum } from 'd3-array';
 
+/** The cap keeps the evidence of any one reading below what a number needs. */
+const MAX_CONFIDENCE = 96;
+
 /** A model tends to repeat its own mistake, so its further readings count for less. */
 const REPEATED_MODEL_WEIGHT = 0.4;
 
@@ -14,7 +17,7 @@ const IGNORED_CHARACTERS = /^['"“([|]+|[\s\p{Cf}]|['"”)\]|,;:।৷.-]+$/gu;
 /** Confidence alone gives 0.7 at 50, 2.3 at 90 and 3.2 at 96. */
 function calculateEvidence({ confidence, isFrequent, isImplausible }) {
   const evidence =
-    -Math.log(1 - Math.min(99, Math.max(1, confidence)) / 100) + (isFrequent ? FREQUENT_WORD_EVIDENCE : 0);
+    -Math.log(1 - Math.min(MAX_CONFIDENCE, Math.max(1, confidence)) / 100) + (isFrequent ? FREQUENT_WORD_EVIDENCE : 0);
   return isImplausible ? IMPLAUSIBLE_READING_WEIGHT * evidence : evidence;
 }
 
