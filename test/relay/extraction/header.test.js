@@ -30,6 +30,12 @@ const CASES_BY_FIELD_NAME = {
     ['is absent when a list begins under its blank line', { header: 'দলিল নং:\n১। রেজিস্ট্রি অফিস: সাভার' }, null],
     ['is absent when only its year is filled in', { header: 'দলিল নং ......../২০২৩' }, null],
     ['is not that of a cited deed in the header', { header: 'বায়া দলিল নং ২২৮৯' }, null],
+    [
+      'is uncertain when joined to the next item’s number',
+      { header: '৩। দলিল নং ২৩৪৮৪। তারিখ: ২১/০৮/২০০৮ ৫। বহি নং ১' },
+      '২৩৪৮৪?',
+    ],
+    ['is clear when the next item has its own number', { header: '৩। দলিল নং ২৩৪৮৪। ৪। তারিখ: ২১/০৮/২০০৮' }, '২৩৪৮৪'],
     ['is illegible when filled in by hand', { header: 'দলিল নং ঞৈঠ?' }, '?'],
     ['is uncertain when the endorsement differs', { closing: 'বহি নং ১, বালাম নং ১৪, দলিল নং ৪৭৩৮।' }, '৪৭৩৬?'],
   ],
@@ -59,6 +65,7 @@ const CASES_BY_FIELD_NAME = {
     ['may have no label', { summary: 'ফুলপুর সাব-রেজিস্ট্রি অফিস' }, 'ফুলপুর সাব-রেজিস্ট্রি অফিস'],
   ],
   consideration: [
+    ['is uncertain after a digit that may be a misread ৳', { summary: 'মূল্য: ৮ ৫৪,০০,০০০.০০' }, '৫৪,০০,০০০.০০?'],
     [
       'is not a part payment',
       { summary: 'মূল্য: ৫,০০০/- টাকা', closing: 'মূল্য পরিশোধ: নগদ ১,০০০/- টাকা ও চেকে ৪,০০০/- টাকা।' },

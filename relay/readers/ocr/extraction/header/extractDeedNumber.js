@@ -1,5 +1,5 @@
 import { createField, createIllegibleField, isReadClearly } from '../createField.js';
-import { BREAK, hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, listNeighbors, listPreceding, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { listDeedNumberIndexes } from './deedCitations.js';
 
@@ -71,11 +71,24 @@ export function listOwnDeedNumbers({ sections, frontMatter, marginTokens, catego
   return [...new Set([...headerNumbers, ...endorsedNumbers, ...marginNumbers])];
 }
 
+/** In running text OCR can join the number to that of the next item: "৩। দলিল নং ২৩৪৮৪। তারিখ" has no item ৪. */
+function isJoinedToItemNumber(number, tokens) {
+  const index = tokens.indexOf(number);
+  if (index === -1 || !hasTag(tokens[index + 1], 'fullStop', 'dot', 'closeBracket')) return false;
+  const isItemNumber = (token) => hasTag(token, 'itemNumber');
+  const expectedItemNumber = Number(tokens.slice(0, index).findLast(isItemNumber)?.key ?? 0) + 1;
+  const nextItemNumber = Number(tokens.slice(index).find(isItemNumber)?.key);
+  const isItemMissing = nextItemNumber > expectedItemNumber;
+  return isItemMissing && isContinuation(tokens[index + 2]) && number.key.endsWith(String(expectedItemNumber));
+}
+
 export function extractDeedNumber(deed) {
   const numbers = listOwnDeedNumbers(deed);
   if (numbers.length === 0) return readDoubtfulNumber(deed.frontMatter) ?? guessNumber(deed);
 
-  const clearNumbers = numbers.filter((number) => isReadClearly([number]));
+  const clearNumbers = numbers.filter(
+    (number) => isReadClearly([number]) && !isJoinedToItemNumber(number, deed.tokens),
+  );
   const selected = clearNumbers[0] ?? numbers[0];
   const isRepeated = numbers.some((number) => number !== selected && number.key === selected.key);
   const isContradicted = clearNumbers.some((number) => number.key !== selected.key);

@@ -117,9 +117,27 @@ function extendAmount(tokens, endIndex, kind) {
   return isSameKind && !isSecondAmount ? extendAmount(tokens, nextStart + next.length, kind) : endIndex;
 }
 
+/** The digit of "৮ ৫৪,০০,০০০" is either a misread ৳ or the sum's first digit. */
+function isDigitBeforeSum(tokens, index) {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  return (
+    hasTag(token, 'number') && token.key.length === 1 && isContinuation(next) && ROUND_GROUPED_NUMBER.test(next.key)
+  );
+}
+
+/** Returns, as uncertain, the recognized words before an amount that may be its misread beginning, such as সাড়ে. */
+function listDoubtfulPrefixWords(tokens, startIndex) {
+  const previous = tokens[startIndex - 1];
+  const isMisreadWord =
+    hasTag(tokens[startIndex], 'numberWord') && isUnknownWord(previous) && previous.words[0].isUncertain;
+  if (!isMisreadWord && !isDigitBeforeSum(tokens, startIndex - 1)) return [];
+  return previous.words.map((word) => ({ ...word, isUncertain: true }));
+}
+
 function readAmount(tokens, startIndex) {
   const quantityEnd = skipQuantity(tokens, startIndex);
-  if (quantityEnd === startIndex || isIdentifier(tokens, startIndex)) return null;
+  if (quantityEnd === startIndex || isIdentifier(tokens, startIndex) || isDigitBeforeSum(tokens, startIndex))
+    return null;
   const kind =
     getAmountKind(tokens.slice(startIndex, quantityEnd)) ?? (hasMoneyPrefix(tokens, startIndex) ? 'money' : null);
   if (kind === null) return null;
@@ -127,10 +145,7 @@ function readAmount(tokens, startIndex) {
   const endIndex = extendAmount(tokens, quantityEnd, kind);
   const parts = tokens.slice(startIndex, endIndex).map((token) => ({ ...token, text: token.amountText ?? token.text }));
   const amount = mergeTokens(parts, [kind]);
-  // A doubtful word before number words may be their misread beginning, such as সাড়ে.
-  const previous = tokens[startIndex - 1];
-  const isCutOff = hasTag(parts[0], 'numberWord') && isUnknownWord(previous) && previous.words[0].isUncertain;
-  return { token: isCutOff ? { ...amount, words: [...previous.words, ...amount.words] } : amount, endIndex };
+  return { token: { ...amount, words: [...listDoubtfulPrefixWords(tokens, startIndex), ...amount.words] }, endIndex };
 }
 
 /** Merges each amount, with its digits, words and units, into one token tagged 'area', 'money' or 'shareAmount'. */
