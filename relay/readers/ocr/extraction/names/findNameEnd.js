@@ -1,6 +1,7 @@
 import { hasTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd } from '../tokens/tokenRanges.js';
 import { isNameKey } from '../vocabulary/matchVocabulary.js';
+import { INITIALS } from '../vocabulary/nameWords.js';
 import { PERSON_DETAIL_TAGS, PROSE_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 const MAX_ABBREVIATION_LENGTH = 4;
@@ -11,16 +12,23 @@ const NON_NAME_TAGS = [
   ...[...PROSE_TAGS, 'functionWord', 'conjunction', 'notApplicable', 'ditto', 'thisDeed', 'today'],
 ];
 
+const INITIAL_SEPARATOR = /[.,\s]+/; // the comma of "এস, এ", which is one token because it is also a survey
+
+function endsWithInitial({ text }) {
+  return INITIALS.includes(text.split(INITIAL_SEPARATOR).at(-1));
+}
+
 function isNameWord(token) {
   return hasTag(token, 'word') && !hasTag(token, ...NON_NAME_TAGS);
 }
 
-/** A sign belongs to a name where it closes an abbreviation, as in মোঃ or এ. কে., or joins two words: আল-আমিন. */
+/** A sign belongs to a name where it closes an abbreviation, as in মোঃ, এ. কে. or "এস, এম,", or joins two words: আল-আমিন. */
 function isNameSign(tokens, index) {
   const [previous, token, next] = tokens.slice(index - 1, index + 2);
   if (hasTag(previous, 'deceased') && hasTag(token, 'colon')) return true;
   if (token.hasSpaceBefore || !isNameWord(previous)) return false;
   if (token.text === '-') return !next?.hasSpaceBefore;
+  if (token.text === ',') return endsWithInitial(previous) && isNameWord(next);
   const isAbbreviation = previous.key.length <= MAX_ABBREVIATION_LENGTH || isNameKey(previous.key);
   return hasTag(token, 'dot') || (hasTag(token, 'colon') && isAbbreviation);
 }

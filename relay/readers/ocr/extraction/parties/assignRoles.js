@@ -35,6 +35,6 @@ export function assignRoles(groups, { tokens, category }) {
   return groups.map((group) => ({
     ...group,
     role: group.role ?? getRelativeRole(group, firstPartyRole ?? 'donor'),
-    isRoleGuessed: group.role === null && firstPartyRole === null,
+    isRoleGuessed: group.isRoleGuessed || (group.role === null && firstPartyRole === null),
   }));
 }

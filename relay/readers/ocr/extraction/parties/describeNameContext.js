@@ -1,4 +1,4 @@
-import { BREAK, hasTag, isContinuation, isNominative } from '../tokens/token.js';
+import { BREAK, hasTag, isContinuation, isLineStart, isNominative, isUnknownWord } from '../tokens/token.js';
 import { findIndexBefore, isSentenceStart, skipTags } from '../tokens/tokenRanges.js';
 import { PERSON_DETAIL_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
@@ -6,6 +6,7 @@ const VALUE_LABEL_TAGS = [...PERSON_DETAIL_TAGS, 'office', 'mouza', 'nonParty'];
 const HEADING_END_TAGS = ['sign', 'address', 'description', 'nameLabel', 'conjunction', 'kinship'];
 const INTRODUCING_TAGS = [...ROLE_TAGS, 'itemNumber', 'addressee', 'attorney', 'representative'];
 const MAX_BRACKET_TOKEN_COUNT = 8;
+const MAX_FORM_ROW_TOKEN_COUNT = 8;
 
 /** Returns the token that labels tokens[index]: পিতার for "পিতার নাম :", and নাম for a name label of its own. */
 export function findLabel(tokens, index) {
@@ -48,6 +49,12 @@ function isBeforeChild(tokens, endIndex) {
   return tokens[genitiveIndex].key.endsWith('র') && hasTag(tokens[genitiveIndex + 1], 'kinship');
 }
 
+/** In a form, an unreadable label in the row above the father's or husband's is that of the name. */
+function hasMisreadNameLabel(tokens, label, endIndex) {
+  if (!isUnknownWord(label) || !isLineStart(label) || !label.words[0].isUncertain) return false;
+  return hasTag(tokens.slice(endIndex, endIndex + MAX_FORM_ROW_TOKEN_COUNT).find(isLineStart), ...RELATION_TAGS);
+}
+
 /** Returns what the tokens around a possible name, tokens[startIndex, endIndex), say about it. */
 export function describeNameContext(tokens, startIndex, endIndex) {
   const label = findLabel(tokens, startIndex);
@@ -60,7 +67,7 @@ export function describeNameContext(tokens, startIndex, endIndex) {
     hasNameLabel: hasTag(label, 'nameLabel') && isNominative(label),
     hasRelation: hasTag(nextLabel, ...RELATION_TAGS) && ['', 'র'].includes(nextLabel.caseEnding),
     hasDetails: hasTag(nextLabel, ...PERSON_DETAIL_TAGS),
-    isEntryStart: isEntryStart(tokens, startIndex),
+    isEntryStart: isEntryStart(tokens, startIndex) || hasMisreadNameLabel(tokens, label, endIndex),
     isClauseStart: hasTag(label, 'verb') || isSentenceStart(tokens, startIndex),
     isIntroducedAsKin: hasTag(label, 'kinship') && hasTag(tokens[startIndex - 2], 'word'),
   };

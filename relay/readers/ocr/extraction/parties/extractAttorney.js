@@ -1,3 +1,4 @@
+import { listDeedNumberIndexes } from '../header/deedCitations.js';
 import { createNameField } from '../names/createNameField.js';
 import { includesTag } from '../tokens/token.js';
 import { listPreceding } from '../tokens/tokenRanges.js';
@@ -6,10 +7,18 @@ import { findPersons } from './findPersons.js';
 const INTRODUCTION_TOKEN_COUNT = 6;
 const PLACEHOLDER_TOKEN_COUNT = 6;
 
+/** True when the form's item on the power of attorney is filled in with a deed's number. */
+function hasCitedPower({ sections }) {
+  return sections.some(
+    ({ heading, body }) => includesTag(heading, 'powerDeed') && listDeedNumberIndexes(body).length > 0,
+  );
+}
+
 /** The form prints this item on every deed, and uses it for a minor's guardian and a company's officer as well. */
-function findSectionAttorney({ heading, body, tokens }) {
+function findSectionAttorney({ heading, body, tokens }, deed) {
   if (includesTag(body.slice(0, PLACEHOLDER_TOKEN_COUNT), 'notApplicable', 'negation')) return undefined;
-  const isOtherRepresentative = !includesTag(heading, 'attorney') || includesTag(body, 'guardian', 'organization');
+  const isAttorneyItem = includesTag(heading, 'attorney') || hasCitedPower(deed);
+  const isOtherRepresentative = !isAttorneyItem || includesTag(body, 'guardian', 'organization');
   return isOtherRepresentative && !includesTag(body, 'attorney', 'powerDeed') ? undefined : findPersons(tokens)[0];
 }
 
@@ -24,7 +33,9 @@ function findSigningAttorney({ tokens }) {
 /** Returns the name of an attorney who signs for a party. */
 export function extractAttorney(deed, partyGroups) {
   const candidates = [
-    ...deed.sections.filter((section) => section.kind === 'attorney').map(findSectionAttorney),
+    ...deed.sections
+      .filter((section) => section.kind === 'attorney')
+      .map((section) => findSectionAttorney(section, deed)),
     ...partyGroups.flatMap((group) => group.persons.slice(1)).filter((person) => person.representation === 'attorney'),
     ...deed.sections.filter(({ kind }) => !['history', 'attorney'].includes(kind)).map(findSigningAttorney),
   ];

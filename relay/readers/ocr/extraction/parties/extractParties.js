@@ -1,6 +1,6 @@
 import { createField, markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { hasTag, includesTag } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag } from '../tokens/token.js';
 import { readAddress, readRelation } from './readPersonDetails.js';
 import { readShare } from './readShare.js';
 
@@ -25,18 +25,26 @@ function isListed({ precedingTokens, name }, firstPerson) {
   return itemNumber !== undefined && !FIRST_ITEM_KEYS.includes(itemNumber.key);
 }
 
+/** Under names in adjacent columns, the reading order does not show whose details are whose. */
+function isBesidePreviousName({ precedingTokens, name }) {
+  const hasColumnGap = [...precedingTokens, name[0]].some((token) => token.breakBefore === BREAK.column);
+  return hasColumnGap && !includesTag(precedingTokens, 'word');
+}
+
 function createParties(group, deed, isRoleInDoubt) {
   const persons = group.persons.filter((person) => person.representation === null);
+  const hasMixedDetails = persons.slice(1).some(isBesidePreviousName);
   return persons.map((person, index) => {
     const isInDoubt = isRoleInDoubt || (index > 0 && !isListed(person, persons[0]));
     const name = createNameField(person.name, deed);
     const relation = readOwnOrJointDetail(persons, index, readRelation);
     const relationField = relation?.name ? createNameField(relation.name, deed, relation.label) : null;
+    const address = createField(readOwnOrJointDetail(persons, index, readAddress)?.tokens ?? []);
     return {
       // A name of one word may have lost its others.
       name: isInDoubt || person.name.length === 1 ? markUncertain(name) : name,
-      relation: isInDoubt ? markUncertain(relationField) : relationField,
-      address: createField(readOwnOrJointDetail(persons, index, readAddress)?.tokens ?? []),
+      relation: isInDoubt || hasMixedDetails ? markUncertain(relationField) : relationField,
+      address: hasMixedDetails ? markUncertain(address) : address,
       share: readShare(person, deed),
     };
   });

@@ -64,6 +64,17 @@ function fillMissingRoles(groups, unmarkedGroups) {
   return filledGroups;
 }
 
+function hasRelation({ persons }) {
+  return persons.some(({ details }) => readRelation(details) !== null);
+}
+
+/** Where a person with a father or husband is left with no role, a bare name may have taken that role. */
+function markBareNames(groups, unmarkedGroups) {
+  if (!unmarkedGroups.some(hasRelation)) return groups;
+  const isBareName = (group) => !hasRelation(group) && !includesTag(group.persons[0].name, 'organization');
+  return groups.map((group) => (isBareName(group) ? { ...group, isRoleGuessed: true } : group));
+}
+
 /** A partition may list its co-owners with no ordinals. Each is then a side, in order. */
 function splitCoOwners(persons) {
   return persons.map((person, index) => ({ role: index === 0 ? 'donor' : 'recipient', persons: [person] }));
@@ -85,7 +96,7 @@ function findGroups(deed) {
   if (markedGroups.length === 0 && deed.category === 'partition') {
     return splitCoOwners(unmarkedGroups[0]?.persons ?? []);
   }
-  return fillMissingRoles(markedGroups, unmarkedGroups);
+  return fillMissingRoles(markBareNames(markedGroups, unmarkedGroups), unmarkedGroups);
 }
 
 /** In a power of attorney, আমমোক্তার alone names the recipient. */

@@ -69,10 +69,22 @@ function isLeadingMarker(nextEntry) {
   return proseCount <= 3 && !isListInterrupted(nextEntry);
 }
 
+/** A marker does not reach back across the deed's header or price. */
+function isTrailingMarker({ isHeading, precedingTokens }) {
+  const isNear = precedingTokens.length <= MAX_DETAIL_TOKEN_COUNT;
+  return !isHeading && isNear && !includesTag(precedingTokens, 'register', 'nature', 'money');
+}
+
+/** A marker between two persons may label either, so it is a guess when the later person is left without one. */
+function markAmbiguousRole(group, nextGroup) {
+  const isNextUnmarked = nextGroup !== undefined && !hasMarker(nextGroup);
+  return { ...group, isRoleGuessed: Boolean(group.isMarkerBeforePerson) && isNextUnmarked };
+}
+
 /**
  * Groups persons under their role markers. A marker labels the persons before it when they have none yet ("......
  * প্রথম পক্ষ", "অতঃপর দাতা বলিয়া অভিহিত"), and otherwise the persons after it. A group may be left with no marker.
- * @returns {{ role: string | null, ordinal: object | undefined, persons: object[] }[]}
+ * @returns {{ role: string | null, isRoleGuessed: boolean, ordinal: object | undefined, persons: object[] }[]}
  */
 export function groupParties(tokens) {
   const entries = listEntries(tokens);
@@ -87,16 +99,17 @@ export function groupParties(tokens) {
       openGroup.persons.push(entry);
       return;
     }
-    const { role, ordinal, isHeading, precedingTokens } = entry;
-    const isAfterUnmarkedGroup =
-      openGroup !== null && !hasMarker(openGroup) && precedingTokens.length <= MAX_DETAIL_TOKEN_COUNT;
-    if (isAfterUnmarkedGroup && !isHeading) {
-      Object.assign(openGroup, { role, ordinal });
+    const { role, ordinal, isHeading } = entry;
+    const isMarkerBeforePerson = isLeadingMarker(entries[index + 1]);
+    if (openGroup !== null && !hasMarker(openGroup) && isTrailingMarker(entry)) {
+      Object.assign(openGroup, { role, ordinal, isMarkerBeforePerson });
       openGroup = null;
-    } else if (isHeading || isLeadingMarker(entries[index + 1])) {
+    } else if (isHeading || isMarkerBeforePerson) {
       openGroup = { role, ordinal, persons: [] };
       groups.push(openGroup);
     }
   });
-  return groups.filter((group) => group.persons.length > 0);
+  return groups
+    .filter((group) => group.persons.length > 0)
+    .map((group, index, personGroups) => markAmbiguousRole(group, personGroups[index + 1]));
 }

@@ -14,6 +14,7 @@ const EDGE_LINE_PATTERNS = {
     /^(?!.*মোট)\D{0,18}(?:পাতা|পৃস্ঠা|ফর্দ|page)(?: নং| নম্বর)?[\s:ঃ–—-]*\d\d?(?: ?(?:\/|of) ?\d\d?)?\)?$/, // পাতা - ২
   ordinalPageNumber: /^\(?\d\d?[^\d\s]{1,3} (?:পাতা|পৃস্ঠা|ফর্দ)\)?$/, // ২য় পাতা
   barePageNumber: /^[\s([–—-]*\d\d?[\s)\]–—-]*$/, // — ২ —
+  invocation: /^(?:স্রি ?স্রি|এলাহি|আল্লাহ|খোদা)[^,\d]{0,24}(?:সহায়|ভরসা|সরনং|সরনম|নমঃ?)[\s।]*$/, // শ্রী শ্রী হরি সহায়
   continuationNote: /^\(?(?:চলমান|(?:পরের|অপর|পরবর্তি) (?:পাতা|পৃস্ঠা|ফর্দ)).{0,14}$/, // (পরের ফর্দে দ্রষ্টব্য)
 };
 
@@ -29,7 +30,7 @@ function isHeaderOrFooter({ words }) {
   return Object.values(EDGE_LINE_PATTERNS).some((pattern) => pattern.test(text));
 }
 
-/** Removes stamp text, page numbers and noise, which would otherwise interrupt a section that spans two pages. */
+/** Removes stamp text, invocations, page numbers and noise, which could pass for values or interrupt a section. */
 export function removeNonContentLines(blocks) {
   return blocks
     .filter((block) => block.kind === 'table' || !isNoise(block))

@@ -1,3 +1,4 @@
+import { isNameKey } from '../vocabulary/matchVocabulary.js';
 import { ROLE_TAGS, SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 import { hasTag, includesTag, isUnknownWord } from './token.js';
 
@@ -61,8 +62,16 @@ export function listColumnHeads([firstRow], tags) {
   return heads.length >= 2 && heads.length >= firstRow.length - 1 ? heads : [];
 }
 
-/** Returns the cells of a row that names persons side by side: "নাম: ক | নাম: খ", or "নাম | ক | খ". */
+/** ২. মোঃ সেলিম খান */
+function isNumberedName({ tokens: [number, sign, ...name] }) {
+  if (!hasTag(number, 'number') || !hasTag(sign, 'sign') || includesTag(name, 'number')) return false;
+  const words = name.filter((token) => hasTag(token, 'word'));
+  return words.length > 0 && words.filter((word) => isNameKey(word.key)).length >= words.length / 2;
+}
+
+/** Returns the cells of a row that names persons side by side: "নাম: ক | নাম: খ", "নাম | ক | খ" or "১. ক | ২. খ". */
 export function listNameCells(row) {
+  if (row.length >= 2 && row.every(isNumberedName)) return row;
   const isNameLabel = ({ tokens }) =>
     hasTag(
       tokens.find((token) => token.key.length > 2),

@@ -9,6 +9,8 @@ const MIN_LENGTHS_IN_TEXT = [6, 11];
 const MIN_LENGTHS_AS_LABEL = [3, 7];
 const MIN_AMOUNT_WORD_LENGTH = 4;
 const MIN_CONSONANT_COUNT = 4;
+const MIN_LENGTH_WITHOUT_REPH = 5;
+const REPH = 'র্';
 
 /** In running text only these labels are worth the risk of a false match, such as তালিকা for বালিকা. */
 const ESSENTIAL_TAGS = [
@@ -29,6 +31,13 @@ const LABEL_KEY_BY_CONSONANTS = new Map(
   LABEL_KEYS.map((key) => [key.replace(VOWEL_SIGN, ''), key]).filter(
     ([consonants]) => consonants.length >= MIN_CONSONANT_COUNT,
   ),
+);
+
+/** OCR drops the small stroke of a reph, which counts as two edits: অ্যাটনি for অ্যাটর্নি. */
+const LABEL_KEY_BY_KEY_WITHOUT_REPH = new Map(
+  LABEL_KEYS.filter((key) => key.includes(REPH))
+    .map((key) => [key.replace(REPH, ''), key])
+    .filter(([keyWithoutReph]) => keyWithoutReph.length >= MIN_LENGTH_WITHOUT_REPH),
 );
 
 /** Each entry lists the spellings of one number or unit. */
@@ -71,6 +80,7 @@ export function findMisreadLabel(key, { isLabelPosition, isUncertain }) {
     const isVowelInDoubt = isUncertain || isLabelPosition;
     const labelKey =
       findNearestLabel(stem, isLabelPosition) ??
+      LABEL_KEY_BY_KEY_WITHOUT_REPH.get(stem) ??
       (isVowelInDoubt && LABEL_KEY_BY_CONSONANTS.get(stem.replace(VOWEL_SIGN, '')));
     if (labelKey) return { ...findExactMatch(labelKey), caseEnding };
   }

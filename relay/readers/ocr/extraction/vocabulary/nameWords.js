@@ -85,6 +85,9 @@ export const NAME_WORDS = `
   .trim()
   .split(/\s+/);
 
+/** The Latin letters as Bangla spells them. ও is left out because it is also "and". */
+export const INITIALS = 'এ বি সি ডি ই এফ জি এইচ আই জে কে এল এম এন পি কিউ আর এস টি ইউ ভি ডব্লিউ ওয়াই জেড'.split(' ');
+
 export const PLACE_NAME_WORDS = 'উত্তর দক্ষিণ পূর্ব পশ্চিম মধ্য ছোট বড় নিজ নয়া নতুন চর চক বিল হাট পাড়া গ্রাম সদর'.split(' ');
 
 /** Names that are also words of the vocabulary. */
