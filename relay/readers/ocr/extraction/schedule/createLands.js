@@ -4,7 +4,7 @@ import { parseAmount } from '../selectAmount.js';
 import { listFacts } from './facts.js';
 
 /** A schedule states these once, and they hold for each later row until it states them again. */
-const INHERITED_KINDS = ['district', 'upazila', 'mouza', 'jlNo', 'allottee'];
+const INHERITED_KINDS = ['district', 'upazila', 'mouza', 'jlNo'];
 
 function listSurveyNumbers(facts, kind) {
   const entries = listFacts(facts, kind).map(({ surveyLabel, field }) => ({ surveyLabel, number: field }));
@@ -19,9 +19,10 @@ function createAreaField(area, isInDoubt = false) {
   return area ? createField([area.token], parseAmount(area.token).isClear && !isInDoubt) : null;
 }
 
-function createLand({ facts, whole, transferred, isTransferInDoubt }, previousLand) {
+function createLand({ facts, whole, transferred, isTransferInDoubt, allottee }, previousLand) {
   const land = {
     ...createEmptyLand(),
+    allottee,
     landClass: listFacts(facts, 'landClass')[0]?.field ?? null,
     dagArea: createAreaField(whole),
     transferredArea: createAreaField(transferred, isTransferInDoubt),

@@ -1,7 +1,9 @@
+import { hasAllottees } from '../../../../../src/models/deed/categoryRules.js';
 import { createEmptyLand } from '../../../../../src/models/deed/transcriptSchema.js';
 import { createField, markUncertain } from '../createField.js';
 import { listSectionTokens } from '../sections/selectSections.js';
 import { trimSigns } from '../tokens/tokenRanges.js';
+import { assignAllottees } from './assignAllottees.js';
 import { confirmAreas } from './confirmAreas.js';
 import { createLands } from './createLands.js';
 import { extractStatedTotal } from './extractStatedTotal.js';
@@ -14,10 +16,19 @@ import { readLandClasses } from './readLandClasses.js';
 import { readPlaces } from './readPlaces.js';
 import { removeRepeatedRows } from './removeRepeatedRows.js';
 
-/** A partition first describes the whole estate, which its allotments then repeat. */
-function selectAllotments(lands) {
+function listDagNumbers({ dags }) {
+  return dags.map((dag) => dag.number.text);
+}
+
+/** Leaves out the whole estate, which the allotments repeat. A gift or sale keeps other plots that have no allottee. */
+function selectAllotments(lands, category) {
   const allotments = lands.filter((land) => land.allottee !== null && land.transferredArea !== null);
-  return allotments.length > 0 ? allotments : lands;
+  if (allotments.length === 0) return lands;
+  if (hasAllottees(category)) return allotments;
+  const allottedNumbers = allotments.flatMap(listDagNumbers);
+  return lands.filter(
+    (land) => land.allottee || listDagNumbers(land).some((number) => !allottedNumbers.includes(number)),
+  );
 }
 
 /** One set of boundaries for each row goes to that row. Otherwise the first row has them all, in doubt if several. */
@@ -57,7 +68,8 @@ export function extractLands(deed, partyGroups) {
     const summaryLands = fillFromSummary([{ ...createEmptyLand(), transferredArea: statedTotalArea }], deed);
     return { hasSchedule, statedTotalArea, lands: summaryLands.filter((land) => land.mouza || land.transferredArea) };
   }
-  const lands = addBoundaries(fillFromSummary(selectAllotments(createLands(rows)), deed), boundarySets);
+  const scheduleLands = selectAllotments(createLands(assignAllottees(rows, plotTokens)), deed.category);
+  const lands = addBoundaries(fillFromSummary(scheduleLands, deed), boundarySets);
   if (lands.length === 1) lands[0].transferredArea ??= markUncertain(statedTotalArea);
   return { hasSchedule, ...confirmAreas(lands, statedTotalArea, deed.category) };
 }

@@ -4,6 +4,7 @@ import { readAllottees } from './readAllottees.js';
 import { readAreas } from './readAreas.js';
 import { readLandClasses } from './readLandClasses.js';
 import { readPlaces } from './readPlaces.js';
+import { readRecipientAllottees } from './readRecipientAllottees.js';
 import { readSurveyNumbers } from './readSurveyNumbers.js';
 
 /**
@@ -18,7 +19,9 @@ import { readSurveyNumbers } from './readSurveyNumbers.js';
 /** Returns every Fact in a schedule's tokens, in reading order. */
 export function readFacts(tokens, deed, partyGroups) {
   const facts = [
-    ...(hasAllottees(deed.category) ? readAllottees(tokens, { deed, partyGroups }) : []),
+    ...(hasAllottees(deed.category)
+      ? readAllottees(tokens, { deed, partyGroups })
+      : readRecipientAllottees(tokens, { deed, partyGroups })),
     ...readPlaces(tokens, deed),
     ...readSurveyNumbers(tokens),
     ...readLandClasses(tokens),
