@@ -52,6 +52,8 @@ async function resetApp(page, query) {
 async function captureVariant(openApp, variantName) {
   const { viewport, fontScale, colorSchemes } = VARIANTS[variantName];
   const { page, consoleErrors } = await openApp({ viewport, deviceScaleFactor: 1.5 });
+  // Clearing the storage while the app is still opening it would log an error.
+  await page.getByRole('heading').first().waitFor();
 
   for (const { name, query = '', isErrorExpected, reachState } of selectedScenarios) {
     const errors = [];

@@ -3,7 +3,7 @@ import { AnalysisError } from '../../../../src/models/errorCodes.js';
 import { openPdfDocument } from '../../../uploads/openPdfDocument.js';
 
 /** About 170 dpi on a legal sheet. It bounds memory whatever size a page claims. */
-export const MAX_LONG_SIDE_PIXELS = 2400;
+const MAX_LONG_SIDE_PIXELS = 2400;
 
 async function decodePhoto(file) {
   const { data, info } = await sharp(file, { autoOrient: true, failOn: 'error' })

@@ -11,6 +11,13 @@ const NUMBER_THRESHOLDS = { decisiveMargin: 4.2, clearMargin: 3.3 };
 const MIN_TRUSTED_CONFIDENCE = 75;
 const MAX_CHANGED_FRACTION = 0.7;
 
+/** A misreading can spell a short frequent word, but hardly a longer one. */
+const MIN_SELF_EVIDENT_WORD_LENGTH = 5;
+const SELF_EVIDENT_CONFIDENCE = 95;
+
+/** A stamp's serial, an ID or a phone number. No dag, khatian or deed has so many digits. */
+const SERIAL_NUMBER = /^\p{Nd}{7,}(?<![0০]{2})[,।]?$/u; // ৫৮৩০৪১৭, but not the sum ১২৮০০০০
+const BANGLA_WORD = /^[\u0981-\u09d7]+$/; // শতাংশ
 const DIGIT = /\p{Nd}/u; // ৭ or 7
 const PUNCTUATION = /^[:.,;-]+$/; // :-
 const MIXED_DIGITS = /\d.*[০-৯]|[০-৯].*\d/; // 8৭৩৬
@@ -50,6 +57,12 @@ function isImplausible(text, word, letterHeight) {
   );
 }
 
+function isSelfEvident(word, { letterHeight }) {
+  const { text } = word;
+  const isLongWord = BANGLA_WORD.test(text) && text.length >= MIN_SELF_EVIDENT_WORD_LENGTH;
+  return isLongWord && isFrequentWord(text) && !isImplausible(text, word, letterHeight);
+}
+
 function selectFurtherReadings({ text, modelName }) {
   if (!DIGIT.test(text)) return modelName === 'english' || PUNCTUATION.test(text) ? [] : BANGLA_WORD_READINGS;
   return DISTINCT_LATIN_DIGIT.test(text) ? LATIN_NUMBER_READINGS : BANGLA_NUMBER_READINGS;
@@ -57,6 +70,9 @@ function selectFurtherReadings({ text, modelName }) {
 
 /** Reads a word again, on its own, until one text is decisively ahead. */
 export async function verifyWord(word, strip, engines) {
+  if (SERIAL_NUMBER.test(word.text)) return { text: word.text, confidence: word.confidence, isUncertain: true };
+  if (isSelfEvident(word, strip)) return { text: word.text, confidence: SELF_EVIDENT_CONFIDENCE, isUncertain: false };
+
   const readings = [];
   function addReading(modelName, { text, confidence }) {
     readings.push({
