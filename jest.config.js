@@ -1,12 +1,17 @@
 // Day boundaries in the tests are those of the app's users.
 process.env.TZ = 'Asia/Dhaka';
 
-// Expo's Babel preset compiles the app and its device libraries, as it does for a phone. The UI libraries and the
-// platform-free tests need only syntax conversion, for which SWC takes a fraction of the time.
-const SWC_TRANSFORMER = [
+// Expo's Babel preset compiles React Native, Expo and the device libraries. The app and the UI libraries need only
+// syntax conversion, for which SWC takes a fraction of the time. Lazy imports load only the modules that a test uses.
+const SWC_OPTIONS = {
+  jsc: { parser: { syntax: 'typescript', tsx: true }, transform: { react: { runtime: 'automatic' } } },
+};
+const SWC_TRANSFORMER = ['@swc/jest', SWC_OPTIONS];
+const LAZY_SWC_TRANSFORMER = [
   '@swc/jest',
-  { jsc: { parser: { syntax: 'typescript', tsx: true }, transform: { react: { runtime: 'automatic' } } } },
+  { ...SWC_OPTIONS, module: { type: 'commonjs', lazy: { patterns: ['.*'] } } },
 ];
+const APP_SOURCE = '^(?!.*/(node_modules|test)/).*/src/.+\\.js$'; // /app/src/App.js
 const UI_LIBRARIES = [
   '@react-navigation',
   'react-error-boundary',
@@ -27,7 +32,10 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{adapters,app}/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockUiLibraries.js'],
-    transform: { [`/node_modules/(${UI_LIBRARIES})/.+\\.[jt]sx?$`]: SWC_TRANSFORMER },
+    transform: {
+      [`/node_modules/(${UI_LIBRARIES})/.+\\.[jt]sx?$`]: LAZY_SWC_TRANSFORMER,
+      [APP_SOURCE]: LAZY_SWC_TRANSFORMER,
+    },
     transformIgnorePatterns: [`/node_modules/(?!@?react-native|@?expo|${UI_LIBRARIES})`],
   };
 }

@@ -5,6 +5,9 @@ import { createTestAdapters } from './createTestAdapters.js';
 // Animations and timeouts then advance only inside act().
 jest.useFakeTimers();
 
+// React records a stack for each element, which at Jest's depth of 100 takes a third of the rendering time.
+Error.stackTraceLimit = 6;
+
 /** Advances the clock, and settles the promises and renders that follow. */
 export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
