@@ -6,11 +6,7 @@ process.env.TZ = 'Asia/Dhaka';
 const SWC_OPTIONS = {
   jsc: { parser: { syntax: 'typescript', tsx: true }, transform: { react: { runtime: 'automatic' } } },
 };
-const SWC_TRANSFORMER = ['@swc/jest', SWC_OPTIONS];
-const LAZY_SWC_TRANSFORMER = [
-  '@swc/jest',
-  { ...SWC_OPTIONS, module: { type: 'commonjs', lazy: { patterns: ['.*'] } } },
-];
+const LAZY_SWC_OPTIONS = { ...SWC_OPTIONS, module: { type: 'commonjs', lazy: { patterns: ['.*'] } } };
 const APP_SOURCE = '^(?!.*/(node_modules|test)/).*/src/.+\\.js$'; // /app/src/App.js
 const UI_LIBRARIES = [
   '@react-navigation',
@@ -33,8 +29,8 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/test/{adapters,app}/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockUiLibraries.js'],
     transform: {
-      [`/node_modules/(${UI_LIBRARIES})/.+\\.[jt]sx?$`]: LAZY_SWC_TRANSFORMER,
-      [APP_SOURCE]: LAZY_SWC_TRANSFORMER,
+      [`/node_modules/(${UI_LIBRARIES})/.+\\.[jt]sx?$`]: ['@swc/jest', { ...LAZY_SWC_OPTIONS, sourceMaps: false }],
+      [APP_SOURCE]: ['@swc/jest', LAZY_SWC_OPTIONS],
     },
     transformIgnorePatterns: [`/node_modules/(?!@?react-native|@?expo|${UI_LIBRARIES})`],
   };
@@ -47,7 +43,7 @@ export default {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/{models,services,i18n,theme}/**/*.test.js'],
-      transform: { '\\.js$': SWC_TRANSFORMER },
+      transform: { '\\.js$': ['@swc/jest', SWC_OPTIONS] },
     },
     createPhoneProject('android'),
     createPhoneProject('ios'),

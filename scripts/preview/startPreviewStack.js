@@ -4,12 +4,14 @@ import { startPreview } from '../../dev/startPreview.js';
 import { launchChromium } from '../launchChromium.js';
 
 const FIRST_BUNDLE_TIMEOUT_MS = 240_000;
+// A production bundle inlines the relay's URL, and Metro's cache keeps it between runs.
+const PRODUCTION_BUILD_RELAY_PORT = 8787;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 async function startServers(isProduction) {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, async stopServers() {} };
 
-  const relay = await startDevRelay({ port: 0 });
+  const relay = await startDevRelay({ port: isProduction ? PRODUCTION_BUILD_RELAY_PORT : 0 });
   const { url, stopPreview } = await startPreview({ port: await getPort(), relayUrl: relay.url, isProduction });
   return { url, stopServers: () => Promise.all([stopPreview(), relay.app.close()]) };
 }

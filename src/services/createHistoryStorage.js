@@ -13,6 +13,9 @@ const DELETE_ALL_KEY = 'isDeletingAll';
 
 const recordSchema = z.union([calcRecordSchema, analysisSchema]);
 
+// Startup parses the whole index, and most of an entry's flags are false.
+const omitFalseFlag = (key, value) => (value === false ? undefined : value);
+
 function selectIds(keys, prefix) {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
@@ -27,7 +30,9 @@ export function createHistoryStorage({ store, fileStore }) {
 
   function writeEntry(record) {
     const entry = createHistoryEntry(record);
-    ignoreStorageError(() => runWrite(() => store.setString(INDEX_KEY_PREFIX + record.id, JSON.stringify(entry))));
+    ignoreStorageError(() =>
+      runWrite(() => store.setString(INDEX_KEY_PREFIX + record.id, JSON.stringify(entry, omitFalseFlag))),
+    );
     return entry;
   }
 

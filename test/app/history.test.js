@@ -174,3 +174,33 @@ describe('unreadable data', () => {
     expect(screen.getByText('অ্যাপটি আপডেট করুন')).toBeOnTheScreen();
   });
 });
+
+describe('a record whose screen fails', () => {
+  /** Opens a draft whose screen throws while it renders. */
+  async function openFailingScreen() {
+    const adapters = createAdaptersWith([buildDraft({ title: 'বাবার দলিল' })]);
+    adapters.fileStore.getFileSize = () => {
+      throw new Error('getFileSize failed');
+    };
+    await renderApp(adapters);
+    await pressButton(/বাবার দলিল/);
+  }
+
+  // React logs each error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  test('an error in a screen shows a Bangla message', async () => {
+    await openFailingScreen();
+
+    expect(screen.getByRole('heading', { name: 'একটি সমস্যা হয়েছে' })).toBeOnTheScreen();
+  });
+
+  test('the way back from an error leads to Home, with the history intact', async () => {
+    await openFailingScreen();
+
+    await pressButton('শুরুতে ফিরে যান');
+
+    expect(screen.getByText('বাবার দলিল')).toBeOnTheScreen();
+  });
+});

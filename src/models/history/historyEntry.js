@@ -29,7 +29,8 @@ function createAnalysisEntry(analysis) {
 }
 
 function createCalculationEntry({ id, kind, createdAt, label, inputs, outputs, owners = [] }) {
-  const overview = { inputs, outputs, ownerCount: owners.length };
+  const { decimal, katha, shareFraction } = outputs;
+  const overview = { inputs, outputs: { decimal, katha, shareFraction }, ownerCount: owners.length };
   const searchText = normalizeText([label, ...owners.map((owner) => owner.name)].join(' '));
   return { id, kind, createdAt, title: label, searchText, overview };
 }
@@ -46,6 +47,6 @@ export function createUnreadableEntry(id) {
 
 /** Orders entries newest first, and unreadable ones last. */
 export function compareEntries(left, right) {
-  if (left.createdAt === right.createdAt) return left.id < right.id ? 1 : -1;
-  return left.createdAt < right.createdAt ? 1 : -1;
+  if (left.createdAt < right.createdAt) return 1;
+  return left.createdAt === right.createdAt && left.id < right.id ? 1 : -1;
 }
