@@ -37,7 +37,8 @@ function createPhoneProject(platform) {
 }
 
 export default {
-  testTimeout: 60_000,
+  // With an empty cache, a worker's first test also compiles React Native.
+  testTimeout: 600_000,
   projects: [
     {
       displayName: 'logic',

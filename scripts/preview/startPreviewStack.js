@@ -3,7 +3,7 @@ import { startDevRelay } from '../../dev/startDevRelay.js';
 import { startPreview } from '../../dev/startPreview.js';
 import { launchChromium } from '../launchChromium.js';
 
-const FIRST_BUNDLE_TIMEOUT_MS = 240_000;
+const FIRST_BUNDLE_TIMEOUT_MS = 900_000;
 // A production bundle inlines the relay's URL, and Metro's cache keeps it between runs.
 const PRODUCTION_BUILD_RELAY_PORT = 8787;
 const PHONE_VIEWPORT = { width: 390, height: 844 };

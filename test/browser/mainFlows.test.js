@@ -15,7 +15,7 @@ import { dragRowLeft, fillField, pressButton, pressButtons, waitForText } from '
 import { startPreviewStack } from '../../scripts/preview/startPreviewStack.js';
 
 // An analysis is slow while the other test suites share the processor.
-const STEP_TIMEOUT_MS = 90_000;
+const STEP_TIMEOUT_MS = 120_000;
 const SEARCH_LABEL = 'নাম, দাগ বা খতিয়ান খুঁজুন';
 
 describe('the app in Chromium', () => {
