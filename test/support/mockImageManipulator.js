@@ -36,7 +36,7 @@ function resizeImage(image, { width, height }) {
   };
 }
 
-function manipulate(uri) {
+function createManipulationContext(uri) {
   const transformers = [];
   return createSharedObject({
     resize: (size) => transformers.push((image) => resizeImage(image, size)),
@@ -49,5 +49,5 @@ function manipulate(uri) {
   });
 }
 
-export const ImageManipulator = { manipulate };
+export const ImageManipulator = { manipulate: createManipulationContext };
 export const { SaveFormat } = jest.requireActual('expo-image-manipulator/src/ImageManipulator.types');
