@@ -10,12 +10,21 @@ function embedFont(fontPath) {
 
 // Chromium synthesizes bold for a font with no bold source, as a word processor does.
 const SOURCES_BY_FONT = {
+  'Anek Bangla': {
+    normal: embedFont('anek-bangla/400Regular/AnekBangla_400Regular.ttf'),
+    bold: embedFont('anek-bangla/700Bold/AnekBangla_700Bold.ttf'),
+  },
   'Hind Siliguri': {
     normal: embedFont('hind-siliguri/400Regular/HindSiliguri_400Regular.ttf'),
     bold: embedFont('hind-siliguri/600SemiBold/HindSiliguri_600SemiBold.ttf'),
   },
+  Jamrul: { normal: 'local(Jamrul)' },
   Likhan: { normal: 'local(Likhan)' },
   'Lohit Bengali': { normal: 'local("Lohit Bengali")' },
+  Mina: {
+    normal: embedFont('mina/400Regular/Mina_400Regular.ttf'),
+    bold: embedFont('mina/700Bold/Mina_700Bold.ttf'),
+  },
   Mukti: { normal: 'local(Mukti)' },
   'Noto Sans Bengali': { normal: 'local(NotoSansBengali-Regular)', bold: 'local(NotoSansBengali-Bold)' },
   'Noto Serif Bengali': { normal: 'local(NotoSerifBengali-Regular)', bold: 'local(NotoSerifBengali-Bold)' },
