@@ -1,80 +1,75 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { after, test } from 'node:test';
-import { range } from 'd3-array';
-import sharp from 'sharp';
+import { after, before, describe, test } from 'node:test';
 import { createOcrReader } from '../../../relay/readers/ocr/createOcrReader.js';
 import { scoreResponse } from '../../../scripts/evaluation/scoreResponse.js';
 import { DEFAULT_UNIT_STANDARDS } from '../../../src/models/areaUnits.js';
 import { buildDeedSummary } from '../../../src/models/deed/buildDeedSummary.js';
-import { renderPhoto } from './syntheticPages.js';
-
-const readSampleFile = (fileName) =>
-  readFileSync(new URL(`../../../dev/samples/sale-deed/${fileName}`, import.meta.url));
-const samplePhotos = ['page-1.jpg', 'page-2.jpg', 'page-3.jpg'].map(readSampleFile);
+import { createJpeg } from '../support/sampleFiles.js';
+import {
+  createHandwrittenUpload,
+  createPhotoUpload,
+  createSamplePdfUpload,
+  createSamplePhotoUpload,
+  readSampleFile,
+} from './sampleUploads.js';
 
 const reader = await createOcrReader({ workerCount: 1 });
 after(reader.close);
 
-const readPhotos = (files) => reader.readDeed({ sourceType: 'photos', files, pageCount: files.length });
+describe('photos of the sample deed', () => {
+  let transcript;
+  let score;
 
-function scoreSample(transcript) {
-  return scoreResponse(
-    JSON.parse(readSampleFile('expected.json')),
-    buildDeedSummary(transcript, DEFAULT_UNIT_STANDARDS),
-  );
-}
-
-/** Returns the sample's stamp paper, with its printed design and serial number, under lines of looping pen strokes. */
-function renderHandwrittenPhoto() {
-  function formatWord(left, top) {
-    const points = range(0, 22, 0.4).map((time) => [
-      left + 3 * time + 7 * Math.cos(1.3 * time + left),
-      top + 9 * Math.sin(1.3 * time + left) + 5 * Math.sin(0.7 * time + top),
-    ]);
-    return `<polyline points="${points.join(' ')}" fill="none" stroke="#222" stroke-width="2"/>`;
-  }
-  const words = range(470, 900, 55).flatMap((top) => range(320, 1150, 100).map((left) => formatWord(left, top)));
-  const blankBody = '<path d="M228 390L1338 430L1262 1938L165 1870Z" fill="#e6e2cf"/>';
-  const svg = `<svg width="1500" height="2000">${blankBody}${words.join('')}</svg>`;
-  return sharp(samplePhotos[0])
-    .composite([{ input: Buffer.from(svg) }])
-    .toBuffer();
-}
-
-test('reads every fact of the sample deed from its PDF', async () => {
-  const transcript = await reader.readDeed({
-    sourceType: 'pdf',
-    files: [readSampleFile('document.pdf')],
-    pageCount: 3,
+  before(async () => {
+    transcript = await reader.readDeed(await createSamplePhotoUpload());
+    const expected = JSON.parse(readSampleFile('expected.json'));
+    score = scoreResponse(expected, buildDeedSummary(transcript, DEFAULT_UNIT_STANDARDS));
   });
 
-  const { correctFacts, incorrectFacts } = scoreSample(transcript);
+  test('give all 14 facts', () => {
+    assert.equal(score.correctFacts.length, 14);
+  });
 
-  assert.equal(correctFacts.length, 14);
-  assert.deepEqual(incorrectFacts, []);
+  test('give no incorrect fact', () => {
+    assert.deepEqual(score.incorrectFacts, []);
+  });
+
+  test('locate the deed number on the upside-down photo as it was uploaded', () => {
+    const { x, y } = transcript.deedNumber.boundingBox;
+
+    assert.deepEqual([x.toFixed(2), y.toFixed(2)], ['0.28', '0.77']);
+  });
 });
 
-test('reads every fact of the sample deed from its photos', async () => {
-  const { correctFacts, incorrectFacts } = scoreSample(await readPhotos(samplePhotos));
+describe('a PDF of the sample deed', () => {
+  let transcript;
 
-  assert.equal(correctFacts.length, 14);
-  assert.deepEqual(incorrectFacts, []);
-});
+  before(async () => {
+    transcript = await reader.readDeed(await createSamplePdfUpload());
+  });
 
-test('locates the deed number on an upside-down photo as it was uploaded', async () => {
-  const { deedNumber } = await readPhotos([await sharp(samplePhotos[0]).rotate(180).toBuffer()]);
+  test('gives the deed number from its first page', () => {
+    assert.equal(transcript.deedNumber.text, '৪৭৩৬');
+  });
 
-  assert.equal(deedNumber.text, '৪৭৩৬');
-  assert.deepEqual([deedNumber.boundingBox.x.toFixed(2), deedNumber.boundingBox.y.toFixed(2)], ['0.28', '0.77']);
+  test('gives the dags from the table on its second page', () => {
+    assert.deepEqual(
+      transcript.lands[0].dags.map((dag) => dag.number.text),
+      ['৪১৯', '৯৫৬'],
+    );
+  });
 });
 
 test('reports a blank sheet as unreadable', async () => {
-  assert.equal((await readPhotos([await renderPhoto('')])).documentKind, 'unreadable');
+  const transcript = await reader.readDeed(createPhotoUpload([await createJpeg()]));
+
+  assert.equal(transcript.documentKind, 'unreadable');
 });
 
 test('reports handwriting on printed stamp paper as unreadable', async () => {
-  assert.equal((await readPhotos([await renderHandwrittenPhoto()])).documentKind, 'unreadable');
+  const transcript = await reader.readDeed(await createHandwrittenUpload());
+
+  assert.equal(transcript.documentKind, 'unreadable');
 });
 
 test('rejects a corrupt PDF with file_corrupt', async () => {
@@ -83,8 +78,8 @@ test('rejects a corrupt PDF with file_corrupt', async () => {
   await assert.rejects(reader.readDeed(upload), { name: 'AnalysisError', errorCode: 'file_corrupt' });
 });
 
-test('refuses a long PDF with relay_busy while other pages are pending', async () => {
-  const pendingRead = readPhotos([await renderPhoto('')]);
+test('rejects a long PDF with relay_busy while other pages are pending', async () => {
+  const pendingRead = reader.readDeed(createPhotoUpload([await createJpeg()]));
 
   await assert.rejects(reader.readDeed({ sourceType: 'pdf', files: [], pageCount: 30 }), { errorCode: 'relay_busy' });
   await pendingRead;

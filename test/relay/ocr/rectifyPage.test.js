@@ -8,7 +8,8 @@ import { mapPoint } from '../../../relay/readers/ocr/imaging/homography.js';
 import { loadPageImage } from '../../../relay/readers/ocr/imaging/loadPageImage.js';
 import { rectifyPage } from '../../../relay/readers/ocr/imaging/rectifyPage.js';
 import { findGlyphs } from '../../../relay/readers/ocr/layout/findGlyphs.js';
-import { createBox, createPage, createParagraph, createWord, formatBoxesAsSvg, renderPhoto } from './syntheticPages.js';
+import { createBox, createPage, createParagraph, createWord } from './syntheticPages.js';
+import { formatBoxesAsSvg, renderPhoto } from './syntheticPhotos.js';
 
 const SIXTY_WORDS = formatBoxesAsSvg(createParagraph(80, 100, 10, 6));
 

@@ -1,5 +1,4 @@
 import { range } from 'd3-array';
-import sharp from 'sharp';
 import { createPlane, fillBox } from '../../../relay/readers/ocr/imaging/plane.js';
 
 export const createBox = (left, top, width, height) => ({ left, top, right: left + width, bottom: top + height });
@@ -42,20 +41,6 @@ export function drawInk(page, boxes, { darkness = 255, chroma = 0 } = {}) {
 /** Returns a rectified page of 1000 x 1400 pixels with boxes in black ink. */
 export function createPage(boxes = []) {
   return drawInk({ darkness: createPlane(1000, 1400), chroma: createPlane(1000, 1400) }, boxes);
-}
-
-export function formatBoxesAsSvg(boxes, color = '#222') {
-  const outlines = boxes.map(({ left, top, right, bottom }) => `M${left} ${top}H${right}V${bottom}H${left}Z`);
-  return `<path d="${outlines.join('')}" fill="${color}"/>`;
-}
-
-/** Returns a JPEG of 1000 x 1000 pixels: a yellowed sheet of 600 x 800 with content, centred on a brown desk. */
-export function renderPhoto(content, { rotationDegrees = 0, overlay = '' } = {}) {
-  const svg = `<svg width="1000" height="1000"><rect width="1000" height="1000" fill="#543"/>
-    <g transform="rotate(${rotationDegrees} 500 500) translate(200 100)">
-      <rect width="600" height="800" fill="#e8dcb0"/>${content}
-    </g>${overlay}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
 }
 
 /** Returns a glyph on a strip whose letters are 20 pixels high and stand on y = 40. */
