@@ -1,4 +1,5 @@
 import { listStandardNames } from '../models/deed/describeField.js';
+import { writeSummarySegments } from '../models/deed/summary/writeSummarySegments.js';
 import { formatFindingsText } from './describeFinding.js';
 import { formatDeedType, formatMarkedFieldValue, formatUnitStandard } from './formatDeedValue.js';
 import { i18n } from './i18n.js';
@@ -15,9 +16,10 @@ export function formatSummaryText({ analysis, deed, title }) {
   const standardLines = listStandardNames(areas).map((standardName) =>
     formatUnitStandard(standardName, analysis.unitStandards),
   );
+  const segmentTexts = writeSummarySegments(deed).map((segment) => segment.text);
   const paragraphs = [
     [title, ...listDeedHeadingLines(deed)].join('\n'),
-    [analysis.result.summaryBn, ...standardLines].join('\n'),
+    [segmentTexts.join(''), ...standardLines].join('\n'),
     formatFindingsText(deed.findings),
     i18n.t('result.disclaimer'),
   ];

@@ -135,6 +135,13 @@ describe('the copied summary', () => {
   ])('%s', (_, overrides, expectedText) => {
     expect(formatSummaryText(createDeedContext(overrides))).toContain(expectedText);
   });
+
+  test('follows the transcript when the stored summary disagrees with it', () => {
+    const deedContext = createDeedContext({ consideration: createField('৫,০০,০০০ টাকা') });
+    deedContext.analysis.result.summaryBn = 'দলিলে লেখা দাম ৫ টাকা।';
+
+    expect(formatSummaryText(deedContext)).toContain('দলিলে লেখা দাম ৫,০০,০০০ টাকা।');
+  });
 });
 
 describe('the claim check', () => {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { AppText } from '../../../components/AppText.js';
@@ -9,6 +10,7 @@ import { useDeed } from '../../../hooks/useDeed.js';
 import { bindNumbersToLabels, bindNumbersToUnits } from '../../../i18n/noBreakSpaces.js';
 import { getFieldName } from '../../../models/deed/fieldPaths.js';
 import { UNCERTAIN_MARK } from '../../../models/deed/summary/summarySentences.js';
+import { writeSummarySegments } from '../../../models/deed/summary/writeSummarySegments.js';
 import { createStylesHook } from '../../../theme/themeHooks.js';
 import { FONT_FAMILY } from '../../../theme/tokens.js';
 
@@ -41,7 +43,9 @@ function SummarySegment({ segment }) {
 
 export function SummaryCard() {
   const { t } = useTranslation();
-  const { analysis } = useDeed();
+  const { deed } = useDeed();
+  // The stored summary follows the rules of the version that wrote it, and could disagree with the cards.
+  const segments = useMemo(() => writeSummarySegments(deed), [deed]);
 
   return (
     <Card>
@@ -49,7 +53,7 @@ export function SummaryCard() {
         {t('result.summary')}
       </AppText>
       <AppText variant="paragraph">
-        {analysis.result.summarySegments.map((segment, index) => (
+        {segments.map((segment, index) => (
           <SummarySegment key={index} segment={segment} />
         ))}
       </AppText>
