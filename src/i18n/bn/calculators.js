@@ -11,7 +11,7 @@ export const calculator = {
   savedMessage: 'হিসাবটি ইতিহাসে রাখা হয়েছে',
   saveTitle: 'হিসাবটি রেখে দিন',
   label: 'নাম (না দিলেও চলবে)',
-  labelPlaceholder: 'যেমন: উত্তর ভিটা',
+  labelPlaceholder: 'যেমন উত্তর ভিটা',
   approximateValue: 'প্রায় {{value}}',
   standardsNote: '{{standards}} ধরে হিসাব।',
   changeStandards: 'বদলান',
@@ -42,8 +42,8 @@ export const inputErrors = {
   signs_missing: 'এখনো কোনো চিহ্ন নেই। খতিয়ানে শুধু ১ থাকলে তা পুরো ষোল আনা। ভগ্নাংশ বা দশমিক থাকলে “উল্টো হিসাব” বাছুন।',
   signs_invalid:
     'এই চিহ্নগুলোতে কোনো অংশ হয় না। খতিয়ানের সঙ্গে আবার মিলিয়ে নিন। গন্ডার সংখ্যা না থাকলে আনার চিহ্নের পরে ০ দিন।',
-  area_exceeds_whole: 'অংশের জমি মোট জমির চেয়ে বেশি হতে পারে না।',
-  fraction_exceeds_whole: 'উপরের সংখ্যা নিচের সংখ্যার চেয়ে বড় হতে পারে না।',
+  area_exceeds_whole: 'অংশের জমি মোট জমির চেয়ে বেশি হতে পারে না। সংখ্যা দুটি আবার দেখুন।',
+  fraction_exceeds_whole: 'উপরের সংখ্যা নিচের সংখ্যার চেয়ে বড় হতে পারে না। ছোটটি লবের ঘরে লিখুন।',
   proportion_exceeds_whole: 'পুরো জমির অংশ ১। দশমিক দিয়ে তার কম লিখুন, যেমন ০.২৫০।',
   below_one_til: 'অংশটি ১ তিলের চেয়েও ছোট, তাই আনা-গন্ডায় লেখা যায় না। সংখ্যাগুলো আবার দেখুন।',
   katha_out_of_range:

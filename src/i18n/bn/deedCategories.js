@@ -67,7 +67,7 @@ export const deedCategories = {
     name: 'দাবি ছাড়ার দলিল',
     donors: 'দাতা · যিনি দাবি ছেড়েছেন',
     recipients: 'গ্রহীতা · যাঁর পক্ষে ছেড়েছেন',
-    transferredArea: 'দাবি ছাড়া জমি',
+    transferredArea: 'যে জমির দাবি ছেড়েছেন',
     consideration: 'দলিলে লেখা মূল্য',
   },
   correction: {

@@ -29,14 +29,14 @@ export const settings = {
   deleteAll: 'সব ইতিহাস মুছুন',
   deleteAllTitle: 'সব ইতিহাস মুছে ফেলবেন?',
   deleteAllMessage:
-    'অ্যাপে রাখা সব দলিল, দলিলের পাতা আর হিসাব এই ফোন থেকে মুছে যাবে। পরে আর ফেরত আনা যাবে না। সেটিংস যেমন আছে তেমনই থাকবে।',
+    'অ্যাপে রাখা সব দলিল, দলিলের পাতা আর হিসাব এই ফোন থেকে মুছে যাবে। পরে আর ফিরিয়ে আনা যাবে না। সেটিংস যেমন আছে তেমনই থাকবে।',
   deletedAll: 'সব ইতিহাস মুছে ফেলা হয়েছে',
 };
 
 export const about = {
   title: 'পরিচিতি ও সতর্কতা',
   description: 'দলিল পড়ে সহজ বাংলায় বুঝিয়ে দেয়, আর জমির মাপ, একক ও আনা-গন্ডার হিসাব করে। হিসাবের জন্য ইন্টারনেট লাগে না।',
-  disclaimerTitle: 'জমি কেনাবেচার আগে মনে রাখুন',
+  disclaimerTitle: 'জমি বেচাকেনার আগে মনে রাখুন',
   disclaimers: {
     summary: {
       title: 'সারাংশে ভুল থাকতে পারে',
@@ -48,7 +48,7 @@ export const about = {
         'দলিল আসল কি না, বা জমির মালিক এখন কে, অ্যাপ তা বলতে পারে না। টাকা দেওয়ার আগে ভূমি অফিস, সাব-রেজিস্ট্রি অফিস ও আইনজীবীর কাছে যাচাই করুন।',
     },
     units: {
-      title: 'মাপ এলাকাভেদে আলাদা',
+      title: 'মাপ একেক এলাকায় একেক রকম',
       message:
         'কাঠা, বিঘা ও কানি সব এলাকায় সমান নয়। সেটিংসে নিজের এলাকার মাপ দিন, আর সীমানা ঠিক করতে আমিন দিয়ে জমি মাপান।',
     },
@@ -59,7 +59,7 @@ export const about = {
   },
   creditsTitle: 'কৃতজ্ঞতা',
   credits: {
-    font: { title: 'হরফ: Noto Sans Bengali', message: 'The Noto Project Authors · SIL Open Font License' },
-    icons: { title: 'আইকন: Material Design Icons', message: 'Pictogrammers · Apache License' },
+    font: { title: 'হরফ: Noto Sans Bengali', message: 'The Noto Project Authors · SIL Open Font License ১.১' },
+    icons: { title: 'আইকন: Material Design Icons', message: 'Pictogrammers · Apache License ২.০' },
   },
 };

@@ -1,6 +1,6 @@
+import { convertArea, DEFAULT_UNIT_STANDARDS } from '../../models/areaUnits.js';
 import { formatArea } from '../formatArea.js';
 import { i18n } from '../i18n.js';
-import { convertArea, DEFAULT_UNIT_STANDARDS } from '../../models/areaUnits.js';
 
 const UNITS_BY_STANDARD = {
   kathaSqft: { storedUnit: 'sqft', otherUnit: 'decimal' },

@@ -83,8 +83,9 @@ function listHeronSteps(sideLengths, triangle) {
 
 function listAreaSteps({ inputs, outputs }) {
   if (inputs.shape === 'rectangle') return [createProductStep(listBoundaryLengthsFeet(inputs), outputs.sqft)];
-  if (inputs.shape === 'triangle')
+  if (inputs.shape === 'triangle') {
     return listHeronSteps(listBoundaryLengthsFeet(inputs), i18n.t('plot.shapes.triangle'));
+  }
   if (isPlotEstimate(inputs)) return listAverageSteps(inputs);
 
   const triangles = listTriangles(inputs);
