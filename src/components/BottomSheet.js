@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/themeHooks.js';
@@ -7,14 +7,16 @@ import { RADIUS, SPACING } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { SheetModal } from './SheetModal.js';
+import { SheetScrollView } from './SheetScrollView.js';
 
 const MAX_SHEET_WIDTH = 560;
 
 /**
  * A modal sheet that is open while it is mounted. Its content scrolls, and footer stays above the keyboard. It covers
  * the snackbar and any screen pushed later, so show errors inside it and close it before navigating.
+ * anchorRef is the ref of a view in children, such as a field with its error, that is kept in view.
  */
-export function BottomSheet({ title, badge, footer, onClose, children }) {
+export function BottomSheet({ title, badge, footer, anchorRef, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -41,9 +43,7 @@ export function BottomSheet({ title, badge, footer, onClose, children }) {
             </View>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView anchorRef={anchorRef}>{children}</SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
@@ -66,6 +66,5 @@ const useStyles = createStylesHook((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
   titleRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
 }));

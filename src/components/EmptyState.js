@@ -9,7 +9,7 @@ export function EmptyState({ icon, tone = 'primary', title, message, children })
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size="xl" />
+      {icon && <IconTile icon={icon} tone={tone} size="xl" />}
       <View style={styles.texts}>
         <AppText variant="headline" role="heading" isCentered>
           {title}

@@ -1,16 +1,13 @@
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/themeHooks.js';
-import { BORDER_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../theme/tokens.js';
-
-// The space kept between the caret and the footer, so that a field's error message stays in view.
-const CARET_CLEARANCE = MIN_TOUCH_SIZE;
+import { BORDER_WIDTH, CARET_CLEARANCE, SPACING } from '../theme/tokens.js';
 
 /**
  * Owns the safe area, the keyboard and scrolling. header stays above the content, and footer stays above the keyboard.
- * A screen that brings its own virtualised list or viewer sets isScrollable to false.
+ * A screen that brings its own virtualised list sets isScrollable to false, and the list ends above the keyboard.
  */
 export function Screen({ header, footer, isScrollable = true, onScroll, children }) {
   const styles = useStyles();
@@ -40,7 +37,9 @@ export function Screen({ header, footer, isScrollable = true, onScroll, children
           {isContentReady && children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.body}>{isContentReady && children}</View>
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          {isContentReady && children}
+        </KeyboardAvoidingView>
       )}
       {footer && (
         <KeyboardStickyView

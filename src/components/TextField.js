@@ -7,9 +7,17 @@ import { ErrorText } from './ErrorText.js';
 
 /**
  * A field with its label above and its error below, because Paper's floating label clips Bangla vowel signs.
- * Other props, ref included, go to the input.
+ * containerRef refers to all three. Other props, ref included, go to the input.
  */
-export function TextField({ label, suffix, errorMessage, hasError = Boolean(errorMessage), style, ...inputProps }) {
+export function TextField({
+  label,
+  suffix,
+  errorMessage,
+  hasError = Boolean(errorMessage),
+  containerRef,
+  style,
+  ...inputProps
+}) {
   const styles = useStyles();
 
   // Paper's own input style has a fixed height, which clips large text.
@@ -27,7 +35,7 @@ export function TextField({ label, suffix, errorMessage, hasError = Boolean(erro
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={containerRef} style={[styles.field, style]}>
       <AppText aria-hidden variant="caption" color="secondaryText">
         {label}
       </AppText>

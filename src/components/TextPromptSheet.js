@@ -10,6 +10,7 @@ export function TextPromptSheet({ title, label, placeholder, initialText = '', o
   const { t } = useTranslation();
   const { attemptWrite, writeErrorMessage } = useStorageWrite();
   const [text, setText] = useState(initialText);
+  const fieldRef = useRef(null);
   // A double tap can arrive before the sheet unmounts.
   const isSavedRef = useRef(false);
 
@@ -19,10 +20,13 @@ export function TextPromptSheet({ title, label, placeholder, initialText = '', o
     if (isSavedRef.current) onClose();
   }
 
+  const footer = <Button label={t('common.confirmSave')} onPress={saveText} />;
+
   return (
-    <BottomSheet title={title} footer={<Button label={t('common.confirmSave')} onPress={saveText} />} onClose={onClose}>
+    <BottomSheet title={title} footer={footer} anchorRef={fieldRef} onClose={onClose}>
       <TextField
         autoFocus
+        containerRef={fieldRef}
         label={label}
         placeholder={placeholder}
         enterKeyHint="done"

@@ -3,6 +3,8 @@ export const RADIUS = { badge: 10, field: 12, button: 14, card: 16, resultCard: 
 export const ICON_SIZE = { sm: 18, md: 24, lg: 28, xl: 48 };
 export const BORDER_WIDTH = { thin: 1, thick: 2 };
 export const MIN_TOUCH_SIZE = 48;
+// The space kept between the caret and the footer, so that three lines of a field's error message stay in view.
+export const CARET_CLEARANCE = 88;
 
 // Android ignores fontWeight for fonts loaded at run time, so each weight is its own family.
 export const FONT_FAMILY = {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { formatStandardsNote } from '../../i18n/calculations/formatStandards.js';
@@ -29,7 +29,7 @@ export function CalculatorLayout({ kind, calculation, report, sourceRecord, shou
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unitStandards = getUnitStandards(useSettings());
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isScrolled, setIsScrolled] = useState(false);
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const [lastSave, setLastSave] = useState(null);

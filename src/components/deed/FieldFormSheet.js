@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useStorageWrite } from '../../hooks/useStorageWrite.js';
 import { formatWrittenText } from '../../i18n/formatDeedValue.js';
 import { validateFieldText } from '../../models/deed/corrections/validateFieldText.js';
@@ -11,7 +12,6 @@ import { ButtonRow } from '../ButtonRow.js';
 import { ErrorText } from '../ErrorText.js';
 import { Notice } from '../Notice.js';
 import { useSnackbar } from '../SnackbarProvider.js';
-import { DoubtNotice } from './DoubtNotice.js';
 import { FieldInput } from './FieldInput.js';
 import { FieldSource } from './FieldSource.js';
 import { FieldStatusBadge } from './FieldStatusBadge.js';
@@ -24,6 +24,8 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const { attemptWrite, writeErrorMessage } = useStorageWrite();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const inputContainerRef = useRef(null);
   const writtenText = formatWrittenText(field);
   const [draft, setDraft] = useState(initialDraft ?? { text: writtenText, surveyLabel });
   const [errorCode, setErrorCode] = useState(null);
@@ -32,6 +34,8 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
 
   const isChanged = draft.text.trim() !== writtenText || draft.surveyLabel !== surveyLabel;
   const saveLabel = hasText(field) && !isChanged ? t('fieldSheet.confirm') : t('common.confirmSave');
+  // The sheet opens at its top, so that the doubt is read before the value is confirmed.
+  const anchorRef = isKeyboardVisible || errorCode ? inputContainerRef : null;
 
   function changeDraft(nextDraft) {
     setDraft(nextDraft);
@@ -65,10 +69,17 @@ export function FieldFormSheet({ title, field, surveyLabel, initialDraft, onSave
   );
 
   return (
-    <BottomSheet title={title} badge={<FieldStatusBadge field={field} />} footer={footer} onClose={requestClose}>
-      {field.doubtCode && <DoubtNotice doubtCode={field.doubtCode} />}
+    <BottomSheet
+      title={title}
+      badge={<FieldStatusBadge field={field} />}
+      footer={footer}
+      anchorRef={anchorRef}
+      onClose={requestClose}
+    >
+      {field.doubtCode && <Notice message={t(`fieldSheet.doubts.${field.doubtCode}`)} />}
       <FieldSource field={field} onLeave={() => onSuspend(draft)} />
       <FieldInput
+        containerRef={inputContainerRef}
         label={hasText(field) ? t('fieldSheet.correctLabel') : t('fieldSheet.fillLabel')}
         fieldPath={field.fieldPath}
         draft={draft}

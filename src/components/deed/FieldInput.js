@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDeed } from '../../hooks/useDeed.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { formatFieldValue } from '../../i18n/formatDeedValue.js';
@@ -9,9 +10,10 @@ import { validateFieldText } from '../../models/deed/corrections/validateFieldTe
 import { describeField } from '../../models/deed/describeField.js';
 import { getFieldKind } from '../../models/deed/fieldPaths.js';
 import { formatSurveyLabel } from '../../models/deed/formatSurveyLabel.js';
+import { SPACING } from '../../theme/tokens.js';
 import { AppText } from '../AppText.js';
+import { LabeledChips } from '../LabeledChips.js';
 import { TextField } from '../TextField.js';
-import { LabeledChips } from './LabeledChips.js';
 
 const AMOUNT_KINDS = ['area', 'money'];
 const MAX_SINGLE_LINE_LENGTH = 24;
@@ -46,9 +48,9 @@ function AmountFeedback({ fieldPath, text, onChangeText }) {
 
 /**
  * Edits draft, which is { text, surveyLabel }. surveyLabel is null except for a dag or khatian; initialSurveyLabel is
- * its label as the deed writes it.
+ * its label as the deed writes it. containerRef refers to the input with its error and feedback.
  */
-export function FieldInput({ fieldPath, draft, initialSurveyLabel, onChange, ...textFieldProps }) {
+export function FieldInput({ fieldPath, draft, initialSurveyLabel, containerRef, onChange, ...textFieldProps }) {
   const { t } = useTranslation();
   // Decided once, because iOS replaces the native input when multiline changes.
   const [isMultiline] = useState(draft.text.length > MAX_SINGLE_LINE_LENGTH);
@@ -58,18 +60,20 @@ export function FieldInput({ fieldPath, draft, initialSurveyLabel, onChange, ...
 
   return (
     <>
-      <TextField
-        multiline={isMultiline}
-        submitBehavior="blurAndSubmit"
-        enterKeyHint="done"
-        placeholder={kind === 'text' ? undefined : t(`fieldSheet.examples.${kind}`)}
-        value={draft.text}
-        onChangeText={changeText}
-        {...textFieldProps}
-      />
-      {AMOUNT_KINDS.includes(kind) && (
-        <AmountFeedback fieldPath={fieldPath} text={draft.text} onChangeText={changeText} />
-      )}
+      <View ref={containerRef} style={styles.container}>
+        <TextField
+          multiline={isMultiline}
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          placeholder={kind === 'text' ? undefined : t(`fieldSheet.examples.${kind}`)}
+          value={draft.text}
+          onChangeText={changeText}
+          {...textFieldProps}
+        />
+        {AMOUNT_KINDS.includes(kind) && (
+          <AmountFeedback fieldPath={fieldPath} text={draft.text} onChangeText={changeText} />
+        )}
+      </View>
       {draft.surveyLabel !== null && (
         <LabeledChips
           isScrollable
@@ -85,3 +89,7 @@ export function FieldInput({ fieldPath, draft, initialSurveyLabel, onChange, ...
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+});

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDeed } from '../../hooks/useDeed.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useServices } from '../../hooks/useServices.js';
 import { ROUTES } from '../../routes/routeNames.js';
 import { createStylesHook } from '../../theme/themeHooks.js';
@@ -15,18 +15,22 @@ import { Notice } from '../Notice.js';
 import { PhotoCrop } from './PhotoCrop.js';
 
 const PDF_PAGE_HEIGHT = 320;
-// Above the keyboard, only the middle of the page stays, so that the input below it is in view.
-const TYPING_PREVIEW_HEIGHT = 88;
+const HIGHLIGHT_ONLY_HEIGHT = 88;
+const QUARTER_TURN_DEGREES = 90;
 
 // A sideways photo is turned once, and stays turned for its other values until the app closes.
 const rotationDegreesByUri = new Map();
 
+/**
+ * Above the keyboard there is room for one part only: the highlighted value, or the link to its page where the value's
+ * position is unknown.
+ */
 function PagePreview({ field: { pageNumber, boundingBox }, onOpenViewer }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fileStore, PdfView } = useServices().adapters;
   const { analysis } = useDeed();
-  const isTyping = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isPdf = analysis.sourceType === 'pdf';
   const filePath = analysis.filePaths[isPdf ? 0 : pageNumber - 1];
   const [uri, setUri] = useState(() => {
@@ -37,27 +41,30 @@ function PagePreview({ field: { pageNumber, boundingBox }, onOpenViewer }) {
   const clearUri = useCallback(() => setUri(null), []);
 
   function rotatePhoto() {
-    rotationDegreesByUri.set(uri, rotationDegrees + 90);
-    setRotationDegrees(rotationDegrees + 90);
+    rotationDegreesByUri.set(uri, rotationDegrees + QUARTER_TURN_DEGREES);
+    setRotationDegrees(rotationDegrees + QUARTER_TURN_DEGREES);
   }
 
   if (uri === null) return <Notice tone="neutral" message={t('fieldSheet.sourceUnavailable', { pageNumber })} />;
 
+  const hasHighlight = !isPdf && Boolean(boundingBox);
+  const collapsedStyle = { height: hasHighlight ? HIGHLIGHT_ONLY_HEIGHT : 0 };
+
   return (
     <View>
-      <View style={[styles.preview, isTyping && styles.typingPreview]}>
+      <View style={[styles.preview, isKeyboardVisible && collapsedStyle]}>
         {isPdf ? (
           <PdfView uri={uri} pageNumber={pageNumber} onError={clearUri} style={styles.pdfPage} />
         ) : (
           <PhotoCrop uri={uri} boundingBox={boundingBox} rotationDegrees={rotationDegrees} onError={clearUri} />
         )}
       </View>
-      {!isTyping && (
+      {!(isKeyboardVisible && hasHighlight) && (
         <View style={styles.captionRow}>
           <AppText variant="caption" color="secondaryText" style={styles.caption}>
             {t('fieldSheet.source', { pageNumber })}
           </AppText>
-          {!isPdf && (
+          {!isPdf && !isKeyboardVisible && (
             <IconButton icon="rotate-right" color="primary" label={t('fieldSheet.rotatePhoto')} onPress={rotatePhoto} />
           )}
           <Button variant="text" label={t('fieldSheet.viewPage')} onPress={onOpenViewer} style={styles.viewerButton} />
@@ -95,7 +102,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.neutralContainer,
   },
-  typingPreview: { height: TYPING_PREVIEW_HEIGHT },
   pdfPage: { height: PDF_PAGE_HEIGHT },
   captionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginBottom: -SPACING.sm },
   caption: { flexGrow: 1 },

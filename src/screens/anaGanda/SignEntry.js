@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
 import { TextField } from '../../components/TextField.js';
 import { editShareTexts } from '../../models/shares/shareTexts.js';
@@ -12,7 +12,11 @@ export function SignEntry({ signs, hasError, onUpdate }) {
   const { t } = useTranslation();
 
   const appendSign = useCallback(
-    (sign) => onUpdate((shareTexts) => editShareTexts(shareTexts, 'signs', shareTexts.signs + sign)),
+    (sign) => {
+      // The system keyboard would cover the keypad's digits.
+      Keyboard.dismiss();
+      onUpdate((shareTexts) => editShareTexts(shareTexts, 'signs', shareTexts.signs + sign));
+    },
     [onUpdate],
   );
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { StableHeightView } from '../../components/calculator/StableHeightView.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
@@ -24,7 +24,14 @@ const SignTabs = memo(function SignTabs({ tab, onChange }) {
     ...SIGN_UNITS.map((unit) => ({ value: unit, label: t(`shares.units.${unit}`) })),
     { value: KEYPAD_TAB, label: t('shares.keypad') },
   ];
-  return <ChipGroup isScrollable label={t('shares.signSection')} options={options} value={tab} onChange={onChange} />;
+
+  function selectTab(nextTab) {
+    // The signs are below the tabs, where the keyboard of a number field would cover them.
+    Keyboard.dismiss();
+    onChange(nextTab);
+  }
+
+  return <ChipGroup isScrollable label={t('shares.signSection')} options={options} value={tab} onChange={selectTab} />;
 });
 
 /**

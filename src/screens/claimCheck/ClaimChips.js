@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LabeledChips } from '../../components/deed/LabeledChips.js';
+import { LabeledChips } from '../../components/LabeledChips.js';
 import { AREA_UNITS } from '../../models/areaUnits.js';
 import { CLAIM_SURVEYS } from '../../models/claim/claimSchema.js';
 

@@ -1,10 +1,9 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { TermSheet } from '../../components/deed/TermSheet.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { NoMatchView } from '../../components/NoMatchView.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -53,18 +52,16 @@ export function GlossaryScreen() {
   );
 
   return (
-    <Screen header={header} isScrollable={entries.length === 0}>
+    <Screen header={header} isScrollable={false}>
       {entries.length > 0 ? (
         <GlossaryList entries={entries} onSelectTerm={setSelectedTerm} />
       ) : (
-        <EmptyState
-          icon="magnify"
-          tone="neutral"
+        <NoMatchView
           title={t('glossary.noMatchTitle')}
           message={t('glossary.noMatchMessage')}
-        >
-          <Button variant="outlined" label={t('glossary.showAll')} onPress={() => setFilter(NO_FILTER)} />
-        </EmptyState>
+          actionLabel={t('glossary.showAll')}
+          onPress={() => setFilter(NO_FILTER)}
+        />
       )}
       {selectedTerm && <TermSheet term={selectedTerm} onClose={() => setSelectedTerm(null)} />}
     </Screen>

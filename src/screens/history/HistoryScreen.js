@@ -1,13 +1,13 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
-import { EmptyState } from '../../components/EmptyState.js';
+import { NoMatchView } from '../../components/NoMatchView.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useHistoryEntries } from '../../hooks/useHistoryEntries.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { HISTORY_FILTERS, searchEntries } from '../../models/history/historySearch.js';
 import { SPACING } from '../../theme/tokens.js';
 import { DeleteEntrySheet } from './DeleteEntrySheet.js';
@@ -17,6 +17,7 @@ import { HistoryList } from './HistoryList.js';
 export function HistoryScreen() {
   const { t } = useTranslation();
   const entries = useHistoryEntries();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
   const [entryToDelete, setEntryToDelete] = useState(null);
@@ -25,6 +26,8 @@ export function HistoryScreen() {
   // The field and the chips answer at once, and the rows follow in an interruptible render.
   const listedEntries = useDeferredValue(matches);
   const filterOptions = HISTORY_FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }));
+  // Above the keyboard the chips give their space to the matches, unless a filter is hiding some of those.
+  const shouldShowFilters = !isKeyboardVisible || filter !== 'all';
 
   function showAllEntries() {
     setQuery('');
@@ -35,19 +38,21 @@ export function HistoryScreen() {
 
   return (
     <Screen
-      isScrollable={listedEntries.length === 0}
+      isScrollable={false}
       header={
         <>
           <ScreenHeader title={t('history.title')} />
           <View style={styles.controls}>
             <SearchField label={t('history.search')} value={query} onChangeText={setQuery} />
-            <ChipGroup
-              isScrollable
-              label={t('history.filterLabel')}
-              options={filterOptions}
-              value={filter}
-              onChange={setFilter}
-            />
+            {shouldShowFilters && (
+              <ChipGroup
+                isScrollable
+                label={t('history.filterLabel')}
+                options={filterOptions}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
           </View>
         </>
       }
@@ -55,14 +60,12 @@ export function HistoryScreen() {
       {listedEntries.length > 0 ? (
         <HistoryList entries={listedEntries} onRequestDelete={setEntryToDelete} />
       ) : (
-        <EmptyState
-          icon="magnify"
-          tone="neutral"
+        <NoMatchView
           title={t('history.noMatchTitle')}
           message={query === '' ? t('history.noneOfKindMessage') : t('history.noMatchMessage')}
-        >
-          <Button variant="outlined" label={t('history.showAll')} onPress={showAllEntries} />
-        </EmptyState>
+          actionLabel={t('history.showAll')}
+          onPress={showAllEntries}
+        />
       )}
       {entryToDelete && <DeleteEntrySheet entry={entryToDelete} onClose={() => setEntryToDelete(null)} />}
     </Screen>

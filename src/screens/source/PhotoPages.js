@@ -15,7 +15,7 @@ const PHOTO_LIMIT = { maxPageCount: MAX_PHOTO_COUNT };
 export function PhotoPages({ analysisId, files, draftEdit, onView }) {
   const { t } = useTranslation();
   const { draftEditor } = useServices();
-  const [lastSelectedIndex, selectIndex] = useState(0);
+  const [lastSelectedIndex, setLastSelectedIndex] = useState(0);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const { runEdit, runSyncEdit, isBusy } = draftEdit;
@@ -26,7 +26,7 @@ export function PhotoPages({ analysisId, files, draftEdit, onView }) {
   function movePage(fromIndex, toIndex) {
     runSyncEdit(() => {
       draftEditor.movePage(analysisId, fromIndex, toIndex);
-      selectIndex(toIndex);
+      setLastSelectedIndex(toIndex);
     });
   }
 
@@ -42,7 +42,7 @@ export function PhotoPages({ analysisId, files, draftEdit, onView }) {
         files={files}
         selectedIndex={selectedIndex}
         isDraggable={!isBusy}
-        onSelect={selectIndex}
+        onSelect={setLastSelectedIndex}
         onMove={movePage}
       />
       <Toolbar>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon.js';
 import { AppText } from '../../components/AppText.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -7,12 +7,13 @@ import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/token
 
 export function ToolbarButton({ icon, label, isDisabled = false, onPress }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isDisabled && styles.disabled]}
+      style={[styles.button, { paddingHorizontal: SPACING.xs * fontScale }, isDisabled && styles.disabled]}
     >
       <AppIcon name={icon} color="primary" />
       <AppText variant="small">{label}</AppText>
@@ -39,7 +40,6 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
   disabled: { opacity: 0.4 },

@@ -26,10 +26,12 @@ function HeaderFact({ label, value, pageNumber, isUncertain }) {
         <AppText variant="caption" color="onResultCardSecondary">
           {label}
         </AppText>
-        <AppText variant="bodyStrong" color={isUncertain ? 'accent' : 'onResultCard'}>
-          {value}
-        </AppText>
-        {isUncertain && <Badge tone="accent" label={t('deedValues.uncertain')} style={styles.factBadge} />}
+        <View style={!isSideBySide && styles.valueRow}>
+          <AppText variant="bodyStrong" color={isUncertain ? 'accent' : 'onResultCard'} style={styles.factValue}>
+            {value}
+          </AppText>
+          {isUncertain && <Badge tone="accent" label={t('deedValues.uncertain')} style={styles.factBadge} />}
+        </View>
       </View>
       <PageNumber pageNumber={pageNumber} color="onResultCardSecondary" />
     </View>
@@ -113,5 +115,7 @@ const useStyles = createStylesHook((colors) => ({
   fact: { maxWidth: '100%' },
   factRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   factTexts: { flexShrink: 1, alignItems: 'flex-start' },
-  factBadge: { marginBottom: SPACING.xs },
+  factValue: { flexShrink: 1 },
+  valueRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  factBadge: { alignSelf: 'flex-start', marginBottom: SPACING.xs },
 }));

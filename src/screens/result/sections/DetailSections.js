@@ -11,6 +11,7 @@ import { FieldRow } from '../fields/FieldRow.js';
 import { PriorDeedSection } from './PriorDeedSection.js';
 
 const INITIAL_FIELD_COUNT = 4;
+const INITIAL_MINOR_FIELD_COUNT = 2;
 
 /** A share or an address is labelled with the name of its party. */
 function formatDetailLabel(deed, { fieldPath }) {
@@ -46,7 +47,7 @@ export function DetailSections({ isEditing }) {
   const { t } = useTranslation();
   const { deed } = useDeed();
 
-  const selectShown = (fields) => (isEditing ? fields : fields.filter(isPresent));
+  const selectVisibleFields = (fields) => (isEditing ? fields : fields.filter(isPresent));
   const parties = [...deed.donors, ...deed.recipients];
   const shares = parties.map((party) => party.share);
   const boundaries = deed.lands.map((land) => land.boundaries);
@@ -61,10 +62,14 @@ export function DetailSections({ isEditing }) {
 
   return (
     <>
-      <DetailSection title={t('result.shares')} fields={selectShown(shares)} />
-      <DetailSection variant="body" title={t('result.boundaries')} fields={selectShown(boundaries)} />
+      <DetailSection title={t('result.shares')} fields={selectVisibleFields(shares)} />
+      <DetailSection variant="body" title={t('result.boundaries')} fields={selectVisibleFields(boundaries)} />
       <PriorDeedSection />
-      <DetailSection initialCount={2} title={t('result.otherDetails')} fields={selectShown(otherFields)} />
+      <DetailSection
+        initialCount={INITIAL_MINOR_FIELD_COUNT}
+        title={t('result.otherDetails')}
+        fields={selectVisibleFields(otherFields)}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/tokens.js';
-import { AppText } from '../AppText.js';
-import { ChipGroup } from '../ChipGroup.js';
+import { SPACING } from '../theme/tokens.js';
+import { AppText } from './AppText.js';
+import { ChipGroup } from './ChipGroup.js';
 
 /** A ChipGroup with its label above it, like a text field's. */
 export function LabeledChips({ label, ...chipGroupProps }) {
