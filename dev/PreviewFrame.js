@@ -1,5 +1,6 @@
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
+// A wider window is taken for a desktop's.
 const MAX_PHONE_WIDTH = 720;
 
 const LINKS = [
@@ -12,6 +13,7 @@ const LINKS = [
   ['Fake analyzer: HTTP 500', '?analyzer=internal_error'],
   ['Offline', '?network=offline'],
   ['Camera denied', '?camera=denied'],
+  ['Simulated keyboard', '?keyboard=simulated'],
 ];
 
 /** On a wide window, shows the app at phone size next to links that select the stand-ins. */

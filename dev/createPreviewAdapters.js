@@ -53,6 +53,8 @@ export async function createPreviewAdapters(urlParameters) {
 
   if (parameters.files === 'missing') adapters.fileStore.getFileSize = () => null;
   // The storage fills at the first press, after any sample has been stored.
-  if (parameters.storage === 'full') window.addEventListener('pointerdown', () => simulateFullStorage(adapters), true);
+  if (parameters.storage === 'full') {
+    window.addEventListener('pointerdown', () => simulateFullStorage(adapters), { capture: true });
+  }
   return adapters;
 }

@@ -4,12 +4,20 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { startPreviewStack } from './preview/startPreviewStack.js';
 import { CALCULATOR_SCENARIOS } from './screenshots/calculatorScenarios.js';
-import { CAPTURE_SCENARIOS } from './screenshots/captureScenarios.js';
+import { GLOSSARY_SCENARIOS } from './screenshots/glossaryScenarios.js';
 import { HISTORY_SCENARIOS } from './screenshots/historyScenarios.js';
 import { RESULT_SCENARIOS } from './screenshots/resultScenarios.js';
+import { SETTINGS_SCENARIOS } from './screenshots/settingsScenarios.js';
+import { SOURCE_SCENARIOS } from './screenshots/sourceScenarios.js';
 
-/** A scenario is { name, query, isErrorExpected, reachState(page) }. */
-const SCENARIOS = [...HISTORY_SCENARIOS, ...CAPTURE_SCENARIOS, ...RESULT_SCENARIOS, ...CALCULATOR_SCENARIOS];
+const SCENARIOS = [
+  ...HISTORY_SCENARIOS,
+  ...SOURCE_SCENARIOS,
+  ...RESULT_SCENARIOS,
+  ...GLOSSARY_SCENARIOS,
+  ...CALCULATOR_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+];
 
 const VARIANTS = {
   390: { viewport: { width: 390, height: 844 }, fontScale: 1, colorSchemes: ['light', 'dark'] },
@@ -27,26 +35,21 @@ const { values: options } = parseArgs({
 });
 
 const selectedScenarios = SCENARIOS.filter(({ name }) => name.startsWith(options.filter));
-
-/** Runs in the page. A browser has no system font scale, so this enlarges each text as a phone would. */
-function scaleTexts(fontScale) {
-  const textSizes = [...document.querySelectorAll('body *:not(svg *)')]
-    .map((element) => ({ element, style: getComputedStyle(element) }))
-    .filter(({ style }) => style.fontFamily.includes('NotoSansBengali'))
-    .map(({ element, style }) => ({ element, fontSize: style.fontSize, lineHeight: style.lineHeight }));
-  for (const { element, fontSize, lineHeight } of textSizes) {
-    element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
-    element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
-  }
-}
+if (selectedScenarios.length === 0) throw new RangeError(`--filter ${options.filter} is the prefix of no scenario`);
+const unknownVariant = options.variant.find((variantName) => !(variantName in VARIANTS));
+if (unknownVariant) throw new RangeError(`--variant ${unknownVariant} is not one of ${Object.keys(VARIANTS)}`);
 
 /** Starts the app afresh in the same page, which keeps the compiled bundle. */
-async function resetApp(page, query) {
+async function resetApp(page, parameters) {
   const { origin } = new URL(page.url());
   const session = await page.context().newCDPSession(page);
   await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   await session.detach();
-  await page.goto(`${origin}/?${query}`);
+  await page.goto(`${origin}/?${new URLSearchParams(parameters)}`);
+}
+
+async function runSteps(page, steps) {
+  for (const runStep of steps) await runStep(page);
 }
 
 async function captureVariant(openApp, variantName) {
@@ -55,14 +58,14 @@ async function captureVariant(openApp, variantName) {
   // Clearing the storage while the app is still opening it would log an error.
   await page.getByRole('heading').first().waitFor();
 
-  for (const { name, query = '', isErrorExpected, reachState } of selectedScenarios) {
+  for (const { name, steps, parameters, isErrorExpected } of selectedScenarios) {
     const errors = [];
     await page.emulateMedia({ colorScheme: colorSchemes[0] });
-    await resetApp(page, `${query}&fontScale=${fontScale}`);
-    await reachState(page).catch((error) => errors.push(error.message));
+    await resetApp(page, { ...parameters, fontScale });
+    await runSteps(page, steps).catch((error) => errors.push(error.message));
+    // The pointer would leave a hover colour on the last button that it pressed.
     await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
 
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });

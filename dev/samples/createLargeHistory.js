@@ -1,10 +1,10 @@
-import { SAMPLE_CALCULATIONS } from './sampleCalculations.js';
-import { SAMPLE_TRANSCRIPTS } from './sampleTranscripts.js';
-import { createMemoryStore } from '../standIns/createMemoryStore.js';
 import { DEFAULT_UNIT_STANDARDS } from '../../src/models/areaUnits.js';
 import { buildDeedSummary } from '../../src/models/deed/buildDeedSummary.js';
 import { createDraftAnalysis } from '../../src/models/history/analysisSchema.js';
 import { createHistoryRepository } from '../../src/services/createHistoryRepository.js';
+import { createMemoryStore } from '../standIns/createMemoryStore.js';
+import { SAMPLE_CALCULATIONS } from './sampleCalculations.js';
+import { SAMPLE_TRANSCRIPTS } from './sampleTranscripts.js';
 
 const RECORD_INTERVAL_MS = 5 * 60 * 60 * 1000;
 

@@ -1,7 +1,8 @@
+const createBoundingBox = ([x, y, width, height]) => ({ x, y, width, height });
+
 /** box is [x, y, width, height] in fractions of the page's photo. */
 export function createField(text, pageNumber, box) {
-  const boundingBox = box ? { x: box[0], y: box[1], width: box[2], height: box[3] } : null;
-  return { text, pageNumber, extractionStatus: 'clear', boundingBox };
+  return { text, pageNumber, extractionStatus: 'clear', boundingBox: box ? createBoundingBox(box) : null };
 }
 
 export function markUncertain(field, text = field.text) {

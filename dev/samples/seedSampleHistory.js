@@ -4,11 +4,13 @@ import { createHistoryRepository } from '../../src/services/createHistoryReposit
 import { createMemoryStore } from '../standIns/createMemoryStore.js';
 import { createLargeHistory } from './createLargeHistory.js';
 import { SAMPLE_CALCULATIONS } from './sampleCalculations.js';
-import { SAMPLE_PAGE_URIS } from './sampleFiles.js';
+import { importSampleFiles } from './sampleFiles.js';
 import { seedSampleDeed } from './seedSampleDeed.js';
 
+const HISTORY_NAMES = ['sample', 'unreadable', 'large'];
 const LARGE_RECORD_COUNT = 5000;
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
+// The fraction of an age orders the records within their day.
 const AGE_DAYS_BY_DEED = { complete: 0, uncertain: 6.001, saleAgreement: 20 };
 const CALCULATION_AGES_DAYS = [1, 1.003, 1.001, 6, 20.001];
 const UNFINISHED_ANALYSES = [
@@ -32,9 +34,8 @@ async function seedRecords({ historyStore, fileStore }) {
     saveRecord({ ...calculation, id: `sample-${index}`, createdAt: getPastTimestamp(CALCULATION_AGES_DAYS[index]) });
   }
 
-  const filePaths = SAMPLE_PAGE_URIS.map((uri, index) => `page-${index + 1}.jpg`);
   for (const { id, ageDays, changes } of UNFINISHED_ANALYSES) {
-    await Promise.all(SAMPLE_PAGE_URIS.map((uri, index) => fileStore.importFile(id, filePaths[index], uri)));
+    const filePaths = await importSampleFiles(fileStore, id, 'photos');
     const createdAt = getPastTimestamp(ageDays);
     const draft = createDraftAnalysis({ id, createdAt, sourceType: 'photos', unitStandards: DEFAULT_UNIT_STANDARDS });
     saveRecord({ ...draft, filePaths, pageCount: filePaths.length, ...changes });
@@ -48,6 +49,7 @@ function seedUnreadableData({ historyStore, settingsStore }) {
 
 /** name is 'sample'; 'unreadable', which adds a damaged record and damaged settings; or 'large', kept in memory. */
 export async function seedSampleHistory(adapters, { name }) {
+  if (!HISTORY_NAMES.includes(name)) throw new RangeError(`name ${name} is not one of ${HISTORY_NAMES}`);
   if (name === 'large') adapters.historyStore = createMemoryStore(createLargeHistory(LARGE_RECORD_COUNT));
   await seedRecords(adapters);
   if (name === 'unreadable') seedUnreadableData(adapters);

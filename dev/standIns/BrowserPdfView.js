@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native';
 import { readBlob } from './readBlob.js';
 
+// Pixels per PDF point, which keeps a page sharp on a high-density screen.
 const RENDER_SCALE = 2;
 
 let libraryPromise;

@@ -1,6 +1,7 @@
 import * as database from 'idb-keyval';
 import { readBlob } from './readBlob.js';
 
+// An empty resource, which fails to load as a deleted file does.
 const MISSING_FILE_URI = 'data:,';
 
 const describeBlob = (blob) => ({ uri: URL.createObjectURL(blob), byteCount: blob.size });

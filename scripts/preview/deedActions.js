@@ -1,6 +1,7 @@
 import { fillField, pressButton, pressButtons } from './pageActions.js';
 
 const SAMPLE_DIRECTORY = 'dev/samples/sale-deed';
+const SAMPLE_PAGE_COUNT = 3;
 
 export const RS_DAG = /^আর\.এস দাগ:/; // আর.এস দাগ: ৯৫৬, পাতা ২
 export const CORRECTION_LABEL = 'ভুল থাকলে ঠিক করে দিন';
@@ -16,11 +17,16 @@ export function pickPdf(page, file = `${SAMPLE_DIRECTORY}/document.pdf`) {
   return pickFiles(page, 'PDF ফাইল', file);
 }
 
-export function pickPhotos(page, photoCount = 3) {
-  const paths = Array.from({ length: photoCount }, (_, index) => `${SAMPLE_DIRECTORY}/page-${(index % 3) + 1}.jpg`);
+/** Picks the sample's pages, and repeats them when photoCount exceeds their number. */
+export function pickPhotos(page, photoCount = SAMPLE_PAGE_COUNT) {
+  const paths = Array.from(
+    { length: photoCount },
+    (_, index) => `${SAMPLE_DIRECTORY}/page-${(index % SAMPLE_PAGE_COUNT) + 1}.jpg`,
+  );
   return pickFiles(page, 'গ্যালারির ছবি', paths);
 }
 
+/** Opens a value's sheet, and waits for the picture of its source. */
 export async function openSource(page, fieldName) {
   await pressButton(page, fieldName);
   await page.getByRole('dialog').locator('img').waitFor();

@@ -1,3 +1,6 @@
+// Further than the width of a history row's delete action.
+const SWIPE_DISTANCE = 140;
+
 /** Presses the visible button with this exact name, or whose name matches this regular expression. */
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -27,7 +30,7 @@ export function scrollToText(page, text) {
 /** Drags the text's row to the left, and leaves the pointer down. */
 export async function dragRowLeft(page, text) {
   const { x, y } = await findVisibleText(page, text).boundingBox();
-  await page.mouse.move(x + 140, y);
+  await page.mouse.move(x + SWIPE_DISTANCE, y);
   await page.mouse.down();
   await page.mouse.move(x, y, { steps: 10 });
 }

@@ -1,12 +1,7 @@
 import { fillField } from '../preview/pageActions.js';
-import {
-  combineSteps,
-  createFillStep,
-  createPressStep,
-  createRadioStep,
-  createScrollStep,
-  createWaitStep,
-} from './scenarioSteps.js';
+import { createKeyboardScenario, createScenario } from './createScenario.js';
+import { createFillStep, createPressStep, createRadioStep, createScrollStep, createWaitStep } from './scenarioSteps.js';
+import { SAVED_KATHA } from './settingsScenarios.js';
 
 const UNEVEN_SIDES = { 'দৈর্ঘ্য ১ (উত্তর)': '৬০', 'দৈর্ঘ্য ২ (দক্ষিণ)': '৫৪', 'প্রস্থ ১ (পূর্ব)': '৪২', 'প্রস্থ ২ (পশ্চিম)': '৩৬' };
 const DIAGONAL_LABEL = 'কোনাকুনি মাপ (কর্ণ)';
@@ -19,10 +14,12 @@ function createOwnerStep(ownerNumber, name, textByUnit) {
   };
 }
 
+// Each list holds the steps that reach the state that it names.
 const LAND = [createPressStep('জমির মাপ')];
 const RECTANGLE = [...LAND, createFillStep({ দৈর্ঘ্য: '৬০', প্রস্থ: '৩০' })];
 const ESTIMATE = [...LAND, createPressStep('চার দিক অসমান'), createFillStep(UNEVEN_SIDES)];
 const DIAGONAL = [...ESTIMATE, createFillStep({ [DIAGONAL_LABEL]: '৬৯' })];
+const IMPOSSIBLE_PLOT = [...ESTIMATE, createFillStep({ [DIAGONAL_LABEL]: '১২০' })];
 const FEET_AND_INCHES = [
   ...DIAGONAL,
   createPressStep('ফুট-ইঞ্চি'),
@@ -60,36 +57,35 @@ const GO_BACK = createPressStep('ফিরে যান');
 const OPEN_SAVED = createPressStep(/উত্তর ভিটা/);
 const REOPEN = [...SAVE, GO_BACK, OPEN_SAVED];
 
-const SETTINGS = [createPressStep('সেটিংস')];
-const KATHA_SHEET = [...SETTINGS, createRadioStep('নিজের এলাকার কাঠা')];
-const CUSTOM_KATHA = [...KATHA_SHEET, createPressStep('বিঘা, শতাংশে'), createFillStep({ 'কত শতাংশে ১ বিঘা': '৩৩' })];
-const SAVED_KATHA = [...CUSTOM_KATHA, createPressStep('সংরক্ষণ করুন')];
-
-const STEPS_BY_SCENARIO = {
-  'land-empty': LAND,
-  'land-rectangle': RECTANGLE,
-  'land-estimate': ESTIMATE,
-  'land-diagonal': DIAGONAL,
-  'land-concave': [
+export const CALCULATOR_SCENARIOS = [
+  createScenario('land-empty', LAND),
+  createScenario('land-rectangle', RECTANGLE),
+  createScenario('land-estimate', ESTIMATE),
+  createScenario('land-diagonal', DIAGONAL),
+  createScenario('land-concave', [
     ...ESTIMATE,
     createPressStep('অন্য কোনা'),
     createFillStep({ 'দৈর্ঘ্য ২ (দক্ষিণ)': '৩৬', 'প্রস্থ ১ (পূর্ব)': '৫৮', [DIAGONAL_LABEL]: '৩২' }),
     createScrollStep('কোনাকুনি মাপ ধরে'),
-  ],
-  'land-feet-inches': FEET_AND_INCHES,
-  'land-triangle': [
+  ]),
+  createScenario('land-feet-inches', FEET_AND_INCHES),
+  createScenario('land-triangle', [
     ...LAND,
     createPressStep('ত্রিভুজ'),
     createFillStep({ 'প্রথম দিক': '১৩০', 'দ্বিতীয় দিক': '১৪০', 'তৃতীয় দিক': '১৫০' }),
-  ],
-  'land-working': [...DIAGONAL, createPressStep('হিসাবটি যেভাবে হলো'), createScrollStep('গড় পদ্ধতিতে')],
-  'land-largest': [...LAND, createPressStep('মিটার'), createFillStep({ দৈর্ঘ্য: '১০০০০০০', প্রস্থ: '৯৯৯৯৯৯.৯' })],
-  'land-invalid': [...LAND, createFillStep({ দৈর্ঘ্য: '১২,৫', প্রস্থ: '৩০' })],
-  'land-impossible': [...ESTIMATE, createFillStep({ [DIAGONAL_LABEL]: '১২০' })],
-  'land-save-sheet': [...RECTANGLE, ...SAVE_SHEET],
-  'land-saved': [...RECTANGLE, ...SAVE],
-  'land-read-only': [...FEET_AND_INCHES, ...REOPEN],
-  'land-recalculate': [
+  ]),
+  createScenario('land-working', [...DIAGONAL, createPressStep('হিসাবটি যেভাবে হলো'), createScrollStep('গড় পদ্ধতিতে')]),
+  createScenario('land-largest', [
+    ...LAND,
+    createPressStep('মিটার'),
+    createFillStep({ দৈর্ঘ্য: '১০০০০০০', প্রস্থ: '৯৯৯৯৯৯.৯' }),
+  ]),
+  createScenario('land-invalid', [...LAND, createFillStep({ দৈর্ঘ্য: '১২,৫', প্রস্থ: '৩০' })]),
+  createScenario('land-impossible', IMPOSSIBLE_PLOT),
+  createScenario('land-save-sheet', [...RECTANGLE, ...SAVE_SHEET]),
+  createScenario('land-saved', [...RECTANGLE, ...SAVE]),
+  createScenario('land-read-only', [...FEET_AND_INCHES, ...REOPEN]),
+  createScenario('land-recalculate', [
     ...RECTANGLE,
     ...SAVE,
     GO_BACK,
@@ -97,48 +93,52 @@ const STEPS_BY_SCENARIO = {
     GO_BACK,
     OPEN_SAVED,
     createPressStep('বদলে আবার হিসাব করুন'),
-  ],
+  ]),
 
-  'converter-empty': CONVERTER,
-  'converter-result': CONVERSION,
-  'converter-largest': [...CONVERTER, createPressStep('একর'), createFillStep({ পরিমাণ: '১০,০০,০০০' })],
-  'converter-invalid': [...CONVERTER, createFillStep({ পরিমাণ: '৫.৬.৭' })],
-  'converter-uncertain': [createPressStep(/সাফ কবলা/), createPressStep(/^কাঠা-বিঘা/)],
-  'converter-save-sheet': [...CONVERSION, ...SAVE_SHEET],
-  'converter-saved': [...CONVERSION, ...SAVE],
-  'converter-read-only': [...CONVERSION, ...REOPEN],
+  createScenario('converter-empty', CONVERTER),
+  createScenario('converter-result', CONVERSION),
+  createScenario('converter-largest', [...CONVERTER, createPressStep('একর'), createFillStep({ পরিমাণ: '১০,০০,০০০' })]),
+  createScenario('converter-invalid', [...CONVERTER, createFillStep({ পরিমাণ: '৫.৬.৭' })]),
+  createScenario('converter-uncertain', [createPressStep(/সাফ কবলা/), createPressStep(/^কাঠা-বিঘা/)], {
+    deed: 'uncertain',
+  }),
+  createScenario('converter-save-sheet', [...CONVERSION, ...SAVE_SHEET]),
+  createScenario('converter-saved', [...CONVERSION, ...SAVE]),
+  createScenario('converter-read-only', [...CONVERSION, ...REOPEN]),
 
-  'ana-ganda-empty': ANA_GANDA,
-  'ana-ganda-result': SIGNS,
-  'ana-ganda-kada-tiles': [...SIGNS, createPressStep('কড়া'), createScrollStep('মোট জমি')],
-  'ana-ganda-keypad': [...KEYPAD, createFillStep({ 'খতিয়ানের চিহ্ন': '৷৴৬৷৷৴৴' }), createScrollStep('খতিয়ানের চিহ্ন')],
-  'ana-ganda-invalid': [...HOLDING, createFillStep({ গন্ডা: '২৫' })],
-  'ana-ganda-invalid-signs': [...KEYPAD, createFillStep({ 'খতিয়ানের চিহ্ন': '৷৷৷' }), createScrollStep('খতিয়ানের চিহ্ন')],
-  'ana-ganda-reverse': REVERSE,
-  'ana-ganda-owners': OWNERS,
-  'ana-ganda-owners-signs': [...OWNERS, createPressStep('চিহ্ন দেখে লিখুন'), createScrollStep('মালিক ২-এর নাম')],
-  'ana-ganda-owners-leave': [...OWNERS, GO_BACK],
-  'ana-ganda-owners-read-only': [...OWNERS, ...REOPEN],
-  'ana-ganda-save-sheet': [...SIGNS, ...SAVE_SHEET],
-  'ana-ganda-saved': [...SIGNS, ...SAVE],
-  'ana-ganda-read-only': [...SIGNS, ...REOPEN],
+  createScenario('ana-ganda-empty', ANA_GANDA),
+  createScenario('ana-ganda-result', SIGNS),
+  createScenario('ana-ganda-kada-tiles', [...SIGNS, createPressStep('কড়া'), createScrollStep('মোট জমি')]),
+  createScenario('ana-ganda-keypad', [
+    ...KEYPAD,
+    createFillStep({ 'খতিয়ানের চিহ্ন': '৷৴৬৷৷৴৴' }),
+    createScrollStep('খতিয়ানের চিহ্ন'),
+  ]),
+  createScenario('ana-ganda-invalid', [...HOLDING, createFillStep({ গন্ডা: '২৫' })]),
+  createScenario('ana-ganda-invalid-signs', [
+    ...KEYPAD,
+    createFillStep({ 'খতিয়ানের চিহ্ন': '৷৷৷' }),
+    createScrollStep('খতিয়ানের চিহ্ন'),
+  ]),
+  createScenario('ana-ganda-reverse', REVERSE),
+  createScenario('ana-ganda-owners', OWNERS),
+  createScenario('ana-ganda-owners-signs', [
+    ...OWNERS,
+    createPressStep('চিহ্ন দেখে লিখুন'),
+    createScrollStep('মালিক ২-এর নাম'),
+  ]),
+  createScenario('ana-ganda-owners-leave', [...OWNERS, GO_BACK]),
+  createScenario('ana-ganda-owners-read-only', [...OWNERS, ...REOPEN]),
+  createScenario('ana-ganda-save-sheet', [...SIGNS, ...SAVE_SHEET]),
+  createScenario('ana-ganda-saved', [...SIGNS, ...SAVE]),
+  createScenario('ana-ganda-read-only', [...SIGNS, ...REOPEN]),
 
-  'settings-default': SETTINGS,
-  'settings-katha-sheet': CUSTOM_KATHA,
-  'settings-custom-katha': SAVED_KATHA,
-  'settings-invalid-katha': [
-    ...KATHA_SHEET,
-    createFillStep({ 'কত বর্গফুটে ১ কাঠা': '১.৬৫' }),
-    createPressStep('সংরক্ষণ করুন'),
-  ],
-  'settings-confirm-deletion': [...SETTINGS, createPressStep('সব ইতিহাস মুছুন')],
-  'settings-about': [...SETTINGS, createPressStep('পরিচিতি ও সতর্কতা')],
-  'settings-about-credits': [...SETTINGS, createPressStep('পরিচিতি ও সতর্কতা'), createScrollStep('কৃতজ্ঞতা')],
-};
-const QUERY_BY_SCENARIO = { 'converter-uncertain': 'deed=uncertain' };
-
-export const CALCULATOR_SCENARIOS = Object.entries(STEPS_BY_SCENARIO).map(([name, steps]) => ({
-  name,
-  query: QUERY_BY_SCENARIO[name],
-  reachState: combineSteps(steps),
-}));
+  createKeyboardScenario('land-estimate', ESTIMATE),
+  createKeyboardScenario('land-feet-inches', FEET_AND_INCHES),
+  createKeyboardScenario('land-impossible', IMPOSSIBLE_PLOT),
+  createKeyboardScenario('converter', CONVERSION),
+  createKeyboardScenario('ana-ganda', [...HOLDING, createFillStep({ আনা: '৫', গন্ডা: '৬' })]),
+  createKeyboardScenario('ana-ganda-signs', [...KEYPAD, createFillStep({ 'খতিয়ানের চিহ্ন': '৷৴৬৷৷৴৴' })]),
+  createKeyboardScenario('ana-ganda-owners', OWNERS),
+  createKeyboardScenario('save-sheet', [...RECTANGLE, ...SAVE_SHEET]),
+];

@@ -1,56 +1,51 @@
-import { dragRowLeft, fillField, pressButton, scrollToText, waitForText } from '../preview/pageActions.js';
+import { dragRowLeft } from '../preview/pageActions.js';
+import { createKeyboardScenario, createScenario } from './createScenario.js';
+import { createFillStep, createPressStep, createScrollStep, createWaitStep } from './scenarioSteps.js';
 
-const FILTER_LABELS = { analysis: 'দলিল', area: 'জমির মাপ', convert: 'রূপান্তর', 'ana-ganda': 'আনা-গন্ডা' };
+const SAMPLE_HISTORY = { history: 'sample' };
+const UNREADABLE_HISTORY = { history: 'unreadable' };
 
-function createHistoryScenario(name, continueInHistory, query = 'history=sample') {
-  async function reachState(page) {
-    await pressButton(page, 'ইতিহাস');
-    await continueInHistory(page);
-  }
-  return { name: `history-${name}`, query, reachState };
-}
+const NEWER_FORMAT_VALUES = { 'history/schemaVersion': '2' };
+// The index entry lacks the inputs that its row needs, so Home throws while it renders.
+const CRASHING_VALUES = { 'history/record:a': '{}', 'history/index1:a': '{"id":"a","kind":"area","overview":{}}' };
 
-async function confirmDeletion(page) {
-  await pressButton(page, 'মুছুন: উত্তর ভিটা');
-  await pressButton(page, 'হ্যাঁ, মুছুন');
-}
+const OPEN_HISTORY = createPressStep('ইতিহাস');
+const REQUEST_DELETION = createPressStep('ইতিহাস', 'মুছুন: উত্তর ভিটা');
 
-async function storeAndReload(page, valueByKey) {
-  await page.evaluate((values) => Object.assign(localStorage, values), valueByKey);
-  await page.reload();
-}
+const createSearchStep = (query) => createFillStep({ 'নাম, দাগ বা খতিয়ান খুঁজুন': query });
 
-async function openNewerHistory(page) {
-  await storeAndReload(page, { 'history/schemaVersion': '2' });
-  await pressButton(page, 'ইতিহাস');
-}
-
-async function crashHome(page) {
-  await storeAndReload(page, {
-    'history/record:a': '{}',
-    'history/index1:a': '{"id":"a","kind":"area","overview":{}}',
-  });
-  await waitForText(page, 'একটি সমস্যা হয়েছে');
+function createRestartStep(storedValueByKey) {
+  return async (page) => {
+    await page.evaluate((valueByKey) => Object.assign(localStorage, valueByKey), storedValueByKey);
+    await page.reload();
+  };
 }
 
 export const HISTORY_SCENARIOS = [
-  { name: 'home-empty', reachState: (page) => waitForText(page, 'এখনো কোনো কাজ নেই') },
-  { name: 'home-recent', query: 'history=sample', reachState: (page) => waitForText(page, 'উত্তর ভিটা') },
+  createScenario('home-empty', [createWaitStep('এখনো কোনো কাজ নেই')]),
+  createScenario('home-recent', [createWaitStep('উত্তর ভিটা')], SAMPLE_HISTORY),
+  createScenario('home-unreadable-settings', [createWaitStep('উত্তর ভিটা')], UNREADABLE_HISTORY),
   {
-    name: 'home-unreadable-settings',
-    query: 'history=unreadable',
-    reachState: (page) => waitForText(page, 'উত্তর ভিটা'),
+    ...createScenario('home-unexpected-error', [createRestartStep(CRASHING_VALUES), createWaitStep('সমস্যা হয়েছে')]),
+    isErrorExpected: true,
   },
-  { name: 'home-unexpected-error', isErrorExpected: true, reachState: crashHome },
-  createHistoryScenario('empty', (page) => waitForText(page, 'কাজ শুরু করুন'), ''),
-  createHistoryScenario('list', (page) => waitForText(page, 'বিলের জমি')),
-  ...Object.entries(FILTER_LABELS).map(([name, label]) =>
-    createHistoryScenario(`filter-${name}`, (page) => pressButton(page, label)),
-  ),
-  createHistoryScenario('no-match', (page) => fillField(page, 'নাম, দাগ বা খতিয়ান খুঁজুন', '৭৭৭')),
-  createHistoryScenario('swipe', (page) => dragRowLeft(page, 'উত্তর ভিটা')),
-  createHistoryScenario('confirm', (page) => pressButton(page, 'মুছুন: উত্তর ভিটা')),
-  createHistoryScenario('write-failed', confirmDeletion, 'history=sample&storage=full'),
-  createHistoryScenario('unreadable', (page) => scrollToText(page, 'তারিখ জানা নেই'), 'history=unreadable'),
-  { name: 'history-newer-version', reachState: openNewerHistory },
+
+  createScenario('history-empty', [OPEN_HISTORY, createWaitStep('কাজ শুরু করুন')]),
+  createScenario('history-list', [OPEN_HISTORY, createWaitStep('বিলের জমি')], SAMPLE_HISTORY),
+  createScenario('history-filter-analysis', [OPEN_HISTORY, createPressStep('দলিল')], SAMPLE_HISTORY),
+  createScenario('history-filter-area', [OPEN_HISTORY, createPressStep('জমির মাপ')], SAMPLE_HISTORY),
+  createScenario('history-filter-convert', [OPEN_HISTORY, createPressStep('রূপান্তর')], SAMPLE_HISTORY),
+  createScenario('history-filter-ana-ganda', [OPEN_HISTORY, createPressStep('আনা-গন্ডা')], SAMPLE_HISTORY),
+  createScenario('history-no-match', [OPEN_HISTORY, createSearchStep('৭৭৭')], SAMPLE_HISTORY),
+  createScenario('history-swipe', [OPEN_HISTORY, (page) => dragRowLeft(page, 'উত্তর ভিটা')], SAMPLE_HISTORY),
+  createScenario('history-confirm', [REQUEST_DELETION], SAMPLE_HISTORY),
+  createScenario('history-write-failed', [REQUEST_DELETION, createPressStep('হ্যাঁ, মুছুন')], {
+    ...SAMPLE_HISTORY,
+    storage: 'full',
+  }),
+  createScenario('history-unreadable', [OPEN_HISTORY, createScrollStep('তারিখ জানা নেই')], UNREADABLE_HISTORY),
+  createScenario('history-newer-version', [createRestartStep(NEWER_FORMAT_VALUES), OPEN_HISTORY]),
+
+  createKeyboardScenario('history-search', [OPEN_HISTORY, createSearchStep('জমি')], SAMPLE_HISTORY),
+  createKeyboardScenario('history-no-match', [OPEN_HISTORY, createSearchStep('৭৭৭')], SAMPLE_HISTORY),
 ];

@@ -10,6 +10,7 @@ export function createRadioStep(name) {
   return (page) => page.getByRole('radio', { name }).first().click();
 }
 
+/** The last field keeps the focus. */
 export function createFillStep(textByLabel) {
   return async (page) => {
     for (const [label, text] of Object.entries(textByLabel)) await fillField(page, label, text);
@@ -22,10 +23,4 @@ export function createScrollStep(text) {
 
 export function createWaitStep(text) {
   return (page) => waitForText(page, text);
-}
-
-export function combineSteps(steps) {
-  return async (page) => {
-    for (const runStep of steps) await runStep(page);
-  };
 }
