@@ -1,14 +1,15 @@
 import { describeField, hasText, isAwaitingReview } from './describeField.js';
 import { listFields, mapFields } from './fieldPaths.js';
 import { listFindings } from './findings.js';
-import { getDeedCategory, isSaleWithUnknownQualifier } from './parsing/deedCategories.js';
+import { getDeedCategory } from './parsing/deedCategories.js';
+import { hasUnknownTitleWord } from './parsing/hasUnknownTitleWord.js';
 import { calculateTotalArea } from './totalArea.js';
 
 /** Once the user confirms মেয়াদী কবলা, its first word is no misreading, and the deed is not known to be a sale. */
 function findDeedCategory(deedType) {
   if (!hasText(deedType)) return null;
-  const isQualifiedSale = deedType.status === 'user_confirmed' && isSaleWithUnknownQualifier(deedType.text);
-  return isQualifiedSale ? 'other' : getDeedCategory(deedType.text);
+  const isQualifiedTransfer = deedType.status === 'user_confirmed' && hasUnknownTitleWord(deedType.text);
+  return isQualifiedTransfer ? 'other' : getDeedCategory(deedType.text);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { getFieldKind } from './fieldPaths.js';
-import { isSaleWithUnknownQualifier } from './parsing/deedCategories.js';
+import { hasUnknownTitleWord } from './parsing/hasUnknownTitleWord.js';
 import { isPlausibleDate } from './parsing/isPlausibleDate.js';
 import { parseArea } from './parsing/parseArea.js';
 import { normalizeIdentifier, parseIdentifier } from './parsing/parseIdentifier.js';
@@ -39,7 +39,7 @@ function getDoubtCode({ text, extractionStatus }, fieldPath, parserDoubtCode) {
   if (extractionStatus === 'user_confirmed') {
     return CONFIRMABLE_DOUBT_CODES.includes(parserDoubtCode) ? null : parserDoubtCode;
   }
-  return fieldPath === 'deedType' && isSaleWithUnknownQualifier(text) ? 'partly_read' : parserDoubtCode;
+  return fieldPath === 'deedType' && hasUnknownTitleWord(text) ? 'partly_read' : parserDoubtCode;
 }
 
 /**

@@ -5,12 +5,12 @@ import { createMatchKey, listFoldedWords } from './parsing/foldSpelling.js';
 import { isLargerArea } from './totalArea.js';
 
 /** Khatian 1 lists khas land, and 1/1 the vested and abandoned land that the government holds. */
-const GOVERNMENT_KHATIAN_NUMBERS = ['1', '1/1'];
-const UNNAMED_OTHERS_WORDS = ['গং', 'গয়রহ', 'দিং', 'দিগর', 'অন্যান্য'];
+const GOVERNMENT_KHATIAN_NUMBERS = ['1', '1/1', '1/01'];
+const UNNAMED_OTHERS_WORDS = ['গং', 'গয়রহ', 'দিং', 'দিগর', 'গংরা', 'অন্যান্য', 'অন্যান্যরা', 'প্রমুখ'];
 
-/** True for a name that ends in গং, "and others". */
+/** True for a name that is followed by গং, "and others", also before a label: করিম গং (২য় পক্ষ). */
 export function hasUnnamedOthers(name) {
-  return UNNAMED_OTHERS_WORDS.includes(listFoldedWords(name).at(-1));
+  return listFoldedWords(name).some((word) => UNNAMED_OTHERS_WORDS.includes(word));
 }
 
 // A rule takes a described deed and returns its occurrences: the fields concerned, and the values that were seen.

@@ -16,7 +16,7 @@ const NUMERIC_DATE = String.raw`${DIGIT}{1,4}(?:\s*[./।-]\s*${DIGIT}{1,4}){2}`
 const WORDED_DATE = String.raw`(?:[a-z]+ )?(?:${DIGIT}{1,2}[^0-9০-৯]{2,20})?${DIGIT}{4}`; // ১২ই মার্চ, ১৯৭৫
 const ERA = String.raw`(?:ইং|খ্রিঃ|খ্রি\.)`; // ইং
 
-const LONG_NUMBER = String.raw`\+?${DIGIT}{10,}`; // 19752692512345678
+const LONG_NUMBER = String.raw`(?<!${DIGIT}\.)\+?${DIGIT}{10,}`; // 19752692512345678, but not the end of 6.6666666667
 const MOBILE_NUMBER = String.raw`(?:\+?[8৮]{2}[ -]?)?[0০][ -]?[1১][3-9৩-৯](?:[ –-]?${DIGIT}){8}`; // ০১৭১২-৩৪৫৬৭৮
 const SMART_CARD_NUMBER = `${DIGIT}{3} ${DIGIT}{3} ${DIGIT}{4}`; // 123 456 7890
 

@@ -2,9 +2,8 @@ import fc from 'fast-check';
 import { DEFAULT_UNIT_STANDARDS } from '../../../src/models/areaUnits.js';
 import { parseArea } from '../../../src/models/deed/parsing/parseArea.js';
 import { convertToBanglaDigits } from '../../../src/models/numerals.js';
+import { assertProperty } from '../../support/assertProperty.js';
 import { garbleWord, spellNumber } from './spellNumber.js';
-
-const PROPERTY_OPTIONS = { seed: 16, numRuns: 200 };
 
 function parseText(text) {
   return parseArea(text, DEFAULT_UNIT_STANDARDS);
@@ -47,6 +46,14 @@ describe('an area of fixed size', () => {
     ['১ বিঘা ৩৩ শতক', 33],
     ['২ পাখি বা ৬০ শতাংশ', 60],
     ['৪,৩৫৬ বর্গ ফুট', 10],
+    ['৬ দশমিক ৫ শতাংশ', 6.5],
+    ['দশমিক ৫ একর', 50],
+    ['·৫ একর', 50],
+    ['৪-১/২ শতাংশ', 4.5],
+    ['৪ পূর্ণ ১/২ শতাংশ', 4.5],
+    ['৫ (পাঁচ) শত অযুতাংশ', 5],
+    ['সা\u200bড়ে ৩ শতক', 3.5],
+    ['বিক্রীত ৮ শতাংশ বসতভিটা', 8],
     ['কমবেশি ৮ শতাংশ নাল জমি মাত্র', 8],
   ])('%s is certainly %d decimals', (text, amountDecimal) => {
     expect(parseText(text)).toMatchObject({ amountDecimal, isRegional: false, standardName: null, doubtCode: null });
@@ -98,6 +105,11 @@ describe('doubt', () => {
     ['৪১/২ (সাড়ে চার) শতক', 4.5, 'partly_read'],
     ['০৬৫০ শতাংশ', 650, 'point_missing'],
     ['২১ একর', 2100, 'point_missing'],
+    ['১,৫০০ একর', 150000, 'point_missing'],
+    ['৬,৫০০ শতাংশ', 6500, 'point_missing'],
+    ['১.২৫০০ অযুতাংশ', 125, 'acre_figure'],
+    ['৪/৫ শতাংশ', 0.8, 'below_one_decimal'],
+    ['১ বিঘা ১০ গন্ডা', 53.0578512397, 'several_amounts'],
   ])('%s gives %d with the doubt %s', (text, amountDecimal, doubtCode) => {
     expect(parseText(text)).toMatchObject({ amountDecimal, doubtCode, isCorroborated: false });
   });
@@ -128,37 +140,33 @@ describe('properties', () => {
   const ajutangshoCounts = fc.integer({ min: 1, max: 999999 });
 
   test('a count of অযুতাংশ agrees with its words', () => {
-    const property = fc.property(ajutangshoCounts, (count) => {
+    assertProperty(ajutangshoCounts, (count) => {
       const area = parseText(`${convertToBanglaDigits(count)} (${spellNumber(count)}) অযুতাংশ`);
       expect(area).toMatchObject({ amountDecimal: count / 100, isCorroborated: true });
     });
-    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('an acre fraction agrees with the same area in compound words', () => {
-    const property = fc.property(ajutangshoCounts, (count) => {
+    assertProperty(ajutangshoCounts, (count) => {
       const [acres, decimals, rest] = [Math.floor(count / 10000), Math.floor(count / 100) % 100, count % 100];
       const words = `${spellNumber(acres)} একর ${spellNumber(decimals)} শতক ${spellNumber(rest)} অযুতাংশ`;
       const area = parseText(`${(count / 10000).toFixed(4)} একর (${words})`);
       expect(area).toMatchObject({ amountDecimal: count / 100, isCorroborated: true });
     });
-    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('words for another number always raise a mismatch', () => {
-    const property = fc.property(ajutangshoCounts, fc.integer({ min: 1, max: 500 }), (count, difference) => {
+    assertProperty(ajutangshoCounts, fc.integer({ min: 1, max: 500 }), (count, difference) => {
       expect(parseText(`${count} (${spellNumber(count + difference)}) অযুতাংশ`).doubtCode).toBe('words_mismatch');
     });
-    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('a garbled word leaves the digits without a mismatch', () => {
-    const property = fc.property(fc.integer({ min: 101, max: 99999 }), fc.nat(), (count, wordIndex) => {
+    assertProperty(fc.integer({ min: 101, max: 99999 }), fc.nat(), (count, wordIndex) => {
       const words = `${spellNumber(Math.floor(count / 100))} একর ${spellNumber(count % 100)} শতক`;
       const area = parseText(`${count} শতাংশ (${garbleWord(words, wordIndex)})`);
       expect(area).toMatchObject({ amountDecimal: count, wordsDecimal: null, doubtCode: null });
     });
-    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('any sequence of amount words gives a positive, finite area or none', () => {
@@ -169,7 +177,7 @@ describe('properties', () => {
       const { amountDecimal } = parseText(sequence.join(' '));
       expect(amountDecimal === null || (Number.isFinite(amountDecimal) && amountDecimal > 0)).toBe(true);
     });
-    fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 1000 });
+    fc.assert(property, { seed: 16, numRuns: 1000 });
   });
 });
 
@@ -183,18 +191,36 @@ test.each([
   '৬।। শতক',
   '৬⅛ শতক',
   '৬.৫ একর/শতাংশ',
+  '১০ শতাংশ জমির অর্ধেক',
+  'অর্ধেক ১০ শতাংশ',
+  '১০ শতাংশ (দশ) জমির অর্ধেক',
+  '১০ শতাংশের সিকি',
+  '১০ শতাংশের অংশ',
+  '১০ শতাংশ (এক পঞ্চমাংশ)',
+  '১০ (দশ) শতাংশ জমির ৫০%',
+  '১০ (দশ) শতাংশ করে',
+  '১ একর কম ৫ শতক',
+  'সাড় ৩ কাঠা',
+  '৩ কাঠা আট',
+  '১ কানি (শাহী)',
+  '১ (এক) পাক্কা বিঘা',
+  '।৫ একর',
+  ',৫ একর',
+  'মো.৫ কাঠা',
+  '৫। কাঠা',
 ])('%s is more than its number, and so is in doubt', (text) => {
   expect(parseText(text).doubtCode).toBe('partly_read');
 });
 
-test('a raised dot is a decimal point', () => {
-  expect(parseText('·৫ একর').amountDecimal).toBe(50);
+test.each(['৬।৫০ শতাংশ', "৬'৫০ শতাংশ", '৫-৬ শতাংশ'])('no part of the numeral in %s stands for the area', (text) => {
+  expect(parseText(text).amountDecimal).toBeNull();
 });
 
-test('an acre figure above one that is labelled অযুতাংশ is read as acres, in doubt', () => {
-  expect(parseText('১.২৫০০ অযুতাংশ')).toMatchObject({ amountDecimal: 125, doubtCode: 'acre_figure' });
-});
+test('any unknown word before or after an area puts it in doubt', () => {
+  const unknownWords = fc.string({ unit: fc.constantFrom('ঝ', 'ঢ', 'ফু', 'ঘি'), minLength: 1 });
+  const templates = fc.constantFrom('WORD ৮ শতাংশ', '৮ শতাংশ WORD', 'WORD ৮ (আট) শতাংশ', 'আট শতাংশ জমির WORD');
 
-test('a comma in a count of acres may be its point', () => {
-  expect(parseText('১,৫০০ একর').doubtCode).toBe('point_missing');
+  assertProperty(templates, unknownWords, (template, word) => {
+    expect(parseText(template.replace('WORD', word)).doubtCode).toBe('partly_read');
+  });
 });

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { CARDINAL_SPELLINGS } from '../../../src/models/deed/parsing/numberWords.js';
 import { parseMoney } from '../../../src/models/deed/parsing/parseMoney.js';
 import { formatNumber } from '../../../src/models/numerals.js';
+import { assertProperty } from '../../support/assertProperty.js';
 import { garbleWord, spellNumber } from './spellNumber.js';
 
-const PROPERTY_OPTIONS = { seed: 16, numRuns: 300 };
 const takaAmounts = fc.integer({ min: 1, max: 2000000000 });
 
 test.each([
@@ -26,6 +26,14 @@ test.each([
   ['বারশত পঞ্চাশ টাকা', 1250],
   ['দুই লক্ষ সাড়ে তিন হাজার', 203500],
   ['পাঁচশো টাকা', 500],
+  ['৫ (পাঁচ) লক্ষ টাকা', 500000],
+  ['৫০ (পঞ্চাশ) হাজার', 50000],
+  ['৫,০০,০০০/- (পাঁচ) লক্ষ টাকা', 500000],
+  ['৫,০০,০০০/- পাঁচ লক্ষ', 500000],
+  ['৫,০০.০০০ (পাঁচ) লক্ষ টাকা', 500000],
+  ['৫,০০,০০০/০০', 500000],
+  ['৫০০০০০।০০ টাকা', 500000],
+  ['বায়না বাবদ ৫০,০০০/=', 50000],
 ])('%s is certainly %d taka', (text, amountTaka) => {
   expect(parseMoney(text)).toMatchObject({ amountTaka, doubtCode: null });
 });
@@ -51,15 +59,19 @@ test.each([
 
 test.each([
   ['৭,২০,০০ (সাত লক্ষ বিশ হাজার) টাকা', 720000, 'partly_read'],
+  ['৬ (পাঁচ) লক্ষ টাকা', 600000, 'words_mismatch'],
   ['১২ লহ্ম টাকা', 12, 'partly_read'],
   ['৫,০০,০০০ টাকা ও ২,০০,০০০ টাকা', 500000, 'several_amounts'],
 ])('%s gives %d with the doubt %s', (text, amountTaka, doubtCode) => {
   expect(parseMoney(text)).toMatchObject({ amountTaka, doubtCode });
 });
 
-test.each(['', 'টাকা', '১২,৫০,০০/-', 'হাজার টাকা', 'দুই হাজার তিন লক্ষ', '৬ শতাংশ'])('"%s" has no value', (text) => {
-  expect(parseMoney(text).amountTaka).toBeNull();
-});
+test.each(['', 'টাকা', '১২,৫০,০০/-', 'হাজার টাকা', 'দুই হাজার তিন লক্ষ', '৬ শতাংশ', '৫।৫ লক্ষ', '১,০০,০০,০০০ কোটি টাকা'])(
+  '"%s" has no value',
+  (text) => {
+    expect(parseMoney(text).amountTaka).toBeNull();
+  },
+);
 
 test('reads each number from 1 to 99 in words', () => {
   const values = Array.from({ length: 99 }, (_, index) => index + 1);
@@ -76,24 +88,39 @@ test('no spelling of a number collides with another word of the vocabulary', () 
 });
 
 test('lakh-grouped digits agree with their words', () => {
-  const property = fc.property(takaAmounts, (amountTaka) => {
+  assertProperty(takaAmounts, (amountTaka) => {
     const money = parseMoney(`${formatNumber(amountTaka)}/- (${spellNumber(amountTaka)}) টাকা মাত্র`);
     expect(money).toMatchObject({ amountTaka, isCorroborated: true });
   });
-  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('words with a garbled word have no value', () => {
-  const property = fc.property(takaAmounts, fc.nat(), (amountTaka, wordIndex) => {
+  assertProperty(takaAmounts, fc.nat(), (amountTaka, wordIndex) => {
     expect(parseMoney(`${garbleWord(spellNumber(amountTaka), wordIndex)} টাকা`).amountTaka).toBeNull();
   });
-  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('a dot before a scale is a decimal point', () => {
   expect(parseMoney('১.২৫০ কোটি').amountTaka).toBe(12500000);
 });
 
-test('a rate is in doubt as a price', () => {
-  expect(parseMoney('প্রতি শতাংশ ৫০,০০০/- টাকা').doubtCode).toBe('partly_read');
+test.each(['প্রতি শতাংশ ৫০,০০০/- টাকা', '৫০,০০০ টাকা শতক', 'কাঠাপ্রতি ৫ লক্ষ', 'মাসিক ৫,০০০ (পাঁচ হাজার) টাকা'])(
+  'the rate %s is in doubt as a price',
+  (text) => {
+    expect(parseMoney(text).doubtCode).toBe('partly_read');
+  },
+);
+
+test.each(['৫ লাখ পঞ্চাশ হাজার', 'পাঁচ লাখ ৫০ হাজার টাকা', 'সাড় ৫ লাখ', '৫ (লক্ষ) টাকা', 'Tk.5 লক্ষ', '৫০০ টাকা ৮ আনা'])(
+  'the digits of %s are not certainly the whole sum',
+  (text) => {
+    expect(parseMoney(text).doubtCode).toBe('partly_read');
+  },
+);
+
+test('a scale after the words in brackets multiplies the digits too', () => {
+  assertProperty(fc.integer({ min: 1, max: 99 }), (lakhCount) => {
+    const money = parseMoney(`${lakhCount} (${spellNumber(lakhCount)}) লক্ষ টাকা`);
+    expect(money).toMatchObject({ amountTaka: lakhCount * 100000, isCorroborated: true });
+  });
 });

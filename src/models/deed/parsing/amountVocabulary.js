@@ -1,6 +1,12 @@
 import { createLazyGetter } from '../createLazyGetter.js';
 import { foldSpelling } from './foldSpelling.js';
-import { CARDINAL_SPELLINGS, FRACTIONAL_NUMBERS, NUMBER_MODIFIERS, NUMBER_SCALES } from './numberWords.js';
+import {
+  CARDINAL_SPELLINGS,
+  DENOMINATOR_BY_WORD,
+  FRACTIONAL_NUMBERS,
+  NUMBER_MODIFIERS,
+  NUMBER_SCALES,
+} from './numberWords.js';
 import { UNIT_SPELLINGS } from './writtenUnits.js';
 
 /** In "X কাতে Y", X is the whole holding and Y is the part transferred. */
@@ -16,10 +22,18 @@ const FILLER_WORDS = [
   ...['জমি', 'জমির', 'ভূমি', 'ভূমির', 'সম্পত্তি', 'মূল্য', 'পণমূল্য', 'নগদ', 'অংশ', 'হিস্যা', 'tk', 'only'],
 ];
 
-/** Words beside which an amount is a part, a rate or a floor area, and not the land or the price itself. */
+/** Words that may stand before or after an amount. Inside a number they are unknown, because চর may be a misread চার. */
+const DESCRIPTIVE_WORDS = [
+  ...['বিক্রীত', 'বিক্রয়কৃত', 'হস্তান্তরিত', 'দানকৃত', 'হেবাকৃত', 'বায়নাকৃত', 'বায়না', 'অগ্রিম', 'বাবদ', 'দাম', 'দাগে'],
+  ...['নাল', 'সাইল', 'ভিটি', 'ভিটা', 'বসতভিটা', 'বাস্তু', 'বাড়ি', 'বসতবাড়ি', 'চালা', 'বাইদ', 'ডাঙ্গা', 'কান্দা', 'চর'],
+  ...['পালান', 'ডোবা', 'পুকুর', 'বাগান', 'পতিত', 'ধানী', 'বোরো', 'কৃষি', 'আবাদি', 'জায়গা'],
+];
+
+/** Words beside which an amount is a part, a rate, a floor area or in a larger unit, and not the land or the price. */
 const QUALIFIER_WORDS = [
-  ...['অর্ধাংশ', 'অর্দ্ধাংশ', 'তৃতীয়াংশ', 'চতুর্থাংশ', 'আংশিক', 'একাংশ', 'বাদে', 'ব্যতীত'],
-  ...['প্রতি', 'প্রত্যেকে', 'করিয়া', 'হারে', 'দরে', 'ফ্ল্যাট', 'ফ্লাট', 'অস্পষ্ট'],
+  ...Object.keys(DENOMINATOR_BY_WORD),
+  ...['অর্ধাংশ', 'অর্দ্ধাংশ', 'ভাগ', 'ভাগের', 'আংশিক', 'একাংশ', 'বাদ', 'বাদে', 'ব্যতীত'],
+  ...['প্রতি', 'প্রত্যেকে', 'করিয়া', 'হারে', 'দরে', 'ফ্ল্যাট', 'ফ্লাট', 'শাহী', 'পাকা', 'পাক্কা', 'কাঁচা', 'অস্পষ্ট'],
 ];
 
 const GENITIVE_WORDS = ['এর', 'ইহার', 'উহার'];
@@ -49,19 +63,18 @@ const getTokenBySpelling = createLazyGetter(() => {
     { type: 'restatement', spellings: RESTATEMENT_WORDS },
     { type: 'filler', spellings: FILLER_WORDS },
     { type: 'filler', isGenitive: true, spellings: GENITIVE_WORDS },
+    { type: 'unknown', isDescriptive: true, spellings: DESCRIPTIVE_WORDS },
+    { type: 'unknown', isQualifier: true, spellings: QUALIFIER_WORDS },
     { type: 'open_bracket', spellings: ['(', '[', '{'] },
     { type: 'close_bracket', spellings: [')', ']', '}'] },
   ];
   return new Map(entries.flatMap(({ spellings, ...token }) => spellings.map((word) => [foldSpelling(word), token])));
 });
 
-/** @returns {{ type: string, value?: number, unit?: string, isGenitive?: boolean } | undefined} */
+/**
+ * @returns {{ type: string, value?: number, unit?: string, isGenitive?: boolean, isDescriptive?: boolean,
+ *   isQualifier?: boolean } | undefined}
+ */
 export function findVocabularyToken(foldedWord) {
   return getTokenBySpelling().get(foldedWord);
-}
-
-const getQualifierKeys = createLazyGetter(() => new Set(QUALIFIER_WORDS.map(foldSpelling)));
-
-export function hasQualifier(tokens) {
-  return tokens.some((token) => getQualifierKeys().has(token.text));
 }

@@ -34,6 +34,20 @@ export function sumParts(parts, unitStandards) {
   return amounts.includes(null) ? null : sumAreas(amounts);
 }
 
+export function hasValue(statement) {
+  return statement.amountDecimal !== null;
+}
+
+export function isMisread(statement) {
+  return statement.parts.some((part) => part.value === null || part.unit === null);
+}
+
+/** The শতক of ২ বিঘা ১০ শতক may be another area, and the গন্ডা of ১ বিঘা ১০ গন্ডা need not be a twentieth of a kani. */
+function hasMixedSystems(parts) {
+  const systemNames = parts.map(({ unit }) => (unit === 'decimal' ? unit : getStandardName(unit)));
+  return new Set(systemNames.filter(Boolean)).size > 1;
+}
+
 /** Statements use the default standards, so that a setting changes an area's size but never how its text is read. */
 function createStatement(parts) {
   return {
@@ -41,6 +55,7 @@ function createStatement(parts) {
     amountDecimal: sumParts(parts, DEFAULT_UNIT_STANDARDS),
     standardName: parts.map((part) => getStandardName(part.unit)).find(Boolean) ?? null,
     isRegional: parts.some((part) => isRegionalUnit(part.unit)),
+    hasMixedSystems: hasMixedSystems(parts),
   };
 }
 
@@ -58,7 +73,8 @@ function isCompoundPart(previous, quantity) {
 
 /**
  * Groups quantities of one notation into statements. A statement gives the whole area once, in one or several units.
- * @returns {{ parts: object[], amountDecimal: number | null, standardName: string | null, isRegional: boolean }[]}
+ * @returns {{ parts: object[], amountDecimal: number | null, standardName: string | null, isRegional: boolean,
+ *   hasMixedSystems: boolean }[]}
  */
 export function listAreaStatements(quantities) {
   const partLists = [];

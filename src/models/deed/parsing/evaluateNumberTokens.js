@@ -1,6 +1,10 @@
 const LAKH = 100000;
 const CRORE = 10000000;
 
+/** A larger multiplier already holds its scale, as in ৫০,০০০ হাজার. Only crores are counted in hundreds. */
+export const MULTIPLIER_LIMIT = 100;
+const CRORE_MULTIPLIER_LIMIT = 10000;
+
 function isWholeCardinal(token) {
   return token.type === 'cardinal' && Number.isInteger(token.value);
 }
@@ -33,7 +37,7 @@ function evaluateScaledNumber(tokens, scale) {
   if (scale < LAKH && multiplierTokens.some((token) => token.type === 'point')) return null;
 
   const multiplier = evaluateNumberTokens(multiplierTokens);
-  if (!multiplier || (scale < CRORE && multiplier >= 100)) return null;
+  if (!multiplier || multiplier >= (scale === CRORE ? CRORE_MULTIPLIER_LIMIT : MULTIPLIER_LIMIT)) return null;
   if (remainderTokens.length === 0) return Math.round(multiplier * scale);
 
   const remainder = evaluateNumberTokens(remainderTokens);

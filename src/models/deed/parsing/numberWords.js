@@ -108,11 +108,22 @@ export const FRACTIONAL_NUMBERS = [
   { value: 2.5, spellings: ['আড়াই'] },
 ];
 
+export const DENOMINATOR_BY_WORD = {
+  তৃতীয়াংশ: 3,
+  চতুর্থাংশ: 4,
+  পঞ্চমাংশ: 5,
+  ষষ্ঠাংশ: 6,
+  সপ্তমাংশ: 7,
+  অষ্টমাংশ: 8,
+  নবমাংশ: 9,
+  দশমাংশ: 10,
+};
+
 /** Each adds its value to the number after it: পৌনে তিন is 2.75. */
 export const NUMBER_MODIFIERS = [
   { value: 0.5, spellings: ['সাড়ে', 'সারে'] },
-  { value: 0.25, spellings: ['সোয়া', 'সওয়া'] },
-  { value: -0.25, spellings: ['পৌনে', 'পোনে'] },
+  { value: 0.25, spellings: ['সোয়া', 'সওয়া', 'সোওয়া'] },
+  { value: -0.25, spellings: ['পৌনে', 'পোনে', 'পউনে'] },
 ];
 
 export const NUMBER_SCALES = [

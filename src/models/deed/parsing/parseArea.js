@@ -1,38 +1,11 @@
-import { hasQualifier } from './amountVocabulary.js';
-import { isSameArea, listAreaStatements, roundArea, sumParts } from './areaStatements.js';
-import { isNumberToken, readQuantities, shareUnits } from './readQuantities.js';
+import { findStatementDoubt, isAreaPartlyRead, isMislabelledAcreFigure } from './areaDoubts.js';
+import { hasValue, isMisread, isSameArea, listAreaStatements, sumParts } from './areaStatements.js';
+import { inheritUnits, isNumberToken, readQuantities } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
-
-/** An acre figure is spoken as a count of decimals or of অযুতাংশ. */
-const SPOKEN_ACRE_FACTORS = [100, 10000];
-const SHARE_OR_AREA_UNITS = ['ganda', 'kada', 'kranti'];
-const UNITS_BELOW_DECIMAL = ['sahasrangsho', 'ajutangsho'];
 
 const NO_AREA = { amountDecimal: null, standardName: null, wordsDecimal: null, isCorroborated: false, doubtCode: null };
 
-const ACRE_FIGURE = /^0*\d?\.\d{4}$/; // 0.3300 or 1.2500
-const ACRES_WITHOUT_POINT = /^[\d,]{2,}$/; // 21, which is .21 without its point, or 1,500 for 1.500
-const DECIMALS_WITHOUT_POINT = /^0\d{2,}$/; // 0650, which is 06.50 without its point
-
-function hasValue(statement) {
-  return statement.amountDecimal !== null;
-}
-
-function isMisread(statement) {
-  return statement.parts.some((part) => part.value === null || part.unit === null);
-}
-
-/** An acre figure is often labelled with the unit that it is spoken in: ০.৩৩০০ শতাংশ, or ০.০৬ (ছয়) শতাংশ. */
-function isMislabelledAcreFigure(quantity, quantities) {
-  const { notation, text, value, unit } = quantity;
-  if (notation !== 'digits' || !value) return false;
-  if (value >= 1) return unit === 'ajutangsho' && ACRE_FIGURE.test(text);
-  if (UNITS_BELOW_DECIMAL.includes(unit) || (unit === 'decimal' && ACRE_FIGURE.test(text))) return true;
-
-  const spokenValues = SPOKEN_ACRE_FACTORS.map((factor) => roundArea(value * factor));
-  const isSpokenInSameUnit = quantities.some((other) => other.unit === unit && spokenValues.includes(other.value));
-  return isSpokenInSameUnit && (unit === 'decimal' || unit === 'acre');
-}
+const ABBREVIATION_DOT_OR_POINT = /[\u0981\u0982\u0985-\u09e3]\.[1-9১-৯]/; // মো.৫ কাঠা, which is 5 or 0.5
 
 function isPartConnector(token, previousToken) {
   return token.type === 'connector' || (token.isGenitive && (token.type === 'unit' || previousToken?.type === 'unit'));
@@ -49,17 +22,6 @@ function selectTransferredPart(tokens) {
   return connectorIndex === -1 ? tokens : tokens.slice(connectorIndex + 1);
 }
 
-/** In ৫২ শতাংশের কাতে… and ১০ শতাংশ জমির আট আনা, the area that was read is the whole, and not the part transferred. */
-function hasUnreadPart(tokens) {
-  const laterTokens = tokens.slice(tokens.findIndex(isNumberToken));
-  return hasQualifier(tokens) || laterTokens.some((token) => token.type === 'connector' || token.unit === 'ana');
-}
-
-/** A column headed একর/শতাংশ does not say which of the two its number counts. */
-function hasAdjacentUnits(tokens) {
-  return tokens.some(({ unit }, index) => unit && tokens[index + 1]?.unit && tokens[index + 1].unit !== unit);
-}
-
 /** Digits outrank words, and a unit of fixed size outranks a regional one. */
 function selectStatement(digitStatements, wordStatements, hasWordsMismatch) {
   const candidates = hasWordsMismatch ? digitStatements : [...digitStatements, ...wordStatements];
@@ -72,34 +34,6 @@ function isContradictedByDigits(wordStatement, digitStatements) {
     ({ standardName }) => standardName === wordStatement.standardName,
   );
   return comparableStatements.length > 0 && !comparableStatements.some((other) => isSameArea(other, wordStatement));
-}
-
-/** A decimal point is the easiest mark to lose or to imagine, and it changes an area a hundredfold. */
-function findMagnitudeDoubt(parts) {
-  const [{ text, value, unit }] = parts;
-  if (unit === 'decimal' && value < 1 && text.includes('.')) return 'below_one_decimal';
-  if (unit === 'decimal' && ACRE_FIGURE.test(text)) return 'possible_acre_figure';
-  if (unit === 'decimal' && DECIMALS_WITHOUT_POINT.test(text)) return 'point_missing';
-  return unit === 'acre' && parts.length === 1 && ACRES_WITHOUT_POINT.test(text) ? 'point_missing' : null;
-}
-
-/** "৮ শতাংশ ও ৮ শতাংশ" is two plots. One area is not written twice in digits of the same unit. */
-function hasRepeatedUnit(digitStatements) {
-  const units = digitStatements.filter(hasValue).map(({ parts }) => parts.map((part) => part.unit).join());
-  return new Set(units).size < units.length;
-}
-
-function findDoubtCode(statement, digitStatements, wordStatements, isCorroborated) {
-  const [firstPart] = statement.parts;
-  const statements = [...digitStatements, ...wordStatements].filter(hasValue);
-  const hasOtherArea = statements.some((other) => !isSameArea(statement, other));
-  const hasMixedUnits = statement.isRegional && statement.parts.some((part) => part.unit === 'decimal');
-  if (SHARE_OR_AREA_UNITS.includes(firstPart.unit)) return 'share_or_area';
-  if (hasMixedUnits || hasOtherArea || hasRepeatedUnit(digitStatements)) return 'several_amounts';
-  if (isCorroborated) return null;
-
-  if (digitStatements.some(isMisread) || statement.parts.some((part) => part.hasStrayNeighbor)) return 'partly_read';
-  return findMagnitudeDoubt(statement.parts);
 }
 
 function parseQuantities(quantities, unitStandards) {
@@ -118,7 +52,7 @@ function parseQuantities(quantities, unitStandards) {
   const words = readWords.find((other) => isContradictedByDigits(other, readDigits)) ?? readWords[0];
   const doubtCode = hasWordsMismatch
     ? 'words_mismatch'
-    : findDoubtCode(statement, digitStatements, readWords, isCorroborated);
+    : findStatementDoubt(statement, digitStatements, readWords, isCorroborated);
   return {
     amountDecimal: sumParts(statement.parts, unitStandards),
     standardName: statement.standardName,
@@ -138,7 +72,7 @@ function parseQuantities(quantities, unitStandards) {
 export function parseArea(text, unitStandards) {
   const tokens = tokenizeAmount(text);
   const partTokens = selectTransferredPart(tokens);
-  const quantities = shareUnits(readQuantities(partTokens));
+  const quantities = inheritUnits(readQuantities(partTokens));
 
   const acreFigure = quantities.find((quantity) => isMislabelledAcreFigure(quantity, quantities));
   if (acreFigure) {
@@ -148,6 +82,7 @@ export function parseArea(text, unitStandards) {
   const area = parseQuantities(quantities, unitStandards);
   if (area.amountDecimal === null || area.doubtCode !== null) return area;
   if (partTokens !== tokens) return { ...area, isCorroborated: false, doubtCode: 'several_amounts' };
-  const isPartlyRead = hasUnreadPart(tokens) || (hasAdjacentUnits(tokens) && !area.isCorroborated);
+  const isPointInDoubt = !area.isCorroborated && ABBREVIATION_DOT_OR_POINT.test(text);
+  const isPartlyRead = isPointInDoubt || isAreaPartlyRead(tokens, quantities, area.isCorroborated);
   return isPartlyRead ? { ...area, isCorroborated: false, doubtCode: 'partly_read' } : area;
 }

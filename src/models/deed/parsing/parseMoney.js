@@ -1,4 +1,4 @@
-import { hasQualifier } from './amountVocabulary.js';
+import { hasUnreadText } from './hasUnreadText.js';
 import { parseMoneyDigits } from './parseDigits.js';
 import { readQuantities } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
@@ -26,11 +26,21 @@ function readWordsTaka(quantities) {
   return distinctSums.length === 1 ? distinctSums[0] : null;
 }
 
-function findDoubtCode(tokens, digitQuantities, digitSums, wordsTaka) {
-  if (hasQualifier(tokens)) return 'partly_read';
+/** A unit of land makes the sum a rate (৫০,০০০ টাকা শতক), and আনা adds a fraction that is not read. */
+function hasOtherUnit(tokens) {
+  return tokens.some(({ type, unit }) => type === 'unit' && !MONEY_UNITS.includes(unit));
+}
+
+/** In পাঁচ লাখ ৫০ হাজার, the digits are less than a scale that the text names, so they are not the whole sum. */
+function hasLargerScale(tokens, amountTaka) {
+  return tokens.some(({ type, value }) => type === 'scale' && value > amountTaka);
+}
+
+function findDigitsDoubt(tokens, digitQuantities, digitSums, wordsTaka) {
   if (new Set(digitSums).size > 1) return 'several_amounts';
   if (digitSums.length > 0 && wordsTaka !== null) return digitSums[0] === wordsTaka ? null : 'words_mismatch';
-  return digitQuantities.some(({ value, hasStrayNeighbor }) => !value || hasStrayNeighbor) ? 'partly_read' : null;
+  const hasMisreadDigits = digitQuantities.some(({ value, hasStrayNeighbor }) => !value || hasStrayNeighbor);
+  return hasMisreadDigits || digitSums.some((sum) => hasLargerScale(tokens, sum)) ? 'partly_read' : null;
 }
 
 /**
@@ -46,6 +56,9 @@ export function parseMoney(text) {
   const wordsTaka = readWordsTaka(quantities.filter((quantity) => quantity.notation === 'words'));
 
   const amountTaka = digitSums[0] ?? wordsTaka;
-  const doubtCode = amountTaka === null ? null : findDoubtCode(tokens, digitQuantities, digitSums, wordsTaka);
+  if (amountTaka === null) return { amountTaka, wordsTaka, isCorroborated: false, doubtCode: null };
+
+  const textDoubtCode = hasUnreadText(tokens, quantities) || hasOtherUnit(tokens) ? 'partly_read' : null;
+  const doubtCode = findDigitsDoubt(tokens, digitQuantities, digitSums, wordsTaka) ?? textDoubtCode;
   return { amountTaka, wordsTaka, isCorroborated: doubtCode === null && digitSums[0] === wordsTaka, doubtCode };
 }

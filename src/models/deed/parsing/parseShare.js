@@ -1,15 +1,18 @@
-import { TIL_PER_SHARE_UNIT, TIL_PER_WHOLE } from '../../shares/shareUnits.js';
+import { convertShareToTil, SHARE_UNITS, TIL_PER_WHOLE } from '../../shares/shareUnits.js';
 import { foldSpelling } from './foldSpelling.js';
+import { DENOMINATOR_BY_WORD } from './numberWords.js';
 import { parseArea } from './parseArea.js';
-import { readQuantities, shareUnits } from './readQuantities.js';
+import { inheritUnits, readQuantities } from './readQuantities.js';
 import { tokenizeAmount } from './tokenizeAmount.js';
 
 /** শতাংশ is both the unit of area and the ordinary word for percent. */
 const PERCENT_UNITS = ['percent', 'decimal'];
-const PERCENT_PREFIX = 'শতকরা';
 const EQUAL_SHARE_WORDS = ['সমান', 'সমহারে', 'সমভাবে', 'সম অংশ', 'সমাংশ', 'তুল্যাংশ'];
-const DENOMINATOR_BY_WORD = { তৃতীয়াংশ: 3, চতুর্থাংশ: 4, পঞ্চমাংশ: 5, ষষ্ঠাংশ: 6, অষ্টমাংশ: 8 };
 
+/** With one of these doubts, the area that was read may be the whole of which the share is a part. */
+const INCOMPLETE_AREA_DOUBT_CODES = ['partly_read', 'several_amounts', 'words_mismatch'];
+
+const WORDED_PERCENTAGE = /সতকরা (.+?)(?: ভাগ|$)/; // শতকরা ২৫ ভাগ
 const DENOMINATOR_FIRST_FRACTION = /^(.+) ভাগের (.+) ভাগ/; // তিন ভাগের এক ভাগ
 
 function readNumber(text) {
@@ -33,18 +36,31 @@ function parseWordedFraction(foldedText) {
   return null;
 }
 
-/** ১/৩, ০.২৫০, ৫০%, or ৫ আনা ৬ গন্ডা. The first number decides; what follows it repeats the share. */
-function parseNumericFraction(foldedText) {
-  const quantities = shareUnits(readQuantities(tokenizeAmount(foldedText)));
-  const [first] = quantities;
-  if (!first || first.value === null) return null;
-  if (first.text.includes('/') && first.value <= 1 && !(first.unit in TIL_PER_SHARE_UNIT)) return first.value;
-  if (PERCENT_UNITS.includes(first.unit) || foldedText.includes(foldSpelling(PERCENT_PREFIX))) return first.value / 100;
-  if (first.unit === null) return first.value;
+/** Returns the quantities that state the share for the first time. What follows them repeats it. */
+function selectFirstStatement(quantities) {
+  const parts = quantities.filter(({ notation }) => notation === quantities[0].notation);
+  const repetitionIndex = parts.findIndex((part, index) => index > 0 && part.isRestatement);
+  return repetitionIndex === -1 ? parts : parts.slice(0, repetitionIndex);
+}
 
-  const parts = quantities.filter(({ notation, unit }) => notation === first.notation && unit in TIL_PER_SHARE_UNIT);
-  if (parts[0] !== first || parts.some((part) => part.value === null)) return null;
-  return parts.reduce((tilCount, { value, unit }) => tilCount + value * TIL_PER_SHARE_UNIT[unit], 0) / TIL_PER_WHOLE;
+/** ৫ আনা ৬ গন্ডা. Returns null unless each part has a share unit of its own. */
+function sumShareParts(parts) {
+  const share = Object.fromEntries(parts.map(({ unit, value }) => [unit, value]));
+  const unitCount = SHARE_UNITS.filter((unit) => unit in share).length;
+  return unitCount === parts.length ? convertShareToTil(share) / TIL_PER_WHOLE : null;
+}
+
+/** ১/৩, ০.২৫০, ৫০%, or ৫ আনা ৬ গন্ডা. A share of a share, such as ৮ আনার অর্ধেক, gives null. */
+function parseNumericFraction(foldedText) {
+  const tokens = tokenizeAmount(foldedText.replace(WORDED_PERCENTAGE, '$1%'));
+  const parts = selectFirstStatement(inheritUnits(readQuantities(tokens)));
+  const isShareOfShare = tokens.some(({ type, isGenitive }) => type === 'connector' || isGenitive);
+  if (isShareOfShare || parts.some((part) => part.value === null || part.hasStrayNeighbor)) return null;
+  if (parts.length !== 1) return sumShareParts(parts);
+
+  const [{ value, unit }] = parts;
+  if (unit === null) return value;
+  return PERCENT_UNITS.includes(unit) ? value / 100 : sumShareParts(parts);
 }
 
 /**
@@ -56,7 +72,8 @@ export function parseShare(text, unitStandards) {
   const foldedText = foldSpelling(text);
   const fractions = [parseWordedFraction(foldedText), parseNumericFraction(foldedText)];
   const fraction = fractions.find((value) => value !== null && value > 0 && value <= 1) ?? null;
-  const { amountDecimal } = parseArea(text, unitStandards);
+  const area = parseArea(text, unitStandards);
+  const amountDecimal = INCOMPLETE_AREA_DOUBT_CODES.includes(area.doubtCode) ? null : area.amountDecimal;
   const hasEqualShareWord = EQUAL_SHARE_WORDS.some((word) => ` ${foldedText}`.includes(` ${foldSpelling(word)}`));
   return { fraction, amountDecimal, isEqualShare: hasEqualShareWord && fraction === null && amountDecimal === null };
 }

@@ -2,10 +2,13 @@ import { evaluateNumberTokens } from './evaluateNumberTokens.js';
 import { parseDigits } from './parseDigits.js';
 import { NUMBER_WORD_TYPES } from './tokenizeAmount.js';
 
-const BANGLA_WORD = /^[\u0981-\u09e3]{2,}/; // বিক্রীত, but not a stray letter or sign
-
 export function isNumberToken(token) {
   return token.type === 'digits' || NUMBER_WORD_TYPES.includes(token.type);
+}
+
+/** True for a word or sign that may be a misread part of an amount, or may change its meaning. */
+export function isStrayToken(token) {
+  return token.type === 'unknown' && !token.isDescriptive;
 }
 
 function hasDigits(tokens) {
@@ -57,7 +60,8 @@ function readQuantity(tokens, startIndex, endIndex, parseNumeral) {
     return {
       ...createQuantity('digits', text, value),
       isRestatement: before?.type === 'restatement' || before?.type === 'open_bracket',
-      hasStrayNeighbor: after?.type === 'unknown' || (before?.type === 'unknown' && !BANGLA_WORD.test(before.text)),
+      hasStrayNeighbor:
+        after?.type === 'unknown' || (before !== undefined && (isStrayToken(before) || isNumberToken(before))),
     };
   }
   return {
@@ -99,7 +103,7 @@ export function readQuantities(tokens, parseNumeral = parseDigits) {
 }
 
 /** Gives a number with no unit the unit of its repetition: in ৬ (ছয়) শতাংশ, both numbers are in শতাংশ. */
-export function shareUnits(quantities) {
+export function inheritUnits(quantities) {
   return quantities.map((quantity, index) => {
     if (quantity.unit !== null) return quantity;
     const next = quantities.slice(index + 1).find((other) => other.unit || other.notation === quantity.notation);

@@ -1,0 +1,35 @@
+import { getDeedCategory } from '../../../src/models/deed/parsing/deedCategories.js';
+
+test.each([
+  ['সাফ-কবালা দলিল', 'sale'],
+  ['বিক্রয় কবলা', 'sale'],
+  ['হেবার ঘোষণাপত্র', 'heba'],
+  ['হেবা বিল এওয়াজ', 'heba'],
+  ['দানপত্র', 'gift'],
+  ['এওয়াজ বদল', 'exchange'],
+  ['বন্টন নামা', 'partition'],
+  ['বা\u09dfনাপত্র', 'sale_agreement'],
+  ['জমি বিক্রয়ের চুক্তিপত্র', 'sale_agreement'],
+  ['সাফ কবলার বায়নানামা', 'sale_agreement'],
+  ['অপ্রত্যাহারযোগ্য পাওয়ার অব অ্যাটর্নি', 'power_of_attorney'],
+  ['বিক্রয়ের ক্ষমতাসহ আম-মোক্তারনামা', 'power_of_attorney'],
+  ['বন্ধকী দলিল', 'mortgage'],
+  ['কট কবলা', 'mortgage'],
+  ['অছিয়তনামা', 'will'],
+  ['না-দাবী পত্র', 'release'],
+  ['সাফ কবলার ভ্রম সংশোধন', 'correction'],
+  ['Deed of Release', 'release'],
+  ['ইজারা চুক্তি', 'lease'],
+  ['বায়না বাতিল', 'other'],
+  ['ক্ষমতা প্রদান', 'other'],
+  ['বয়নামা', 'other'],
+  ['হেবা রদ দলিল', 'other'],
+  ['দানের অঙ্গীকারনামা', 'other'],
+  ['বিনিময় চুক্তিপত্র', 'other'],
+  ['জীবনস্বত্ব দানপত্র', 'other'],
+  ['আমমোক্তার মূলে সাফ কবলা', 'sale'],
+  ['কট কোবালা', 'mortgage'],
+  ['বিক্রয়ের ক্ষমতাপত্র', 'power_of_attorney'],
+])('%s is %s', (deedType, category) => {
+  expect(getDeedCategory(deedType)).toBe(category);
+});
