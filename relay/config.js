@@ -1,11 +1,19 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
+import { BYTES_PER_MEGABYTE } from '../src/models/uploadLimits.js';
 import { isLoopbackHost } from './isLoopbackHost.js';
+import { MAX_BODY_BYTES } from './uploads/bodySize.js';
 
 /** The app waits 90 s for a response. */
 const MAX_TIMEOUT_MS = 85_000;
+
+const MIN_UPLOAD_BUDGET_MEGABYTES = Math.ceil(MAX_BODY_BYTES / BYTES_PER_MEGABYTE);
+
+/** Each worker loads its own models, so the default is bounded on a host with many cores. */
+const DEFAULT_OCR_WORKER_COUNT = Math.min(availableParallelism(), 4);
 
 export class ConfigError extends Error {
   name = 'ConfigError';
@@ -37,13 +45,12 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
   RATE_LIMIT_MAX: positiveIntegerSchema.default(30),
   DAILY_MODEL_CALL_LIMIT: positiveIntegerSchema.default(1000),
-  // The minimum admits the largest PDF with its multipart framing.
-  UPLOAD_BUDGET_MEGABYTES: positiveIntegerSchema.min(21).default(48),
+  UPLOAD_BUDGET_MEGABYTES: positiveIntegerSchema.min(MIN_UPLOAD_BUDGET_MEGABYTES).default(48),
   // Longer than the app's 45 s, so that the user sees the app's own message about a stalled upload.
   UPLOAD_STALL_TIMEOUT_MS: positiveIntegerSchema.max(MAX_TIMEOUT_MS).default(50_000),
   READER_TIMEOUT_MS: positiveIntegerSchema.max(MAX_TIMEOUT_MS).default(MAX_TIMEOUT_MS),
   DEED_READER: z.enum(['ocr', 'gemini']).default('ocr'),
-  OCR_WORKER_COUNT: positiveIntegerSchema.default(Math.min(availableParallelism(), 4)),
+  OCR_WORKER_COUNT: positiveIntegerSchema.default(DEFAULT_OCR_WORKER_COUNT),
   GEMINI_API_KEY: z.string().optional(),
   GEMINI_MODEL: z.string().default('gemini-4-hydrogen'),
   GEMINI_BASE_URL: providerUrlSchema.default('https://generativelanguage.googleapis.com'),
@@ -71,11 +78,17 @@ function readPemFile(variables, variableName) {
   }
 }
 
+/** createSecureContext compares the key with the certificate only when both use one algorithm, such as RSA. */
+function assertKeyPair({ cert, key }) {
+  createSecureContext({ cert, key });
+  if (!new X509Certificate(cert).checkPrivateKey(createPrivateKey(key))) throw new Error('key algorithm mismatch');
+}
+
 function loadTlsOptions(variables) {
   if (!variables.TLS_CERT_FILE && !variables.TLS_KEY_FILE) return null;
   const tlsOptions = { cert: readPemFile(variables, 'TLS_CERT_FILE'), key: readPemFile(variables, 'TLS_KEY_FILE') };
   try {
-    createSecureContext(tlsOptions);
+    assertKeyPair(tlsOptions);
   } catch (error) {
     throw new ConfigError(`TLS_CERT_FILE, TLS_KEY_FILE: not a PEM certificate and its key (${error.message})`);
   }
