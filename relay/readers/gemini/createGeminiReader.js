@@ -1,28 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { ApiError, FinishReason, GoogleGenAI, MediaResolution, ThinkingLevel } from '@google/genai';
+import { ApiError, FinishReason, GoogleGenAI } from '@google/genai';
 import { AnalysisError } from '../../../src/models/errorCodes.js';
+import { createGenerationRequest } from './createGenerationRequest.js';
 import { parseModelOutput } from './parseModelOutput.js';
-import { RESPONSE_JSON_SCHEMA } from './responseSchema.js';
 
 /** retentionDays is how long the paid tier keeps its abuse logs. */
 const READER_INFO = { reader: 'gemini', supportsHandwriting: true, provider: { name: 'Google', retentionDays: 55 } };
 
 /** A call in flight only waits on the network. The upload budget bounds its memory. */
 const MAX_CONCURRENT_READ_COUNT = 100;
-
-const GENERATION_CONFIG = {
-  systemInstruction: readFileSync(new URL('./systemInstruction.md', import.meta.url), 'utf8'),
-  responseMimeType: 'application/json',
-  responseJsonSchema: RESPONSE_JSON_SCHEMA,
-  mediaResolution: MediaResolution.MEDIA_RESOLUTION_HIGH,
-  thinkingConfig: { thinkingLevel: ThinkingLevel.LOW },
-  // Thinking counts toward this limit.
-  maxOutputTokens: 32_768,
-  // Google stores requests by default.
-  store: false,
-  // Each continuation is a paid call that the daily limit would not count.
-  automaticContinuation: false,
-};
 
 const OVERLOAD_STATUS_CODES = [429, 503];
 const OVERLOAD_RETRY_AFTER_SECONDS = 60;
@@ -35,24 +20,6 @@ const REFUSAL_FINISH_REASONS = [
   FinishReason.PROHIBITED_CONTENT,
   FinishReason.SPII,
 ];
-
-/** Files go inline, because the Files API keeps an upload for 48 hours. */
-function createFilePart(fileBytes, mimeType) {
-  return { inlineData: { mimeType, data: fileBytes.toString('base64') } };
-}
-
-function createPageParts({ sourceType, files }) {
-  if (sourceType === 'pdf') return [createFilePart(files[0], 'application/pdf')];
-  return files.flatMap((photoBytes, index) => [
-    { text: `Page ${index + 1}:` },
-    createFilePart(photoBytes, 'image/jpeg'),
-  ]);
-}
-
-function createContents(deedDocument) {
-  const requestPart = { text: `Transcribe the document above. Its page count is ${deedDocument.pageCount}.` };
-  return [{ role: 'user', parts: [...createPageParts(deedDocument), requestPart] }];
-}
 
 /**
  * A redirect would send the deed and the key to another host. With `window: null` as well, fetch keeps no second copy
@@ -89,17 +56,12 @@ function getCompleteText(response) {
 
 /** Reads printed and handwritten deeds with one model call each. It never retries. */
 export function createGeminiReader({ apiKey, model, baseUrl }) {
-  // Every option that selects a backend is explicit, so that the SDK's own variables cannot redirect a deed.
+  // Every option that selects a backend is explicit, so that the SDK's environment variables cannot redirect a deed.
   const client = new GoogleGenAI({ apiKey, enterprise: false, httpOptions: { baseUrl, fetch: fetchWithoutRedirects } });
 
   async function readDeed(deedDocument, { signal }) {
-    const response = await client.models
-      .generateContent({
-        model,
-        contents: createContents(deedDocument),
-        config: { ...GENERATION_CONFIG, abortSignal: signal },
-      })
-      .catch(throwProviderError);
+    const request = createGenerationRequest(deedDocument, { model, signal });
+    const response = await client.models.generateContent(request).catch(throwProviderError);
     return parseModelOutput(getCompleteText(response), deedDocument.pageCount);
   }
 

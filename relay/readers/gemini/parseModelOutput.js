@@ -1,6 +1,6 @@
 import { AnalysisError } from '../../../src/models/errorCodes.js';
 
-/** A box that leaves the page by more than this fraction is on another scale, such as pixels. */
+/** A box that exceeds the page bounds by more than this fraction has another unit, such as pixels. */
 const MAX_BOX_OVERSHOOT = 0.05;
 
 function clampValue(value, minimum, maximum) {
@@ -8,8 +8,8 @@ function clampValue(value, minimum, maximum) {
 }
 
 function fitBoxToPage(boundingBox) {
-  if (!boundingBox) return null;
-  const { x, y, width, height } = boundingBox;
+  const { x, y, width, height } = boundingBox ?? {};
+  if (![x, y, width, height].every(Number.isFinite)) return null;
   const edges = [x, y, x + width, y + height];
   if (!edges.every((edge) => edge >= -MAX_BOX_OVERSHOOT && edge <= 1 + MAX_BOX_OVERSHOOT)) return null;
 
@@ -19,15 +19,15 @@ function fitBoxToPage(boundingBox) {
   return fittedBox.width > 0 && fittedBox.height > 0 ? fittedBox : null;
 }
 
-/** A value that the model places on a page that was not sent may be invented. */
+/** A field whose pageNumber is outside the upload may be hallucinated. */
 function getExtractionStatus(field, hasValidPage) {
   if (field.extractionStatus === 'illegible') return 'illegible';
   return field.extractionStatus === 'clear' && hasValidPage ? 'clear' : 'uncertain';
 }
 
-/** A misplaced box or page costs that value its highlight, not the user the whole reading. */
+/** Drops an invalid boundingBox and clamps pageNumber, so that neither fails the whole transcript's validation. */
 function repairField(field, pageCount) {
-  const pageNumber = clampValue(Math.round(field.pageNumber) || 1, 1, pageCount);
+  const pageNumber = Number.isInteger(field.pageNumber) ? clampValue(field.pageNumber, 1, pageCount) : 1;
   const hasValidPage = pageNumber === field.pageNumber;
   return {
     text: field.text,

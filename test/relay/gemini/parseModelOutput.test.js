@@ -7,7 +7,7 @@ import { createField, createTranscript } from '../../support/transcriptBuilders.
 
 const BOUNDING_BOX = { x: 0.25, y: 0.5, width: 0.5, height: 0.125 };
 
-/** Returns a field as it comes out of a three-page transcript. */
+/** Returns a field parsed from a three-page transcript. */
 function parseField(overrides) {
   const modelOutput = { lands: [{ dags: [{ number: { ...createField('২৬২'), ...overrides } }] }] };
   return parseModelOutput(JSON.stringify(modelOutput), 3).lands[0].dags[0].number;
@@ -23,7 +23,7 @@ test("takes pageCount from the upload, not from the model's output", () => {
   assert.equal(parseModelOutput('{"pageCount":9}', 3).pageCount, 3);
 });
 
-test('fits a box that slightly leaves the page', () => {
+test('fits a box that slightly exceeds the page bounds', () => {
   const { boundingBox } = parseField({ boundingBox: { x: 0.75, y: -0.01, width: 0.27, height: 0.25 } });
 
   assert.deepEqual(boundingBox, { x: 0.75, y: 0, width: 0.25, height: 0.25 });
@@ -32,6 +32,7 @@ test('fits a box that slightly leaves the page', () => {
 const UNUSABLE_BOX_CASES = [
   ['on a scale of 1000', { x: 250, y: 500, width: 500, height: 125 }],
   ['with no area', { ...BOUNDING_BOX, width: 0 }],
+  ['with a null origin', { ...BOUNDING_BOX, x: null, y: null }],
   ['with a missing side', { x: 0.25, y: 0.5, width: 0.5 }],
 ];
 
@@ -55,7 +56,7 @@ test('marks a value on a page that was not sent as uncertain, with no box', () =
   });
 });
 
-test('lowers user_confirmed to uncertain', () => {
+test('replaces user_confirmed with uncertain', () => {
   assert.equal(parseField({ extractionStatus: 'user_confirmed' }).extractionStatus, 'uncertain');
 });
 
