@@ -3,32 +3,19 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { sendError, sendNotFound } from './errorResponses.js';
+import { addShutdownHooks } from './hooks/addShutdownHooks.js';
+import { forbidCaching } from './hooks/forbidCaching.js';
+import { requireHttps } from './hooks/requireHttps.js';
 import { createLoggerOptions } from './logging.js';
-import { requireHttps } from './requireHttps.js';
 import { addAnalyzeRoute } from './routes/analyze.js';
 import { addHealthRoute } from './routes/health.js';
 import { addInfoRoute } from './routes/info.js';
 
-/** Ends an upload that trickles without ever stalling. 20 MB fits in it at 190 kbit/s. */
+/** The maximum duration of an upload that never stalls. It allows 20 MB at 190 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 15 * 60 * 1000;
 
-/** Closes a silent connection, which would block shutdown. It exceeds every timeout in the configuration. */
+/** Closes an idle connection, which would block shutdown. It exceeds every timeout in the configuration. */
 const IDLE_CONNECTION_TIMEOUT_MS = 90_000;
-
-/** Without this, a keep-alive connection that was busy when shutdown began would delay it until its idle timeout. */
-function endConnectionsAtShutdown(app) {
-  let isClosing = false;
-  app.addHook('preClose', async () => {
-    isClosing = true;
-  });
-  app.addHook('onSend', async (request, reply) => {
-    if (isClosing) reply.header('connection', 'close');
-  });
-}
-
-async function forbidCaching(request, reply) {
-  reply.header('cache-control', 'no-store');
-}
 
 /** Assembles the relay. `app.close()` finishes the requests in flight and then closes the reader. */
 export async function buildApp({ config, reader }) {
@@ -53,7 +40,7 @@ export async function buildApp({ config, reader }) {
   app.addHook('onRequest', forbidCaching);
   app.addHook('onRequest', requireHttps);
   app.addHook('onClose', async () => reader.close());
-  endConnectionsAtShutdown(app);
+  addShutdownHooks(app);
 
   addHealthRoute(app);
   addInfoRoute(app, { reader });

@@ -10,7 +10,7 @@ function convertToAnalysisError(error) {
 
 /**
  * A phone reads the response only after it has sent its whole body, so the rest must be read. One chunk per turn of the
- * event loop keeps a flood of refused uploads from starving the admitted ones.
+ * event loop keeps many refused uploads from starving the admitted ones.
  */
 function discardBody(bodyStream) {
   bodyStream.unpipe().pipe(new Writable({ write: (chunk, encoding, callback) => setImmediate(callback) }));

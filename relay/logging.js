@@ -3,7 +3,7 @@ import { AnalysisError } from '../src/models/errorCodes.js';
 /** Matches "    at readDeed (file:///relay/app.js:1:1)". */
 const STACK_FRAME_PATTERN = /^\s+at /;
 
-/** The route's pattern stands in for the URL, whose path and query the client chooses. */
+/** Logs the route's pattern instead of the URL, whose path and query are client input. */
 function serializeRequest(request) {
   return { method: request.method, route: request.routeOptions.url };
 }

@@ -7,27 +7,51 @@ function createBusyError(message) {
 }
 
 /**
- * Bounds the requests in flight and the bytes that they upload. There is no queue: a request holds its slot from
- * before its body is read until its response, so an upload that is admitted is also read.
+ * Bounds the upload bytes in memory and the documents being read. A request reserves bytes as they arrive and a reader
+ * slot when its upload ends, so a slow upload blocks no capacity that it does not use. There is no queue: whatever does
+ * not fit throws `relay_busy`.
  */
-export function createCapacityLimit({ maxRequestCount, maxByteCount }) {
-  let requestCount = 0;
-  let reservedByteCount = 0;
+export function createCapacityLimit({ maxSlotCount, maxByteCount }) {
+  let totalSlotCount = 0;
+  let totalByteCount = 0;
 
-  /** Returns the function that releases the slot, or throws `relay_busy`. */
-  function acquireSlot(byteCount) {
-    if (requestCount >= maxRequestCount) throw createBusyError(`all ${maxRequestCount} slots are in use`);
-    if (reservedByteCount + byteCount > maxByteCount) {
-      throw createBusyError(`byteCount ${byteCount} exceeds the remaining upload budget`);
-    }
-    requestCount += 1;
-    reservedByteCount += byteCount;
-
-    return function releaseSlot() {
-      requestCount -= 1;
-      reservedByteCount -= byteCount;
-    };
+  function assertSlotAvailable() {
+    if (totalSlotCount >= maxSlotCount) throw createBusyError(`the reader has reached maxSlotCount ${maxSlotCount}`);
   }
 
-  return { acquireSlot };
+  function assertBytesAvailable(byteCount) {
+    const availableByteCount = maxByteCount - totalByteCount;
+    if (byteCount > availableByteCount) {
+      throw createBusyError(`byteCount ${byteCount} exceeds availableByteCount ${availableByteCount}`);
+    }
+  }
+
+  /** Returns an empty reservation if a body of `bodyByteCount` could be held and read now. */
+  function admitRequest(bodyByteCount) {
+    assertSlotAvailable();
+    assertBytesAvailable(bodyByteCount);
+    let reservedByteCount = 0;
+    let hasSlot = false;
+
+    function reserveBytes(byteCount) {
+      assertBytesAvailable(byteCount);
+      totalByteCount += byteCount;
+      reservedByteCount += byteCount;
+    }
+
+    function reserveSlot() {
+      assertSlotAvailable();
+      totalSlotCount += 1;
+      hasSlot = true;
+    }
+
+    function releaseCapacity() {
+      totalByteCount -= reservedByteCount;
+      if (hasSlot) totalSlotCount -= 1;
+    }
+
+    return { reserveBytes, reserveSlot, releaseCapacity };
+  }
+
+  return { admitRequest };
 }

@@ -7,11 +7,12 @@ import { createCapacityLimit } from '../limits/createCapacityLimit.js';
 import { createModelCallLimit } from '../limits/createModelCallLimit.js';
 import { validateTranscript } from '../readers/validateTranscript.js';
 import { runWithTimeout } from '../runWithTimeout.js';
+import { assertBodySize, getMaxBodyByteCount } from '../uploads/bodySize.js';
 import { createPdfValidator } from '../uploads/createPdfValidator.js';
-import { getMaxBodyByteCount, receiveUpload } from '../uploads/receiveUpload.js';
+import { receiveUpload } from '../uploads/receiveUpload.js';
 import { validateUpload } from '../uploads/validateUpload.js';
 
-/** Fastify's `request.signal` does not serve here: it also aborts when a healthy upload ends. */
+/** Aborts when the client disconnects. Fastify's `request.signal` also aborts when an upload completes. */
 function createDisconnectSignal(reply) {
   const controller = new AbortController();
   reply.raw.on('close', () => {
@@ -22,14 +23,14 @@ function createDisconnectSignal(reply) {
 
 export function addAnalyzeRoute(app, { config, reader }) {
   const capacityLimit = createCapacityLimit({
-    maxRequestCount: reader.maxConcurrentReadCount,
+    maxSlotCount: reader.maxConcurrentReadCount,
     maxByteCount: config.uploadBudgetMegabytes * BYTES_PER_MEGABYTE,
   });
   const modelCallLimit = createModelCallLimit(app, {
     dailyLimit: config.dailyModelCallLimit,
     hasProvider: reader.info.provider !== null,
   });
-  const pdfValidator = createPdfValidator();
+  const pdfValidator = createPdfValidator({ logger: app.log });
   app.addHook('onClose', pdfValidator.close);
 
   async function summarizeUpload(request, upload, signal) {
@@ -43,16 +44,19 @@ export function addAnalyzeRoute(app, { config, reader }) {
   app.post('/analyze', { onRequest: createAddressLimit(app, config.rateLimitMax) }, async (request, reply) => {
     const disconnectSignal = createDisconnectSignal(reply);
     await modelCallLimit.assertCallAvailable(request);
-    const releaseSlot = capacityLimit.acquireSlot(getMaxBodyByteCount(request));
+    const maxBodyByteCount = getMaxBodyByteCount(request);
+    assertBodySize(maxBodyByteCount);
+    const { reserveBytes, reserveSlot, releaseCapacity } = capacityLimit.admitRequest(maxBodyByteCount);
     try {
-      const upload = await receiveUpload(request, { stallTimeoutMs: config.uploadStallTimeoutMs });
+      const upload = await receiveUpload(request, { stallTimeoutMs: config.uploadStallTimeoutMs, reserveBytes });
+      reserveSlot();
       return await runWithTimeout((signal) => summarizeUpload(request, upload, signal), {
         operationName: 'reading the document',
         signal: disconnectSignal,
         timeoutMs: config.readerTimeoutMs,
       });
     } finally {
-      releaseSlot();
+      releaseCapacity();
     }
   });
 }

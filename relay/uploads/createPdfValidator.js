@@ -6,8 +6,18 @@ import { runWithTimeout } from '../runWithTimeout.js';
 /** PDF viewers accept a header anywhere in the first kilobyte. */
 const HEADER_SEARCH_BYTE_COUNT = 1024;
 
+/** The start and the end of an object, as in "4 0 obj ... endobj". */
+const OBJECT_DELIMITERS = [' 0 obj', 'endobj'];
+
+/** A valid PDF opens in milliseconds. The rest allows for starting a worker under load. */
 const PAGE_COUNT_TIMEOUT_MS = 10_000;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
+
+/** An edited PDF has one %%EOF for each revision, so the marker must also follow the last object. */
+function isTruncated(pdfBytes) {
+  const endMarkerIndex = pdfBytes.lastIndexOf('%%EOF');
+  return endMarkerIndex === -1 || OBJECT_DELIMITERS.some((delimiter) => pdfBytes.includes(delimiter, endMarkerIndex));
+}
 
 function validatePdfBytes(pdfBytes) {
   if (pdfBytes.length > MAX_PDF_BYTES) {
@@ -16,14 +26,14 @@ function validatePdfBytes(pdfBytes) {
   if (!pdfBytes.subarray(0, HEADER_SEARCH_BYTE_COUNT).includes('%PDF-')) {
     throw new AnalysisError('unsupported_file_type', 'the file is not a PDF');
   }
-  // PDFium can repair a truncated file, and what remains of it would pass for a shorter deed.
-  if (pdfBytes.lastIndexOf('%%EOF') <= pdfBytes.lastIndexOf('endobj')) {
+  // PDFium opens a truncated file without an error, as fewer pages or as an earlier revision.
+  if (isTruncated(pdfBytes)) {
     throw new AnalysisError('file_corrupt', 'the PDF is truncated: no %%EOF follows its last object');
   }
 }
 
-function createWorkerPool() {
-  return new Piscina({
+function createWorkerPool(logger) {
+  const pool = new Piscina({
     filename: new URL('./pdfPageCountWorker.js', import.meta.url).href,
     name: 'countPdfPages',
     // With a minimum of 0, Piscina would not replace a terminated worker for the tasks already queued.
@@ -31,19 +41,22 @@ function createWorkerPool() {
     maxThreads: 2,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   });
+  // Without a listener, the error of a worker that has no task would end the process.
+  pool.on('error', (error) => logger.error({ err: error }, 'PDF worker failed'));
+  return pool;
 }
 
 /**
  * Opens PDFs in worker threads, which an abort terminates, so that no PDF can block the event loop.
  * The workers start with the first PDF.
  */
-export function createPdfValidator() {
+export function createPdfValidator({ logger }) {
   let pool;
 
   /** Returns the page count of a PDF that a reader may take. */
   async function validatePdf(pdfBytes, { signal }) {
     validatePdfBytes(pdfBytes);
-    pool ??= createWorkerPool();
+    pool ??= createWorkerPool(logger);
     const { pageCount, refusal } = await runWithTimeout((taskSignal) => pool.run(pdfBytes, { signal: taskSignal }), {
       operationName: 'opening the PDF',
       signal,

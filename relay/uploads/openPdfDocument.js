@@ -8,7 +8,7 @@ const library = await PDFiumLibrary.init();
 
 /**
  * Opens a PDF, also one that has only an owner password. The caller calls `destroy()` on the result.
- * PDFium is synchronous and a PDF can keep it busy without end, so only worker threads import this module.
+ * PDFium is synchronous and can fail to terminate on a malformed PDF, so only worker threads import this module.
  */
 export async function openPdfDocument(pdfBytes) {
   try {

@@ -1,20 +1,10 @@
 import { AnalysisError } from '../../src/models/errorCodes.js';
-import { MAX_PDF_BYTES, MAX_PHOTO_COUNT } from '../../src/models/uploadLimits.js';
+import { MAX_PHOTO_COUNT } from '../../src/models/uploadLimits.js';
+import { MAX_BODY_BYTES } from './bodySize.js';
+import { monitorBody } from './monitorBody.js';
 
-const MAX_MULTIPART_FRAMING_BYTES = 64 * 1024;
-const MAX_BODY_BYTES = MAX_PDF_BYTES + MAX_MULTIPART_FRAMING_BYTES;
+/** The only field is sourceType. */
 const MULTIPART_LIMITS = { fields: 1, fieldSize: 100, files: MAX_PHOTO_COUNT, fileSize: MAX_BODY_BYTES };
-
-function createBodySizeError(byteCount) {
-  return new AnalysisError('upload_too_large', `byteCount ${byteCount} exceeds MAX_BODY_BYTES ${MAX_BODY_BYTES}`);
-}
-
-/** Returns the most bytes that the body can hold, before any is read. A chunked body declares no length. */
-export function getMaxBodyByteCount(request) {
-  const byteCount = Number(request.headers['content-length'] ?? MAX_BODY_BYTES);
-  if (byteCount > MAX_BODY_BYTES) throw createBodySizeError(byteCount);
-  return byteCount;
-}
 
 function convertMultipartError(error) {
   if (error instanceof AnalysisError) return error;
@@ -41,35 +31,11 @@ async function readParts(request, chunkLists) {
   return sourceType;
 }
 
-/** `failurePromise` rejects when the body stalls or grows too large. Multipart's own size limit is per file. */
-function monitorBody(bodyStream, stallTimeoutMs) {
-  let stopMonitoring;
-  const failurePromise = new Promise((resolve, reject) => {
-    let byteCount = 0;
-    const stallTimer = setTimeout(() => {
-      reject(new AnalysisError('invalid_request', `the upload made no progress for stallTimeoutMs ${stallTimeoutMs}`));
-    }, stallTimeoutMs);
-
-    function countChunk(chunk) {
-      stallTimer.refresh();
-      byteCount += chunk.length;
-      if (byteCount > MAX_BODY_BYTES) reject(createBodySizeError(byteCount));
-    }
-
-    bodyStream.on('data', countChunk);
-    stopMonitoring = () => {
-      clearTimeout(stallTimer);
-      bodyStream.off('data', countChunk);
-    };
-  });
-  return { failurePromise, stopMonitoring };
-}
-
 /** Reads the multipart body into memory. Returns `{ sourceType, files }`, neither of them validated. */
-export async function receiveUpload(request, { stallTimeoutMs }) {
+export async function receiveUpload(request, { stallTimeoutMs, reserveBytes }) {
   const chunkLists = [];
   const sourceTypePromise = readParts(request, chunkLists);
-  const { failurePromise, stopMonitoring } = monitorBody(request.raw, stallTimeoutMs);
+  const { failurePromise, stopMonitoring } = monitorBody(request.raw, { stallTimeoutMs, reserveBytes });
   try {
     const sourceType = await Promise.race([sourceTypePromise, failurePromise]);
     return { sourceType, files: chunkLists.map((chunks) => Buffer.concat(chunks)) };
@@ -77,7 +43,7 @@ export async function receiveUpload(request, { stallTimeoutMs }) {
     throw convertMultipartError(error);
   } finally {
     stopMonitoring();
-    // The parser of a refused upload lives as long as its connection, which the upload budget no longer counts.
+    // After a refusal, readParts would retain the chunks, outside the upload budget, until the connection closes.
     for (const chunks of chunkLists) chunks.length = 0;
   }
 }

@@ -4,7 +4,7 @@ import { MAX_PHOTOS_TOTAL_BYTES } from '../../src/models/uploadLimits.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
-/** Five times what the app sends. It bounds the memory that decoding takes. */
+/** Five times the app's largest photo. It bounds the decoder's memory. */
 const MAX_PHOTO_PIXEL_COUNT = 20_000_000;
 
 /** Decoding to a thumbnail reads every byte of a JPEG at a fraction of the full cost. */
@@ -15,7 +15,7 @@ sharp.cache(false);
 
 async function validatePhoto(photoBytes, pageNumber) {
   function throwCorruptFileError(cause) {
-    throw new AnalysisError('file_corrupt', `photo ${pageNumber} is truncated or damaged`, { cause });
+    throw new AnalysisError('file_corrupt', `photo ${pageNumber} is truncated or corrupt`, { cause });
   }
 
   if (!photoBytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {

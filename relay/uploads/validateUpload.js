@@ -12,7 +12,8 @@ export async function validateUpload({ sourceType, files }, { pdfValidator, sign
     throw new AnalysisError('invalid_request', 'sourceType must be photos or pdf');
   }
   if (files.length === 0) throw new AnalysisError('invalid_request', 'the request has no files');
-  if (files.some((fileBytes) => fileBytes.length === 0)) throw new AnalysisError('file_corrupt', 'a file is empty');
+  const emptyFileIndex = files.findIndex((fileBytes) => fileBytes.length === 0);
+  if (emptyFileIndex !== -1) throw new AnalysisError('file_corrupt', `file ${emptyFileIndex + 1} is empty`);
 
   if (sourceType === 'photos') {
     await validatePhotos(files);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { createTranscript } from '../../support/transcriptBuilders.js';
+import { waitUntil } from './waitUntil.js';
 
 /** The shapes below follow the SDK's GenerateContentResponse type and Google's error format. */
 export function createTextResponse(text, finishReason = 'STOP') {
@@ -16,8 +17,12 @@ export function createErrorResponse(statusCode, message = 'The request failed.')
   return { statusCode, body: { error: { code: statusCode, message } } };
 }
 
+export function createPendingResponse() {
+  return new Promise(() => {});
+}
+
 /**
- * Starts a loopback stand-in for the Gemini API that answers with `await getResponse()`.
+ * Starts a loopback fake of the Gemini API that responds with `await getResponse()`.
  * `requests` records what it received, and `environment` points a relay at it.
  */
 export async function startFakeGemini(getResponse = createTranscriptResponse) {
@@ -39,10 +44,7 @@ export async function startFakeGemini(getResponse = createTranscriptResponse) {
     server.closeAllConnections();
   }
 
-  const environment = {
-    DEED_READER: 'gemini',
-    GEMINI_API_KEY: 'fake-api-key',
-    GEMINI_BASE_URL: `http://127.0.0.1:${server.address().port}`,
-  };
-  return { requests, environment, stop: stopServer };
+  const url = `http://127.0.0.1:${server.address().port}`;
+  const environment = { DEED_READER: 'gemini', GEMINI_API_KEY: 'fake-api-key', GEMINI_BASE_URL: url };
+  return { url, environment, requests, waitForRequest: () => waitUntil(() => requests.length > 0), stop: stopServer };
 }

@@ -1,7 +1,8 @@
 import { createTranscript } from '../../support/transcriptBuilders.js';
+import { waitUntil } from './waitUntil.js';
 
-/** A reader that answers at once. `calls` records what it was given. */
-export function createFakeReader({ getTranscript = () => createTranscript(), ...overrides } = {}) {
+/** A reader that resolves to `getTranscript()`. `calls` records the arguments of readDeed. */
+export function createFakeReader({ getTranscript = createTranscript, ...overrides } = {}) {
   const calls = [];
   return {
     info: { reader: 'fake', supportsHandwriting: false, provider: null },
@@ -13,15 +14,16 @@ export function createFakeReader({ getTranscript = () => createTranscript(), ...
     },
     async close() {},
     calls,
+    waitForCall: () => waitUntil(() => calls.length > 0),
     ...overrides,
   };
 }
 
-/** A reader that ignores its signal and answers no call until `unblock()`. */
+/** A reader whose first call ignores its signal and never settles. Later calls resolve immediately. */
 export function createBlockedReader(overrides = {}) {
-  let unblock;
-  const transcriptPromise = new Promise((resolve) => {
-    unblock = () => resolve(createTranscript());
+  const reader = createFakeReader({
+    getTranscript: () => (reader.calls.length === 1 ? new Promise(() => {}) : createTranscript()),
+    ...overrides,
   });
-  return createFakeReader({ getTranscript: () => transcriptPromise, unblock, ...overrides });
+  return reader;
 }

@@ -1,28 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-import { createJpeg } from './sampleFiles.js';
-
-/** Returns the `{ headers, body }` of a multipart request as the app sends it. */
-export async function encodeUpload({ sourceType, files, fileName = 'page', partName = 'files' }) {
-  const form = new FormData();
-  if (sourceType) form.append('sourceType', sourceType);
-  const type = sourceType === 'pdf' ? 'application/pdf' : 'image/jpeg';
-  for (const fileBytes of files) form.append(partName, new Blob([fileBytes], { type }), fileName);
-
-  const encodedForm = new Response(form);
-  const body = Buffer.from(await encodedForm.arrayBuffer());
-  return { headers: { 'content-type': encodedForm.headers.get('content-type'), 'content-length': body.length }, body };
-}
-
-/** Without a Content-Length, the body is sent chunked. */
-export function removeContentLength({ headers, body }) {
-  return { headers: { 'content-type': headers['content-type'] }, body };
-}
-
-export async function encodeSamplePhoto() {
-  return encodeUpload({ sourceType: 'photos', files: [await createJpeg()] });
-}
+import { encodeUpload, SAMPLE_PHOTO_REQUEST } from './encodeUpload.js';
 
 /** Sends the headers of POST /analyze and leaves the body to the caller. */
 export function openRequest(relay, headers) {
@@ -36,11 +15,6 @@ export async function readResponse(request) {
   return { statusCode: response.statusCode, headers: response.headers, body: await json(response) };
 }
 
-export async function disconnectRequest(request) {
-  request.destroy();
-  await once(request, 'error');
-}
-
 /** Like a phone, it fails unless the relay accepts the whole body, even after an early refusal. */
 export async function postBody(relay, { headers, body }, extraHeaders = {}) {
   const request = openRequest(relay, { ...headers, ...extraHeaders });
@@ -48,15 +22,24 @@ export async function postBody(relay, { headers, body }, extraHeaders = {}) {
   return response;
 }
 
+/** Sends no body, so it resolves only if the relay refuses the request at admission. */
+export function postHeaders(relay, headers) {
+  return readResponse(openRequest(relay, headers));
+}
+
 export async function postUpload(relay, upload) {
   return postBody(relay, await encodeUpload(upload));
 }
 
-export async function postSamplePhoto(relay, extraHeaders) {
-  return postBody(relay, await encodeSamplePhoto(), extraHeaders);
+export function postSamplePhoto(relay, extraHeaders) {
+  return postBody(relay, SAMPLE_PHOTO_REQUEST, extraHeaders);
 }
 
 /** Returns "200", or a failure as "413 too_many_pages". */
 export function formatOutcome({ statusCode, body }) {
   return body.errorCode ? `${statusCode} ${body.errorCode}` : `${statusCode}`;
+}
+
+export function formatConnectionError(error) {
+  return `connection error ${error.code}`;
 }

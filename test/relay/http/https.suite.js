@@ -8,7 +8,7 @@ import { writeCertificateFiles } from '../support/writeCertificateFiles.js';
 
 const HTTPS_HEADERS = { 'x-forwarded-proto': 'https', 'x-forwarded-for': '203.0.113.7' };
 const HTTP_HEADERS = { 'x-forwarded-proto': 'http', 'x-forwarded-for': '203.0.113.7' };
-const REFUSAL = '403 https_required';
+const REFUSED_OUTCOME = '403 https_required';
 
 /** Each case is a description, the peer's address, the headers and the expected outcome. */
 const PLAIN_HTTP_CASES = [
@@ -16,11 +16,11 @@ const PLAIN_HTTP_CASES = [
   ['IPv6 loopback', '::1', {}, '200'],
   ['IPv4-mapped loopback', '::ffff:127.0.0.1', {}, '200'],
   ['a trusted proxy that received HTTPS', '10.0.0.5', HTTPS_HEADERS, '200'],
-  ['a trusted proxy that received HTTP', '10.0.0.5', HTTP_HEADERS, REFUSAL],
-  ['a trusted proxy that names no protocol', '10.0.0.5', { 'x-forwarded-for': '127.0.0.1' }, REFUSAL],
-  ['a remote client', '203.0.113.7', {}, REFUSAL],
-  ['a remote client that claims HTTPS', '203.0.113.7', HTTPS_HEADERS, REFUSAL],
-  ['an untrusted proxy on loopback', '127.0.0.1', HTTPS_HEADERS, REFUSAL],
+  ['a trusted proxy that received HTTP', '10.0.0.5', HTTP_HEADERS, REFUSED_OUTCOME],
+  ['a trusted proxy that names no protocol', '10.0.0.5', { 'x-forwarded-for': '127.0.0.1' }, REFUSED_OUTCOME],
+  ['a remote client', '203.0.113.7', {}, REFUSED_OUTCOME],
+  ['a remote client that claims HTTPS', '203.0.113.7', HTTPS_HEADERS, REFUSED_OUTCOME],
+  ['an untrusted proxy on loopback', '127.0.0.1', HTTPS_HEADERS, REFUSED_OUTCOME],
 ];
 
 describe('a plain HTTP connection', () => {
@@ -39,19 +39,21 @@ describe('a plain HTTP connection', () => {
   }
 });
 
-test('trusts no proxy by default', async (t) => {
-  const { app } = await startTestRelay(t);
+describe('the HTTPS configuration', () => {
+  test('trusts no proxy by default', async (testContext) => {
+    const { app } = await startTestRelay(testContext);
 
-  const response = await app.inject({ method: 'POST', url: '/analyze', headers: HTTPS_HEADERS });
+    const response = await app.inject({ method: 'POST', url: '/analyze', headers: HTTPS_HEADERS });
 
-  assert.equal(response.json().errorCode, 'https_required');
-});
+    assert.equal(response.json().errorCode, 'https_required');
+  });
 
-test('serves HTTPS with its own certificate', async (t) => {
-  const environment = writeCertificateFiles(t);
-  const { url } = await startTestRelay(t, { environment });
+  test('serves HTTPS with its own certificate', async (testContext) => {
+    const environment = writeCertificateFiles(testContext);
+    const { url } = await startTestRelay(testContext, { environment });
 
-  const response = await readResponse(https.get(`${url}/health`, { ca: readFileSync(environment.TLS_CERT_FILE) }));
+    const response = await readResponse(https.get(`${url}/health`, { ca: readFileSync(environment.TLS_CERT_FILE) }));
 
-  assert.equal(response.statusCode, 200);
+    assert.equal(response.statusCode, 200);
+  });
 });

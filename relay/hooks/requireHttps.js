@@ -1,5 +1,5 @@
-import { AnalysisError } from '../src/models/errorCodes.js';
-import { isLoopbackHost } from './isLoopbackHost.js';
+import { AnalysisError } from '../../src/models/errorCodes.js';
+import { isLoopbackHost } from '../isLoopbackHost.js';
 
 const FORWARDING_HEADER_NAMES = ['forwarded', 'x-forwarded-for', 'x-forwarded-proto', 'x-real-ip'];
 
