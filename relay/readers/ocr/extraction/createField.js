@@ -4,7 +4,7 @@ function clampFraction(value) {
   return Math.min(1, Math.max(0, value));
 }
 
-function uniteBoxes(boxes) {
+function calculateBoundingBox(boxes) {
   const x = clampFraction(Math.min(...boxes.map((box) => box.x)));
   const y = clampFraction(Math.min(...boxes.map((box) => box.y)));
   const right = clampFraction(Math.max(...boxes.map((box) => box.x + box.width)));
@@ -12,7 +12,7 @@ function uniteBoxes(boxes) {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-/** Signs do not count, because OCR is often unsure of a lone comma or danda. */
+/** Signs do not count, because OCR often has low confidence in an isolated comma or danda. */
 export function isReadClearly(tokens) {
   return tokens.every((token) => token.key === '' || token.words.every((word) => !word.isUncertain));
 }
@@ -26,8 +26,14 @@ export function createField(tokens, isClear = isReadClearly(tokens)) {
     text: joinText(tokens),
     pageNumber,
     extractionStatus: isClear ? 'clear' : 'uncertain',
-    boundingBox: uniteBoxes(words.filter((word) => word.pageNumber === pageNumber).map((word) => word.boundingBox)),
+    boundingBox: calculateBoundingBox(
+      words.filter((word) => word.pageNumber === pageNumber).map((word) => word.boundingBox),
+    ),
   };
+}
+
+export function createUncertainField(tokens) {
+  return createField(tokens, false);
 }
 
 export function createIllegibleField(tokens) {

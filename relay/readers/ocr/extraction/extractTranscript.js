@@ -1,9 +1,9 @@
 import { createEmptyTranscript } from '../../../../src/models/deed/transcriptSchema.js';
 import { findGlossaryEntries } from '../../../../src/models/glossary/findGlossaryEntries.js';
-import { applyCorrections } from './applyCorrections.js';
-import { classifyPages } from './classifyPages.js';
 import { extractClauses } from './clauses/extractClauses.js';
+import { applyCorrections } from './corrections/applyCorrections.js';
 import { isReadClearly } from './createField.js';
+import { classifyPages } from './documentKind/classifyPages.js';
 import { extractDeedDate } from './header/extractDeedDate.js';
 import { extractDeedNumber } from './header/extractDeedNumber.js';
 import { extractPayments } from './header/extractPayments.js';

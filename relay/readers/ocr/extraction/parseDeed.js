@@ -1,15 +1,22 @@
+import { rollup } from 'd3-array';
 import { getDeedCategory } from '../../../../src/models/deed/parsing/deedCategories.js';
 import { extractDeedType } from './header/extractDeedType.js';
 import { listFrontMatterTokens } from './sections/selectSections.js';
 import { splitSections } from './sections/splitSections.js';
 
-function countWords(tokens) {
-  const countByWord = new Map();
-  for (const { text } of tokens) countByWord.set(text, (countByWord.get(text) ?? 0) + 1);
-  return countByWord;
-}
+/**
+ * The input of every extractor.
+ * @typedef {object} Deed
+ * @property {object[]} tokens The body of every page, in reading order.
+ * @property {object[]} marginTokens The endorsements in the margins.
+ * @property {object[]} sections As splitSections returns them.
+ * @property {object[]} frontMatter The tokens before the first party, and those of the summary.
+ * @property {Map<string, number>} countByWord How often each token's text occurs.
+ * @property {object | null} deedType The Field of the deed's type.
+ * @property {string} category The deedCategory of that type.
+ */
 
-/** Joins tokenized pages into the structure that every extractor reads. The category decides how several of them do. */
+/** Joins tokenized pages into a Deed. */
 export function parseDeed(pages) {
   const tokens = pages.flatMap((page) => page.tokens);
   const sections = splitSections(tokens);
@@ -20,7 +27,11 @@ export function parseDeed(pages) {
     marginTokens: pages.flatMap((page) => page.marginTokens),
     sections,
     frontMatter,
-    countByWord: countWords(tokens),
+    countByWord: rollup(
+      tokens,
+      (occurrences) => occurrences.length,
+      (token) => token.text,
+    ),
     deedType,
     category: getDeedCategory(deedType?.text ?? ''),
   };

@@ -1,5 +1,5 @@
 import { createField } from '../createField.js';
-import { isPersonalData } from '../parties/readPersonDetails.js';
+import { isPersonalData } from '../tokens/isPersonalData.js';
 import { hasTag, includesTag } from '../tokens/token.js';
 import { skipTags, splitSentences } from '../tokens/tokenRanges.js';
 import { createWordKey } from '../vocabulary/matchVocabulary.js';

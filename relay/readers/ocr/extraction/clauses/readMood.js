@@ -19,7 +19,8 @@ export function readMood(words, startIndex) {
   const verbIndex = words.findIndex((word, index) => index >= startIndex && hasTag(word, 'verb', 'negation'));
   if (verbIndex === -1) return null;
 
-  const [verb, next] = [words[verbIndex], words[verbIndex + 1]];
+  const verb = words[verbIndex];
+  const next = words[verbIndex + 1];
   if (hasTag(verb, 'negation') && SUPPOSITION.test(next?.key ?? '')) return null;
   if (hasTag(verb, 'negation') || NEGATED_VERB.test(verb.key) || hasTag(next, 'negation')) {
     return verbIndex - startIndex <= MAX_NEGATION_DISTANCE ? 'negated' : null;

@@ -2,13 +2,16 @@ import { BREAK, hasTag, includesTag, isContinuation, isNominative } from '../tok
 import { findRunEnd, findRunStart, listNeighbors, listTagIndexes } from '../tokens/tokenRanges.js';
 
 const MAX_DATE_DISTANCE = 12;
-const MAX_NAME_TOKEN_COUNT = 5;
+
+/** As many as in "নং এক খানা রেজিস্ট্রিকৃত সাফ" before কবলা. */
+const MAX_QUALIFIER_TOKEN_COUNT = 5;
 
 /** দলিল নং ২৭৭১, দলিল ২৭৭১, দলিল নং ও সন: ২৭৭১, or নং ২৭৭১ দলিল. The ২০২৩ of "দলিল নং ..../২০২৩" is only the year. */
 function hasLabelBefore(tokens, index) {
   const isInLabel = (token) => hasTag(token, 'colon', 'dot', 'numberSign', 'count', 'conjunction', 'dateWord');
   const nounIndex = findRunStart(tokens, index, isInLabel) - 1;
-  const [noun, sign] = [tokens[nounIndex], tokens[nounIndex + 1]];
+  const noun = tokens[nounIndex];
+  const sign = tokens[nounIndex + 1];
   const label = tokens.slice(nounIndex + 1, index);
   const isYear = includesTag(label, 'dateWord') && !includesTag(label, 'conjunction');
   if (isYear || tokens[index].breakBefore === BREAK.paragraph) return false;
@@ -29,7 +32,7 @@ function hasLabelAfter(tokens, index) {
   if (!hasTag(tokens[index + 1], 'numberSign')) return false;
   const isQualifier = (token, otherIndex) =>
     hasTag(token, 'titleWord', 'registry', 'numberWord', 'counter', 'past', 'colon') &&
-    otherIndex - index <= MAX_NAME_TOKEN_COUNT;
+    otherIndex - index <= MAX_QUALIFIER_TOKEN_COUNT;
   const nounIndex = findRunEnd(tokens, index + 2, isQualifier);
   return hasTag(tokens[nounIndex], 'deed', 'deedType') && !hasTag(tokens[nounIndex + 1], 'donor', 'recipient');
 }
@@ -43,13 +46,13 @@ export function listDeedNumberIndexes(tokens) {
 
 /** Returns each deed number with the nearest date in its sentence that no earlier number has taken. */
 export function listDeedCitations(tokens) {
-  const takenDates = new Set();
+  const pairedDates = new Set();
   return listDeedNumberIndexes(tokens).map((index) => {
     const getDistance = (token) => Math.abs(tokens.indexOf(token, Math.max(0, index - MAX_DATE_DISTANCE)) - index);
     const [date] = listNeighbors(tokens, index, MAX_DATE_DISTANCE)
-      .filter((token) => hasTag(token, 'date') && !takenDates.has(token))
+      .filter((token) => hasTag(token, 'date') && !pairedDates.has(token))
       .sort((left, right) => getDistance(left) - getDistance(right));
-    takenDates.add(date);
+    pairedDates.add(date);
     return { number: tokens[index], date };
   });
 }

@@ -1,17 +1,30 @@
-import { createField, createIllegibleField, isReadClearly } from '../createField.js';
-import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, listNeighbors, listPreceding, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import { createField, createIllegibleField, createUncertainField, isReadClearly } from '../createField.js';
+import {
+  BREAK,
+  findByTag,
+  findLastByTag,
+  hasTag,
+  includesTag,
+  isContinuation,
+  isUncertainToken,
+  isUnknownWord,
+} from '../tokens/token.js';
+import { listNeighbors, listPreceding, listTagIndexes, skipTags, sliceRun } from '../tokens/tokenRanges.js';
 import { listDeedNumberIndexes } from './deedCitations.js';
 
 const CITING_SECTION_KINDS = ['history', 'citedDeed', 'attorney', 'attachments'];
 const CITING_TAGS = ['past', 'history', 'firstPerson', 'erroneous'];
+
+/** As many as in "মূল দলিল নং:". */
 const LABEL_TOKEN_COUNT = 4;
+
+/** An endorsement lists the book, volume, pages and year between the word for its register and the deed's number. */
 const MAX_REGISTER_DISTANCE = 16;
 
 function isCited(tokens, index) {
   const sentence = listNeighbors(tokens, index, MAX_REGISTER_DISTANCE);
-  const isStory = includesTag(sentence, 'verb') && !includesTag(sentence, 'register', 'thisDeed');
-  return isStory || includesTag(sentence, ...CITING_TAGS) || hasQualifier(tokens, index, 'earlier');
+  const isNarrative = includesTag(sentence, 'verb') && !includesTag(sentence, 'register', 'thisDeed');
+  return isNarrative || includesTag(sentence, ...CITING_TAGS) || hasQualifier(tokens, index, 'earlier');
 }
 
 function hasQualifier(tokens, index, tag) {
@@ -25,39 +38,43 @@ function listOwnPassages(sections) {
 
 /** The office's endorsement gives the number with the book and volume, anywhere on the deed. */
 function listEndorsedNumbers(tokens) {
-  const banglaNumbers = listDeedNumberIndexes(tokens)
-    .filter((index) =>
-      includesTag(tokens.slice(Math.max(0, index - MAX_REGISTER_DISTANCE), index + MAX_REGISTER_DISTANCE), 'register'),
-    )
-    .filter((index) => !isCited(tokens, index));
-  const englishNumbers = listTagIndexes(tokens, 'registrationNumber').map((index) =>
+  const isNearRegister = (index) =>
+    includesTag(tokens.slice(Math.max(0, index - MAX_REGISTER_DISTANCE), index + MAX_REGISTER_DISTANCE), 'register');
+  const banglaIndexes = listDeedNumberIndexes(tokens).filter(
+    (index) => isNearRegister(index) && !isCited(tokens, index),
+  );
+  const englishIndexes = listTagIndexes(tokens, 'registrationNumber').map((index) =>
     skipTags(tokens, index + 1, 'sign'),
   );
-  return [...banglaNumbers, ...englishNumbers].map((index) => tokens[index]).filter((token) => hasTag(token, 'number'));
+  return [...banglaIndexes, ...englishIndexes].map((index) => tokens[index]).filter((token) => hasTag(token, 'number'));
 }
 
-/** Where OCR doubts what follows "দলিল নং", the number is there but was filled in by hand or is partly misread. */
-function readDoubtfulNumber(tokens) {
-  const isMark = (token) =>
+/** Where the text after "দলিল নং" is uncertain, the number was filled in by hand or is partly misread. */
+function readUncertainNumber(tokens) {
+  const isValuePart = (token) =>
     token.breakBefore !== BREAK.paragraph && (hasTag(token, 'sign', 'number', 'itemNumber') || isUnknownWord(token));
   for (const index of listTagIndexes(tokens, 'deed')) {
-    if (!tokens[index + 1]?.key.startsWith('ন') || isCited(tokens, index)) continue;
-    const marks = tokens.slice(index + 2, findRunEnd(tokens, index + 2, isMark));
-    if (marks.every((mark) => hasTag(mark, 'dot', 'colon') || !mark.words[0].isUncertain)) continue;
-    const isNumberRead = hasTag(marks.at(-1), 'number') && isReadClearly(marks.slice(-1));
-    return isNumberRead ? createField(marks.slice(-1), false) : createIllegibleField([tokens[index], ...marks]);
+    // The handwriting can overlap নং, so only its first letter is required.
+    const hasNumberSign = tokens[index + 1]?.key.startsWith('ন');
+    if (!hasNumberSign || isCited(tokens, index)) continue;
+    const valueTokens = sliceRun(tokens, index + 2, isValuePart);
+    if (valueTokens.every((token) => hasTag(token, 'dot', 'colon') || !isUncertainToken(token))) continue;
+    const isNumberRead = hasTag(valueTokens.at(-1), 'number') && isReadClearly(valueTokens.slice(-1));
+    return isNumberRead
+      ? createUncertainField(valueTokens.slice(-1))
+      : createIllegibleField([tokens[index], ...valueTokens]);
   }
   return null;
 }
 
 /** A line that begins with "দলিল নং" after the parties is probably about this deed, unless the header has a blank one. */
-function guessNumber({ sections, frontMatter }) {
+function inferNumberFromPosition({ sections, frontMatter }) {
   if (includesTag(frontMatter, 'numberSign')) return null;
   const tokens = listOwnPassages(sections).flat();
   const isOwnLine = (index) =>
     hasTag(listPreceding(tokens, index)[0], 'deed') && !tokens[index].tableRow && !isCited(tokens, index);
   const numberIndex = listDeedNumberIndexes(tokens).find(isOwnLine);
-  return numberIndex === undefined ? null : createField([tokens[numberIndex]], false);
+  return numberIndex === undefined ? null : createUncertainField([tokens[numberIndex]]);
 }
 
 /** Returns the tokens that state this deed's own number, in the header or the office's endorsement. */
@@ -75,16 +92,15 @@ export function listOwnDeedNumbers({ sections, frontMatter, marginTokens, catego
 function isJoinedToItemNumber(number, tokens) {
   const index = tokens.indexOf(number);
   if (index === -1 || !hasTag(tokens[index + 1], 'fullStop', 'dot', 'closeBracket')) return false;
-  const isItemNumber = (token) => hasTag(token, 'itemNumber');
-  const expectedItemNumber = Number(tokens.slice(0, index).findLast(isItemNumber)?.key ?? 0) + 1;
-  const nextItemNumber = Number(tokens.slice(index).find(isItemNumber)?.key);
+  const expectedItemNumber = Number(findLastByTag(tokens.slice(0, index), 'itemNumber')?.key ?? 0) + 1;
+  const nextItemNumber = Number(findByTag(tokens.slice(index), 'itemNumber')?.key);
   const isItemMissing = nextItemNumber > expectedItemNumber;
   return isItemMissing && isContinuation(tokens[index + 2]) && number.key.endsWith(String(expectedItemNumber));
 }
 
 export function extractDeedNumber(deed) {
   const numbers = listOwnDeedNumbers(deed);
-  if (numbers.length === 0) return readDoubtfulNumber(deed.frontMatter) ?? guessNumber(deed);
+  if (numbers.length === 0) return readUncertainNumber(deed.frontMatter) ?? inferNumberFromPosition(deed);
 
   const clearNumbers = numbers.filter(
     (number) => isReadClearly([number]) && !isJoinedToItemNumber(number, deed.tokens),
@@ -93,8 +109,6 @@ export function extractDeedNumber(deed) {
   const isRepeated = numbers.some((number) => number !== selected && number.key === selected.key);
   const isContradicted = clearNumbers.some((number) => number.key !== selected.key);
   // ২৩৪৮/০৭ is deed ২৩৪৮ of the year 2007.
-  return createField(
-    [{ ...selected, text: selected.text.split('/')[0] }],
-    (clearNumbers.length > 0 || isRepeated) && !isContradicted,
-  );
+  const [text] = selected.text.split('/');
+  return createField([{ ...selected, text }], (clearNumbers.length > 0 || isRepeated) && !isContradicted);
 }

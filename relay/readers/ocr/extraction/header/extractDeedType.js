@@ -1,7 +1,14 @@
 import { getDeedCategory } from '../../../../../src/models/deed/parsing/deedCategories.js';
 import { createField, isReadClearly } from '../createField.js';
-import { hasTag, includesTag, isContinuation, isUnknownWord, joinText } from '../tokens/token.js';
-import { findRunEnd, findRunStart, listStandaloneLines, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import { filterByTag, findLastByTag, hasTag, includesTag, isUnknownWord, joinText } from '../tokens/token.js';
+import {
+  findRunEnd,
+  findRunStart,
+  listStandaloneLines,
+  listTagIndexes,
+  skipTags,
+  sliceValue,
+} from '../tokens/tokenRanges.js';
 import { PROSE_TAGS, ROLE_TAGS, VALUE_TAGS } from '../vocabulary/tagGroups.js';
 
 const TITLE_TAGS = ['deedType', 'titleWord', 'deed', 'land'];
@@ -17,18 +24,19 @@ const NON_TITLE_TAGS = [
   'classLabel',
 ];
 
+/** Keeps the closing bracket of a title such as "বন্ধকী দলিল (সরল বন্ধক)". */
 function trimToWords(tokens) {
   const isOutside = (token) => !hasTag(token, 'word');
   const words = tokens.slice(findRunEnd(tokens, 0, isOutside), findRunStart(tokens, tokens.length, isOutside));
-  const closingBracket = tokens.findLast((token) => hasTag(token, 'closeBracket'));
+  const closingBracket = findLastByTag(tokens, 'closeBracket');
   return includesTag(words, 'openBracket') && closingBracket && !words.includes(closingBracket)
     ? [...words, closingBracket]
     : words;
 }
 
 function isTitle(tokens) {
-  const words = tokens.filter((token) => hasTag(token, 'word'));
-  const titleWordCount = words.filter((token) => hasTag(token, ...TITLE_TAGS)).length;
+  const words = filterByTag(tokens, 'word');
+  const titleWordCount = filterByTag(words, ...TITLE_TAGS).length;
   const hasTypeWord =
     includesTag(words, 'deedType') ||
     words.some((word) => isUnknownWord(word) && getDeedCategory(word.text) !== 'other');
@@ -44,10 +52,9 @@ export function listTitles(tokens) {
 function listLabelledTypes(tokens) {
   return listTagIndexes(tokens, 'nature', 'classLabel').map((labelIndex) => {
     const startIndex = skipTags(tokens, labelIndex + 1, 'sign');
-    const isInValue = (token, index) =>
-      (index === startIndex || isContinuation(token)) &&
-      (isUnknownWord(token) || hasTag(token, 'deedType', 'titleWord', 'colon', 'openBracket', 'closeBracket'));
-    return trimToWords(tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInValue)));
+    const isInValue = (token) =>
+      isUnknownWord(token) || hasTag(token, 'deedType', 'titleWord', 'colon', 'openBracket', 'closeBracket');
+    return trimToWords(sliceValue(tokens, startIndex, isInValue));
   });
 }
 
@@ -71,6 +78,7 @@ function listTitleRuns(tokens) {
 export function extractDeedType({ tokens, frontMatter }) {
   const runs = listTitleRuns(tokens);
   const selectRuns = (isSelected) => runs.filter(isSelected).map(({ run }) => run);
+  // A label, a title and the opening formula state the type. Other mentions only suggest or confirm it.
   const statements = [
     ...listLabelledTypes(frontMatter).filter((value) => includesTag(value, 'deedType')),
     ...listTitles(frontMatter).slice(0, 1),

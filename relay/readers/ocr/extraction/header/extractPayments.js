@@ -1,39 +1,36 @@
 import { hasAllottees, hasConsideration } from '../../../../../src/models/deed/categoryRules.js';
-import { createField, markUncertain } from '../createField.js';
-import { parseAmount, selectAmount } from '../selectAmount.js';
+import { createUncertainField, markUncertain } from '../createField.js';
+import { parseAmount } from '../parseAmount.js';
+import { selectAmount } from '../selectAmount.js';
 import { findLargestSum, listSums } from './listSums.js';
 
-/** Prose also tells of other sums, so beside a labelled sum it counts only where it repeats the digits or the words. */
+/** Prose also mentions other sums, so beside a labelled sum it counts only where it repeats the digits or the words. */
 function selectSum(sums, purpose) {
   const matches = sums.filter((sum) => sum.purpose === purpose);
   const labelledTokens = matches.filter((sum) => sum.isLabelled).map((sum) => sum.token);
-  const labelledValues = labelledTokens.map(parseAmount).flatMap(({ value, wordsValue }) => [value, wordsValue]);
   const proseTokens = matches.filter((sum) => !sum.isLabelled).map((sum) => sum.token);
-  return selectAmount([
-    ...labelledTokens,
-    ...proseTokens.filter((token) => labelledTokens.length === 0 || labelledValues.includes(parseAmount(token).value)),
-  ]);
+  if (labelledTokens.length === 0) return selectAmount(proseTokens);
+
+  const labelledValues = labelledTokens.map(parseAmount).flatMap(({ value, wordsValue }) => [value, wordsValue]);
+  const repetitions = proseTokens.filter((token) => labelledValues.includes(parseAmount(token).value));
+  return selectAmount([...labelledTokens, ...repetitions]);
 }
 
 /** Where no sum is labelled as the price, the largest unlabelled one is the likeliest. */
-function guessPrice(sums) {
+function inferPrice(sums) {
   const largest = findLargestSum(sums.filter((sum) => sum.purpose === null));
-  return largest ? createField([largest.token], false) : null;
+  return largest ? createUncertainField([largest.token]) : null;
 }
 
 function selectConsideration(sums, category) {
   if (category === 'mortgage') {
-    return selectSum(sums, 'loan') ?? markUncertain(selectSum(sums, 'price')) ?? guessPrice(sums);
+    return selectSum(sums, 'loan') ?? markUncertain(selectSum(sums, 'price')) ?? inferPrice(sums);
   }
-  if (category === 'sale' || category === 'sale_agreement') return selectSum(sums, 'price') ?? guessPrice(sums);
+  if (category === 'sale' || category === 'sale_agreement') return selectSum(sums, 'price') ?? inferPrice(sums);
   if (category === 'lease' || category === 'other') return selectSum(sums, 'price');
   // In a power of attorney, release or correction, a price may be a valuation or that of an earlier deed.
-  return markUncertain(
-    selectSum(
-      sums.filter((sum) => sum.isLabelled),
-      'price',
-    ),
-  );
+  const labelledSums = sums.filter((sum) => sum.isLabelled);
+  return markUncertain(selectSum(labelledSums, 'price'));
 }
 
 /** Returns the price and the advance: never the stamp's value, a fee, a rent, a rate, a balance or a valuation. */

@@ -8,6 +8,7 @@ export function listPriorCitations(deed) {
   return listDeedCitations(deed.tokens).filter(({ number }) => !ownKeys.includes(number.key));
 }
 
+/** Lists each cited deed once, by its first citation that has a date. */
 export function extractPriorDeeds(deed) {
   const citationByKey = new Map();
   for (const citation of listPriorCitations(deed)) {

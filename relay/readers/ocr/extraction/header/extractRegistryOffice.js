@@ -1,6 +1,6 @@
 import { createField } from '../createField.js';
 import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, findRunStart, listTagIndexes, skipTags, trimSigns } from '../tokens/tokenRanges.js';
+import { findRunStart, listTagIndexes, skipTags, sliceRun, trimSigns } from '../tokens/tokenRanges.js';
 
 const OFFICE_NAME_TAGS = ['registry', 'nonParty', 'office', 'comma', 'colon', 'district', 'direction', 'landClass'];
 
@@ -17,7 +17,7 @@ function readOfficeName(tokens, officeIndex) {
       ? valueIndex
       : findRunStart(tokens, officeIndex, (token, index) => isOfficeNamePart(token) && isOnLine(tokens[index + 1]));
   const isInName = (token, index) => isOfficeNamePart(token) && (index === startIndex || isOnLine(token));
-  return trimSigns(tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInName)));
+  return trimSigns(sliceRun(tokens, startIndex, isInName));
 }
 
 /** Only the front matter counts, because the history names the offices of earlier deeds. */

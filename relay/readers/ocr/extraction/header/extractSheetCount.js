@@ -2,17 +2,24 @@ import { parseSheetCount } from '../../../../../src/models/deed/parsing/parseShe
 import { createField } from '../createField.js';
 import { hasTag, includesTag, isContinuation, joinText } from '../tokens/token.js';
 import {
-  findRunEnd,
   findRunStart,
   listNeighbors,
   listPreceding,
   listTagIndexes,
   skipTags,
+  sliceValue,
 } from '../tokens/tokenRanges.js';
 
 const COUNT_TAGS = ['number', 'numberWord', 'openBracket', 'closeBracket', 'counter'];
 const CONTEXT_TOKEN_COUNT = 8;
+
+/** As many as in "মোট ৩ (তিন)". */
 const MAX_COUNT_TOKEN_COUNT = 5;
+
+/** As many as in the "হইতে ২৫" that ends a range of pages. */
+const RANGE_END_TOKEN_COUNT = 2;
+
+/** A larger number is a year or a licence number. */
 const MAX_SHEET_COUNT = 99;
 
 /** ৩ (তিন) ফর্দে লিখিত, but not the writer's licence in "সনদ নং ৩১ ফর্দ সংখ্যা ২". */
@@ -27,8 +34,7 @@ function readCountBefore(tokens, sheetIndex) {
 function readCountAfter(tokens, sheetIndex) {
   if (!hasTag(tokens[sheetIndex - 1], 'total') && !hasTag(tokens[sheetIndex + 1], 'count')) return [];
   const startIndex = skipTags(tokens, sheetIndex + 1, 'count', 'colon');
-  const isInCount = (token, index) => hasTag(token, ...COUNT_TAGS) && (index === startIndex || isContinuation(token));
-  return tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInCount));
+  return sliceValue(tokens, startIndex, (token) => hasTag(token, ...COUNT_TAGS));
 }
 
 function isPlausibleCount(tokens) {
@@ -39,7 +45,8 @@ function isPlausibleCount(tokens) {
 /** A page of the office's volume or of an attachment is not one of the deed's sheets. */
 function isAboutThisDeed(tokens, sheetIndex) {
   const context = listNeighbors(tokens, sheetIndex, CONTEXT_TOKEN_COUNT);
-  if (includesTag(context, 'total', 'thisDeed')) return !includesTag(listPreceding(tokens, sheetIndex, 2), 'connector');
+  const isPageRange = includesTag(listPreceding(tokens, sheetIndex, RANGE_END_TOKEN_COUNT), 'connector');
+  if (includesTag(context, 'total', 'thisDeed')) return !isPageRange;
   return !includesTag(context, 'register', 'attachment', 'replacement', 'textLocation');
 }
 

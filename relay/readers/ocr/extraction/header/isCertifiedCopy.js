@@ -1,16 +1,18 @@
-import { hasTag } from '../tokens/token.js';
+import { hasTag, includesTag } from '../tokens/token.js';
+import { listTagIndexes } from '../tokens/tokenRanges.js';
 
-/** A copy says so in its title, margin or attestation. "বায়া দলিলের সহিমোহর নকল" only mentions another paper's copy. */
+const OTHER_PAPER_SECTION_KINDS = ['history', 'attachments'];
+
+/** True for "বায়া দলিলের সহিমোহর নকল", and false for "অত্র দলিলের সহিমোহর নকল". */
+function isCopyOfOtherPaper(tokens, index) {
+  return hasTag(tokens[index - 1], 'deed', 'khatian', 'deedType') && !hasTag(tokens[index - 2], 'thisDeed');
+}
+
+/** A copy identifies itself in its title, margin or attestation. */
 export function isCertifiedCopy({ sections, frontMatter, marginTokens }) {
-  const bodyTokens = sections
-    .filter(({ kind }) => !['history', 'attachments'].includes(kind))
-    .flatMap(({ tokens }) => tokens);
-  const isAttestation = (token, index) => {
-    const isOfOtherPaper =
-      hasTag(bodyTokens[index - 1], 'deed', 'khatian', 'deedType') && !hasTag(bodyTokens[index - 2], 'thisDeed');
-    return hasTag(token, 'certifiedCopy') && !isOfOtherPaper;
-  };
-  return (
-    [...frontMatter, ...marginTokens].some((token) => hasTag(token, 'certifiedCopy')) || bodyTokens.some(isAttestation)
-  );
+  if (includesTag([...frontMatter, ...marginTokens], 'certifiedCopy')) return true;
+  const tokens = sections
+    .filter(({ kind }) => !OTHER_PAPER_SECTION_KINDS.includes(kind))
+    .flatMap((section) => section.tokens);
+  return listTagIndexes(tokens, 'certifiedCopy').some((index) => !isCopyOfOtherPaper(tokens, index));
 }

@@ -1,29 +1,33 @@
 import { createField, isReadClearly } from '../createField.js';
-import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
+import { BREAK, hasTag, isUncertainToken, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, findRunStart } from '../tokens/tokenRanges.js';
 import { LABEL_SPELLINGS } from '../vocabulary/labelSpellings.js';
 import { RELATION_TAGS } from '../vocabulary/tagGroups.js';
 import { isCommonNameWord, isNameWordClear } from './isNameWordClear.js';
 
+const LABEL_TAGS = Object.keys(LABEL_SPELLINGS);
+
 /** Unknown words before মোঃ or শ্রী may be a greeting or a job title. */
 function hasUnknownPrefix(words) {
   const honorificIndex = words.findIndex((word) => hasTag(word, 'honorific'));
-  return words.slice(0, Math.max(0, honorificIndex)).some((word) => !isCommonNameWord(word));
+  return honorificIndex > 0 && !words.slice(0, honorificIndex).every(isCommonNameWord);
 }
 
-/** True when a misread sign or digit may have cut a word off the name: মৌলঙ)| তোফায়েল. */
-function isCutOff(name, deedTokens) {
-  const [startIndex, lastIndex] = [name[0], name.at(-1)].map((token) => deedTokens.indexOf(token));
-  const isNoise = (token) =>
-    hasTag(token, 'number', 'sign') && !hasTag(token, 'comma', 'colon') && token.words[0]?.isUncertain;
-  const beforeIndex = findRunStart(deedTokens, startIndex, isNoise) - 1;
-  const afterIndex = findRunEnd(deedTokens, lastIndex + 1, isNoise);
-  const isFragment = (token, laterToken) =>
-    hasTag(token, 'word') &&
-    !hasTag(token, ...Object.keys(LABEL_SPELLINGS)) &&
-    !isReadClearly([token]) &&
-    laterToken.breakBefore === BREAK.none;
-  return isFragment(deedTokens[beforeIndex], name[0]) || isFragment(deedTokens[afterIndex], deedTokens[afterIndex]);
+function isMisreadLetter(token) {
+  return hasTag(token, 'number', 'sign') && !hasTag(token, 'comma', 'colon') && isUncertainToken(token);
+}
+
+function isWordFragment(token) {
+  return hasTag(token, 'word') && !hasTag(token, ...LABEL_TAGS) && !isReadClearly([token]);
+}
+
+/** True when a letter misread as a sign or digit may have separated a word from the name: মৌলঙ)| তোফায়েল. */
+function isTruncated(name, deedTokens) {
+  const previous = deedTokens[findRunStart(deedTokens, deedTokens.indexOf(name[0]), isMisreadLetter) - 1];
+  const next = deedTokens[findRunEnd(deedTokens, deedTokens.indexOf(name.at(-1)) + 1, isMisreadLetter)];
+  const hasFragmentBefore = isWordFragment(previous) && name[0].breakBefore === BREAK.none;
+  const hasFragmentAfter = isWordFragment(next) && next.breakBefore === BREAK.none;
+  return hasFragmentBefore || hasFragmentAfter;
 }
 
 /** True when the next line begins with words and a comma, which may be the wrapped end of the name. */
@@ -44,7 +48,7 @@ function removeCaseEnding(token) {
 /** Returns the Field for the name of a person or place, after its label if one is given. */
 export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
-  const hasClearEnds = !hasUnknownPrefix(words) && !isCutOff(name, deed.tokens) && !isWrapped(name, deed.tokens);
+  const hasClearEnds = !hasUnknownPrefix(words) && !isTruncated(name, deed.tokens) && !isWrapped(name, deed.tokens);
   const hasClearWords = words.every((word) => isNameWordClear(word, deed.countByWord));
   return createField([...label, ...name.map(removeCaseEnding)], hasClearEnds && hasClearWords);
 }

@@ -4,6 +4,7 @@ import { isNameKey } from '../vocabulary/matchVocabulary.js';
 import { INITIALS } from '../vocabulary/nameWords.js';
 import { PERSON_DETAIL_TAGS, PROSE_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
+/** The length of মোছা. */
 const MAX_ABBREVIATION_LENGTH = 4;
 const NON_NAME_TAGS = [
   ...[...PERSON_DETAIL_TAGS, 'nameLabel', 'photo', 'signature', 'kinship'],

@@ -3,9 +3,12 @@ import { isReadClearly } from '../createField.js';
 import { hasTag } from '../tokens/token.js';
 import { NAME_WORDS, PLACE_NAME_WORDS } from '../vocabulary/nameWords.js';
 
+/** Nothing confirms a rare word that the deed has only once. */
 const MIN_UNREPEATED_WORD_CONFIDENCE = 75;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
-const MIN_RARE_WORD_LENGTH = 3;
+
+/** A shorter word is an initial, an abbreviation or a fragment. */
+const MIN_FULL_WORD_LENGTH = 3;
 const LOOKALIKE_LETTERS = { ভ: 'ত', র: 'ব', ষ: 'য', ঘ: 'য', থ: 'খ', ণ: 'ন', ঢ: 'ট' };
 
 const CONJUNCT = /.(?:্.)+/g; // the ন্দ্র of নগেন্দ্র
@@ -13,17 +16,17 @@ const DIACRITIC = /\p{M}/gu; // the ু of নাজমুল
 const CONSONANT_AFTER_REPH = /র্(.)/; // the র্দ of সর্দার
 
 const COMMON_WORDS = new Set([...NAME_WORDS, ...PLACE_NAME_WORDS]);
-const COMMON_OUTLINES = [...COMMON_WORDS].map((word) => ({ word, outline: getOutline(word) }));
+const COMMON_WORD_SHAPES = [...COMMON_WORDS].map((word) => ({ word, shapeKey: createShapeKey(word) }));
 
 /** Returns what remains of a word without the details that OCR gets wrong. */
-function getOutline(text) {
+function createShapeKey(text) {
   const letters = [...text.replace(CONJUNCT, '#').replace(DIACRITIC, '')];
   return letters.map((letter) => LOOKALIKE_LETTERS[letter] ?? letter).join('');
 }
 
-function isLikeCommonWord(text) {
-  const textOutline = getOutline(text);
-  return COMMON_OUTLINES.some(({ word, outline }) => outline === textOutline && distance(word, text) === 1);
+function isSimilarToCommonWord(text) {
+  const textShapeKey = createShapeKey(text);
+  return COMMON_WORD_SHAPES.some(({ word, shapeKey }) => shapeKey === textShapeKey && distance(word, text) === 1);
 }
 
 /** OCR can drop the last letter of a conjunct, so it cannot tell জোয়ার্দার from জোয়ার্দ্দার, or আলহাজ from আলহাজ্ব. */
@@ -33,9 +36,9 @@ function hasLongerSpelling(text) {
 }
 
 /** An inflected form, such as করিমের for করিম, is not a different reading. */
-function isNearCopy(text, other) {
+function isNearDuplicate(text, other) {
   const maxEditCount = text.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  if (other.length <= MIN_RARE_WORD_LENGTH || Math.abs(text.length - other.length) > maxEditCount) return false;
+  if (other.length <= MIN_FULL_WORD_LENGTH || Math.abs(text.length - other.length) > maxEditCount) return false;
   return distance(text, other) <= maxEditCount && !other.startsWith(text) && !text.startsWith(other);
 }
 
@@ -44,17 +47,17 @@ export function isCommonNameWord(token) {
 }
 
 /**
- * OCR does not produce a common name by accident, unless another resembles it. A rare word is in doubt when it
- * resembles a common name, or when the deed has a near copy of it.
+ * OCR does not produce a common name by accident, unless another resembles it. A rare word is uncertain when it
+ * resembles a common name, or when the deed has a near duplicate of it.
  */
 export function isNameWordClear(token, countByWord) {
   const { text, words } = token;
   if (hasLongerSpelling(text)) return false;
   if (isCommonNameWord(token)) {
-    return isReadClearly([token]) || text.length < MIN_RARE_WORD_LENGTH || !isLikeCommonWord(text);
+    return isReadClearly([token]) || text.length < MIN_FULL_WORD_LENGTH || !isSimilarToCommonWord(text);
   }
-  if (!isReadClearly([token]) || text.length < MIN_RARE_WORD_LENGTH || isLikeCommonWord(text)) return false;
+  if (!isReadClearly([token]) || text.length < MIN_FULL_WORD_LENGTH || isSimilarToCommonWord(text)) return false;
 
-  if ([...countByWord.keys()].some((other) => isNearCopy(text, other))) return false;
+  if ([...countByWord.keys()].some((other) => isNearDuplicate(text, other))) return false;
   return countByWord.get(text) > 1 || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE;
 }

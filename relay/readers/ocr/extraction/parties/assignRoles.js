@@ -3,7 +3,9 @@ import { hasTag, includesTag } from '../tokens/token.js';
 import { listFollowing, listTagIndexes } from '../tokens/tokenRanges.js';
 import { ORDINAL_TAGS } from '../vocabulary/tagGroups.js';
 
-const OPPOSITE_ROLES = { donor: 'recipient', recipient: 'donor' };
+export const OPPOSITE_ROLES = { donor: 'recipient', recipient: 'donor' };
+
+/** As many as in "নিকট উক্ত জমি সাফ বিক্রয়". */
 const PREDICATE_TOKEN_COUNT = 5;
 
 /** Reads the first party's role from "২য় পক্ষের নিকট বিক্রয় করিলেন". Returns null where the text does not say. */
@@ -24,7 +26,7 @@ function getRelativeRole({ ordinal }, role) {
 
 /**
  * Gives a role to each group that has only an ordinal. In a partition or exchange ১ম পক্ষ is the donor by convention.
- * In other deeds it may be either side, so the same choice is a guess unless another group or the text settles it.
+ * In other deeds it may be either side, so the same choice is only inferred unless another group or the text states it.
  */
 export function assignRoles(groups, { tokens, category }) {
   if (hasAllottees(category)) {
@@ -35,6 +37,6 @@ export function assignRoles(groups, { tokens, category }) {
   return groups.map((group) => ({
     ...group,
     role: group.role ?? getRelativeRole(group, firstPartyRole ?? 'donor'),
-    isRoleGuessed: group.isRoleGuessed || (group.role === null && firstPartyRole === null),
+    isRoleInferred: group.isRoleInferred || (group.role === null && firstPartyRole === null),
   }));
 }

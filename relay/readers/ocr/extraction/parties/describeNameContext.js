@@ -1,17 +1,28 @@
-import { BREAK, hasTag, isContinuation, isLineStart, isNominative, isUnknownWord } from '../tokens/token.js';
-import { findIndexBefore, isSentenceStart, skipTags } from '../tokens/tokenRanges.js';
+import {
+  BREAK,
+  hasTag,
+  isContinuation,
+  isLineStart,
+  isNominative,
+  isUncertainToken,
+  isUnknownWord,
+} from '../tokens/token.js';
+import { findIndexBefore, isSentenceStart, skipBracket, skipTags } from '../tokens/tokenRanges.js';
 import { PERSON_DETAIL_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 const VALUE_LABEL_TAGS = [...PERSON_DETAIL_TAGS, 'office', 'mouza', 'nonParty'];
 const HEADING_END_TAGS = ['sign', 'address', 'description', 'nameLabel', 'conjunction', 'kinship'];
 const INTRODUCING_TAGS = [...ROLE_TAGS, 'itemNumber', 'addressee', 'attorney', 'representative'];
 const MAX_BRACKET_TOKEN_COUNT = 8;
+
+/** A form's row may hold a second label and value after the name. */
 const MAX_FORM_ROW_TOKEN_COUNT = 8;
 
 /** Returns the token that labels tokens[index]: পিতার for "পিতার নাম :", and নাম for a name label of its own. */
 export function findLabel(tokens, index) {
   const labelIndex = findIndexBefore(tokens, index, 'colon', 'dot');
-  const [owner, label] = [tokens[labelIndex - 1], tokens[labelIndex]];
+  const owner = tokens[labelIndex - 1];
+  const label = tokens[labelIndex];
   if (hasTag(label, 'nameLabel')) {
     const hasOwner = isContinuation(label) && hasTag(owner, ...VALUE_LABEL_TAGS, 'kinship') && !isNominative(owner);
     return hasOwner ? owner : label;
@@ -22,11 +33,7 @@ export function findLabel(tokens, index) {
 
 /** Returns the first token after a name, past signs and a bracket such as (৪৫) or (নাবালক). */
 function findNextLabel(tokens, endIndex) {
-  const bracket = hasTag(tokens[endIndex], 'openBracket')
-    ? tokens.slice(endIndex, endIndex + MAX_BRACKET_TOKEN_COUNT)
-    : [];
-  const closingOffset = bracket.findIndex((token) => hasTag(token, 'closeBracket'));
-  return tokens[skipTags(tokens, endIndex + closingOffset + 1, 'sign', 'jointly')];
+  return tokens[skipTags(tokens, skipBracket(tokens, endIndex, MAX_BRACKET_TOKEN_COUNT), 'sign', 'jointly')];
 }
 
 /** True after a heading, a role or a list number. In "দাতার আবেদনে" the role only owns the next word. */
@@ -51,7 +58,7 @@ function isBeforeChild(tokens, endIndex) {
 
 /** In a form, an unreadable label in the row above the father's or husband's is that of the name. */
 function hasMisreadNameLabel(tokens, label, endIndex) {
-  if (!isUnknownWord(label) || !isLineStart(label) || !label.words[0].isUncertain) return false;
+  if (!isUnknownWord(label) || !isLineStart(label) || !isUncertainToken(label)) return false;
   return hasTag(tokens.slice(endIndex, endIndex + MAX_FORM_ROW_TOKEN_COUNT).find(isLineStart), ...RELATION_TAGS);
 }
 
@@ -63,7 +70,7 @@ export function describeNameContext(tokens, startIndex, endIndex) {
   const isDetailValue = hasTag(label, ...VALUE_LABEL_TAGS) && !isAfterNameAndAddress(tokens, startIndex);
   return {
     label,
-    isAboutSomeoneElse: isRelativeValue || isDetailValue || isBeforeChild(tokens, endIndex),
+    isDetailOfOtherPerson: isRelativeValue || isDetailValue || isBeforeChild(tokens, endIndex),
     hasNameLabel: hasTag(label, 'nameLabel') && isNominative(label),
     hasRelation: hasTag(nextLabel, ...RELATION_TAGS) && ['', 'র'].includes(nextLabel.caseEnding),
     hasDetails: hasTag(nextLabel, ...PERSON_DETAIL_TAGS),

@@ -4,7 +4,10 @@ import { includesTag } from '../tokens/token.js';
 import { listPreceding } from '../tokens/tokenRanges.js';
 import { findPersons } from './findPersons.js';
 
+/** As many as in "দাতার পক্ষে নিযুক্ত আমমোক্তারের নাম:". */
 const INTRODUCTION_TOKEN_COUNT = 6;
+
+/** An unused item begins with প্রযোজ্য নহে or নাই, after the signs that close its heading. */
 const PLACEHOLDER_TOKEN_COUNT = 6;
 
 /** True when the form's item on the power of attorney is filled in with a deed's number. */

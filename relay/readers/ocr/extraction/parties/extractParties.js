@@ -1,27 +1,33 @@
 import { createField, markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { BREAK, hasTag, includesTag } from '../tokens/token.js';
+import { BREAK, findLastByTag, includesTag } from '../tokens/token.js';
+import { isPrincipal } from './partyEntries.js';
 import { readAddress, readRelation } from './readPersonDetails.js';
 import { readShare } from './readShare.js';
 
+/** A name label and its signs may stand between the list number and the name. */
 const MAX_LIST_MARK_DISTANCE = 5;
 const FIRST_ITEM_KEYS = ['1', '01', 'ক'];
 
 /** "উভয়ের পিতা" or "সর্ব সাং" after the last person of a list also describes those before, and "পিতা ঐ" repeats. */
 function readOwnOrJointDetail(persons, index, readDetail) {
-  const [ownDetail, ...laterDetails] = persons.slice(index).map((person) => readDetail(person.details));
+  const ownDetail = readDetail(persons[index].details);
   if (ownDetail?.isDitto) return index > 0 ? readOwnOrJointDetail(persons, index - 1, readDetail) : undefined;
-  return (
-    ownDetail ??
-    laterDetails.find((detail) => detail?.isJoint || (detail && !includesTag(persons[index].details, 'word')))
-  );
+  if (ownDetail) return ownDetail;
+
+  const laterDetails = persons
+    .slice(index + 1)
+    .map((person) => readDetail(person.details))
+    .filter(Boolean);
+  const hasOnlyName = !includesTag(persons[index].details, 'word');
+  return laterDetails.find((detail) => detail.isJoint || hasOnlyName);
 }
 
 /** A later person with no list number or "এবং" may stand under a heading that OCR has lost. */
 function isListed({ precedingTokens, name }, firstPerson) {
   const introduction = precedingTokens.slice(-MAX_LIST_MARK_DISTANCE);
   if (name[0].tableRow) return firstPerson.name[0].tableRow !== undefined;
-  const itemNumber = introduction.findLast((token) => hasTag(token, 'itemNumber', 'conjunction', 'numberSign'));
+  const itemNumber = findLastByTag(introduction, 'itemNumber', 'conjunction', 'numberSign');
   return itemNumber !== undefined && !FIRST_ITEM_KEYS.includes(itemNumber.key);
 }
 
@@ -31,31 +37,30 @@ function isBesidePreviousName({ precedingTokens, name }) {
   return hasColumnGap && !includesTag(precedingTokens, 'word');
 }
 
-function createParties(group, deed, isRoleInDoubt) {
-  const persons = group.persons.filter((person) => person.representation === null);
+function createParties(group, deed, isRoleUncertain) {
+  const persons = group.persons.filter(isPrincipal);
   const hasMixedDetails = persons.slice(1).some(isBesidePreviousName);
   return persons.map((person, index) => {
-    const isInDoubt = isRoleInDoubt || (index > 0 && !isListed(person, persons[0]));
+    const isUncertain = isRoleUncertain || (index > 0 && !isListed(person, persons[0]));
     const name = createNameField(person.name, deed);
     const relation = readOwnOrJointDetail(persons, index, readRelation);
     const relationField = relation?.name ? createNameField(relation.name, deed, relation.label) : null;
     const address = createField(readOwnOrJointDetail(persons, index, readAddress)?.tokens ?? []);
     return {
       // A name of one word may have lost its others.
-      name: isInDoubt || person.name.length === 1 ? markUncertain(name) : name,
-      relation: isInDoubt || hasMixedDetails ? markUncertain(relationField) : relationField,
+      name: isUncertain || person.name.length === 1 ? markUncertain(name) : name,
+      relation: isUncertain || hasMixedDetails ? markUncertain(relationField) : relationField,
       address: hasMixedDetails ? markUncertain(address) : address,
       share: readShare(person, deed),
     };
   });
 }
 
-/** A lost heading can swap the sides, so every party is uncertain when a side is missing or a role is a guess. */
+/** A lost heading can swap the sides, so every party is uncertain when a side is missing or a role is inferred. */
 export function extractParties(deed, partyGroups) {
   const hasOneSide = new Set(partyGroups.map((group) => group.role)).size === 1;
-  const isRoleInDoubt = hasOneSide || partyGroups.some((group) => group.isRoleGuessed);
-  const [donors, recipients] = ['donor', 'recipient'].map((role) =>
-    partyGroups.filter((group) => group.role === role).flatMap((group) => createParties(group, deed, isRoleInDoubt)),
-  );
-  return { donors, recipients };
+  const isRoleUncertain = hasOneSide || partyGroups.some((group) => group.isRoleInferred);
+  const listParties = (role) =>
+    partyGroups.filter((group) => group.role === role).flatMap((group) => createParties(group, deed, isRoleUncertain));
+  return { donors: listParties('donor'), recipients: listParties('recipient') };
 }

@@ -1,14 +1,17 @@
 import { findNameEnd } from '../names/findNameEnd.js';
-import { BREAK, hasTag, includesTag } from '../tokens/token.js';
+import { BREAK, filterByTag, hasTag, includesTag } from '../tokens/token.js';
 import { findRunEnd, trimSigns } from '../tokens/tokenRanges.js';
 import { isNameKey } from '../vocabulary/matchVocabulary.js';
+import { MAX_INITIAL_LENGTH } from '../vocabulary/nameWords.js';
 import { ADDRESS_TAGS } from '../vocabulary/tagGroups.js';
 import { describeNameContext, findLabel } from './describeNameContext.js';
 
+/** An organization's name can be this long. */
 const MAX_NAME_WORD_COUNT = 10;
+
+/** More words, none of them a common name, are prose. */
 const MAX_UNKNOWN_NAME_WORD_COUNT = 3;
 const MIN_KNOWN_WORD_RATIO = 1 / 3;
-const MAX_INITIAL_LENGTH = 2;
 
 function isKnownNameWord(token) {
   return isNameKey(token.key) && token.key.length > 1;
@@ -21,7 +24,7 @@ function isLivingPersonName(words) {
 
 /** The weaker the evidence around the words, the more of them must be known names. */
 function isPerson(words, context, isAfterPerson) {
-  if (context.isAboutSomeoneElse || !isLivingPersonName(words)) return false;
+  if (context.isDetailOfOtherPerson || !isLivingPersonName(words)) return false;
 
   const knownWordCount = words.filter(isKnownNameWord).length;
   if (context.hasRelation) {
@@ -59,7 +62,7 @@ export function findPersons(tokens) {
   while (startIndex < tokens.length) {
     const endIndex = findCandidateEnd(tokens, startIndex);
     const name = trimSigns(tokens.slice(startIndex, endIndex));
-    const words = name.filter((token) => hasTag(token, 'word'));
+    const words = filterByTag(name, 'word');
     const isAfterPerson = persons.at(-1)?.endIndex === startIndex - 1;
     if (words.length > 0 && isPerson(words, describeNameContext(tokens, startIndex, endIndex), isAfterPerson)) {
       persons.push({ name, startIndex, endIndex });

@@ -1,6 +1,7 @@
-import { hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
-import { findRunEnd } from '../tokens/tokenRanges.js';
+import { findByTag, findLastByTag, hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
+import { findRunEnd, listTagIndexes } from '../tokens/tokenRanges.js';
 import { ORDINAL_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
+import { OPPOSITE_ROLES } from './assignRoles.js';
 
 const MARKER_TAGS = [...ROLE_TAGS, 'addressee'];
 const DETAIL_TAGS = ['nameLabel', 'address', 'description'];
@@ -14,7 +15,8 @@ function getExplicitRole(marker, previous) {
   const index = marker.findIndex((token) => hasTag(token, 'donor', 'recipient', 'addressee'));
   if (index === -1) return null;
   const isLoanRole = hasTag(marker[index - 1] ?? previous, 'loan');
-  return hasTag(marker[index], 'donor') === isLoanRole ? 'recipient' : 'donor';
+  const role = hasTag(marker[index], 'donor') ? 'donor' : 'recipient';
+  return isLoanRole ? OPPOSITE_ROLES[role] : role;
 }
 
 /** True for the নাম of "দাতার নাম", and not for the নামে of "দাতা নামে অভিহিত". */
@@ -24,8 +26,15 @@ function isDetailLabel(token) {
 
 /** দাতার নাম introduces a party. দাতার স্বাক্ষর, দাতার পুত্র and গ্রহীতাকে only mention one. */
 function isIntroduction(marker, next) {
-  const lastRole = marker.findLast((token) => hasTag(token, ...MARKER_TAGS));
+  const lastRole = findLastByTag(marker, ...MARKER_TAGS);
   return isNominative(lastRole) || isDetailLabel(next);
+}
+
+function findMarkerEnd(tokens, startIndex) {
+  if (hasTag(tokens[startIndex], 'addressee')) return startIndex + 1;
+  const isInMarker = (token) =>
+    isContinuation(token) && token.text !== ';' && hasTag(token, ...MARKER_TAGS, ...CONNECTING_TAGS);
+  return findRunEnd(tokens, startIndex + 1, isInMarker);
 }
 
 /**
@@ -34,27 +43,21 @@ function isIntroduction(marker, next) {
  */
 export function findRoleMarkers(tokens) {
   const markers = [];
-  for (let startIndex = 0; startIndex < tokens.length; startIndex += 1) {
-    if (!hasTag(tokens[startIndex], ...MARKER_TAGS)) continue;
-    const isInMarker = (token) =>
-      isContinuation(token) && token.text !== ';' && hasTag(token, ...MARKER_TAGS, ...CONNECTING_TAGS);
-    const endIndex = hasTag(tokens[startIndex], 'addressee')
-      ? startIndex + 1
-      : findRunEnd(tokens, startIndex + 1, isInMarker);
+  let endIndex = 0;
+  for (const startIndex of listTagIndexes(tokens, ...MARKER_TAGS)) {
+    if (startIndex < endIndex) continue;
+    endIndex = findMarkerEnd(tokens, startIndex);
     const marker = tokens.slice(startIndex, endIndex);
-    if (isIntroduction(marker, tokens[endIndex])) {
-      const ordinal = marker.find((token) => hasTag(token, ...ORDINAL_TAGS));
-      const isOwner = includesTag(marker, 'owner');
-      const role = getExplicitRole(marker, tokens[startIndex - 1]) ?? (isOwner ? 'donor' : null);
-      markers.push({
-        role,
-        ordinal,
-        isHeading: isDetailLabel(tokens[endIndex]),
-        startIndex,
-        endIndex,
-      });
-    }
-    startIndex = endIndex - 1;
+    if (!isIntroduction(marker, tokens[endIndex])) continue;
+
+    const ownerRole = includesTag(marker, 'owner') ? 'donor' : null;
+    markers.push({
+      role: getExplicitRole(marker, tokens[startIndex - 1]) ?? ownerRole,
+      ordinal: findByTag(marker, ...ORDINAL_TAGS),
+      isHeading: isDetailLabel(tokens[endIndex]),
+      startIndex,
+      endIndex,
+    });
   }
   return markers;
 }

@@ -1,48 +1,11 @@
 import { hasTag, includesTag, isLineStart, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS } from '../vocabulary/tagGroups.js';
-import { findPersons } from './findPersons.js';
-import { findRoleMarkers } from './findRoleMarkers.js';
+import { listPartyEntries, MAX_DETAIL_TOKEN_COUNT } from './partyEntries.js';
 
-const MAX_DETAIL_TOKEN_COUNT = 130;
 const MAX_LABEL_TOKEN_COUNT = 5;
-const MAX_INTRODUCTION_TOKEN_COUNT = 12;
 
-/** Returns the words that introduce a person, which begin after the person's list number. */
-function listIntroduction(precedingTokens) {
-  const tokens = precedingTokens.slice(-MAX_INTRODUCTION_TOKEN_COUNT);
-  return tokens.slice(tokens.findLastIndex((token) => hasTag(token, 'itemNumber')) + 1);
-}
-
-function findRepresentation(introduction, previousName) {
-  if (includesTag(introduction, 'attorney', 'powerDeed')) return 'attorney';
-  const isOfficer = includesTag(previousName, 'organization') && includesTag(introduction, 'officer');
-  return isOfficer || includesTag(introduction, 'representative') ? 'representative' : null;
-}
-
-/** Returns the persons and role markers in reading order. A person's details run up to the next of either. */
-function listEntries(tokens) {
-  const entries = [...findPersons(tokens), ...findRoleMarkers(tokens)].sort(
-    (left, right) => left.startIndex - right.startIndex,
-  );
-  return entries.map((entry, index) => {
-    const precedingTokens = tokens.slice(entries[index - 1]?.endIndex ?? 0, entry.startIndex);
-    const maxEnd = Math.min(entries[index + 1]?.startIndex ?? Infinity, entry.endIndex + MAX_DETAIL_TOKEN_COUNT);
-    const detailEnd = findRunEnd(
-      tokens,
-      entry.endIndex,
-      (token, tokenIndex) => tokenIndex < maxEnd && !hasTag(token, 'verb', 'narrativeOpening'),
-    );
-    return {
-      ...entry,
-      precedingTokens,
-      details: tokens.slice(entry.endIndex, detailEnd),
-      representation: entries[index - 1]?.name
-        ? findRepresentation(listIntroduction(precedingTokens), entries[index - 1].name)
-        : null,
-    };
-  });
-}
+/** A greeting or a misread label may stand between a marker and its first person. */
+const MAX_INTERVENING_WORD_COUNT = 3;
 
 export function hasMarker({ role, ordinal }) {
   return role !== null || ordinal !== undefined;
@@ -62,11 +25,18 @@ function hasUnknownLabel({ precedingTokens, representation }) {
   return isLabel && representation === null && !includesTag(label, 'nameLabel', 'itemNumber', 'numberSign');
 }
 
+function isNextPersonOf(group, person) {
+  if (group === null || isListInterrupted(person)) return false;
+  return group.persons.length === 0 || !hasUnknownLabel(person);
+}
+
 function isLeadingMarker(nextEntry) {
   if (!nextEntry?.name) return false;
   const { precedingTokens } = nextEntry;
-  const proseCount = precedingTokens.filter((token) => isUnknownWord(token) || hasTag(token, ...PROSE_TAGS)).length;
-  return proseCount <= 3 && !isListInterrupted(nextEntry);
+  const interveningWordCount = precedingTokens.filter(
+    (token) => isUnknownWord(token) || hasTag(token, ...PROSE_TAGS),
+  ).length;
+  return interveningWordCount <= MAX_INTERVENING_WORD_COUNT && !isListInterrupted(nextEntry);
 }
 
 /** A marker does not reach back across the deed's header or price. */
@@ -75,41 +45,41 @@ function isTrailingMarker({ isHeading, precedingTokens }) {
   return !isHeading && isNear && !includesTag(precedingTokens, 'register', 'nature', 'money');
 }
 
-/** A marker between two persons may label either, so it is a guess when the later person is left without one. */
+/** A marker between two persons may label either, so its role is inferred when the later person is left without one. */
 function markAmbiguousRole(group, nextGroup) {
   const isNextUnmarked = nextGroup !== undefined && !hasMarker(nextGroup);
-  return { ...group, isRoleGuessed: Boolean(group.isMarkerBeforePerson) && isNextUnmarked };
+  return { ...group, isRoleInferred: Boolean(group.isMarkerBeforePerson) && isNextUnmarked };
 }
 
 /**
  * Groups persons under their role markers. A marker labels the persons before it when they have none yet ("......
  * প্রথম পক্ষ", "অতঃপর দাতা বলিয়া অভিহিত"), and otherwise the persons after it. A group may be left with no marker.
- * @returns {{ role: string | null, isRoleGuessed: boolean, ordinal: object | undefined, persons: object[] }[]}
+ * @returns {{ role: string | null, isRoleInferred: boolean, ordinal: object | undefined, persons: object[] }[]}
  */
 export function groupParties(tokens) {
-  const entries = listEntries(tokens);
+  const entries = listPartyEntries(tokens);
   const groups = [];
-  let openGroup = null;
-  entries.forEach((entry, index) => {
+  let currentGroup = null;
+  for (const [index, entry] of entries.entries()) {
     if (entry.name) {
-      if (openGroup === null || isListInterrupted(entry) || (openGroup.persons.length > 0 && hasUnknownLabel(entry))) {
-        openGroup = { role: null, persons: [] };
-        groups.push(openGroup);
+      if (!isNextPersonOf(currentGroup, entry)) {
+        currentGroup = { role: null, persons: [] };
+        groups.push(currentGroup);
       }
-      openGroup.persons.push(entry);
-      return;
+      currentGroup.persons.push(entry);
+      continue;
     }
+
     const { role, ordinal, isHeading } = entry;
     const isMarkerBeforePerson = isLeadingMarker(entries[index + 1]);
-    if (openGroup !== null && !hasMarker(openGroup) && isTrailingMarker(entry)) {
-      Object.assign(openGroup, { role, ordinal, isMarkerBeforePerson });
-      openGroup = null;
+    if (currentGroup !== null && !hasMarker(currentGroup) && isTrailingMarker(entry)) {
+      Object.assign(currentGroup, { role, ordinal, isMarkerBeforePerson });
+      currentGroup = null;
     } else if (isHeading || isMarkerBeforePerson) {
-      openGroup = { role, ordinal, persons: [] };
-      groups.push(openGroup);
+      currentGroup = { role, ordinal, persons: [] };
+      groups.push(currentGroup);
     }
-  });
-  return groups
-    .filter((group) => group.persons.length > 0)
-    .map((group, index, personGroups) => markAmbiguousRole(group, personGroups[index + 1]));
+  }
+  const nonEmptyGroups = groups.filter((group) => group.persons.length > 0);
+  return nonEmptyGroups.map((group, index) => markAmbiguousRole(group, nonEmptyGroups[index + 1]));
 }

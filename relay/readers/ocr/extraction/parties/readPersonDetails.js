@@ -1,6 +1,7 @@
 import { findNameEnd } from '../names/findNameEnd.js';
+import { isPersonalData } from '../tokens/isPersonalData.js';
 import { BREAK, hasTag, includesTag, joinText } from '../tokens/token.js';
-import { findRunEnd, listTagIndexes, skipTags, trimSigns } from '../tokens/tokenRanges.js';
+import { findRunEnd, listTagIndexes, skipTags, sliceBefore, trimSigns } from '../tokens/tokenRanges.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 const MAX_ADDRESS_TOKEN_COUNT = 45;
@@ -9,16 +10,13 @@ const NON_ADDRESS_TAGS = [
   ...['date', 'functionWord', 'addressee', 'attorney', 'representative', 'signature', 'nameLabel', 'photo'],
 ];
 
-/** A house or postal number is shorter. A longer one may be a national ID or phone number whose label was misread. */
-const LONG_NUMBER = /(?:\d\D?){6}/; // 01712-345678
+/** As many as in "উভয়ের বর্তমান" before ঠিকানা. */
+const QUALIFIER_TOKEN_COUNT = 2;
 
-export function isPersonalData(token) {
-  return hasTag(token, 'personalDetail') || (hasTag(token, 'number') && LONG_NUMBER.test(token.key));
-}
-
-function isJoint(tokens, labelIndex) {
+/** উভয়ের পিতা, or সর্বসাং */
+function isJointLabel(tokens, labelIndex) {
   return (
-    includesTag(tokens.slice(Math.max(0, labelIndex - 2), labelIndex), 'jointly') ||
+    includesTag(sliceBefore(tokens, labelIndex, QUALIFIER_TOKEN_COUNT), 'jointly') ||
     tokens[labelIndex].key.startsWith('সর্ব')
   );
 }
@@ -41,7 +39,7 @@ export function readRelation(tokens) {
       return {
         label: selectSpecificLabel(tokens.slice(labelIndex, nameIndex)),
         name,
-        isJoint: isJoint(tokens, labelIndex),
+        isJoint: isJointLabel(tokens, labelIndex),
       };
     }
   }
@@ -59,5 +57,5 @@ export function readAddress(tokens) {
     const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !isPersonalData(token);
     return isConnected && isAddressPart && index - startIndex < MAX_ADDRESS_TOKEN_COUNT;
   });
-  return { tokens: trimSigns(tokens.slice(startIndex, endIndex)), isJoint: isJoint(tokens, labelIndex) };
+  return { tokens: trimSigns(tokens.slice(startIndex, endIndex)), isJoint: isJointLabel(tokens, labelIndex) };
 }

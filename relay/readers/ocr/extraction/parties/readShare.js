@@ -1,5 +1,5 @@
 import { createField } from '../createField.js';
-import { findNameMention } from '../names/findNameMention.js';
+import { findNameMention } from '../names/nameMentions.js';
 import { listSectionTokens } from '../sections/selectSections.js';
 import { hasTag } from '../tokens/token.js';
 import { listFollowing, listTagIndexes } from '../tokens/tokenRanges.js';

@@ -13,7 +13,7 @@ function isLastPart(area, index, areas) {
 /**
  * Tells a row's transferred area from its dag's whole area and from the totals that follow the row.
  * @returns {{ transferred?: object, whole?: object, totals: object[], isTransferStated: boolean,
- *   isTransferInDoubt: boolean }}
+ *   isTransferUncertain: boolean }}
  */
 export function assignAreas(facts, isAfterOtherRows) {
   const areas = listFacts(facts, 'area').filter((area) => !area.isRemainder);
@@ -38,6 +38,6 @@ export function assignAreas(facts, isAfterOtherRows) {
       (area, index) => area.isTotal && !area.isWhole && (area.isTotalRow || index > transferredIndex),
     ),
     isTransferStated: stated !== undefined,
-    isTransferInDoubt: (!stated && unlabelledAreas.length > 1) || (isAfterOtherRows && isSeparateTotal),
+    isTransferUncertain: (!stated && unlabelledAreas.length > 1) || (isAfterOtherRows && isSeparateTotal),
   };
 }

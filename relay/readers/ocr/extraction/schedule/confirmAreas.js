@@ -11,7 +11,7 @@ function markClear(field) {
   return { ...field, extractionStatus: 'clear' };
 }
 
-function doubtUnlessCorroborated(field) {
+function markUncertainUnlessCorroborated(field) {
   return parseAreaField(field).isCorroborated ? field : markUncertain(field);
 }
 
@@ -32,9 +32,9 @@ export function confirmAreas(lands, statedTotalArea, deedCategory) {
   const isSameStatement = lands.some((land) => land.transferredArea?.boundingBox === statedTotalArea?.boundingBox);
   if (totalArea === null || statedArea.amountDecimal === null || isSameStatement) return { lands, statedTotalArea };
 
-  const judgeField = totalArea.hasStatedTotalMismatch ? doubtUnlessCorroborated : markClear;
+  const updateStatus = totalArea.hasStatedTotalMismatch ? markUncertainUnlessCorroborated : markClear;
   return {
-    lands: lands.map((land) => ({ ...land, transferredArea: judgeField(land.transferredArea) })),
-    statedTotalArea: judgeField(statedTotalArea),
+    lands: lands.map((land) => ({ ...land, transferredArea: updateStatus(land.transferredArea) })),
+    statedTotalArea: updateStatus(statedTotalArea),
   };
 }

@@ -1,36 +1,35 @@
 import { createEmptyLand } from '../../../../../src/models/deed/transcriptSchema.js';
 import { createField } from '../createField.js';
-import { parseAmount } from '../selectAmount.js';
-import { listFacts } from './facts.js';
+import { parseAmount } from '../parseAmount.js';
+import { listFacts, LOCATION_KINDS } from './facts.js';
 
-/** A schedule states these once, and they hold for each later row until it states them again. */
-const INHERITED_KINDS = ['district', 'upazila', 'mouza', 'jlNo'];
-
+/** A number that recurs in the same survey, or with no survey, is listed once. */
 function listSurveyNumbers(facts, kind) {
-  const entries = listFacts(facts, kind).map(({ surveyLabel, field }) => ({ surveyLabel, number: field }));
-  const isRepeated = (entry, index) =>
-    entries
-      .slice(0, index)
-      .some((other) => other.number.text === entry.number.text && ['', other.surveyLabel].includes(entry.surveyLabel));
-  return entries.filter((entry, index) => !isRepeated(entry, index));
+  const entries = [];
+  for (const { surveyLabel, field } of listFacts(facts, kind)) {
+    const isDuplicate = (entry) => entry.number.text === field.text && ['', entry.surveyLabel].includes(surveyLabel);
+    if (!entries.some(isDuplicate)) entries.push({ surveyLabel, number: field });
+  }
+  return entries;
 }
 
-function createAreaField(area, isInDoubt = false) {
-  return area ? createField([area.token], parseAmount(area.token).isClear && !isInDoubt) : null;
+function createAreaField(area, isUncertain = false) {
+  return area ? createField([area.token], parseAmount(area.token).isClear && !isUncertain) : null;
 }
 
-function createLand({ facts, whole, transferred, isTransferInDoubt, allottee }, previousLand) {
+function createLand({ facts, whole, transferred, isTransferUncertain, allottee }, previousLand) {
   const land = {
     ...createEmptyLand(),
     allottee,
     landClass: listFacts(facts, 'landClass')[0]?.field ?? null,
     dagArea: createAreaField(whole),
-    transferredArea: createAreaField(transferred, isTransferInDoubt),
+    transferredArea: createAreaField(transferred, isTransferUncertain),
     dags: listSurveyNumbers(facts, 'dag'),
     khatians: listSurveyNumbers(facts, 'khatian'),
   };
-  for (const kind of INHERITED_KINDS) land[kind] = listFacts(facts, kind).at(-1)?.field ?? previousLand[kind];
-  if (land.mouza?.text !== previousLand.mouza?.text && previousLand.mouza) {
+  for (const kind of LOCATION_KINDS) land[kind] = listFacts(facts, kind).at(-1)?.field ?? previousLand[kind];
+  // Every number belongs to one mouza, so a row in another mouza inherits none.
+  if (previousLand.mouza && land.mouza.text !== previousLand.mouza.text) {
     return { ...land, jlNo: listFacts(facts, 'jlNo').at(-1)?.field ?? null };
   }
   if (land.khatians.length === 0) land.khatians = previousLand.khatians;

@@ -1,17 +1,17 @@
 import { hasAllottees } from '../../../../../src/models/deed/categoryRules.js';
 import { createEmptyLand } from '../../../../../src/models/deed/transcriptSchema.js';
-import { createField, markUncertain } from '../createField.js';
+import { createField, createUncertainField, markUncertain } from '../createField.js';
 import { listSectionTokens } from '../sections/selectSections.js';
 import { trimSigns } from '../tokens/tokenRanges.js';
 import { assignAllottees } from './assignAllottees.js';
 import { confirmAreas } from './confirmAreas.js';
 import { createLands } from './createLands.js';
 import { extractStatedTotal } from './extractStatedTotal.js';
-import { readFacts } from './facts.js';
 import { findBoundaries } from './findBoundaries.js';
 import { findScheduleTokens } from './findScheduleTokens.js';
 import { groupRows } from './groupRows.js';
-import { poolRows } from './poolRows.js';
+import { mergeSharedTransfers } from './mergeSharedTransfers.js';
+import { readFacts } from './readFacts.js';
 import { readLandClasses } from './readLandClasses.js';
 import { readPlaces } from './readPlaces.js';
 import { removeRepeatedRows } from './removeRepeatedRows.js';
@@ -35,7 +35,7 @@ function selectAllotments(lands, category) {
 function addBoundaries(lands, boundarySets) {
   const fields = boundarySets.map((set) => createField(trimSigns(set)));
   const isUnmatched = fields.length > 1 && fields.length !== lands.length;
-  const rowFields = isUnmatched ? [createField(trimSigns(boundarySets.flat()), false)] : fields;
+  const rowFields = isUnmatched ? [createUncertainField(trimSigns(boundarySets.flat()))] : fields;
   return lands.map((land, index) => ({ ...land, boundaries: rowFields[index] ?? null }));
 }
 
@@ -60,7 +60,7 @@ export function extractLands(deed, partyGroups) {
   ]);
   const boundaryTokens = new Set(boundarySets.flat());
   const plotTokens = scheduleTokens.filter((token) => !boundaryTokens.has(token));
-  const rows = removeRepeatedRows(poolRows(groupRows(readFacts(plotTokens, deed, partyGroups))));
+  const rows = removeRepeatedRows(mergeSharedTransfers(groupRows(readFacts(plotTokens, deed, partyGroups))));
   const statedTotalArea = extractStatedTotal(deed, scheduleTokens, rows);
   const hasSchedule = scheduleTokens.length > 0;
 

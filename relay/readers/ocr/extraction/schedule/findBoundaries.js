@@ -1,18 +1,22 @@
 import { BREAK, hasTag, includesTag } from '../tokens/token.js';
 import { findRunEnd, isSentenceStart, listFollowing, splitBefore } from '../tokens/tokenRanges.js';
 
+/** Ends a side that has no closing punctuation. */
 const MAX_SIDE_TOKEN_COUNT = 22;
+
+/** OCR may lose one of the four labels. */
 const MIN_SIDE_COUNT = 3;
 
 /** "উত্তরে", "উত্তর:" and "উঃ" name a side. The উত্তর of a place's name does not. */
 function isSideLabel(tokens, index) {
-  const [token, next] = [tokens[index], tokens[index + 1]];
+  const token = tokens[index];
+  const next = tokens[index + 1];
   if (hasTag(token, 'directionAbbreviation')) return hasTag(next, 'colon', 'dot');
   return hasTag(token, 'direction') && (token.caseEnding === 'ে' || hasTag(next, 'colon', 'conjunction', 'side'));
 }
 
 /** পূর্বে and পূঃ share their first two letters, and পশ্চিমে and পঃ only the first. */
-function getSide({ key }) {
+function getDirectionKey({ key }) {
   return key.startsWith('পু') ? 'পু' : key[0];
 }
 
@@ -21,12 +25,20 @@ function isNewSet(tokens, labelIndex, set) {
   const previousSide = tokens.slice(set.at(-1), labelIndex);
   const isPosition =
     set.length === 1 && includesTag(previousSide, 'area') && includesTag(previousSide, 'fullStop', 'transferred');
-  const isRepeatedSide = set.some((index) => getSide(tokens[index]) === getSide(tokens[labelIndex]));
+  const isRepeatedSide = set.some((index) => getDirectionKey(tokens[index]) === getDirectionKey(tokens[labelIndex]));
   return isPosition || isRepeatedSide || previousSide.length > MAX_SIDE_TOKEN_COUNT;
 }
 
 function isBoundarySentence(tokens, labelIndex) {
   return isSentenceStart(tokens, labelIndex) && !includesTag(listFollowing(tokens, labelIndex), 'area');
+}
+
+function findSideEnd(tokens, labelIndex, nextSetIndex = tokens.length) {
+  const maxEndIndex = Math.min(labelIndex + MAX_SIDE_TOKEN_COUNT, nextSetIndex);
+  return findRunEnd(tokens, labelIndex + 1, (token, index) => {
+    const isNextCell = token.tableRow && token.breakBefore === BREAK.column;
+    return index < maxEndIndex && !isSentenceStart(tokens, index) && !isNextCell;
+  });
 }
 
 /**
@@ -35,13 +47,7 @@ function isBoundarySentence(tokens, labelIndex) {
  */
 export function findBoundaries(tokens) {
   const labelIndexes = [...tokens.keys()].filter((index) => isSideLabel(tokens, index));
-  const sets = splitBefore(labelIndexes, (labelIndex, _, set) => isNewSet(tokens, labelIndex, set));
-  return sets
-    .filter((set) => set.length >= MIN_SIDE_COUNT || isBoundarySentence(tokens, set[0]))
-    .map((set, setIndex, completeSets) => {
-      const maxEnd = Math.min(set.at(-1) + MAX_SIDE_TOKEN_COUNT, completeSets[setIndex + 1]?.[0] ?? Infinity);
-      const isInLastSide = (token, index) =>
-        index < maxEnd && !isSentenceStart(tokens, index) && !(token.tableRow && token.breakBefore === BREAK.column);
-      return tokens.slice(set[0], findRunEnd(tokens, set.at(-1) + 1, isInLastSide));
-    });
+  const candidateSets = splitBefore(labelIndexes, (labelIndex, _, set) => isNewSet(tokens, labelIndex, set));
+  const sets = candidateSets.filter((set) => set.length >= MIN_SIDE_COUNT || isBoundarySentence(tokens, set[0]));
+  return sets.map((set, setIndex) => tokens.slice(set[0], findSideEnd(tokens, set.at(-1), sets[setIndex + 1]?.[0])));
 }

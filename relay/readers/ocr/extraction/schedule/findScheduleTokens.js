@@ -1,10 +1,11 @@
 import { BREAK, hasTag, includesTag } from '../tokens/token.js';
 import { listPreceding, splitBefore } from '../tokens/tokenRanges.js';
+import { LOCATION_KINDS } from './facts.js';
 
 /** Headings that may stand inside a schedule: a plot's boundaries, its area or price, or the party it is allotted to. */
 const INNER_KINDS = ['boundaries', 'totalArea', 'payment', 'parties', 'shares'];
 
-const LAND_LINE_TAGS = ['district', 'upazila', 'mouza', 'jlNo', 'khatian', 'dag', 'classLabel', 'area'];
+const LAND_LINE_TAGS = [...LOCATION_KINDS, 'khatian', 'dag', 'classLabel', 'area'];
 
 /** True for a schedule that numbers its own lines, "৪। দাগ নং: ১৬", and has yet to give the area transferred. */
 function isListOfItems(tokens) {
@@ -23,10 +24,9 @@ function listHeadedTokens(sections) {
   let isInSchedule = false;
   for (const section of sections) {
     // A deed of correction gives the wrong schedule before the right one.
-    const isWrongSchedule =
+    const isSuperseded =
       includesTag(section.heading, 'erroneous', 'past') && !includesTag(section.heading, 'corrected');
-    isInSchedule =
-      (section.kind === 'schedule' && !isWrongSchedule) || (isInSchedule && isInnerSection(section, tokens));
+    isInSchedule = (section.kind === 'schedule' && !isSuperseded) || (isInSchedule && isInnerSection(section, tokens));
     if (isInSchedule) tokens.push(...section.tokens);
   }
   return tokens;
@@ -39,12 +39,19 @@ function isLandLine(paragraph) {
   );
 }
 
+function isLandDescription(paragraph) {
+  return includesTag(paragraph, 'mouza') && includesTag(paragraph, 'khatian') && !includesTag(paragraph, 'past');
+}
+
+function splitParagraphs({ tokens }) {
+  return splitBefore(tokens, (token) => token.breakBefore === BREAK.paragraph);
+}
+
 /**
- * Without a heading, a schedule is a run of lines that list a dag and its area and tell no story, or else a paragraph
+ * Without a heading, a schedule is a run of lines that list a dag and its area and hold no narrative, or else a paragraph
  * outside the history that describes land in full.
  */
 function findUnheadedTokens(sections) {
-  const splitParagraphs = (section) => splitBefore(section.tokens, (token) => token.breakBefore === BREAK.paragraph);
   const paragraphs = sections.flatMap(splitParagraphs);
   const listings = splitBefore(paragraphs, (paragraph, _, run) => isLandLine(paragraph) !== isLandLine(run[0]))
     .filter((run) => isLandLine(run[0]))
@@ -52,10 +59,7 @@ function findUnheadedTokens(sections) {
   const descriptions = sections
     .filter((section) => section.kind !== 'history')
     .flatMap(splitParagraphs)
-    .filter(
-      (paragraph) =>
-        includesTag(paragraph, 'mouza') && includesTag(paragraph, 'khatian') && !includesTag(paragraph, 'past'),
-    );
+    .filter(isLandDescription);
   return [...listings, ...descriptions].find((tokens) => includesTag(tokens, 'dag') && includesTag(tokens, 'area'));
 }
 

@@ -1,8 +1,8 @@
 import { splitBefore } from '../tokens/tokenRanges.js';
 import { assignAreas } from './assignAreas.js';
-import { hasFact, listFacts } from './facts.js';
+import { hasFact, listFacts, LOCATION_KINDS } from './facts.js';
 
-const IDENTIFYING_KINDS = ['district', 'upazila', 'mouza', 'jlNo', 'khatian', 'dag'];
+const IDENTIFYING_KINDS = [...LOCATION_KINDS, 'khatian', 'dag'];
 
 /** A table row that repeats a survey's dag is another plot, also where OCR has lost the earlier plot's area. */
 function isNextTablePlot(fact, rowFacts, allFacts) {

@@ -1,4 +1,4 @@
-import { hasTag, includesTag, isContinuation } from '../tokens/token.js';
+import { filterByTag, hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listPreceding } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 
@@ -14,7 +14,7 @@ const LABEL_TAGS = [
 ];
 
 export function listSurveys(tokens) {
-  return tokens.filter((token) => hasTag(token, ...SURVEY_TAGS));
+  return filterByTag(tokens, ...SURVEY_TAGS);
 }
 
 /** "সি.এস ও এস.এ দাগ". In "১৫৪ (এস.এ) দাগ" the survey is the earlier number's. */

@@ -1,53 +1,53 @@
+import { least } from 'd3-array';
 import { createField } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { findNameMention } from '../names/findNameMention.js';
+import { listPersonMentions } from '../names/nameMentions.js';
 import { hasTag, includesTag } from '../tokens/token.js';
 import { listFollowing, listTagIndexes, splitSentences } from '../tokens/tokenRanges.js';
 import { ORDINAL_TAGS } from '../vocabulary/tagGroups.js';
 
+/** The party's name may stand between its ordinal and পাইলেন. */
 const PREDICATE_TOKEN_COUNT = 8;
 
-function listMentions(sentence, partyGroups) {
-  const ordinalMentions = listTagIndexes(sentence, ...ORDINAL_TAGS).map((index) => ({
-    index,
-    group: partyGroups.find(({ ordinal }) =>
-      ORDINAL_TAGS.some((tag) => hasTag(ordinal, tag) && hasTag(sentence[index], tag)),
-    ),
-  }));
-  if (ordinalMentions.length > 0) return ordinalMentions;
-  return partyGroups
-    .flatMap((group) =>
-      group.persons.map((person) => ({ group: { persons: [person] }, ...findNameMention(sentence, person.name) })),
-    )
-    .filter((mention) => mention.endIndex !== undefined)
-    .sort((left, right) => left.editCount - right.editCount)
-    .slice(0, 1)
-    .map(({ group, endIndex }) => ({ group, index: endIndex - 1 }));
+function listOrdinalPersons(ordinalToken, partyGroups) {
+  const ordinalTags = ORDINAL_TAGS.filter((tag) => hasTag(ordinalToken, tag));
+  return partyGroups.find(({ ordinal }) => hasTag(ordinal, ...ordinalTags))?.persons ?? [];
 }
 
-function readAllottee(sentence, { deed, partyGroups }) {
-  const mentions = listMentions(sentence, partyGroups);
-  if (mentions.length === 0) return [];
-  const receiver = mentions.findLast(
-    ({ index }) =>
-      sentence[index].caseEnding === 'কে' ||
-      includesTag(listFollowing(sentence, index, PREDICATE_TOKEN_COUNT), 'received'),
-  );
-  const { index, group } = receiver ?? mentions[0];
+/** Returns each ordinal of a sentence, or else the party's name that it matches best. index is its last token's. */
+function listPartyMentions(sentence, partyGroups) {
+  const ordinalIndexes = listTagIndexes(sentence, ...ORDINAL_TAGS);
+  if (ordinalIndexes.length > 0) {
+    return ordinalIndexes.map((index) => ({ index, persons: listOrdinalPersons(sentence[index], partyGroups) }));
+  }
+  const persons = partyGroups.flatMap((group) => group.persons);
+  const closest = least(listPersonMentions(sentence, persons), (mention) => mention.editCount);
+  return closest ? [{ index: closest.endIndex - 1, persons: [closest.person] }] : [];
+}
+
+/** ২য় পক্ষকে, or ২য় পক্ষ পাইলেন */
+function isReceiver(sentence, index) {
+  const predicate = listFollowing(sentence, index, PREDICATE_TOKEN_COUNT);
+  return sentence[index].caseEnding === 'কে' || includesTag(predicate, 'received');
+}
+
+function readAllotteeField(sentence, { deed, partyGroups }) {
+  const mentions = listPartyMentions(sentence, partyGroups);
+  if (mentions.length === 0) return null;
+  const receiver = mentions.findLast((mention) => isReceiver(sentence, mention.index));
+  const { index, persons } = receiver ?? mentions[0];
+
   // An exchange lists each side's own land, which the other side receives.
-  const isGiver = deed.category === 'exchange' && !receiver;
-  const persons =
-    (isGiver ? partyGroups.find((other) => !other.persons.includes(group?.persons[0])) : group)?.persons ?? [];
-  if (isGiver && persons.length === 0) return [];
-  const isNamed = persons.length === 1 || isGiver;
-  return {
-    kind: 'allottee',
-    token: sentence[0],
-    field: isNamed ? createNameField(persons[0].name, deed) : createField([sentence[index]]),
-  };
+  if (deed.category === 'exchange' && !receiver) {
+    const otherGroup = partyGroups.find((group) => !group.persons.includes(persons[0]));
+    return otherGroup ? createNameField(otherGroup.persons[0].name, deed) : null;
+  }
+  return persons.length === 1 ? createNameField(persons[0].name, deed) : createField([sentence[index]]);
 }
 
 /** Finds who receives the land that each sentence or table row of a partition or exchange goes on to describe. */
 export function readAllottees(tokens, context) {
-  return splitSentences(tokens).flatMap((sentence) => readAllottee(sentence, context));
+  return splitSentences(tokens)
+    .map((sentence) => ({ kind: 'allottee', token: sentence[0], field: readAllotteeField(sentence, context) }))
+    .filter((fact) => fact.field !== null);
 }

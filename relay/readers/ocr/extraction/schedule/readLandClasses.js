@@ -1,7 +1,8 @@
 import { createField } from '../createField.js';
-import { hasTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import { hasTag, isNominative, isUnknownWord } from '../tokens/token.js';
+import { listTagIndexes, skipTags, sliceValue } from '../tokens/tokenRanges.js';
 
+/** As many as in "ভিটা ও লিচু বাগান". */
 const MAX_CLASS_TOKEN_COUNT = 4;
 
 /** শ্রেণী: ভিটা ও চাতাল */
@@ -9,10 +10,9 @@ function readLabelledClass(tokens, labelIndex) {
   const startIndex = skipTags(tokens, labelIndex + 1, 'colon');
   const isClassWord = (token) => isUnknownWord(token) || hasTag(token, 'landClass');
   const isInClass = (token, index) =>
-    (index === startIndex || isContinuation(token)) &&
     index - startIndex < MAX_CLASS_TOKEN_COUNT &&
     (isClassWord(token) || (hasTag(token, 'conjunction') && isClassWord(tokens[index + 1])));
-  return isNominative(tokens[labelIndex]) ? tokens.slice(startIndex, findRunEnd(tokens, startIndex, isInClass)) : [];
+  return isNominative(tokens[labelIndex]) ? sliceValue(tokens, startIndex, isInClass) : [];
 }
 
 /** "নাল ৫৮ শতক", "নাল জমি" or "নাল শ্রেণির" */

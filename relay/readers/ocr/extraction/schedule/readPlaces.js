@@ -1,7 +1,7 @@
-import { createField, markUncertain } from '../createField.js';
-import { createNameField } from '../names/createNameField.js';
+import { createField } from '../createField.js';
 import { hasTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, findRunStart, skipTags } from '../tokens/tokenRanges.js';
+import { findRunEnd, listTagIndexes, skipTags, sliceRunBefore } from '../tokens/tokenRanges.js';
+import { createPlaceField } from './createPlaceField.js';
 
 const PLACE_KINDS = ['district', 'upazila', 'mouza'];
 const PLACE_LABEL_TAGS = [...PLACE_KINDS, 'otherPlace', 'registry'];
@@ -9,10 +9,6 @@ const LABEL_JOINING_TAGS = ['conjunction', 'slash', 'comma', 'nameLabel', 'offic
 
 /** Vocabulary words that also occur in the names of places: উত্তর কমলাটিলা, পাঁচ বাড়ী. */
 const PLACE_WORD_TAGS = ['direction', 'landClass', 'numberWord', 'honorific', 'month', 'organization', 'unit'];
-const GOVERNED_TAGS = ['functionWord', 'connector', 'survey', 'number'];
-const MAX_PLACE_WORD_COUNT = 4;
-
-const GENITIVE_ENDING = /(?:ের|(?<=[ািী])র)$/; // the র of চান্দিনার
 
 function isPlaceWord(token) {
   return (isUnknownWord(token) && token.key.length > 1) || hasTag(token, ...PLACE_WORD_TAGS);
@@ -20,7 +16,8 @@ function isPlaceWord(token) {
 
 /** A hyphen joins two words of a name, and গ্রাম with no value after it ends one: নয়া গ্রাম. */
 function isPlaceNamePart(tokens, index) {
-  const [token, next] = [tokens[index], tokens[index + 1]];
+  const token = tokens[index];
+  const next = tokens[index + 1];
   if (token.text === '-') return !token.hasSpaceBefore && isPlaceWord(next) && !next.hasSpaceBefore;
   if (hasTag(token, 'address')) return hasTag(next, 'comma', 'fullStop') || !isContinuation(next);
   return isPlaceWord(token);
@@ -33,14 +30,14 @@ function readNameAfter(tokens, startIndex) {
 
 function readNameBefore(tokens, endIndex, minIndex) {
   const isInName = (token, index) => index >= minIndex && isPlaceWord(token) && isContinuation(tokens[index + 1]);
-  return tokens.slice(findRunStart(tokens, endIndex, isInName), endIndex);
+  return sliceRunBefore(tokens, endIndex, isInName);
 }
 
-/** Reads up to count names that commas, slashes or ও separate. */
-function readNameList(tokens, startIndex, count) {
+/** Reads up to maxCount names that commas, slashes or ও separate. */
+function readNameList(tokens, startIndex, maxCount) {
   const names = [];
   let index = startIndex;
-  while (names.length < count && isPlaceWord(tokens[index])) {
+  while (names.length < maxCount && isPlaceWord(tokens[index])) {
     names.push(readNameAfter(tokens, index));
     index += names.at(-1).length;
     if (!hasTag(tokens[index], 'comma', 'slash', 'conjunction')) break;
@@ -54,7 +51,8 @@ function readLabelledPlaces(tokens, labelIndex, previousEndIndex) {
   const isInLabel = (token) => isContinuation(token) && hasTag(token, ...PLACE_LABEL_TAGS, ...LABEL_JOINING_TAGS);
   const labelEnd = findRunEnd(tokens, labelIndex + 1, isInLabel);
   const labels = tokens.slice(labelIndex, labelEnd);
-  const kinds = [...new Set(labels.flatMap((label) => PLACE_LABEL_TAGS.find((tag) => hasTag(label, tag)) ?? []))];
+  const labelTags = labels.map((label) => PLACE_LABEL_TAGS.find((tag) => hasTag(label, tag)));
+  const kinds = [...new Set(labelTags.filter(Boolean))];
 
   const isBeforeName = isNominative(labels[0]) || hasTag(labels[1], 'nameLabel');
   const valueIndex = skipTags(tokens, labelEnd, 'colon');
@@ -67,23 +65,11 @@ function readLabelledPlaces(tokens, labelIndex, previousEndIndex) {
   return { places: name.length > 0 ? [{ kind: kinds[0], name }] : [], endIndex: labelIndex + 1 };
 }
 
-/** The র of "উপজেলা চান্দিনার অধীন" may be a case ending or, as in সাভার, part of the name. Only the deed can tell. */
-function createPlaceField(name, tokens, deed) {
-  if (name.length >= MAX_PLACE_WORD_COUNT) return createField(name, false);
-  const field = createNameField(name, deed);
-  const lastWord = name.at(-1);
-  const next = tokens[tokens.indexOf(lastWord) + 1];
-  if (!GENITIVE_ENDING.test(lastWord.text) || !isContinuation(next) || !hasTag(next, ...GOVERNED_TAGS)) return field;
-
-  const stem = lastWord.text.replace(GENITIVE_ENDING, '');
-  const hasStemElsewhere = deed.tokens.some((token) => token.text === stem);
-  return hasStemElsewhere ? { ...field, text: field.text.replace(GENITIVE_ENDING, '') } : markUncertain(field);
-}
-
 /** The number of "১২৬ নং কামিনীডাঙ্গা মৌজা" is the mouza's J.L. number. */
 function readMouzaNumber(tokens, { kind, token }) {
   const nameIndex = tokens.indexOf(token);
-  const [number, sign] = [tokens[nameIndex - 2], tokens[nameIndex - 1]];
+  const number = tokens[nameIndex - 2];
+  const sign = tokens[nameIndex - 1];
   if (kind !== 'mouza' || !hasTag(number, 'number') || !hasTag(sign, 'numberSign')) return [];
   return [{ kind: 'jlNo', token: number, field: createField([number]) }];
 }
@@ -92,12 +78,12 @@ function readMouzaNumber(tokens, { kind, token }) {
 export function readPlaces(tokens, deed) {
   const places = [];
   let endIndex = 0;
-  tokens.forEach((token, index) => {
-    if (index < endIndex || !hasTag(token, ...PLACE_KINDS, 'otherPlace')) return;
+  for (const index of listTagIndexes(tokens, ...PLACE_KINDS, 'otherPlace')) {
+    if (index < endIndex) continue;
     const labelled = readLabelledPlaces(tokens, index, endIndex);
     places.push(...labelled.places);
     endIndex = labelled.endIndex;
-  });
+  }
   const placeFacts = places
     .filter(({ kind }) => PLACE_KINDS.includes(kind))
     .map(({ kind, name }) => ({

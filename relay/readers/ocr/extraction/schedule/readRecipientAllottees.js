@@ -1,6 +1,7 @@
 import { markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { findNameMention } from '../names/findNameMention.js';
+import { listPersonMentions } from '../names/nameMentions.js';
+import { isPrincipal } from '../parties/partyEntries.js';
 import { hasTag, includesTag } from '../tokens/token.js';
 import { findIndexBefore, listTagIndexes, splitBefore, splitSentences } from '../tokens/tokenRanges.js';
 import { listWordKeys } from '../vocabulary/matchVocabulary.js';
@@ -8,22 +9,21 @@ import { listWordKeys } from '../vocabulary/matchVocabulary.js';
 const ORDINAL_KEYS = listWordKeys('প্রথম, দ্বিতীয়, তৃতীয়, চতুর্থ, পঞ্চম, ষষ্ঠ');
 const ORDINAL_SUFFIX_KEYS = listWordKeys('নং, নম্বর, ম, য়, র্থ, ষ্ঠ');
 
-/** Returns the zero-based position that "২ নং গ্রহীতা", "২য় গ্রহীতা" or "দ্বিতীয় হেবা গ্রহীতা" gives, or -1. */
+/** Returns the index that "২ নং গ্রহীতা", "২য় গ্রহীতা" or "দ্বিতীয় হেবা গ্রহীতা" gives, or -1. */
 function readRecipientIndex(sentence, roleIndex) {
   const index = findIndexBefore(sentence, roleIndex, 'deed', 'deedType');
-  const [number, word] = [sentence[index - 1], sentence[index]];
+  const number = sentence[index - 1];
+  const word = sentence[index];
   const isNumbered = hasTag(number, 'number') && ORDINAL_SUFFIX_KEYS.includes(word.key);
   return isNumbered ? Number(number.key) - 1 : ORDINAL_KEYS.indexOf(word?.key);
 }
 
 /** Siblings' names may differ by one letter, so words that match several names belong to the closest. */
 function listNamedRecipients(sentence, recipients) {
-  const mentions = recipients
-    .map((recipient) => ({ recipient, ...findNameMention(sentence, recipient.name) }))
-    .filter((mention) => mention.endIndex !== undefined);
+  const mentions = listPersonMentions(sentence, recipients);
   const hasCloserMatch = ({ startIndex, editCount }) =>
     mentions.some((other) => other.startIndex === startIndex && other.editCount < editCount);
-  return mentions.filter((mention) => !hasCloserMatch(mention)).map((mention) => mention.recipient);
+  return mentions.filter((mention) => !hasCloserMatch(mention)).map((mention) => mention.person);
 }
 
 function listMentionedRecipients(sentence, recipients) {
@@ -53,7 +53,7 @@ function createAllotteeField(persons, deed) {
 export function readRecipientAllottees(tokens, { deed, partyGroups }) {
   const recipients = partyGroups
     .filter((group) => group.role === 'recipient')
-    .flatMap((group) => group.persons.filter((person) => person.representation === null));
+    .flatMap((group) => group.persons.filter(isPrincipal));
   if (recipients.length < 2) return [];
 
   const mentions = splitSentences(tokens).map((sentence) => ({

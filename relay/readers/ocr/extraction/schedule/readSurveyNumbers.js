@@ -1,7 +1,7 @@
 import { BREAK, hasTag, includesTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
-import { labelNumbers } from './labelNumbers.js';
+import { assignSurveyLabels } from './assignSurveyLabels.js';
 
 const FACT_KINDS = ['dag', 'khatian', 'jlNo'];
 const NOUN_TAGS = [...FACT_KINDS, 'mouza', 'otherNumbered', 'deed', 'register'];
@@ -9,6 +9,8 @@ const LIST_TAGS = [
   ...[...SURVEY_TAGS, 'surveyWord', 'number', 'numberSign', 'numberWord', 'classLabel'],
   ...['conjunction', 'restatement', 'respectively', 'sign'],
 ];
+
+/** A larger number before দাগে is a dag's own number. */
 const MAX_PLOT_COUNT = 12;
 
 function isMisreadNumberWord(tokens, index) {
@@ -29,7 +31,8 @@ function findListEnd(tokens, startIndex) {
 
 /** True for the noun of "১২৪৯ দাগে" or "৪৮ নং খতিয়ান", and false where the noun has a list of its own after it. */
 function isNounOfPrecedingList(tokens, nounIndex, list, hasNounBefore) {
-  const [noun, next] = [tokens[nounIndex], tokens[nounIndex + 1]];
+  const noun = tokens[nounIndex];
+  const next = tokens[nounIndex + 1];
   const lastNumberIndex = listTagIndexes(list, 'number').at(-1);
   const ending = [...list.slice(lastNumberIndex + 1), noun];
   if (!hasTag(noun, 'word') || !ending.every(isContinuation) || includesTag(ending, 'comma')) return false;
@@ -37,9 +40,9 @@ function isNounOfPrecedingList(tokens, nounIndex, list, hasNounBefore) {
   if (!hasTag(noun, ...NOUN_TAGS) || hasTag(next, 'numberSign', 'colon')) return false;
   if (!isNominative(noun) || hasTag(next, 'comma', 'fullStop') || includesTag(ending, 'numberWord')) return true;
 
-  const hasUnclaimedSurvey = !hasNounBefore && includesTag(list.slice(0, lastNumberIndex), ...SURVEY_TAGS);
+  const hasUnassignedSurvey = !hasNounBefore && includesTag(list.slice(0, lastNumberIndex), ...SURVEY_TAGS);
   const hasOwnNumber = hasTag(tokens[skipTags(tokens, nounIndex + 1, ...SURVEY_TAGS, 'sign')], 'number');
-  return hasUnclaimedSurvey || !hasOwnNumber;
+  return hasUnassignedSurvey || !hasOwnNumber;
 }
 
 /** Returns where a list between two nouns passes from the first to the second: জে.এল নং ৪৫, এস.এ ১২ নং খতিয়ানে. */
@@ -50,9 +53,9 @@ function findSplitIndex(list, firstNoun) {
   if (!hasTag(firstNoun, ...FACT_KINDS)) return hasSurveyFirst || hasTag(firstNoun, 'mouza') ? 0 : afterFirstNumber;
   if (numberIndexes.length === 1 || (hasTag(firstNoun, 'jlNo') && !hasSurveyFirst)) return afterFirstNumber;
 
-  const isBoundary = (token) =>
+  const isSeparator = (token) =>
     token.text === ';' || token.breakBefore === BREAK.paragraph || hasTag(token, 'relativeSurvey');
-  const offset = list.slice(afterFirstNumber, numberIndexes.at(-1) + 1).findIndex(isBoundary);
+  const offset = list.slice(afterFirstNumber, numberIndexes.at(-1) + 1).findIndex(isSeparator);
   return offset === -1 ? numberIndexes.at(-2) + 1 : afterFirstNumber + offset;
 }
 
@@ -64,11 +67,11 @@ function isPlotCount(list, neighbors) {
 }
 
 /** Gives the list in tokens[startIndex, endIndex) to the noun before it, the noun after it, or a part to each. */
-function attachList(tokens, startIndex, endIndex, takenNounIndex) {
+function attachList(tokens, startIndex, endIndex, previousNounIndex) {
   const list = tokens.slice(startIndex, endIndex);
   const before = tokens[startIndex - 1];
-  const isFreeNoun = hasTag(before, ...NOUN_TAGS) && startIndex - 1 !== takenNounIndex;
-  const hasNounBefore = isFreeNoun && (isNominative(before) || hasTag(list[0], 'numberSign'));
+  const isUnassignedNoun = hasTag(before, ...NOUN_TAGS) && startIndex - 1 !== previousNounIndex;
+  const hasNounBefore = isUnassignedNoun && (isNominative(before) || hasTag(list[0], 'numberSign'));
   const leadingPart = { nounIndex: startIndex - 1, startIndex, endIndex };
   if (!isNounOfPrecedingList(tokens, endIndex, list, hasNounBefore)) return hasNounBefore ? [leadingPart] : [];
 
@@ -102,6 +105,6 @@ export function readSurveyNumbers(tokens) {
   }
   return lists.flatMap((list) => {
     const kind = getFactKind(tokens, list);
-    return kind ? labelNumbers(tokens, list).map((fact) => ({ kind, ...fact })) : [];
+    return kind ? assignSurveyLabels(tokens, list).map((fact) => ({ kind, ...fact })) : [];
   });
 }

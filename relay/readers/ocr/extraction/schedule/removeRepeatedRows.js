@@ -1,10 +1,10 @@
-import { parseAmount } from '../selectAmount.js';
+import { parseAmount } from '../parseAmount.js';
 import { includesTag } from '../tokens/token.js';
-import { hasFact, listFacts } from './facts.js';
-import { isOtherSurvey } from './poolRows.js';
+import { hasFact, listFacts, LOCATION_KINDS } from './facts.js';
+import { isOtherSurvey } from './isOtherSurvey.js';
 
 /** Text that is not a row may state these for the rows around it. */
-const CARRIED_KINDS = ['district', 'upazila', 'mouza', 'jlNo', 'khatian'];
+const SHARED_KINDS = [...LOCATION_KINDS, 'khatian'];
 
 function hasSameArea(left, right) {
   if (!left.transferred || !right.transferred) return false;
@@ -47,17 +47,20 @@ function listRestatedTotals({ facts, transferred, totals }) {
 /** Keeps the rows that describe land of their own, so that no area is counted twice. */
 export function removeRepeatedRows(rows) {
   const plots = [];
-  let carriedFacts = [];
+  let pendingFacts = [];
   for (const row of rows) {
     const rowKind = classifyRow(row, plots, row === rows.at(-1));
-    if (rowKind === 'plot') plots.push({ ...row, facts: [...carriedFacts.splice(0), ...row.facts] });
+    if (rowKind === 'plot') {
+      plots.push({ ...row, facts: [...pendingFacts, ...row.facts] });
+      pendingFacts = [];
+    }
     if (rowKind === 'otherSurvey') plots.at(-1).facts.push(...row.facts);
     if (rowKind === 'repetition') plots.at(-1).totals.push(...listRestatedTotals(row));
     if (rowKind === 'repetition' || rowKind === 'introduction') {
-      carriedFacts = row.facts.filter((fact) => CARRIED_KINDS.includes(fact.kind));
+      pendingFacts = row.facts.filter((fact) => SHARED_KINDS.includes(fact.kind));
     }
   }
   // A place or khatian given only after the rows holds for all of them.
-  plots[0]?.facts.push(...carriedFacts.filter((fact) => !hasFact(plots[0].facts, fact.kind)));
+  plots[0]?.facts.push(...pendingFacts.filter((fact) => !hasFact(plots[0].facts, fact.kind)));
   return plots;
 }

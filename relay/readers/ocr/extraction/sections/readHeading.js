@@ -1,15 +1,31 @@
-import { BREAK, hasTag, includesTag, isContinuation, isLineStart, isNominative } from '../tokens/token.js';
+import {
+  BREAK,
+  findLastByTag,
+  hasTag,
+  includesTag,
+  isContinuation,
+  isLineStart,
+  isNominative,
+} from '../tokens/token.js';
 import { findRunEnd, isSentenceStart, skipTags } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS, VALUE_TAGS } from '../vocabulary/tagGroups.js';
 import { HEADING_FILLER_TAGS, HEADING_RULES } from './headingRules.js';
 
 const MAX_HEADING_TOKEN_COUNT = 28;
+
+/** Allows for misread words, and for wordings that the vocabulary lacks. */
 const MAX_OTHER_WORD_COUNT = 2;
-const HISTORY_YEAR_COUNT = '25';
+
+/** A schedule begins with its district, upazila or mouza. */
+const MAX_PLACE_LABEL_DISTANCE = 3;
+
+/** The only number inside a heading: ২৫ বছরের মালিকানার বিবরণ. */
+const HISTORY_YEAR_COUNT_KEY = '25';
+
 const HEADING_TAGS = [...HEADING_FILLER_TAGS, ...HEADING_RULES.flatMap((rule) => rule.required.flat())];
 
 /** An excluded word counts only in the nominative: "দাতার আমমোক্তার" is an attorney, and "আমমোক্তার দাতা" is not. */
-function findKind(heading, { isNumbered, isRunIn }) {
+function findSectionKind(heading, { isNumbered, isRunIn }) {
   const nominatives = heading.filter((token) => isNominative(token));
   const rule = HEADING_RULES.find(
     ({ required, excluded = [] }) =>
@@ -21,7 +37,8 @@ function findKind(heading, { isNumbered, isRunIn }) {
 
 /** A hyphen inside a word, as in নাম-ঠিকানা, does not end a heading. */
 function isClosingColon(tokens, index) {
-  const [token, next] = [tokens[index], tokens[index + 1]];
+  const token = tokens[index];
+  const next = tokens[index + 1];
   const isInsideWord = token?.text === '-' && !token.hasSpaceBefore && hasTag(next, 'word') && !next.hasSpaceBefore;
   return hasTag(token, 'colon') && !isInsideWord;
 }
@@ -39,6 +56,13 @@ function findLineEnd(tokens, startIndex, isNumbered) {
   });
 }
 
+/** An item number is evidence of a heading, so up to half of a numbered one's words may be other words. */
+function isProse(words, isNumbered) {
+  const otherWordCount = words.filter((token) => !hasTag(token, ...HEADING_TAGS)).length;
+  const maxOtherWordCount = Math.max(MAX_OTHER_WORD_COUNT, isNumbered ? words.length / 2 : 0);
+  return otherWordCount > maxOtherWordCount || includesTag(words, ...PROSE_TAGS);
+}
+
 /** Reads a heading that a colon or the end of its line closes. A final remark in brackets may be any text. */
 function readClosedHeading(tokens, startIndex, isNumbered) {
   const endIndex = findLineEnd(tokens, startIndex, isNumbered);
@@ -46,35 +70,28 @@ function readClosedHeading(tokens, startIndex, isNumbered) {
   const hasRemark = hasTag(heading.at(-1), 'closeBracket');
   if (!hasRemark && !isClosingColon(tokens, endIndex) && isContinuation(tokens[endIndex])) return null;
 
-  const title = heading.slice(
-    0,
-    findRunEnd(heading, 1, (token) => !hasRemark || !hasTag(token, 'openBracket')),
-  );
-  const words = title.filter((token) => !hasTag(token, 'sign', 'number', 'itemNumber'));
-  const otherWordCount = words.filter((token) => !hasTag(token, ...HEADING_TAGS)).length;
+  const titleEnd = hasRemark ? findRunEnd(heading, 1, (token) => !hasTag(token, 'openBracket')) : heading.length;
+  const words = heading.slice(0, titleEnd).filter((token) => !hasTag(token, 'sign', 'number', 'itemNumber'));
   const isEndOfParagraph =
     includesTag(heading, 'fullStop') && !isNumbered && heading[0].breakBefore !== BREAK.paragraph;
-  const isProse =
-    otherWordCount > Math.max(MAX_OTHER_WORD_COUNT, isNumbered ? words.length / 2 : 0) ||
-    includesTag(words, ...PROSE_TAGS);
-  if (isProse || isEndOfParagraph || includesTag(words, ...VALUE_TAGS)) return null;
+  if (isProse(words, isNumbered) || isEndOfParagraph || includesTag(words, ...VALUE_TAGS)) return null;
 
-  const kind = findKind(words, { isNumbered }) ?? findKind(heading, { isNumbered });
-  return kind && { kind, heading };
+  const kind = findSectionKind(words, { isNumbered }) ?? findSectionKind(heading, { isNumbered });
+  return kind ? { kind, heading } : null;
 }
 
 /** Reads a heading that runs into its text, as in a certified copy. It ends in the nominative: not তফসিলের জমিতে. */
 function readRunInHeading(tokens, startIndex, isNumbered) {
   const isInHeading = (token, index) =>
     (index === startIndex || isContinuation(token)) &&
-    (hasTag(token, ...HEADING_TAGS) || token.key === HISTORY_YEAR_COUNT);
+    (hasTag(token, ...HEADING_TAGS) || token.key === HISTORY_YEAR_COUNT_KEY);
   const endIndex = findRunEnd(tokens, startIndex, isInHeading);
   const heading = tokens.slice(startIndex, endIndex);
-  const kind = findKind(heading, { isNumbered, isRunIn: true });
-  if (!kind || heading.findLast((token) => hasTag(token, 'word')).caseEnding !== '') return null;
+  const kind = findSectionKind(heading, { isNumbered, isRunIn: true });
+  if (!kind || !isNominative(findLastByTag(heading, 'word'))) return null;
 
   const isConfirmedByKind = {
-    schedule: includesTag(tokens.slice(endIndex, endIndex + 3), 'district', 'upazila', 'mouza'),
+    schedule: includesTag(tokens.slice(endIndex, endIndex + MAX_PLACE_LABEL_DISTANCE), 'district', 'upazila', 'mouza'),
     parties: isNumbered || includesTag(heading, 'address'),
     signatures: isNumbered || (isSentenceStart(tokens, startIndex) && isNominative(heading[0])),
   };
@@ -90,8 +107,7 @@ export function readHeading(tokens, index) {
 
   const startIndex = skipTags(tokens, index, 'itemNumber', 'sign');
   if (startIndex === tokens.length) return null;
-  const match =
-    (isStart ? readClosedHeading(tokens, startIndex, isNumbered) : null) ??
-    readRunInHeading(tokens, startIndex, isNumbered);
-  return match && { ...match, isNumbered, endIndex: startIndex + match.heading.length };
+  const closedHeading = isStart ? readClosedHeading(tokens, startIndex, isNumbered) : null;
+  const match = closedHeading ?? readRunInHeading(tokens, startIndex, isNumbered);
+  return match ? { ...match, isNumbered, endIndex: startIndex + match.heading.length } : null;
 }

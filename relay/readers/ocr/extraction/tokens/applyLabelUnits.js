@@ -1,7 +1,8 @@
-import { BREAK, hasTag, includesTag, isContinuation, isUnknownWord } from './token.js';
+import { BREAK, copyUnitToken, findLastByTag, hasTag, includesTag, isContinuation, isUnknownWord } from './token.js';
 import { findIndexBefore, findRunEnd, findRunStart } from './tokenRanges.js';
 
 const AREA_LABEL_TAGS = ['quantity', 'total', 'transferred', 'received', 'land', 'areaUnit'];
+const AMOUNT_PART_TAGS = ['number', 'numberWord', 'openBracket', 'closeBracket', 'unit', 'moneySign'];
 const OTHER_LABEL_TAGS = ['numberSign', 'price', 'register', 'classLabel'];
 
 /** Returns the words of the label that ends in a colon before tokens[index]. */
@@ -24,33 +25,33 @@ function isDeclaredUnit(tokens, index) {
 }
 
 function findLabelUnit(label, declaredUnit) {
-  const unit = label.findLast((token) => hasTag(token, 'areaUnit', 'moneyUnit'));
-  const lastWord = label.findLast((token) => hasTag(token, 'word'));
+  const unit = findLastByTag(label, 'areaUnit', 'moneyUnit');
+  const lastWord = findLastByTag(label, 'word');
   if (unit && !isUnknownWord(lastWord)) return unit;
   return hasTag(lastWord, ...AREA_LABEL_TAGS) && !includesTag(label, ...OTHER_LABEL_TAGS) ? declaredUnit : undefined;
+}
+
+/** Returns the end of the number at index, with its repetition in words and any unit of its own. */
+function findValueEnd(tokens, index) {
+  return findRunEnd(tokens, index + 1, (token) => isContinuation(token) && hasTag(token, ...AMOUNT_PART_TAGS));
 }
 
 /** Repeats a unit that only a label or column header gives after the number: "জমি (একর): ০.১২" ends in একর. */
 export function applyLabelUnits(tokens) {
   const unitByLastIndex = new Map();
   let declaredUnit = tokens.find((_, index) => isDeclaredUnit(tokens, index));
-  tokens.forEach((token, index) => {
+  for (const [index, token] of tokens.entries()) {
     if (isDeclaredUnit(tokens, index)) declaredUnit = token;
-    if (!hasTag(token, 'number')) return;
+    if (!hasTag(token, 'number')) continue;
 
     const unit = findLabelUnit(listLabelTokens(tokens, index), declaredUnit);
-    if (!unit) return;
+    if (!unit) continue;
     if (hasTag(unit, 'areaUnit')) declaredUnit = unit;
-    const isInValue = (other) =>
-      isContinuation(other) &&
-      hasTag(other, 'number', 'numberWord', 'openBracket', 'closeBracket', 'unit', 'moneySign');
-    const endIndex = findRunEnd(tokens, index + 1, isInValue);
+    const endIndex = findValueEnd(tokens, index);
     if (!includesTag(tokens.slice(index, endIndex), 'unit')) unitByLastIndex.set(endIndex - 1, unit);
-  });
+  }
 
-  return tokens.flatMap((token, index) => {
-    if (!unitByLastIndex.has(index)) return token;
-    // The unit has no words, so that the field's box covers the number alone.
-    return [token, { ...unitByLastIndex.get(index), words: [], hasSpaceBefore: true, breakBefore: BREAK.none }];
-  });
+  return tokens.flatMap((token, index) =>
+    unitByLastIndex.has(index) ? [token, copyUnitToken(unitByLastIndex.get(index))] : [token],
+  );
 }

@@ -34,9 +34,8 @@ function readDate(tokens, startIndex) {
   const pattern = parts.map((part) => (hasTag(part, 'month') ? 'month' : part.key)).join(' ');
   const date = mergeTokens(tokens.slice(startIndex, lastIndex + 1), ['date']);
   const isSpacedDate = NUMERIC_DATE.test(normalizeText(date.text).replaceAll(' ', ''));
-  return isSpacedDate || WORDED_DATE.test(pattern) || COUNTED_DATE.test(date.key)
-    ? { token: date, endIndex: lastIndex + 1 }
-    : null;
+  const isDate = isSpacedDate || WORDED_DATE.test(pattern) || COUNTED_DATE.test(date.key);
+  return isDate ? { token: date, endIndex: lastIndex + 1 } : null;
 }
 
 /** Merges each date of either calendar into one token with the tag 'date'. */

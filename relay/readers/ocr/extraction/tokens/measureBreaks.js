@@ -1,3 +1,4 @@
+import { greatest, max, sort } from 'd3-array';
 import { BREAK } from './token.js';
 
 const AXES = [
@@ -29,23 +30,28 @@ function measureExtent(words, axis) {
 }
 
 /** Boxes are fractions of the page as uploaded, so the lines of a sideways photo run along y. */
+function findReadingAxis(lines) {
+  return greatest(AXES, (axis) => max(lines, (line) => measureExtent(line.words, axis)) ?? 0);
+}
+
+/** Returns the upper median, which a few misread words do not move. */
+function measureCharacterWidth(lines, axis) {
+  const words = lines.flatMap((line) => line.words);
+  const widths = sort(words.map((word) => word.boundingBox[axis.size] / word.text.length));
+  return widths[Math.floor(widths.length / 2)];
+}
+
+/** Returns the axis of reading, and the width of a character and the length of a full line as fractions of the page. */
 export function measurePage(lines) {
-  const [horizontal, vertical] = AXES.map((axis) => ({
-    axis,
-    lengths: lines.map((line) => measureExtent(line.words, axis)).sort((left, right) => right - left),
-  }));
-  const { axis, lengths } = vertical.lengths[0] > horizontal.lengths[0] ? vertical : horizontal;
+  const axis = findReadingAxis(lines);
+  const characterWidth = measureCharacterWidth(lines, axis);
+  const lengths = sort(lines.map((line) => measureExtent(line.words, axis))).reverse();
 
-  const characterWidths = lines
-    .flatMap((line) => line.words.map((word) => word.boundingBox[axis.size] / word.text.length))
-    .sort((left, right) => left - right);
-  const characterWidth = characterWidths[Math.floor(characterWidths.length / 2)];
-
-  // A mark in the margin can lengthen one line, so the second longest is the measure.
-  const longLength = lengths[1] ?? lengths[0];
-  const hasProse = lengths[MIN_PROSE_LINE_COUNT - 1] > longLength * FULL_LINE_RATIO;
+  // A mark in the margin can lengthen one line, so the second longest is the reference.
+  const referenceLength = lengths[1] ?? lengths[0];
+  const hasProse = lengths[MIN_PROSE_LINE_COUNT - 1] > referenceLength * FULL_LINE_RATIO;
   const minLength = characterWidth * (hasProse ? MIN_PROSE_LINE_CHARACTER_COUNT : MIN_FORM_LINE_CHARACTER_COUNT);
-  return { axis, characterWidth, fullLength: Math.max(longLength, minLength) };
+  return { axis, characterWidth, fullLength: Math.max(referenceLength, minLength) };
 }
 
 export function measureLineBreak(previousLine, line, { axis, fullLength }) {

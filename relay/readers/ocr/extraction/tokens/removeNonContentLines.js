@@ -1,5 +1,6 @@
 import { foldSpelling } from '../../../../../src/models/deed/parsing/foldSpelling.js';
 
+/** The text of a stamp takes up to this many lines. */
 const EDGE_LINE_COUNT = 5;
 
 /** OCR turns a signature or an ornament into single marks, and short words that it has no confidence in. */
@@ -32,10 +33,9 @@ function isHeaderOrFooter({ words }) {
 
 /** Removes stamp text, invocations, page numbers and noise, which could pass for values or interrupt a section. */
 export function removeNonContentLines(blocks) {
-  return blocks
-    .filter((block) => block.kind === 'table' || !isNoise(block))
-    .filter((block, index, { length }) => {
-      const isAtEdge = index < EDGE_LINE_COUNT || index >= length - EDGE_LINE_COUNT;
-      return block.kind === 'table' || !isAtEdge || !isHeaderOrFooter(block);
-    });
+  const textBlocks = blocks.filter((block) => block.kind === 'table' || !isNoise(block));
+  return textBlocks.filter((block, index) => {
+    const isAtEdge = index < EDGE_LINE_COUNT || index >= textBlocks.length - EDGE_LINE_COUNT;
+    return block.kind === 'table' || !isAtEdge || !isHeaderOrFooter(block);
+  });
 }

@@ -1,8 +1,13 @@
-import { findMisreadAmountWord, findMisreadLabel } from '../vocabulary/matchMisreadWords.js';
+import { findMisreadAmountWord } from '../vocabulary/findMisreadAmountWord.js';
+import { findMisreadLabel } from '../vocabulary/findMisreadLabel.js';
 import { listAmountTags } from './listAmountTags.js';
-import { hasTag, includesTag } from './token.js';
+import { hasTag, includesTag, isUncertainToken } from './token.js';
+import { sliceBefore } from './tokenRanges.js';
 
+/** The words of an amount follow its digits within this many tokens. */
 const MAX_AMOUNT_TOKEN_COUNT = 10;
+
+/** The length of মো. */
 const MAX_ABBREVIATION_LENGTH = 2;
 const LABEL_ENDING_KEYS = ['নং', 'নম্বর', 'নাম'];
 
@@ -21,11 +26,11 @@ function isInLabelPosition(tokens, index) {
  */
 export function tagMisreadWord(tokens, index) {
   const token = tokens[index];
-  const isAfterNumber = includesTag(tokens.slice(Math.max(0, index - MAX_AMOUNT_TOKEN_COUNT), index), 'number');
+  const isAfterNumber = includesTag(sliceBefore(tokens, index, MAX_AMOUNT_TOKEN_COUNT), 'number');
   const amountText = isAfterNumber ? findMisreadAmountWord(token.key) : null;
   if (amountText) return { ...token, amountText, tags: ['word', ...listAmountTags(amountText)] };
 
-  const { isUncertain } = token.words[0];
+  const isUncertain = isUncertainToken(token);
   const label = findMisreadLabel(token.key, { isLabelPosition: isInLabelPosition(tokens, index), isUncertain });
   return label ? { ...token, tags: ['word', ...label.tags], caseEnding: label.caseEnding } : token;
 }

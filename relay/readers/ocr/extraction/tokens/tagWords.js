@@ -1,24 +1,30 @@
 import { createWordKey, findExactMatch, isNameKey, isVocabularyPrefix } from '../vocabulary/matchVocabulary.js';
-import { NAME_HOMONYMS } from '../vocabulary/nameWords.js';
+import { MAX_INITIAL_LENGTH, NAME_HOMONYMS } from '../vocabulary/nameWords.js';
 import { listAmountTags } from './listAmountTags.js';
 import { tagMisreadWord } from './tagMisreadWord.js';
-import { BREAK, hasTag, isContinuation, joinText, mergeTokens, replaceGroups } from './token.js';
+import { BREAK, hasTag, isContinuation, isUncertainToken, joinText, mergeTokens, replaceGroups } from './token.js';
 
-const SIDE_KEY = createWordKey('পক্ষ');
+const PARTY_WORD_KEY = createWordKey('পক্ষ');
 
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
 const FINITE_VERB_ENDING = /(?:[িইেরখ]লাম|(?:তে|যা|ে)(?:ছি|ছেন|ছে)|[িইরক](?:বে|বেন|বেক)(?:না)?|[িইর]লেন)$/; // করিলাম
 
-/** OCR often breaks the conjunct of পক্ষ. After an ordinal, a short doubtful word in প is taken for it. */
-function isMisreadSide({ key, words }) {
-  return (
-    key.startsWith(SIDE_KEY[0]) && key.length <= SIDE_KEY.length + 1 && words[0].isUncertain && !findExactMatch(key)
-  );
+/** OCR often breaks the conjunct of পক্ষ. After an ordinal, a short uncertain word in প is taken for it. */
+function isMisreadPartyWord(token) {
+  const isSimilar = token.key.startsWith(PARTY_WORD_KEY[0]) && token.key.length <= PARTY_WORD_KEY.length + 1;
+  return isSimilar && isUncertainToken(token) && !findExactMatch(token.key);
+}
+
+/** Returns the vocabulary's entry for the words of prefixKey followed by token, or null. */
+function findExtendedMatch(prefixKey, token) {
+  const match = findExactMatch(prefixKey + token.key);
+  if (match || prefixKey === '' || !isMisreadPartyWord(token)) return match;
+  return findExactMatch(prefixKey + PARTY_WORD_KEY);
 }
 
 /** OCR drops the dots of "...... ১ম", so the line before পক্ষ can look like the end of a paragraph. */
 function isInSamePhrase(token) {
-  return isContinuation(token) || token.key === SIDE_KEY;
+  return isContinuation(token) || token.key === PARTY_WORD_KEY;
 }
 
 /** Returns the longest entry that starts at startIndex. One sign may stand between its words: সি.এস, সার-সংক্ষেপ. */
@@ -27,9 +33,7 @@ function findPhrase(tokens, startIndex) {
   let key = '';
   let index = startIndex;
   do {
-    const match =
-      findExactMatch(key + tokens[index].key) ??
-      (key && isMisreadSide(tokens[index]) ? findExactMatch(key + SIDE_KEY) : null);
+    const match = findExtendedMatch(key, tokens[index]);
     // A word of its own is not a case ending: পিতা কে. এম. হাসান.
     if (match && match.stem.length > key.length) phrase = { ...match, endIndex: index + 1 };
     key += tokens[index].key;
@@ -40,12 +44,13 @@ function findPhrase(tokens, startIndex) {
 
 /** Some words of the vocabulary are also names: জমির আলী, মোঃ দলিল উদ্দিন, আব্দুল মালিক, আবুল বাসার. */
 function isPartOfName(tokens, index, { caseEnding }) {
-  const [token, next] = [tokens[index], tokens[index + 1]];
+  const token = tokens[index];
+  const next = tokens[index + 1];
   if (!NAME_HOMONYMS.includes(token.text)) return caseEnding !== '' && isNameKey(token.key);
 
   const previous = tokens[index - 1]?.text === 'ঃ' ? tokens[index - 2] : tokens[index - 1];
   const isAfterName = token.breakBefore === BREAK.none && isNameKey(previous?.key);
-  const isBeforeName = isNameKey(next?.key) && next.key.length > 2 && !findExactMatch(next.key);
+  const isBeforeName = isNameKey(next?.key) && next.key.length > MAX_INITIAL_LENGTH && !findExactMatch(next.key);
   return isAfterName ? isBeforeName || hasTag(next, 'comma') : isBeforeName && caseEnding !== '';
 }
 

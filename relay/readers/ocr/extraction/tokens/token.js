@@ -23,6 +23,23 @@ export function includesTag(tokens, ...tags) {
   return tokens.some((token) => hasTag(token, ...tags));
 }
 
+export function filterByTag(tokens, ...tags) {
+  return tokens.filter((token) => hasTag(token, ...tags));
+}
+
+export function findByTag(tokens, ...tags) {
+  return tokens.find((token) => hasTag(token, ...tags));
+}
+
+export function findLastByTag(tokens, ...tags) {
+  return tokens.findLast((token) => hasTag(token, ...tags));
+}
+
+/** True when the recognized word in which the token begins is uncertain. A token inserted into a table has none. */
+export function isUncertainToken({ words }) {
+  return words.length > 0 && words[0].isUncertain;
+}
+
 /** True for a word that is not in the vocabulary. */
 export function isUnknownWord(token) {
   return hasTag(token, 'word') && token.tags.length === 1;
@@ -60,6 +77,11 @@ export function mergeTokens(tokens, tags) {
     caseEnding: tokens.at(-1).caseEnding,
     words: [...new Set(tokens.flatMap((token) => token.words))],
   };
+}
+
+/** Returns a copy of a label's unit to follow a number. It has no words, so a field's box covers the number alone. */
+export function copyUnitToken(unit) {
+  return { ...unit, words: [], hasSpaceBefore: true, breakBefore: BREAK.none };
 }
 
 /** Replaces each group that readGroup(tokens, index) finds, as { token, endIndex }, with its token. */

@@ -1,4 +1,4 @@
-import { BREAK, hasTag, includesTag } from './token.js';
+import { BREAK, hasTag, includesTag, isContinuation } from './token.js';
 
 /** Bounds every search for a sentence's ends, so that text without punctuation still takes linear time. */
 const MAX_SENTENCE_TOKEN_COUNT = 60;
@@ -17,8 +17,41 @@ export function findRunStart(tokens, endIndex, isIncluded) {
   return index;
 }
 
+/** Returns the run that begins at startIndex. */
+export function sliceRun(tokens, startIndex, isIncluded) {
+  const endIndex = findRunEnd(tokens, startIndex, isIncluded);
+  return tokens.slice(startIndex, endIndex);
+}
+
+/** Returns the run that ends before endIndex. */
+export function sliceRunBefore(tokens, endIndex, isIncluded) {
+  const startIndex = findRunStart(tokens, endIndex, isIncluded);
+  return tokens.slice(startIndex, endIndex);
+}
+
+/** Returns at most maxCount tokens before endIndex. Unlike listPreceding, it ignores where sentences begin. */
+export function sliceBefore(tokens, endIndex, maxCount) {
+  const startIndex = Math.max(0, endIndex - maxCount);
+  return tokens.slice(startIndex, endIndex);
+}
+
+/** As sliceRun, for the value of a label: it also ends with its cell or paragraph. */
+export function sliceValue(tokens, startIndex, isIncluded) {
+  const isInValue = (token, index) => (index === startIndex || isContinuation(token)) && isIncluded(token, index);
+  return sliceRun(tokens, startIndex, isInValue);
+}
+
 export function skipTags(tokens, startIndex, ...tags) {
   return findRunEnd(tokens, startIndex, (token) => hasTag(token, ...tags));
+}
+
+/** Returns the index after a bracket that opens at startIndex and closes within maxCount tokens, or else startIndex. */
+export function skipBracket(tokens, startIndex, maxCount) {
+  if (!hasTag(tokens[startIndex], 'openBracket')) return startIndex;
+  const closingOffset = tokens
+    .slice(startIndex, startIndex + maxCount)
+    .findIndex((token) => hasTag(token, 'closeBracket'));
+  return closingOffset === -1 ? startIndex : startIndex + closingOffset + 1;
 }
 
 /** Returns the index of the nearest token before index that has none of tags, or -1. */
@@ -65,13 +98,13 @@ export function listStandaloneLines(tokens) {
 /** Returns at most maxCount tokens that precede tokens[index] in its sentence. */
 export function listPreceding(tokens, index, maxCount = MAX_SENTENCE_TOKEN_COUNT) {
   const isIncluded = (_, otherIndex) => index - otherIndex <= maxCount && !isSentenceStart(tokens, otherIndex + 1);
-  return tokens.slice(findRunStart(tokens, index, isIncluded), index);
+  return sliceRunBefore(tokens, index, isIncluded);
 }
 
 /** Returns at most maxCount tokens that follow tokens[index] in its sentence. */
 export function listFollowing(tokens, index, maxCount = MAX_SENTENCE_TOKEN_COUNT) {
   const isIncluded = (_, otherIndex) => otherIndex - index <= maxCount && !isSentenceStart(tokens, otherIndex);
-  return tokens.slice(index + 1, findRunEnd(tokens, index + 1, isIncluded));
+  return sliceRun(tokens, index + 1, isIncluded);
 }
 
 export function listNeighbors(tokens, index, maxCount) {

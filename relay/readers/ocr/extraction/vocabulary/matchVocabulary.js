@@ -1,7 +1,11 @@
+import { range, sort } from 'd3-array';
 import { createMatchKey } from '../../../../../src/models/deed/parsing/foldSpelling.js';
 import { LABEL_SPELLINGS } from './labelSpellings.js';
 import { NAME_WORDS } from './nameWords.js';
 import { CASE_ENDINGS, NOMINATIVE_ENDINGS, UNINFLECTED_TAGS, WORD_SPELLINGS } from './wordSpellings.js';
+
+/** A shorter stem takes no ending: মের is not the month মে. */
+const MIN_INFLECTED_STEM_LENGTH = 3;
 
 /** Signs that OCR confuses or drops. */
 const FOLDED_SIGNS = { ঋ: 'খ', 'ৌ': 'ো', 'ৃ': 'ু', '়': '' };
@@ -28,18 +32,31 @@ function indexTagsByKey(spellingsByTag) {
   return tagsByKey;
 }
 
+function listProperPrefixes(key) {
+  return range(key.length).map((length) => key.slice(0, length));
+}
+
+/** Returns each nominative ending joined to each case ending, shortest first. */
+function listEndings() {
+  const endings = [];
+  for (const nominativeEnding of NOMINATIVE_ENDINGS) {
+    for (const caseEnding of CASE_ENDINGS) {
+      endings.push({ key: createWordKey(nominativeEnding + caseEnding), caseEnding });
+    }
+  }
+  return sort(endings, (ending) => ending.key.length);
+}
+
 const TAGS_BY_KEY = indexTagsByKey({ ...LABEL_SPELLINGS, ...WORD_SPELLINGS });
 const NAME_KEYS = new Set(NAME_WORDS.map(createWordKey));
-const KEY_PREFIXES = new Set([...TAGS_BY_KEY.keys()].flatMap((key) => [...key].map((_, end) => key.slice(0, end))));
-const ENDINGS = NOMINATIVE_ENDINGS.flatMap((nominativeEnding) =>
-  CASE_ENDINGS.map((caseEnding) => ({ key: createWordKey(nominativeEnding + caseEnding), caseEnding })),
-).sort((left, right) => left.key.length - right.key.length);
+const KEY_PREFIXES = new Set([...TAGS_BY_KEY.keys()].flatMap(listProperPrefixes));
+const ENDINGS = listEndings();
 
-/** A stem of one or two letters is too short to carry an ending: মে + র is not the month. */
+/** Returns each way to split key into a stem and an ending, longest stem first. */
 export function listStems(key) {
   return ENDINGS.filter((ending) => key.endsWith(ending.key))
     .map((ending) => ({ stem: key.slice(0, key.length - ending.key.length), caseEnding: ending.caseEnding }))
-    .filter(({ stem }) => stem === key || stem.length > 2);
+    .filter(({ stem }) => stem === key || stem.length >= MIN_INFLECTED_STEM_LENGTH);
 }
 
 /** True when a longer entry of the vocabulary begins with key. */

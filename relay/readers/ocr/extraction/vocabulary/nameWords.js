@@ -88,6 +88,9 @@ export const NAME_WORDS = `
 /** The Latin letters as Bangla spells them. ও is left out because it is also "and". */
 export const INITIALS = 'এ বি সি ডি ই এফ জি এইচ আই জে কে এল এম এন পি কিউ আর এস টি ইউ ভি ডব্লিউ ওয়াই জেড'.split(' ');
 
+/** Most initials, such as এস, are no longer than this, and nearly every full word is. */
+export const MAX_INITIAL_LENGTH = 2;
+
 export const PLACE_NAME_WORDS = 'উত্তর দক্ষিণ পূর্ব পশ্চিম মধ্য ছোট বড় নিজ নয়া নতুন চর চক বিল হাট পাড়া গ্রাম সদর'.split(' ');
 
 /** Names that are also words of the vocabulary. */

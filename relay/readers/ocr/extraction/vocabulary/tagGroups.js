@@ -14,3 +14,5 @@ export const SURVEY_TAGS = ['survey', 'relativeSurvey', 'mutation'];
 export const PROSE_TAGS = ['verb', 'negation', 'firstPerson', 'secondPerson', 'narrativeOpening'];
 
 export const VALUE_TAGS = ['area', 'money', 'shareAmount', 'date'];
+
+export const CORRECTING_TAGS = ['replacement', 'erroneous', 'corrected'];

@@ -1,13 +1,12 @@
 import { distance } from 'fastest-levenshtein';
-import { CARDINAL_SPELLINGS, NUMBER_SCALES } from '../../../../../src/models/deed/parsing/numberWords.js';
-import { UNIT_SPELLINGS } from '../../../../../src/models/deed/parsing/writtenUnits.js';
 import { LABEL_SPELLINGS } from './labelSpellings.js';
-import { createWordKey, findExactMatch, isNameKey, listStems, listWordKeys } from './matchVocabulary.js';
+import { findExactMatch, isNameKey, listStems, listWordKeys } from './matchVocabulary.js';
 
 /** The lengths from which a word tolerates one edit and two. Shorter words have other real words as neighbours. */
 const MIN_LENGTHS_IN_TEXT = [6, 11];
 const MIN_LENGTHS_AS_LABEL = [3, 7];
-const MIN_AMOUNT_WORD_LENGTH = 4;
+
+/** With fewer letters left, a label without its vowel signs or its reph equals other words. */
 const MIN_CONSONANT_COUNT = 4;
 const MIN_LENGTH_WITHOUT_REPH = 5;
 const REPH = 'র্';
@@ -40,19 +39,13 @@ const LABEL_KEY_BY_KEY_WITHOUT_REPH = new Map(
     .filter(([keyWithoutReph]) => keyWithoutReph.length >= MIN_LENGTH_WITHOUT_REPH),
 );
 
-/** Each entry lists the spellings of one number or unit. */
-const AMOUNT_WORDS = [
-  ...CARDINAL_SPELLINGS,
-  ...NUMBER_SCALES.map((scale) => scale.spellings),
-  ...Object.values(UNIT_SPELLINGS),
-].map((spellings) => spellings.map((text) => ({ text, key: createWordKey(text) })));
-
 /** Lists, for each length of a word, the labels that are within their allowed edits of that length. */
 function indexLabelsByWordLength(keys, minLengths) {
   const labelsByLength = [];
   for (const key of keys) {
     const maxEditCount = minLengths.filter((length) => key.length >= length).length;
-    for (let length = key.length - maxEditCount; maxEditCount > 0 && length <= key.length + maxEditCount; length += 1) {
+    if (maxEditCount === 0) continue;
+    for (let length = key.length - maxEditCount; length <= key.length + maxEditCount; length += 1) {
       labelsByLength[length] ??= [];
       labelsByLength[length].push({ key, maxEditCount });
     }
@@ -72,26 +65,16 @@ function findNearestLabel(stem, isLabelPosition) {
 
 /**
  * As findExactMatch, for a label with misread letters. More edits are allowed where only a label can stand, and any
- * vowel signs in a word that OCR doubts. A known name is never a label.
+ * vowel signs in an uncertain word. A known name is never a label.
  */
 export function findMisreadLabel(key, { isLabelPosition, isUncertain }) {
   if (isNameKey(key)) return null;
+  const shouldIgnoreVowels = isUncertain || isLabelPosition;
   for (const { stem, caseEnding } of listStems(key).reverse()) {
-    const isVowelInDoubt = isUncertain || isLabelPosition;
+    const consonantMatch = shouldIgnoreVowels ? LABEL_KEY_BY_CONSONANTS.get(stem.replace(VOWEL_SIGN, '')) : undefined;
     const labelKey =
-      findNearestLabel(stem, isLabelPosition) ??
-      LABEL_KEY_BY_KEY_WITHOUT_REPH.get(stem) ??
-      (isVowelInDoubt && LABEL_KEY_BY_CONSONANTS.get(stem.replace(VOWEL_SIGN, '')));
+      findNearestLabel(stem, isLabelPosition) ?? LABEL_KEY_BY_KEY_WITHOUT_REPH.get(stem) ?? consonantMatch;
     if (labelKey) return { ...findExactMatch(labelKey), caseEnding };
   }
   return null;
-}
-
-/** Returns the number word or unit that is one edit from key, unless several are. */
-export function findMisreadAmountWord(key) {
-  if (key.length < MIN_AMOUNT_WORD_LENGTH || isNameKey(key)) return null;
-  const matches = AMOUNT_WORDS.flatMap(
-    (spellings) => spellings.find((spelling) => distance(key, spelling.key) <= 1) ?? [],
-  );
-  return matches.length === 1 && matches[0].key.length > MIN_AMOUNT_WORD_LENGTH ? matches[0].text : null;
 }

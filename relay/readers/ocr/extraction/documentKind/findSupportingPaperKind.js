@@ -1,8 +1,9 @@
-import { listTitles } from './header/extractDeedType.js';
-import { hasTag, includesTag } from './tokens/token.js';
-import { listStandaloneLines, listTagIndexes } from './tokens/tokenRanges.js';
-import { PROSE_TAGS } from './vocabulary/tagGroups.js';
+import { listTitles } from '../header/extractDeedType.js';
+import { hasTag, includesTag } from '../tokens/token.js';
+import { listStandaloneLines, listTagIndexes } from '../tokens/tokenRanges.js';
+import { PROSE_TAGS } from '../vocabulary/tagGroups.js';
 
+/** A letterhead or a form number may precede the title. */
 const TITLE_SEARCH_TOKEN_COUNT = 60;
 const NON_TITLE_TAGS = [...PROSE_TAGS, 'itemNumber', 'number', 'colon', 'fullStop', 'nonParty', 'deedType'];
 const DEED_TEXT_TAGS = ['schedule', 'boundary', 'donor', 'firstParty', 'firstPerson'];
@@ -24,8 +25,8 @@ function isKhatian({ tokens, frontMatter }) {
   return includesTag(frontMatter, 'khatian') && hasOwnersAndShares && !includesTag(tokens, ...DEED_TEXT_TAGS);
 }
 
-/** Returns 'khatian' or 'other' for a page that is plainly another kind of paper, and otherwise null. */
-export function findPaperKind(page) {
+/** Returns 'khatian' or 'other' for a page that identifies itself as another kind of document, and otherwise null. */
+export function findSupportingPaperKind(page) {
   if (isLetter(page.frontMatter)) return 'other';
   if (listTitles(page.frontMatter).length > 0) return null;
   if (hasOtherPaperTitle(page.frontMatter)) return 'other';

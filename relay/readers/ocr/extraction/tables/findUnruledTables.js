@@ -1,5 +1,6 @@
-import { measureGap, measureSpan } from './measureBreaks.js';
-import { findRunEnd, splitBefore } from './tokenRanges.js';
+import { greatest } from 'd3-array';
+import { measureGap, measureSpan } from '../tokens/measureBreaks.js';
+import { splitBefore } from '../tokens/tokenRanges.js';
 
 /** The padding of two cells is about twice as wide as a space. */
 const MIN_CELL_GAP_CHARACTER_COUNT = 1.7;
@@ -18,8 +19,7 @@ function measureOverlap(left, right) {
 }
 
 function createRow(segments, columns) {
-  const findColumn = (segment) =>
-    columns.reduce((best, column) => (measureOverlap(segment, column) > measureOverlap(segment, best) ? column : best));
+  const findColumn = (segment) => greatest(columns, (column) => measureOverlap(segment, column));
   return columns.map((column, columnIndex) => ({
     lines: segments.filter((segment) => findColumn(segment) === column).map(({ words }) => ({ kind: 'line', words })),
     columnIndex,
@@ -29,7 +29,7 @@ function createRow(segments, columns) {
 
 /** Returns the line as a row, or null when it crosses the columns or has text under the first one alone. */
 function readRow(block, columns, pageMetrics) {
-  if (block?.kind !== 'line') return null;
+  if (block.kind !== 'line') return null;
   const segments = listSegments(block, pageMetrics);
   const isInOneColumn = (segment) => columns.filter((column) => measureOverlap(segment, column) > 0).length <= 1;
   const row = createRow(segments, columns);
@@ -44,21 +44,31 @@ function joinWrappedRows(rows) {
   );
 }
 
+/** Returns a row for the header line at startIndex and for each line under it, or none when that line is no header. */
+function readLineRows(blocks, startIndex, pageMetrics, isHeader) {
+  if (blocks[startIndex].kind !== 'line') return [];
+  const columns = listSegments(blocks[startIndex], pageMetrics);
+  if (columns.length <= 1 || !isHeader(createRow(columns, columns))) return [];
+
+  const rows = [];
+  for (const block of blocks.slice(startIndex)) {
+    const row = readRow(block, columns, pageMetrics);
+    if (row === null) break;
+    rows.push(row);
+  }
+  return rows;
+}
+
 /** Turns a line for which isHeader(row) is true, and the lines whose words stand under its columns, into a table. */
 export function findUnruledTables(blocks, pageMetrics, isHeader) {
-  const result = [];
+  const outputBlocks = [];
   let index = 0;
   while (index < blocks.length) {
-    const columns = blocks[index].kind === 'line' ? listSegments(blocks[index], pageMetrics) : [];
-    const isTableStart = columns.length > 1 && isHeader(createRow(columns, columns));
-    const endIndex = findRunEnd(
-      blocks,
-      index,
-      (block) => isTableStart && readRow(block, columns, pageMetrics) !== null,
-    );
-    const rows = joinWrappedRows(blocks.slice(index, endIndex).map((line) => readRow(line, columns, pageMetrics)));
-    result.push(rows.length > 1 ? { kind: 'table', rows } : blocks[index]);
-    index = rows.length > 1 ? endIndex : index + 1;
+    const lineRows = readLineRows(blocks, index, pageMetrics, isHeader);
+    const rows = joinWrappedRows(lineRows);
+    const isTable = rows.length > 1;
+    outputBlocks.push(isTable ? { kind: 'table', rows } : blocks[index]);
+    index += isTable ? lineRows.length : 1;
   }
-  return result;
+  return outputBlocks;
 }

@@ -1,20 +1,23 @@
+import { filterByTag, hasTag, includesTag, isNominative, isUnknownWord } from '../tokens/token.js';
+import { findRunEnd, findRunStart, skipTags, splitBefore } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 import { flattenTable } from './flattenTable.js';
-import { hasTag, includesTag, isUnknownWord } from './token.js';
-import { findRunEnd, findRunStart, skipTags, splitBefore } from './tokenRanges.js';
+import { createTokenRow } from './tableRows.js';
 
 const NUMBER_COLUMN_TAGS = ['register', 'jlNo', 'khatian', 'dag'];
 const WORD_COLUMN_TAGS = ['mouza', 'classLabel'];
 const COLUMN_END_TAGS = ['numberSign', 'nameLabel', 'land', 'quantity', ...WORD_COLUMN_TAGS];
 const HEADER_TAGS = [...NUMBER_COLUMN_TAGS, ...COLUMN_END_TAGS, ...SURVEY_TAGS, 'total', 'transferred', 'comma'];
+
+/** Two labels in succession also occur in prose. */
 const MIN_COLUMN_COUNT = 3;
 
 /** A header ends in a nominative noun, unless a word such as নং follows it: "দাগ নং" and "দাগে মোট জমি" are two. */
 function splitHeaders(tokens) {
-  const words = tokens.filter((token) => hasTag(token, 'word'));
+  const words = filterByTag(tokens, 'word');
   return splitBefore(words, (token, index) => {
     const isAfterNoun =
-      hasTag(words[index - 1], ...NUMBER_COLUMN_TAGS, ...COLUMN_END_TAGS) && words[index - 1].caseEnding === '';
+      hasTag(words[index - 1], ...NUMBER_COLUMN_TAGS, ...COLUMN_END_TAGS) && isNominative(words[index - 1]);
     return isAfterNoun && !hasTag(token, 'numberSign');
   });
 }
@@ -36,37 +39,44 @@ function findValueEnd(tokens, startIndex, header) {
   return findRunEnd(tokens, startIndex, isLabelledNumber);
 }
 
-function createRow(cellTokens) {
-  return cellTokens.map((tokens, columnIndex) => ({ tokens, columnIndex, columnSpan: 1 }));
-}
-
-/** Reads rows for as long as each header finds a value of its kind. */
-function readRows(tokens, startIndex, headers) {
+/** Returns the row that begins at startIndex, or null unless each header finds a value of its kind. */
+function readRow(tokens, startIndex, headers) {
   const values = [];
   let endIndex = startIndex;
   for (const header of headers) {
     const valueIndex = skipTags(tokens, endIndex, 'sign');
     endIndex = findValueEnd(tokens, valueIndex, header);
-    if (endIndex === valueIndex) return { rows: [], endIndex: startIndex };
+    if (endIndex === valueIndex) return null;
     values.push(tokens.slice(valueIndex, endIndex));
   }
-  const remainder = readRows(tokens, endIndex, headers);
-  return { ...remainder, rows: [createRow(values), ...remainder.rows] };
+  return { cells: createTokenRow(values), endIndex };
+}
+
+/** Returns the table whose headers are tokens[startIndex, headerEnd), or null. */
+function readTable(tokens, startIndex, headerEnd) {
+  const headers = splitHeaders(tokens.slice(startIndex, headerEnd));
+  if (headers.length < MIN_COLUMN_COUNT || !includesTag(headers.flat(), 'dag')) return null;
+
+  const rows = [];
+  let row = readRow(tokens, headerEnd, headers);
+  while (row) {
+    rows.push(row);
+    row = readRow(tokens, row.endIndex, headers);
+  }
+  if (rows.length === 0) return null;
+  return { rows: [createTokenRow(headers), ...rows.map(({ cells }) => cells)], endIndex: rows.at(-1).endIndex };
 }
 
 /** A certified copy writes a schedule's table as running text: all the headers, and then all the values. */
 export function restoreCopiedTables(tokens) {
-  const result = [];
+  const restoredTokens = [];
   let index = 0;
   while (index < tokens.length) {
     const headerEnd = findHeaderEnd(tokens, index);
-    const headers = headerEnd - index >= MIN_COLUMN_COUNT ? splitHeaders(tokens.slice(index, headerEnd)) : [];
-    const isTable = headers.length >= MIN_COLUMN_COUNT && includesTag(headers.flat(), 'dag');
-    const { rows, endIndex } = isTable
-      ? readRows(tokens, headerEnd, headers)
-      : { rows: [], endIndex: Math.max(headerEnd, index + 1) };
-    result.push(...(rows.length > 0 ? flattenTable([createRow(headers), ...rows]) : tokens.slice(index, endIndex)));
+    const table = readTable(tokens, index, headerEnd);
+    const endIndex = table?.endIndex ?? Math.max(headerEnd, index + 1);
+    restoredTokens.push(...(table ? flattenTable(table.rows) : tokens.slice(index, endIndex)));
     index = endIndex;
   }
-  return result;
+  return restoredTokens;
 }

@@ -1,28 +1,28 @@
+import { BREAK, copyUnitToken, hasTag } from '../tokens/token.js';
+import { trimSigns } from '../tokens/tokenRanges.js';
 import { ROLE_TAGS, SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 import {
   hasLabelColumn,
-  isDoubtedNumber,
   isHeaderRow,
   isLabelCell,
-  listColumnHeads,
+  isNoiseDigit,
+  listColumnHeaders,
   listNameCells,
 } from './tableLabels.js';
 import { findCell, splitStackedRow, transposeRows } from './tableRows.js';
-import { BREAK, hasTag } from './token.js';
-import { trimSigns } from './tokenRanges.js';
 
 const COLON = { text: ':', key: '', tags: ['sign', 'colon'], caseEnding: '', words: [], breakBefore: BREAK.none };
 
-function startWithBreak(tokens, breakBefore) {
+function setLeadingBreak(tokens, breakBefore) {
   return tokens.map((token, index) => (index === 0 ? { ...token, breakBefore } : token));
 }
 
 function joinLabelAndValue(label, value) {
-  if (label.length === 0) return startWithBreak(value, BREAK.column);
+  if (label.length === 0) return setLeadingBreak(value, BREAK.column);
   const inlineLabel = label
-    .filter((token) => !hasTag(token, 'fullStop') && !isDoubtedNumber(token))
+    .filter((token) => !hasTag(token, 'fullStop') && !isNoiseDigit(token))
     .map((token) => ({ ...token, breakBefore: BREAK.none }));
-  return startWithBreak([...inlineLabel, COLON, ...startWithBreak(value, BREAK.none)], BREAK.column);
+  return setLeadingBreak([...inlineLabel, COLON, ...setLeadingBreak(value, BREAK.none)], BREAK.column);
 }
 
 /** A row with no headers above it reads from left to right, and a label cell labels the next cell. */
@@ -35,40 +35,37 @@ function flattenPlainRow(row) {
     if (isLabel) index += 1;
     tokens.push(...joinLabelAndValue(label, cells[index].tokens));
   }
-  return startWithBreak(tokens, BREAK.paragraph);
+  return setLeadingBreak(tokens, BREAK.paragraph);
 }
 
 /** Under "বিক্রীত জমি" split into একর and শতক, the cells form one amount with one label. A ভুল column is left out. */
 function flattenCell(cell, previousCell, headerRows, rowLabel) {
-  const headerCells = headerRows.map((headerRow) => findCell(headerRow, cell.columnIndex));
-  if (headerCells.some((headerCell) => hasTag(headerCell?.tokens[0], 'erroneous'))) return [];
+  const headers = headerRows.map((headerRow) => findCell(headerRow, cell.columnIndex)?.tokens ?? []);
+  if (headers.some((header) => hasTag(header[0], 'erroneous'))) return [];
 
-  const unit = trimSigns(headerCells[1]?.tokens ?? []);
-  if (unit.length !== 1 || !hasTag(unit[0], 'areaUnit') || !hasTag(cell.tokens.at(-1), 'number')) {
-    return joinLabelAndValue(
-      [...rowLabel, ...headerCells.flatMap((headerCell) => headerCell?.tokens ?? [])],
-      cell.tokens,
-    );
+  const subheader = trimSigns(headers[1] ?? []);
+  const isUnitColumn = subheader.length === 1 && hasTag(subheader[0], 'areaUnit');
+  if (!isUnitColumn || !hasTag(cell.tokens.at(-1), 'number')) {
+    return joinLabelAndValue([...rowLabel, ...headers.flat()], cell.tokens);
   }
-  const amount = [...cell.tokens, { ...unit[0], words: [], hasSpaceBefore: true, breakBefore: BREAK.none }];
+
+  const amount = [...cell.tokens, copyUnitToken(subheader[0])];
   const isContinued =
     hasTag(previousCell?.tokens.at(-1), 'number') &&
-    findCell(headerRows[0], previousCell.columnIndex) === headerCells[0];
-  return isContinued
-    ? startWithBreak(amount, BREAK.none)
-    : joinLabelAndValue([...rowLabel, ...(headerCells[0]?.tokens ?? [])], amount);
+    findCell(headerRows[0], previousCell.columnIndex) === findCell(headerRows[0], cell.columnIndex);
+  return isContinued ? setLeadingBreak(amount, BREAK.none) : joinLabelAndValue([...rowLabel, ...headers[0]], amount);
 }
 
 /** The মোট of a total row joins the label of each of its values. A cell that spans the table is a subheading. */
 function flattenRecord(row, headerRows) {
   const cells = row.filter((cell) => cell.tokens.length > 0);
-  if (cells.length === 1 && cells[0].columnSpan > 1) return startWithBreak(cells[0].tokens, BREAK.paragraph);
+  if (cells.length === 1 && cells[0].columnSpan > 1) return setLeadingBreak(cells[0].tokens, BREAK.paragraph);
 
   const totalWord = cells[0]?.tokens.find((token) => hasTag(token, 'total'));
   const rowLabel = totalWord ? [{ ...totalWord, tags: [...totalWord.tags, 'totalRow'] }] : [];
   const valueCells = cells.slice(rowLabel.length);
   const tokens = valueCells.flatMap((cell, index) => flattenCell(cell, valueCells[index - 1], headerRows, rowLabel));
-  return startWithBreak(tokens, BREAK.paragraph).map((token) => ({ ...token, tableRow: row }));
+  return setLeadingBreak(tokens, BREAK.paragraph).map((token) => ({ ...token, tableRow: row }));
 }
 
 /** Persons side by side read column by column. A first column that is not a person's holds the labels of the rows. */
@@ -78,9 +75,25 @@ function flattenPersonColumns(rows, personCells) {
     rows.flatMap((row) => {
       const cell = findCell(row, columnIndex) ?? { tokens: [] };
       const label = hasRowLabels && !isLabelCell(cell) ? (row[0]?.tokens ?? []) : [];
-      return startWithBreak(joinLabelAndValue(label, cell.tokens), BREAK.paragraph);
+      return setLeadingBreak(joinLabelAndValue(label, cell.tokens), BREAK.paragraph);
     }),
   );
+}
+
+/** Successive header rows label the rows under them together, up to the next header row. */
+function flattenRowsUnderHeaders(rows) {
+  const tokens = [];
+  let headerRows = [];
+  for (const [index, row] of rows.entries()) {
+    if (isHeaderRow(row) && index + 1 < rows.length) {
+      headerRows = headerRows.at(-1) === rows[index - 1] ? [...headerRows, row] : [row];
+    } else if (headerRows.length > 0) {
+      tokens.push(...splitStackedRow(row).flatMap((record) => flattenRecord(record, headerRows)));
+    } else {
+      tokens.push(...flattenPlainRow(row));
+    }
+  }
+  return tokens;
 }
 
 /**
@@ -88,22 +101,15 @@ function flattenPersonColumns(rows, personCells) {
  * @param {{ tokens: object[], columnIndex: number, columnSpan: number }[][]} rows
  */
 export function flattenTable(rows) {
-  const personCells = [listColumnHeads(rows, ROLE_TAGS), ...rows.map(listNameCells)].find((cells) => cells.length > 0);
+  const personCells = [listColumnHeaders(rows, ROLE_TAGS), ...rows.map(listNameCells)].find(
+    (cells) => cells.length > 0,
+  );
   if (personCells) return flattenPersonColumns(rows, personCells);
-  if (listColumnHeads(rows, SURVEY_TAGS).length > 0) {
+  if (listColumnHeaders(rows, SURVEY_TAGS).length > 0) {
     const [headerRow, ...records] = transposeRows(rows);
     return records.flatMap((row) => flattenRecord(row, [headerRow]));
   }
   if (hasLabelColumn(rows)) return rows.flatMap(flattenPlainRow);
 
-  let headerRows = [];
-  return rows.flatMap((row, index) => {
-    if (isHeaderRow(row) && index + 1 < rows.length) {
-      headerRows = headerRows.at(-1) === rows[index - 1] ? [...headerRows, row] : [row];
-      return [];
-    }
-    return headerRows.length > 0
-      ? splitStackedRow(row).flatMap((record) => flattenRecord(record, headerRows))
-      : flattenPlainRow(row);
-  });
+  return flattenRowsUnderHeaders(rows);
 }

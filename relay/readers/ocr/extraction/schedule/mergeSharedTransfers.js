@@ -1,19 +1,8 @@
 import { sumAreas } from '../../../../../src/models/deed/parsing/areaStatements.js';
-import { parseAmount } from '../selectAmount.js';
+import { parseAmount } from '../parseAmount.js';
 import { findRunStart } from '../tokens/tokenRanges.js';
 import { hasFact, listFacts } from './facts.js';
-
-/** A dag with no survey of its own is in that of its khatian. */
-function listDagSurveys({ facts }) {
-  const khatianLabel = listFacts(facts, 'khatian').at(-1)?.surveyLabel ?? '';
-  return [...new Set(listFacts(facts, 'dag').map((dag) => dag.surveyLabel || khatianLabel))];
-}
-
-/** True when two rows give their dags in different surveys, so that they may be one plot. */
-export function isOtherSurvey(row, previous) {
-  const labels = [...listDagSurveys(row), ...listDagSurveys(previous)];
-  return hasFact(row.facts, 'dag') && !labels.includes('') && new Set(labels).size === labels.length;
-}
+import { isOtherSurvey } from './isOtherSurvey.js';
 
 /** "এস.এ ৪১৯ দাগে ৯০ শতক, যাহা আর.এস ৯৫৬ দাগে ৪০ শতক, তন্মধ্যে ৮ শতক" */
 function isSamePlotResurveyed(row, previous) {
@@ -34,25 +23,26 @@ function isSharedTransfer(row, previous) {
   return isSamePlotResurveyed(row, previous) || isOutOfSeveralDags(row);
 }
 
-/** Where a schedule gives only each dag's area, and no other figure than their sum, the dags may pass whole. */
-function transferWholePlots(rows) {
+/** Where a schedule gives only each dag's area, and no other figure than their sum, the dags may be transferred whole. */
+function inferWholePlotTransfers(rows) {
   const plotRows = rows.filter(({ facts }) => hasFact(facts, 'dag') && hasFact(facts, 'area'));
   if (!plotRows.every(({ transferred, whole }) => !transferred && whole && !whole.hasPart)) return rows;
 
   const sumDecimal = sumAreas(plotRows.map((row) => parseAmount(row.whole.token).value));
   if (rows.some(({ transferred }) => transferred && parseAmount(transferred.token).value !== sumDecimal)) return rows;
   return rows.map((row) =>
-    plotRows.includes(row) ? { ...row, transferred: row.whole, whole: undefined, isTransferInDoubt: true } : row,
+    plotRows.includes(row) ? { ...row, transferred: row.whole, whole: undefined, isTransferUncertain: true } : row,
   );
 }
 
 /** Makes one row of the dags that share one transferred area. */
-export function poolRows(groupedRows) {
+export function mergeSharedTransfers(groupedRows) {
   const rows = [];
-  for (const row of transferWholePlots(groupedRows)) {
-    const pooledRows = rows.splice(findRunStart(rows, rows.length, (previous) => isSharedTransfer(row, previous)));
-    const whole = row.whole ?? (pooledRows.length === 1 ? pooledRows[0].whole : undefined);
-    rows.push({ ...row, whole, facts: [...pooledRows, row].flatMap(({ facts }) => facts) });
+  for (const row of inferWholePlotTransfers(groupedRows)) {
+    const firstSharingIndex = findRunStart(rows, rows.length, (previous) => isSharedTransfer(row, previous));
+    const sharingRows = rows.splice(firstSharingIndex);
+    const whole = row.whole ?? (sharingRows.length === 1 ? sharingRows[0].whole : undefined);
+    rows.push({ ...row, whole, facts: [...sharingRows, row].flatMap(({ facts }) => facts) });
   }
   return rows;
 }

@@ -1,11 +1,12 @@
-import { findPaperKind } from './findPaperKind.js';
-import { extractDeedNumber } from './header/extractDeedNumber.js';
-import { listTitles } from './header/extractDeedType.js';
-import { findNameMention } from './names/findNameMention.js';
-import { parseDeed } from './parseDeed.js';
-import { findPartyGroups } from './parties/findPartyGroups.js';
-import { hasTag, includesTag } from './tokens/token.js';
+import { extractDeedNumber } from '../header/extractDeedNumber.js';
+import { listTitles } from '../header/extractDeedType.js';
+import { findNameMention } from '../names/nameMentions.js';
+import { parseDeed } from '../parseDeed.js';
+import { findPartyGroups } from '../parties/findPartyGroups.js';
+import { hasTag, includesTag } from '../tokens/token.js';
+import { findSupportingPaperKind } from './findSupportingPaperKind.js';
 
+/** The later sheets of a deed name no party, so they are recognized by their headings. */
 const MIN_DEED_SECTION_COUNT = 3;
 const DEED_SECTION_KINDS = [
   'history',
@@ -60,7 +61,7 @@ function isDeed(deed) {
  */
 export function classifyPages(pages) {
   const parsedPages = pages.map((page) => parseDeed([page]));
-  const paperKinds = parsedPages.map(findPaperKind);
+  const paperKinds = parsedPages.map(findSupportingPaperKind);
   const deedPages = parsedPages.filter((_, index) => paperKinds[index] === null);
   const deed = parseDeed(deedPages);
 

@@ -1,0 +1,52 @@
+import { hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
+import { findIndexBefore, listFollowing, listNeighbors, listPreceding, listTagIndexes } from '../tokens/tokenRanges.js';
+
+// Each count is how far from a date, in tokens, a word still describes it. Nearer words are stronger evidence.
+const POSTPOSITION_TOKEN_COUNT = 2;
+const LABEL_TOKEN_COUNT = 3;
+const QUALIFIER_TOKEN_COUNT = 4;
+const INTRODUCTION_TOKEN_COUNT = 6;
+const CLAUSE_TOKEN_COUNT = 9;
+const SENTENCE_TOKEN_COUNT = 16;
+
+/** As many as in সম্পাদন করিয়া দিলাম. */
+const VERB_PHRASE_TOKEN_COUNT = 3;
+
+/** Returns what the label before tokens[index] dates: 'execution', 'unspecified' or 'other'. Null means no label. */
+export function classifyDateLabel(tokens, index) {
+  const labelIndex = findIndexBefore(tokens, index, 'sign', 'dateWord', 'conjunction');
+  const label = tokens[labelIndex];
+  if (hasTag(label, 'execution') && hasTag(tokens[labelIndex + 1], 'colon')) return 'execution';
+  if (!hasTag(label, 'dateLabel') || !isNominative(label)) return null;
+
+  const qualifiers = isContinuation(label) ? listPreceding(tokens, labelIndex, LABEL_TOKEN_COUNT) : [];
+  const lastQualifier = qualifiers.at(-1);
+  if (includesTag(qualifiers, 'otherMoney', 'copy')) return 'other';
+  if (includesTag(qualifiers, 'execution') || hasTag(lastQualifier, 'deed', 'deedType')) return 'execution';
+  return hasTag(lastQualifier, 'registry') || lastQualifier?.key.endsWith('ের') ? 'other' : 'unspecified';
+}
+
+/** অদ্য ১২ ফেব্রুয়ারি ২০২৫, or ইতি, তাং- ০৫.১১.২০২৪ */
+export function isCalledToday(tokens, index) {
+  return includesTag(listPreceding(tokens, index, INTRODUCTION_TOKEN_COUNT), 'today');
+}
+
+/** এই দলিল ... তারিখে সম্পাদিত হইল */
+export function isInExecutionSentence(tokens, index) {
+  const following = listFollowing(tokens, index, SENTENCE_TOKEN_COUNT);
+  const hasSigningVerb = listTagIndexes(following, 'execution', 'signature').some((startIndex) =>
+    includesTag(following.slice(startIndex, startIndex + VERB_PHRASE_TOKEN_COUNT), 'verb'),
+  );
+  return hasSigningVerb && includesTag(listNeighbors(tokens, index, SENTENCE_TOKEN_COUNT), 'thisDeed', 'firstPerson');
+}
+
+/** True for the date of a birth, a purchase, a deadline, a fee, a copy, the stamp's sale or the deed's presentation. */
+export function isDateOfOtherEvent(tokens, index) {
+  const qualifiers = listPreceding(tokens, index, QUALIFIER_TOKEN_COUNT);
+  return (
+    includesTag(qualifiers, 'personalDetail', 'past', 'future', 'otherMoney') ||
+    includesTag(listPreceding(tokens, index, CLAUSE_TOKEN_COUNT), 'copy', 'stampVendor') ||
+    includesTag(listFollowing(tokens, index, CLAUSE_TOKEN_COUNT), 'presentation') ||
+    includesTag(listFollowing(tokens, index, POSTPOSITION_TOKEN_COUNT), 'future')
+  );
+}
