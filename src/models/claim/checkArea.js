@@ -4,7 +4,7 @@ import { getAreaTolerance, roundArea, sumAreas } from '../deed/parsing/areaState
 import { getStandardName } from '../deed/parsing/writtenUnits.js';
 import { isLargerArea } from '../deed/totalArea.js';
 import { isScheduleIncomplete } from './checkLocation.js';
-import { getNameReason, hasNamedAllottee } from './checkSeller.js';
+import { getNameReason, hasNamedAllottee, hasNamesakes } from './checkSeller.js';
 import { hasIdentifier, isSameSurvey } from './compareSurveyNumbers.js';
 import { findAllotteeShare, findSellerShare } from './findSellerShare.js';
 
@@ -13,8 +13,9 @@ const SPOKEN_ROUNDING_RATIO = 0.002;
 
 const AREA_FINDING_CODES = ['area_words_mismatch', 'area_total_mismatch', 'area_exceeds_dag'];
 
-function selectAllottedRows(rows, sellerNames) {
+function selectAllottedRows(deed, rows, sellerNames) {
   if (sellerNames.length === 0) return rows.length === 1 ? rows : [];
+  if (sellerNames.some((name) => hasNamesakes(deed, name))) return [];
   return rows.filter((row) => sellerNames.some((name) => getNameReason(row.allottee, name) === 'same'));
 }
 
@@ -35,10 +36,10 @@ function findAreaDoubt({ findings, statedTotalArea }, areas) {
 function hasUnclaimedDag({ dags }, dagNumbers) {
   const isClaimed = (dag) => dagNumbers.some((identifier) => hasIdentifier(dag, identifier));
   // A list such as আর.এস ২৬২, ২৬৩ labels only its first number.
-  const mayShareSurvey = (left, right) =>
+  const canShareSurvey = (left, right) =>
     left.surveyLabel === '' || right.surveyLabel === '' || isSameSurvey(left, right);
   const claimedDags = dags.filter(isClaimed);
-  return dags.some((dag) => !isClaimed(dag) && claimedDags.some((claimedDag) => mayShareSurvey(dag, claimedDag)));
+  return dags.some((dag) => !isClaimed(dag) && claimedDags.some((claimedDag) => canShareSurvey(dag, claimedDag)));
 }
 
 /** Returns claimedDecimal minus limitDecimal, or 0 when rounding explains the difference. */
@@ -69,7 +70,7 @@ function findRowDoubt(location, rows, dagNumbers) {
 /** Checks the claimed area against the rows that checkLocation selected, and against the sellers' share of them. */
 export function checkArea(deed, { area, areaUnit, sellerNames, dagNumbers }, location, unitStandards) {
   const isAllotted = hasAllottees(deed.deedCategory) || hasNamedAllottee(deed);
-  const rows = isAllotted ? selectAllottedRows(location.rows, sellerNames) : location.rows;
+  const rows = isAllotted ? selectAllottedRows(deed, location.rows, sellerNames) : location.rows;
   const areas = rows.map((row) => row.transferredArea);
   const share = isAllotted ? findAllotteeShare(rows) : findSellerShare(deed, rows, sellerNames, unitStandards);
   const standardNames = new Set([getStandardName(areaUnit), ...areas.map((rowArea) => rowArea.standardName)]);

@@ -1,6 +1,7 @@
 import { hasAllottees, isOwnershipRetained } from '../deed/categoryRules.js';
 import { isPresent } from '../deed/describeField.js';
 import { hasUnnamedOthers } from '../deed/findings.js';
+import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { getFieldReason, selectBestReason, selectWorstReason } from './claimReasons.js';
 import { comparePersonNames } from './compareNames.js';
 
@@ -41,12 +42,20 @@ function checkParty(deed, sellerName) {
   return { reasonCode: recipientReason, role: 'recipient' };
 }
 
+/** Cousins often share a name, and a row names its allottee without the father who tells them apart. */
+export function hasNamesakes({ donors, recipients }, sellerName) {
+  const namesakes = [...donors, ...recipients].filter((party) => getNameReason(party.name, sellerName) === 'same');
+  const relationKeys = namesakes.map((party) => createMatchKey(party.relation.text)).filter((key) => key !== '');
+  return new Set(relationKeys).size > 1;
+}
+
 /** In a partition or exchange every party gives and receives, so only a row's allottee owns that row. */
 function checkAllottee(deed, sellerName, rows, isRowKnown) {
   const parties = [...deed.donors, ...deed.recipients];
   const allotteeReasons = rows.map((row) => getNameReason(row.allottee, sellerName));
   if (allotteeReasons.includes('same')) {
     if (deed.deedType.isUncertain) return { reasonCode: 'deed_type_unknown', role: 'allottee' };
+    if (hasNamesakes(deed, sellerName)) return { reasonCode: 'allottee_unknown', role: 'allottee' };
     return { reasonCode: isRowKnown ? 'seller_is_allottee' : 'row_unknown', role: 'allottee' };
   }
 

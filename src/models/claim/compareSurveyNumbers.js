@@ -3,20 +3,28 @@ import { listSurveySeries } from '../deed/parsing/surveySeries.js';
 import { getFieldReason, selectBestReason } from './claimReasons.js';
 
 const LEADING_ZEROS = /\b0+(?=\d)/g; // the second 0 of 70/01
-const NUMBER_RANGE = /^\d+-\d+$/; // 262-265
+const NUMBER_RANGE = /^(\d+)-(\d+)$/; // 262-265, or 262-65 for short
+
+function isInRange(rangeIdentifier, identifier) {
+  const match = NUMBER_RANGE.exec(rangeIdentifier);
+  if (!match) return false;
+  const [, firstDigits, lastDigits] = match;
+  const omittedDigits = firstDigits.slice(0, -lastDigits.length);
+  return Number(firstDigits) <= Number(identifier) && Number(identifier) <= Number(omittedDigits + lastDigits);
+}
 
 /** 262/1 is a plot split from 262, 143/560 is also called 560, and a hyphen is either a slash or a range. */
-function mayInclude(identifier, otherIdentifier) {
+function canInclude(identifier, otherIdentifier) {
   const parts = identifier.replaceAll('-', '/').split('/');
-  if (parts.includes(otherIdentifier) || parts.join('/') === otherIdentifier) return true;
-  const [first, last] = parts.map(Number);
-  return NUMBER_RANGE.test(identifier) && first <= Number(otherIdentifier) && Number(otherIdentifier) <= last;
+  return (
+    parts.includes(otherIdentifier) || parts.join('/') === otherIdentifier || isInRange(identifier, otherIdentifier)
+  );
 }
 
 function compareIdentifiers(deedIdentifier, claimedIdentifier) {
   const [left, right] = [deedIdentifier, claimedIdentifier].map((identifier) => identifier.replace(LEADING_ZEROS, ''));
   if (left === right) return 'same';
-  return mayInclude(left, right) || mayInclude(right, left) ? 'similar_number' : 'different';
+  return canInclude(left, right) || canInclude(right, left) ? 'similar_number' : 'different';
 }
 
 export function hasIdentifier({ number }, identifier) {

@@ -44,6 +44,11 @@ function hasRowAsShare(lands, shares) {
   return shares.some(({ amountDecimal }) => amountDecimal !== null && rowAmounts.includes(amountDecimal));
 }
 
+/** Equal shares depend on the number of owners, which a name such as জামাল গং hides. */
+function hasUncountedEqualOwners(owners, shares) {
+  return shares.some((share) => share.isEqualShare) && owners.some((owner) => hasSeveralPeople(owner.name));
+}
+
 /** Returns the party of each seller, or null unless each name is certainly that of exactly one party. */
 function findSellerParties(parties, sellerNames) {
   const partyLists = sellerNames.map((name) => parties.filter((party) => getNameReason(party.name, name) === 'same'));
@@ -74,7 +79,7 @@ export function findSellerShare(deed, rows, sellerNames, unitStandards) {
   // Stated shares that make no whole may leave a part to a co-owner whom the reader missed.
   if (isEveryOwnerSelling && (fractions !== null || !shareFields.some(isPresent))) return WHOLE_SHARE;
 
-  if (fractions === null) return createUnknownShare('shares_unknown');
+  if (fractions === null || hasUncountedEqualOwners(owners, shares)) return createUnknownShare('shares_unknown');
   if (rows.length < deed.lands.length && hasRowAsShare(deed.lands, shares)) return createUnknownShare('shares_unknown');
   if (sellers === null) return createUnknownShare('seller_unknown');
   if (shareFields.some((share) => share.isUncertain)) return createUnknownShare('value_uncertain');

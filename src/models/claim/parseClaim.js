@@ -1,10 +1,12 @@
 import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { parseIdentifier } from '../deed/parsing/parseIdentifier.js';
 import { hasErrors, parseNumberInput } from '../numberInput.js';
+import { normalizeText } from '../textNormalization.js';
 
 const CLAIM_TEXT_NAMES = ['sellerName', 'mouza', 'dagNumber', 'khatianNumber', 'area'];
 
 const LIST_SEPARATOR = /[,;]|\s(?:ও|এবং)\s/; // the comma and the ও of "২৬২, ২৬৩ ও ২৭০"
+const GROUPED_NUMBER = /(?<![\d,/])\d,\d{3}(?![\d,])/; // 1,262, which is dag 1262, or dags 1 and 262
 
 export function splitList(text) {
   return text
@@ -34,14 +36,19 @@ function isValidList(items) {
   return items.length > 0 && !items.includes(null);
 }
 
+function findNumberListErrorCode(text, identifiers) {
+  if (GROUPED_NUMBER.test(normalizeText(text))) return 'identifier_ambiguous';
+  return isValidList(identifiers) ? null : 'identifier_invalid';
+}
+
 /** Returns an error code for each text of claim that is filled in and cannot be checked. */
 export function validateClaim(claim) {
   const { sellerNames, mouzas, dagNumbers, khatianNumbers, area } = parseClaim(claim);
   const errorCodes = {
     sellerName: isValidList(sellerNames) ? null : 'name_invalid',
     mouza: isValidList(mouzas) ? null : 'name_invalid',
-    dagNumber: isValidList(dagNumbers) ? null : 'identifier_invalid',
-    khatianNumber: isValidList(khatianNumbers) ? null : 'identifier_invalid',
+    dagNumber: findNumberListErrorCode(claim.dagNumber, dagNumbers),
+    khatianNumber: findNumberListErrorCode(claim.khatianNumber, khatianNumbers),
     area: area === null ? 'area_invalid' : null,
   };
   return Object.fromEntries(

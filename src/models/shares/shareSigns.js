@@ -14,10 +14,11 @@ const SIGNS_BY_UNIT = { ana: ANA_SIGNS, kada: KADA_SIGNS, kranti: KRANTI_SIGNS }
 /** The units that are written with signs. Ganda and til are written with digits. */
 export const SIGN_UNITS = Object.keys(SIGNS_BY_UNIT);
 
-/** The characters that typists use for the signs, and the printed marks for no ganda (৹) and for no ana (৻). */
-const SIGN_BY_SUBSTITUTE = { '/': '৴', '⁄': '৴', '।': '৷', '|': '৷', '॥': '৷৷', '৹': '0', '৻': '0 ' };
+/** The characters that typists use for the signs, and the printed marks for no ganda (৹) and before the ganda (৻). */
+const SIGN_BY_SUBSTITUTE = { '/': '৴', '⁄': '৴', '।': '৷', '|': '৷', '॥': '৷৷', '৹': '0', '৻': '' };
 
-const PLAIN_NUMBERS = /^(?!0 )[\d. ]+$/; // 1, 0.250 or 5 6, but not the 0 6 that stands for six ganda
+const PLAIN_NUMBERS = /^(?!0 )[\d. ]+৹?$/; // 1, 1৹, 0.250 or 5 6, but not the 0 6 that stands for six ganda
+const DECIMAL_WITH_DANDA = /^0।\d+$/; // 0।250, from a keyboard whose full stop is a danda
 const COMMON_FRACTION = /^\d+ ?[/⁄] ?\d*$/; // 1/3, or the 1/ that typists write for a whole holding
 // ৷৴6৷৷৴৴, or 0 6 ৷৷ ৴৴ 10. Only the ganda's digits separate ana from kada, so the smaller units require them.
 const SIGN_SEQUENCE = /^(?:0 |([৴৵৶৷৸]*) ?)(?:(\d+) ?([৷৸]*) ?(৴*) ?(\d*))?$/;
@@ -61,7 +62,7 @@ export function parseShareSigns(text) {
   const latinText = normalizeText(text);
   if (latinText === '') return { tilCount: null, error: null };
   // Without a sign, 1 may be the whole holding or one ganda, and 1/3 is not one ganda, one kranti and three til.
-  if (PLAIN_NUMBERS.test(latinText) || COMMON_FRACTION.test(latinText)) {
+  if ([PLAIN_NUMBERS, DECIMAL_WITH_DANDA, COMMON_FRACTION].some((pattern) => pattern.test(latinText))) {
     return { tilCount: null, error: { code: 'signs_missing' } };
   }
 

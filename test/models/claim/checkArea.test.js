@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { assertProperty } from '../../support/assertProperty.js';
 import {
   createField,
   createIllegibleField,
@@ -37,11 +38,10 @@ describe('one row of 6.5 decimals', () => {
   });
 
   test('matches exactly the areas that are not larger', () => {
-    const property = fc.property(fc.integer({ min: 600, max: 700 }), (count) => {
+    assertProperty(fc.integer({ min: 600, max: 700 }), (count) => {
       const { outcome } = checkArea({ area: String(count), areaUnit: 'ajutangsho' });
       expect(outcome).toBe(count <= 650 ? 'matches' : 'does_not_match');
     });
-    fc.assert(property, { seed: 16 });
   });
 });
 
@@ -165,12 +165,14 @@ describe('two co-owners of 6.5 decimals', () => {
 
 test.each([
   ['a name ends in গং', createParty('রোকেয়া বেগম গং')],
+  ['a label follows the গং', createParty('রোকেয়া বেগম গং (২য় পক্ষ)')],
   ['a name ends in দিং', createParty('রোকেয়া বেগম দিং')],
   ['one name field holds two people', createParty('রোকেয়া বেগম ও জামাল হোসেন')],
   ['the only recipient read has half', createParty('রোকেয়া বেগম', { share: '১/২ অংশ' })],
   ['the only share is half and its area', createParty('রোকেয়া বেগম', { share: '১/২ অংশ (৩.২৫ শতাংশ)' })],
   ['the only share is a smaller area', createParty('রোকেয়া বেগম', { share: '৩ শতাংশ' })],
   ['the only share is 50 percent', createParty('রোকেয়া বেগম', { share: '৫০ শতাংশ' })],
+  ['the only share is half, written twice', createParty('রোকেয়া বেগম', { share: '৮ আনা (৮ আনা)' })],
   ['the only share is in signs', createParty('রোকেয়া বেগম', { share: '৷৷' })],
   ['the only share is illegible', createParty('রোকেয়া বেগম', { share: createIllegibleField() })],
 ])('assumes other co-owners when %s', (_, recipient) => {
@@ -187,6 +189,12 @@ test.each(['ষোল আনা', '১০০%', '৬.৫ শতাংশ', 'স�
     expect(checkArea({ sellerName: 'রোকেয়া বেগম', area: '৬.৫' }, { recipients }).reasonCode).toBe('area_equal');
   },
 );
+
+test('cannot divide equal shares among co-owners who are not all named', () => {
+  const recipients = ['রোকেয়া বেগম', 'জামাল হোসেন গং'].map((name) => createParty(name, { share: 'সমান অংশ' }));
+
+  expect(checkArea({ sellerName: 'রোকেয়া বেগম', area: '৩.২৫' }, { recipients }).reasonCode).toBe('shares_unknown');
+});
 
 test('an allottee whose name ends in গং does not own the whole row', () => {
   const deed = { deedType: 'বণ্টননামা', lands: [createLand({ allottee: 'রোকেয়া বেগম গং' })] };

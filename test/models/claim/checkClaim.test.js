@@ -61,6 +61,7 @@ test.each([
   ['sellerName', '...', 'name_invalid'],
   ['dagNumber', 'দুইশ', 'identifier_invalid'],
   ['khatianNumber', '৪৬.৫', 'identifier_invalid'],
+  ['dagNumber', '১,২৬২', 'identifier_ambiguous'],
   ['area', '০', 'area_invalid'],
   ['area', '-৫', 'area_invalid'],
   ['area', '৫ কাঠা', 'area_invalid'],

@@ -41,6 +41,7 @@ describe('dag', () => {
     ['১২৮', 'RS', 'does_not_match', 'other_survey'],
     ['২৬৩', null, 'does_not_match', 'not_in_deed'],
     ['২৬২, ২৬৩', null, 'does_not_match', 'not_in_deed'],
+    ['১২৮,২৬২', null, 'matches', 'same'],
     ['২৬২/১', null, 'cannot_tell', 'similar_number'],
     ['৯০১', 'BS', 'cannot_tell', 'survey_missing'],
   ])('%s in survey %s against SA 128 and RS 262: %s, %s', (dagNumber, survey, outcome, reasonCode) => {
@@ -63,6 +64,7 @@ describe('dag', () => {
     ['৭০/১', '৭০/০১', 'same'],
     ['৭০/১', '৭০-১', 'similar_number'],
     ['২৬৩', '২৬২-২৬৫', 'similar_number'],
+    ['২৬৩', '২৬২-৬৫', 'similar_number'],
     ['২৬৬', '২৬২-২৬৫', 'not_in_deed'],
     ['৭০/১', '৭০/২', 'not_in_deed'],
   ])('%s against %s gives %s', (dagNumber, deedNumber, reasonCode) => {

@@ -17,6 +17,7 @@ describe("the seller's name against the recipient's", () => {
     ['রোকেয়া বেগম', 'রোকেয়া বেগম', 'matches', 'seller_is_recipient'],
     ['মোছাঃ রোকে\u09dfা  বেগম', 'মোসাম্মৎ রোকেয়া বেগম', 'matches', 'seller_is_recipient'],
     ['মো. জসিমউদ্দীন সাহেব', 'আলহাজ্ব মোঃ জসিম উদ্দিন', 'matches', 'seller_is_recipient'],
+    ['মো. আলী', 'মোঃ আলী', 'matches', 'seller_is_recipient'],
     ['রোকেয়া', 'রোকেয়া বেগম', 'cannot_tell', 'similar_name'],
     ['রোকেয়া খাতুন', 'রোকেয়া বেগম', 'cannot_tell', 'similar_name'],
     ['রফিকুল ইসলাম', 'শফিকুল ইসলাম', 'cannot_tell', 'similar_name'],
@@ -25,6 +26,11 @@ describe("the seller's name against the recipient's", () => {
     ['মোঃ শাহীন আক্তার', 'মোছাঃ শাহীন আক্তার', 'cannot_tell', 'similar_name'],
     ['মিসেস আনোয়ার হোসেন', 'মোঃ আনোয়ার হোসেন', 'cannot_tell', 'similar_name'],
     ['হাজী আলী', 'মোহাম্মদ আলী', 'cannot_tell', 'similar_name'],
+    ['হাজী আলী', 'মোঃ আলী', 'cannot_tell', 'similar_name'],
+    ['শ্রী বকুল রায়', 'শ্রীমতি বকুল রায়', 'cannot_tell', 'similar_name'],
+    ['মোঃ রতন সরকার', 'শ্রী রতন সরকার', 'cannot_tell', 'similar_name'],
+    ['করিম', 'করিম ...', 'cannot_tell', 'similar_name'],
+    ['করিম', 'রহিম পক্ষ করিম', 'cannot_tell', 'similar_name'],
     ['জব্বার মোল্লা', 'মৃত জব্বার মোল্লা', 'cannot_tell', 'similar_name'],
     ['Rokeya Begum', 'রোকেয়া বেগম', 'cannot_tell', 'different_script'],
     ['জামাল হোসেন', 'রোকেয়া বেগম গং', 'cannot_tell', 'unnamed_parties'],
@@ -48,11 +54,13 @@ describe("the seller's name against the recipient's", () => {
     expect(checkSeller('রোকেয়া বেগম', { recipients }).reasonCode).toBe(reasonCode);
   });
 
-  test('each of several sellers must be a recipient', () => {
+  test.each([
+    ['জামাল হোসেন ও রোকেয়া বেগম', 'matches'],
+    ['রোকেয়া বেগম, সুবল দাস', 'does_not_match'],
+  ])('each of the sellers %s must be a recipient: %s', (sellerNames, outcome) => {
     const recipients = [createParty('রোকেয়া বেগম'), createParty('জামাল হোসেন')];
 
-    expect(checkSeller('জামাল হোসেন ও রোকেয়া বেগম', { recipients }).outcome).toBe('matches');
-    expect(checkSeller('রোকেয়া বেগম, সুবল দাস', { recipients }).outcome).toBe('does_not_match');
+    expect(checkSeller(sellerNames, { recipients }).outcome).toBe(outcome);
   });
 });
 
@@ -88,11 +96,14 @@ describe('the kind of deed', () => {
     );
   });
 
-  test.each(['মেয়াদী কবলা', 'সাফ কবলা (ফেরতের শর্তে)'])('confirming the title %s does not make it a sale', (title) => {
-    expect(checkSeller('রোকেয়া বেগম', { deedType: createField(title, 'user_confirmed') }).reasonCode).toBe(
-      'deed_type_unknown',
-    );
-  });
+  test.each(['মেয়াদী কবলা', 'সাফ কবলা (ফেরতের শর্তে)', 'দানপত্র রদ'])(
+    'confirming the title %s does not make it a transfer',
+    (title) => {
+      expect(checkSeller('রোকেয়া বেগম', { deedType: createField(title, 'user_confirmed') }).reasonCode).toBe(
+        'deed_type_unknown',
+      );
+    },
+  );
 
   test.each(['বায়নানামা', 'বন্ধকী দলিল', 'আমমোক্তারনামা'])('the donor of %s is not a match', (deedType) => {
     expect(checkSeller('হাশেম আলী', { deedType })).toMatchObject({
@@ -142,4 +153,15 @@ describe('a heba that gives each recipient a row', () => {
   ])('%s offering the first row gives %s', (sellerName, reasonCode) => {
     expect(checkClaimItem('sellerName', { sellerName, dagNumber: '২৬২' }, deed).reasonCode).toBe(reasonCode);
   });
+});
+
+test.each(['sellerName', 'area'])('cannot tell the %s when two cousins in a partition share a name', (itemName) => {
+  const deed = {
+    deedType: 'বণ্টননামা',
+    donors: [createParty('আব্দুল করিম', { relation: 'পিতা: রহিম উদ্দিন' })],
+    recipients: [createParty('আব্দুল করিম', { relation: 'পিতা: কাশেম আলী' })],
+    lands: [createLand({ allottee: 'আব্দুল করিম' }), createLand({ allottee: 'আব্দুল করিম' })],
+  };
+
+  expect(checkClaimItem(itemName, { sellerName: 'আব্দুল করিম', area: '১৩' }, deed).reasonCode).toBe('allottee_unknown');
 });

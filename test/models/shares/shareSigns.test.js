@@ -36,13 +36,14 @@ test.each([
   ['৷৷০', { ana: 8 }],
   ['৵৹', { ana: 2 }],
   ['৻১০', { ganda: 10 }],
+  ['৷৴৻৫', { ana: 5, ganda: 5 }],
   ['১৩৷৴', { ganda: 13, kada: 1, kranti: 1 }],
   ['৵৫৷৷৴৴১১', { ana: 2, ganda: 5, kada: 2, kranti: 2, til: 11 }],
 ])('reads %s as %j', (text, share) => {
   expect(parseShareSigns(text)).toEqual({ tilCount: convertShareToTil(share), error: null });
 });
 
-test.each(['১', '০.২৫০', '1/3', '১/', '৫ ৬'])('does not guess what %s means without a sign', (text) => {
+test.each(['১', '১৹', '০.২৫০', '০।৫', '1/3', '১/', '৫ ৬'])('does not guess what %s means without a sign', (text) => {
   expect(parseShareSigns(text)).toEqual({ tilCount: null, error: { code: 'signs_missing' } });
 });
 
