@@ -1,10 +1,9 @@
-import { formatNumber } from './numerals.js';
+import { formatNumber, SIGNIFICANT_DIGIT_COUNT } from './numerals.js';
 import { normalizeText } from './textNormalization.js';
 
 const MAX_INPUT_VALUE = 1_000_000;
 // Keeps the product of any inputs far from floating-point underflow.
 const MAX_FRACTION_DIGIT_COUNT = 20;
-const SIGNIFICANT_DIGIT_COUNT = 15;
 
 const LEADING_MINUS = /^[-−–]/; // the - of -5
 const NUMBER_CHARACTERS = /^[\d.,]+$/; // 1,200.5

@@ -3,6 +3,7 @@ import { isPresent } from '../deed/describeField.js';
 import { hasUnnamedOthers } from '../deed/findings.js';
 import { createMatchKey } from '../deed/parsing/foldSpelling.js';
 import { parseShare } from '../deed/parsing/parseShare.js';
+import { sumValues } from '../sumValues.js';
 import { getNameReason } from './checkSeller.js';
 import { splitList } from './parseClaim.js';
 
@@ -26,7 +27,7 @@ function parseOwnerShare({ share }, unitStandards) {
 
 function isWhole(fractions) {
   if (fractions.includes(null)) return false;
-  return Math.abs(fractions.reduce((sum, fraction) => sum + fraction, 0) - 1) <= SHARE_SUM_TOLERANCE;
+  return Math.abs(sumValues(fractions) - 1) <= SHARE_SUM_TOLERANCE;
 }
 
 /** Returns each owner's fraction under the reading, as fractions or as areas, in which the shares make a whole. */
@@ -84,7 +85,7 @@ export function findSellerShare(deed, rows, sellerNames, unitStandards) {
   if (sellers === null) return createUnknownShare('seller_unknown');
   if (shareFields.some((share) => share.isUncertain)) return createUnknownShare('value_uncertain');
 
-  const fraction = sellers.reduce((sum, seller) => sum + fractions[owners.indexOf(seller)], 0);
+  const fraction = sumValues(sellers.map((seller) => fractions[owners.indexOf(seller)]));
   return { fraction, reasonCode: null, shareFields };
 }
 

@@ -35,7 +35,7 @@ const PARSER_BY_KIND = {
 
 function getDoubtCode({ text, extractionStatus }, fieldPath, parserDoubtCode) {
   if (text === '') return null;
-  // A confirmation vouches for the characters. It does not give one meaning to text that has two.
+  // A confirmation settles only the characters. It does not give one meaning to text that has two.
   if (extractionStatus === 'user_confirmed') {
     return CONFIRMABLE_DOUBT_CODES.includes(parserDoubtCode) ? null : parserDoubtCode;
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SURVEY_SERIES } from './parsing/surveySeries.js';
 import { termSchema, transcriptSchema } from './transcriptSchema.js';
 
 export const NOT_A_DEED = 'not_a_deed';
@@ -40,7 +41,7 @@ const landItemSchema = z.object({
   mouza: z.string().nullable(),
   jlNo: z.string().nullable(),
   dagNumbers: z.array(z.string()),
-  khatians: z.array(z.object({ series: z.enum(['CS', 'SA', 'RS', 'BS', 'other']), number: z.string() })),
+  khatians: z.array(z.object({ series: z.enum([...SURVEY_SERIES, 'other']), number: z.string() })),
   amountDecimal: z.number().nonnegative().nullable(),
   amountText: z.string(),
 });

@@ -12,10 +12,8 @@ function createOverviewValue(field) {
 function getDeedOverview(deed) {
   const dagLists = deed.lands.map(({ dags }) => selectLatestDags(dags.filter((dag) => hasText(dag.number))));
   // The title's dag and mouza come from one row, because a dag's number means nothing in another mouza.
-  const rowIndex = Math.max(
-    0,
-    dagLists.findIndex((dags) => dags.length > 0),
-  );
+  const firstDagRowIndex = dagLists.findIndex((dags) => dags.length > 0);
+  const rowIndex = firstDagRowIndex === -1 ? 0 : firstDagRowIndex;
   const area = getHeadlineArea(deed);
   return {
     deedType: createOverviewValue(deed.deedType),

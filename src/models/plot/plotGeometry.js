@@ -1,6 +1,7 @@
 import { SQFT_PER_DECIMAL } from '../areaUnits.js';
 import { roundHalfUp } from '../calculations/roundHalfUp.js';
 import { hasErrors } from '../numberInput.js';
+import { sumValues } from '../sumValues.js';
 import {
   FEET_PER_LENGTH_UNIT,
   getSideLengthsFeet,
@@ -13,10 +14,6 @@ import {
 // Sides such as 0.1, 0.2 and 0.3 lie on one line, although 0.1 + 0.2 exceeds 0.3 in floating point.
 const RELATIVE_TOLERANCE = 1e-12;
 
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function calculateSemiperimeter(sideLengths) {
   return sumValues(sideLengths) / 2;
 }
@@ -27,8 +24,13 @@ function isClosedPolygon(sideLengths) {
 
 /** Heron's formula in Kahan's arrangement, whose parentheses keep a thin triangle accurate. */
 export function calculateTriangleArea(sideLengths) {
-  const [a, b, c] = [...sideLengths].sort((left, right) => right - left);
-  return Math.sqrt((a + (b + c)) * (c - (a - b)) * (c + (a - b)) * (a + (b - c))) / 4;
+  const [longest, middle, shortest] = [...sideLengths].sort((left, right) => right - left);
+  const product =
+    (longest + (middle + shortest)) *
+    (shortest - (longest - middle)) *
+    (shortest + (longest - middle)) *
+    (longest + (middle - shortest));
+  return Math.sqrt(product) / 4;
 }
 
 /** Returns the side lengths, in feet, of a triangular plot or of the two triangles that a diagonal makes. */

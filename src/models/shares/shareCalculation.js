@@ -1,22 +1,31 @@
 import { z } from 'zod';
 import { createAreaOutputs } from '../calculations/createAreaOutputs.js';
+import { sumValues } from '../sumValues.js';
 import { convertShareToTil, MAX_VALUE_BY_SHARE_UNIT, SHARE_UNITS, TIL_PER_WHOLE } from './shareUnits.js';
 
 /** single: one ana-ganda share into land. owners: several shares. reverse: another notation into ana-ganda. */
 export const SHARE_MODES = ['single', 'owners', 'reverse'];
 
-const positiveNumber = z.number().positive();
+const positiveNumberSchema = z.number().positive();
 const shareShape = Object.fromEntries(
   SHARE_UNITS.map((unit) => [unit, z.int().min(0).max(MAX_VALUE_BY_SHARE_UNIT[unit])]),
 );
-const reverseSchema = z.strictObject({ mode: z.literal('reverse'), wholeDecimal: positiveNumber.optional() });
+const reverseSchema = z.strictObject({ mode: z.literal('reverse'), wholeDecimal: positiveNumberSchema.optional() });
 
 export const shareInputsSchema = z.union([
-  z.strictObject({ mode: z.literal('single'), wholeDecimal: positiveNumber, ...shareShape }),
-  z.strictObject({ mode: z.literal('owners'), wholeDecimal: positiveNumber }),
-  reverseSchema.extend({ notation: z.literal('area'), wholeDecimal: positiveNumber, partDecimal: positiveNumber }),
-  reverseSchema.extend({ notation: z.literal('fraction'), numerator: positiveNumber, denominator: positiveNumber }),
-  reverseSchema.extend({ notation: z.literal('proportion'), proportion: positiveNumber }),
+  z.strictObject({ mode: z.literal('single'), wholeDecimal: positiveNumberSchema, ...shareShape }),
+  z.strictObject({ mode: z.literal('owners'), wholeDecimal: positiveNumberSchema }),
+  reverseSchema.extend({
+    notation: z.literal('area'),
+    wholeDecimal: positiveNumberSchema,
+    partDecimal: positiveNumberSchema,
+  }),
+  reverseSchema.extend({
+    notation: z.literal('fraction'),
+    numerator: positiveNumberSchema,
+    denominator: positiveNumberSchema,
+  }),
+  reverseSchema.extend({ notation: z.literal('proportion'), proportion: positiveNumberSchema }),
 ]);
 
 export const ownersSchema = z.array(z.strictObject({ name: z.string(), tilCount: z.int().positive() })).min(1);
@@ -24,7 +33,7 @@ export const ownersSchema = z.array(z.strictObject({ name: z.string(), tilCount:
 /** Returns [dividend, divisor], so that an area is divided only once, after the multiplication. */
 function getShareRatio(inputs, owners) {
   if (inputs.mode === 'single') return [convertShareToTil(inputs), TIL_PER_WHOLE];
-  if (inputs.mode === 'owners') return [owners.reduce((sum, owner) => sum + owner.tilCount, 0), TIL_PER_WHOLE];
+  if (inputs.mode === 'owners') return [sumValues(owners.map((owner) => owner.tilCount)), TIL_PER_WHOLE];
   if (inputs.notation === 'area') return [inputs.partDecimal, inputs.wholeDecimal];
   if (inputs.notation === 'fraction') return [inputs.numerator, inputs.denominator];
   return [inputs.proportion, 1];

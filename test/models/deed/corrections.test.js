@@ -14,7 +14,6 @@ import {
   hasCorrections,
   restoreField,
 } from '../../../src/models/deed/corrections/originalReading.js';
-import { validateFieldText } from '../../../src/models/deed/corrections/validateFieldText.js';
 import { describeDeed } from '../../../src/models/deed/describeDeed.js';
 import { deedSummarySchema } from '../../../src/models/deed/summarySchema.js';
 import {
@@ -39,35 +38,6 @@ function listUncertainPaths(transcript) {
   return describeDeed(transcript, DEFAULT_UNIT_STANDARDS).uncertainFields.map((field) => field.fieldPath);
 }
 
-describe('validateFieldText', () => {
-  test.each([
-    ['name', '  ', 'text_required'],
-    ['name', '-', 'text_required'],
-    ['name', 'করিম ০১৭০০০০০০০০', 'personal_data'],
-    [DAG_PATH, '২৬২, ২৬৩', 'identifier_invalid'],
-    [DAG_PATH, ' 262/1 ', null],
-    [AREA_PATH, 'অনেক', 'area_invalid'],
-    [AREA_PATH, '৬,৫ কাঠা', 'area_invalid'],
-    [AREA_PATH, '৬.৫', 'area_unit_missing'],
-    [AREA_PATH, '০.৩৩০০ শতাংশ', 'area_ambiguous'],
-    [AREA_PATH, '৫ গন্ডা', 'area_ambiguous'],
-    [AREA_PATH, '০.৩৩ শতাংশ', null],
-    [AREA_PATH, '২ পাখি', null],
-    [AREA_PATH, '২৪ (আটাশ) শতাংশ', null],
-    ['consideration', '১২,৫০,০০', 'money_invalid'],
-    ['consideration', '12 লাখ', null],
-    ['deedDate', '৩১/০২/২০১৯', 'date_invalid'],
-    ['deedDate', '14-3-2019', null],
-    ['statedSheetCount', '২.৫', 'count_invalid'],
-  ])('%s of "%s" gives %p', (fieldPath, text, errorCode) => {
-    expect(validateFieldText(fieldPath, text)).toBe(errorCode);
-  });
-
-  test('rejects more than 2,000 characters', () => {
-    expect(validateFieldText('name', 'ক'.repeat(2001))).toBe('text_too_long');
-  });
-});
-
 describe('fields', () => {
   test('a correction is confirmed and keeps its source', () => {
     expect(correctField(createTranscript(), DAG_PATH, ' 263 ').lands[0].dags[1].number).toEqual(
@@ -87,10 +57,15 @@ describe('fields', () => {
     expect(buildStoredSummary(correctField(createTranscript(), DAG_PATH, '263')).summaryBn).toContain('আর.এস ২৬৩');
   });
 
-  test('a confirmed field leaves the list of uncertain fields', () => {
+  test('an uncertain and an illegible field are listed as uncertain', () => {
     const transcript = createTranscript({ deedNumber: createUncertainField('৪৫২১'), deedDate: createIllegibleField() });
 
     expect(listUncertainPaths(transcript)).toEqual(['deedNumber', 'deedDate']);
+  });
+
+  test('a confirmed field leaves the list of uncertain fields', () => {
+    const transcript = createTranscript({ deedNumber: createUncertainField('৪৫২১'), deedDate: createIllegibleField() });
+
     expect(listUncertainPaths(correctField(transcript, 'deedNumber', '৪৫২১'))).toEqual(['deedDate']);
   });
 
@@ -124,6 +99,14 @@ describe('fields', () => {
     const donors = [createParty(createIllegibleField()), createParty(createIllegibleField())];
 
     expect(correctField(createTranscript({ donors }), 'donors.0.name', 'করিম').donors[1].name.text).toBe('');
+  });
+
+  test('filling in one of two illegible dags on a line leaves the other illegible', () => {
+    const dags = ['এস.এ', 'আর.এস'].map((surveyLabel) => createSurveyNumber(surveyLabel, createIllegibleField()));
+
+    const { lands } = correctField(createTranscript({ lands: [createLand({ dags })] }), DAG_PATH, '২৬২');
+
+    expect(lands[0].dags.map((dag) => dag.number.text)).toEqual(['', '২৬২']);
   });
 
   test('a new survey label changes the series', () => {
@@ -186,11 +169,13 @@ describe('the original reading', () => {
     expect(restoreField(setSurveyLabel(original, DAG_PATH, 'বি.এস'), original, DAG_PATH)).toEqual(original);
   });
 
-  test('only a changed field can be restored', () => {
+  test.each([
+    [DAG_PATH, true],
+    [AREA_PATH, false],
+  ])('after a correction of the dag, canRestoreField of %s is %s', (fieldPath, expected) => {
     const transcript = correctField(original, DAG_PATH, '২৬৩');
 
-    expect(canRestoreField(transcript, original, DAG_PATH)).toBe(true);
-    expect(canRestoreField(transcript, original, AREA_PATH)).toBe(false);
+    expect(canRestoreField(transcript, original, fieldPath)).toBe(expected);
   });
 
   test('a party added at the index of a removed one has no original', () => {

@@ -54,6 +54,7 @@ describe('an area of fixed size', () => {
     ['৫ (পাঁচ) শত অযুতাংশ', 5],
     ['সা\u200bড়ে ৩ শতক', 3.5],
     ['বিক্রীত ৮ শতাংশ বসতভিটা', 8],
+    ['৮ শতাংশ (কম/বেশী)', 8],
     ['কমবেশি ৮ শতাংশ নাল জমি মাত্র', 8],
   ])('%s is certainly %d decimals', (text, amountDecimal) => {
     expect(parseText(text)).toMatchObject({ amountDecimal, isRegional: false, standardName: null, doubtCode: null });

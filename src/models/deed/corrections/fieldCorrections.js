@@ -5,7 +5,13 @@ import { validateFieldText } from './validateFieldText.js';
 /** The labels that the user can give a dag or khatian. An empty label names no survey. */
 export const SURVEY_LABEL_CHOICES = ['সি.এস', 'এস.এ', 'আর.এস', 'বি.এস', 'সিটি', 'নামজারি', 'সাবেক', 'হাল'];
 
-/** Returns a field that the user vouches for. It keeps the page and the bounding box of previousField, if any. */
+function setAtPaths(transcript, paths, value) {
+  let changedTranscript = transcript;
+  for (const path of paths) changedTranscript = setAtPath(changedTranscript, path, value);
+  return changedTranscript;
+}
+
+/** Returns a user_confirmed field. It keeps the page and the bounding box of previousField, if any. */
 export function createConfirmedField(fieldPath, text, previousField) {
   const errorCode = validateFieldText(fieldPath, text);
   if (errorCode) throw new RangeError(`text for fieldPath ${fieldPath} fails validation with ${errorCode}`);
@@ -20,10 +26,7 @@ export function createConfirmedField(fieldPath, text, previousField) {
 /** Confirms a field (text is unchanged), corrects it, or fills in a missing one. text must pass validateFieldText. */
 export function correctField(transcript, fieldPath, text) {
   const field = createConfirmedField(fieldPath, text, getAtPath(transcript, fieldPath));
-  return listRepetitionPaths(transcript, fieldPath).reduce(
-    (result, path) => setAtPath(result, path, field),
-    transcript,
-  );
+  return setAtPaths(transcript, listRepetitionPaths(transcript, fieldPath), field);
 }
 
 /** False for an absent field, and for a name, number or quote, which go only with their entry. */
@@ -45,7 +48,8 @@ export function getSurveyLabel(transcript, fieldPath) {
 /** Relabels a dag or khatian and its repetitions. numberFieldPath is like 'lands.0.dags.1.number'. */
 export function setSurveyLabel(transcript, numberFieldPath, surveyLabel) {
   const previousLabel = getSurveyLabel(transcript, numberFieldPath);
-  return listRepetitionPaths(transcript, numberFieldPath)
+  const labelPaths = listRepetitionPaths(transcript, numberFieldPath)
     .filter((path) => getSurveyLabel(transcript, path) === previousLabel)
-    .reduce((result, path) => setAtPath(result, `${getParentPath(path)}.surveyLabel`, surveyLabel), transcript);
+    .map((path) => `${getParentPath(path)}.surveyLabel`);
+  return setAtPaths(transcript, labelPaths, surveyLabel);
 }

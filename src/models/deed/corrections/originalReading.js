@@ -41,12 +41,15 @@ export function canRestoreField(transcript, originalTranscript, fieldPath) {
 
 /** Restores the original text and status of a field and of its repetitions, and a number's survey label. */
 export function restoreField(transcript, originalTranscript, fieldPath) {
-  return listRepetitionPaths(transcript, fieldPath).reduce((result, path) => {
+  let restoredTranscript = transcript;
+  for (const path of listRepetitionPaths(transcript, fieldPath)) {
     const reading = getOriginalReading(transcript, originalTranscript, path);
     if (reading === null) throw new RangeError(`fieldPath ${path} has no original reading`);
-    const restored = setAtPath(result, path, reading.field);
-    return reading.surveyLabel === null ? restored : setSurveyLabel(restored, path, reading.surveyLabel);
-  }, transcript);
+    const { field, surveyLabel } = reading;
+    restoredTranscript = setAtPath(restoredTranscript, path, field);
+    if (surveyLabel !== null) restoredTranscript = setSurveyLabel(restoredTranscript, path, surveyLabel);
+  }
+  return restoredTranscript;
 }
 
 /** True when rebuilding from originalTranscript, which restores the whole deed, would discard the user's work. */

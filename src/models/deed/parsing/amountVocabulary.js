@@ -25,6 +25,7 @@ const FILLER_WORDS = [
 /** Words that may stand before or after an amount. Inside a number they are unknown, because চর may be a misread চার. */
 const DESCRIPTIVE_WORDS = [
   ...['বিক্রীত', 'বিক্রয়কৃত', 'হস্তান্তরিত', 'দানকৃত', 'হেবাকৃত', 'বায়নাকৃত', 'বায়না', 'অগ্রিম', 'বাবদ', 'দাম', 'দাগে'],
+  ...['বিক্রয়', 'পণ', 'মূল্যে', 'মবলগে', 'টা', 'bdt', 'মোয়াজ্জি', 'আনুমানিক', 'জমিন', 'বটে'],
   ...['নাল', 'সাইল', 'ভিটি', 'ভিটা', 'বসতভিটা', 'বাস্তু', 'বাড়ি', 'বসতবাড়ি', 'চালা', 'বাইদ', 'ডাঙ্গা', 'কান্দা', 'চর'],
   ...['পালান', 'ডোবা', 'পুকুর', 'বাগান', 'পতিত', 'ধানী', 'বোরো', 'কৃষি', 'আবাদি', 'জায়গা'],
 ];
@@ -68,7 +69,11 @@ const getTokenBySpelling = createLazyGetter(() => {
     { type: 'open_bracket', spellings: ['(', '[', '{'] },
     { type: 'close_bracket', spellings: [')', ']', '}'] },
   ];
-  return new Map(entries.flatMap(({ spellings, ...token }) => spellings.map((word) => [foldSpelling(word), token])));
+  const tokenBySpelling = new Map();
+  for (const { spellings, ...token } of entries) {
+    for (const spelling of spellings) tokenBySpelling.set(foldSpelling(spelling), token);
+  }
+  return tokenBySpelling;
 });
 
 /**

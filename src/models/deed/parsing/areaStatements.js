@@ -1,4 +1,5 @@
 import { DEFAULT_UNIT_STANDARDS } from '../../areaUnits.js';
+import { sumValues } from '../../sumValues.js';
 import { convertToDecimal, getStandardName, isRegionalUnit } from './writtenUnits.js';
 
 /** Deeds write areas to one অযুতাংশ, which is 0.01 decimal. */
@@ -7,13 +8,15 @@ const ROUNDING_TOLERANCE_DECIMAL = 0.005;
 /** Deed writers round a katha of 1.653 decimals to 1.65, and a bigha of 33.06 decimals to 33. */
 const REGIONAL_TOLERANCE_RATIO = 0.01;
 
+const AREA_SIGNIFICANT_DIGIT_COUNT = 12;
+
 /** Removes the binary rounding error of a conversion or a sum: 13.500000000000002 is 13.5. */
 export function roundArea(amountDecimal) {
-  return Number(amountDecimal.toPrecision(12));
+  return Number(amountDecimal.toPrecision(AREA_SIGNIFICANT_DIGIT_COUNT));
 }
 
 export function sumAreas(amountsDecimal) {
-  return roundArea(amountsDecimal.reduce((sum, amountDecimal) => sum + amountDecimal, 0));
+  return roundArea(sumValues(amountsDecimal));
 }
 
 /** Returns the largest difference that rounding explains between amountDecimal and another statement of it. */

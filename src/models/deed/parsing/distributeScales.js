@@ -1,24 +1,31 @@
-import { MULTIPLIER_LIMIT } from './evaluateNumberTokens.js';
+import { evaluateNumberTokens, MULTIPLIER_LIMIT } from './evaluateNumberTokens.js';
 import { parseDigits } from './parseDigits.js';
 
-function isMultiplier(token) {
-  const value = token?.type === 'digits' ? parseDigits(token.text) : null;
-  return value !== null && value < MULTIPLIER_LIMIT;
+/** Returns tokens, which end in a bracket, with scaleToken joined to each number that it multiplies. */
+function appendScale(tokens, scaleToken) {
+  const bracketIndex = tokens.findLastIndex(({ type }) => type === 'open_bracket');
+  const numeral = tokens[bracketIndex - 1];
+  const value = numeral?.type === 'digits' ? parseDigits(numeral.text) : null;
+  if (value === null) return [...tokens.slice(0, -1), scaleToken];
+
+  const leadingTokens = tokens.slice(0, bracketIndex);
+  const wordTokens = tokens.slice(bracketIndex + 1, -1);
+  // Without its repetitions, ১২ (বার) লক্ষ ৫০ (পঞ্চাশ) হাজার is one number.
+  if (value === evaluateNumberTokens(wordTokens)) return [...leadingTokens, scaleToken];
+
+  const numeralScales = value < MULTIPLIER_LIMIT ? [scaleToken] : [];
+  return [...leadingTokens, ...numeralScales, tokens[bracketIndex], ...wordTokens, scaleToken];
 }
 
-/**
- * Joins a scale after a bracket to the words in it. In ৫ (পাঁচ) লক্ষ the scale is also copied after the digits, which it
- * multiplies too. In ৫,০০,০০০ (পাঁচ) লক্ষ it is not.
- */
+/** A scale after a bracket multiplies the digits of ৫ (পাঁচ) লক্ষ, but only the words of ৫,০০,০০০ (পাঁচ) লক্ষ. */
 export function distributeScales(tokens) {
-  const distributedTokens = [];
+  let distributedTokens = [];
   for (const token of tokens) {
     if (token.type === 'scale' && distributedTokens.at(-1)?.type === 'close_bracket') {
-      distributedTokens.pop();
-      const bracketIndex = distributedTokens.findLastIndex(({ type }) => type === 'open_bracket');
-      if (isMultiplier(distributedTokens[bracketIndex - 1])) distributedTokens.splice(bracketIndex, 0, token);
+      distributedTokens = appendScale(distributedTokens, token);
+    } else {
+      distributedTokens.push(token);
     }
-    distributedTokens.push(token);
   }
   return distributedTokens;
 }

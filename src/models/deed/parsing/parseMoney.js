@@ -6,6 +6,8 @@ import { tokenizeAmount } from './tokenizeAmount.js';
 const PAISA_PER_TAKA = 100;
 const MONEY_UNITS = ['taka', 'paisa', null];
 
+const SPOKEN_THOUSANDS = /(?:লক্স|লাখ) \d{1,2}$/; // ৫ লাখ ৫০, which people say for 5,50,000
+
 /** Returns each sum in taka, with paisa added to the taka before them. A sum that cannot be read is null. */
 function listSums(quantities) {
   const sums = [];
@@ -36,11 +38,15 @@ function hasLargerScale(tokens, amountTaka) {
   return tokens.some(({ type, value }) => type === 'scale' && value > amountTaka);
 }
 
+function isDoubtfulQuantity({ text, value, unit, hasStrayNeighbor }) {
+  return !value || hasStrayNeighbor || (unit === null && SPOKEN_THOUSANDS.test(text));
+}
+
 function findDigitsDoubt(tokens, digitQuantities, digitSums, wordsTaka) {
   if (new Set(digitSums).size > 1) return 'several_amounts';
   if (digitSums.length > 0 && wordsTaka !== null) return digitSums[0] === wordsTaka ? null : 'words_mismatch';
-  const hasMisreadDigits = digitQuantities.some(({ value, hasStrayNeighbor }) => !value || hasStrayNeighbor);
-  return hasMisreadDigits || digitSums.some((sum) => hasLargerScale(tokens, sum)) ? 'partly_read' : null;
+  const isPartlyRead = digitQuantities.some(isDoubtfulQuantity) || digitSums.some((sum) => hasLargerScale(tokens, sum));
+  return isPartlyRead ? 'partly_read' : null;
 }
 
 /**

@@ -1,6 +1,9 @@
 import { createLazyGetter } from '../createLazyGetter.js';
 import { createMatchKey, listFoldedWords } from './foldSpelling.js';
 
+/** Oldest first. */
+export const SURVEY_SERIES = ['CS', 'SA', 'RS', 'BS'];
+
 /** Dots, commas and spaces between the letters are ignored. */
 export const SURVEY_SPELLINGS = {
   CS: ['সি.এস', 'ডি.এস', 'ক্যাডাস্ট্রাল', 'C.S', 'D.S'],

@@ -10,6 +10,7 @@ const TEXT_BY_NUMBER_SIGN = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4', '⅓': '
 
 const NUMBER_SIGN = /[½¼¾⅓⅔⁄·]/g; // the ½ of 4½, or the raised point of ·33
 const TWO_WORD_UNIT_START = /(বর্গ|স্কয়ার|সাহি|সাই)[ -]/g; // "বর্গ " in বর্গ ফুট
+const SPLIT_APPROXIMATION = /কম[ /-](?=বেস)/g; // the কম- of কম-বেশি
 const WORDED_POINT = / ?দসমিক ?(?=\d)/g; // " দশমিক " in 6 দশমিক 5
 const MIXED_FRACTION_SEPARATOR = /(?<=\d)(?:-| পুর্ন )(?=\d+\/\d)/g; // the hyphen of 4-1/2, or the পূর্ণ of 4 পূর্ণ 1/2
 const ZERO_PAISA = /(?<=\d)[/=।]00(?![\d,])/g; // the /00 of 5,000/00
@@ -31,6 +32,7 @@ const DIGIT = /\d/; // 7
 function normalizeNotation(text) {
   return foldSpelling(text.replace(NUMBER_SIGN, (sign) => TEXT_BY_NUMBER_SIGN[sign]))
     .replace(TWO_WORD_UNIT_START, '$1')
+    .replace(SPLIT_APPROXIMATION, 'কম')
     .replace(WORDED_POINT, '.')
     .replace(MIXED_FRACTION_SEPARATOR, ' ')
     .replace(ZERO_PAISA, '');
