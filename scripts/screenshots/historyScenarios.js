@@ -7,7 +7,7 @@ const UNREADABLE_HISTORY = { history: 'unreadable' };
 
 const NEWER_FORMAT_VALUES = { 'history/schemaVersion': '2' };
 // The index entry lacks the inputs that its row needs, so Home throws while it renders.
-const CRASHING_VALUES = { 'history/record:a': '{}', 'history/index1:a': '{"id":"a","kind":"area","overview":{}}' };
+const CRASHING_VALUES = { 'history/record:a': '{}', 'history/index2:a': '{"id":"a","kind":"area","overview":{}}' };
 
 const OPEN_HISTORY = createPressStep('ইতিহাস');
 const REQUEST_DELETION = createPressStep('ইতিহাস', 'মুছুন: উত্তর ভিটা');

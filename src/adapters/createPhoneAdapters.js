@@ -16,7 +16,7 @@ import { PdfView } from './PdfView.js';
 /** Returns every capability of the phone that the app uses. */
 export function createPhoneAdapters({ relayUrl }) {
   return {
-    // The stores are separate, so that damage to the history cannot change the unit standards.
+    // The stores are separate, so that corruption of the history cannot change the unit standards.
     settingsStore: createMmkvStore('settings'),
     historyStore: createMmkvStore('history'),
     fileStore,

@@ -1,4 +1,5 @@
 import { AnalysisError } from '../models/errorCodes.js';
+import { sumValues } from '../models/sumValues.js';
 import { ignoreStorageError } from './ignoreStorageError.js';
 import { requestDeedSummary } from './requestDeedSummary.js';
 import { StorageError } from './StorageError.js';
@@ -46,7 +47,7 @@ export function createAnalysisRunner({ adapters, draftEditor, historyRepository,
     if (byteCounts.includes(null)) {
       throw new AnalysisError('file_missing', `the file at index ${byteCounts.indexOf(null)} does not exist`);
     }
-    return byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);
+    return sumValues(byteCounts);
   }
 
   async function readDeed(run) {

@@ -6,8 +6,9 @@ import { ignoreStorageError } from './ignoreStorageError.js';
 import { readJson, runWrite, writeToStore } from './storageFormat.js';
 
 const RECORD_KEY_PREFIX = 'record:';
-// Changing the number rebuilds the index, which a change to the shape of HistoryEntry requires.
-const INDEX_KEY_PREFIX = 'index1:';
+// Changing the number rebuilds the index, which a change to HistoryEntry or to the deed rules requires.
+const INDEX_KEY_PREFIX = 'index2:';
+const OBSOLETE_INDEX_KEY_PREFIX = 'index1:';
 const TOMBSTONE_KEY_PREFIX = 'tombstone:';
 const DELETE_ALL_KEY = 'isDeletingAll';
 
@@ -67,17 +68,26 @@ export function createHistoryStorage({ store, fileStore }) {
     store.resetStore();
   }
 
-  // A deletion that is reported as failed is withdrawn, so that a later startup does not delete what the user still sees.
+  // A deletion that fails is withdrawn, so that a later startup does not delete what the user still sees or adds.
+  function deleteOrWithdraw(tombstoneKey, deleteData) {
+    try {
+      deleteData();
+    } catch (error) {
+      store.removeKey(tombstoneKey);
+      throw error;
+    }
+  }
+
   function runDeletion(tombstoneKey, deleteData) {
     writeToStore(store, () => {
       store.setString(tombstoneKey, 'true');
-      try {
-        deleteData();
-      } catch (error) {
-        store.removeKey(tombstoneKey);
-        throw error;
-      }
+      deleteOrWithdraw(tombstoneKey, deleteData);
     });
+  }
+
+  // The tombstone is not written again, because a full disk would refuse that and leave the deletion pending.
+  function resumeDeletion(tombstoneKey, deleteData) {
+    ignoreStorageError(() => runWrite(() => deleteOrWithdraw(tombstoneKey, deleteData)));
   }
 
   const deleteRecord = (id) => runDeletion(TOMBSTONE_KEY_PREFIX + id, () => finishDeletion(id));
@@ -85,10 +95,11 @@ export function createHistoryStorage({ store, fileStore }) {
 
   /** Finishes interrupted deletions, and returns the index with its missing entries rebuilt. */
   function loadEntries() {
-    if (store.getString(DELETE_ALL_KEY)) ignoreStorageError(deleteAllRecords);
+    if (store.getString(DELETE_ALL_KEY)) resumeDeletion(DELETE_ALL_KEY, finishDeletingAll);
     const keys = store.listKeys();
+    for (const id of selectIds(keys, OBSOLETE_INDEX_KEY_PREFIX)) store.removeKey(OBSOLETE_INDEX_KEY_PREFIX + id);
     const deletedIds = selectIds(keys, TOMBSTONE_KEY_PREFIX);
-    for (const id of deletedIds) ignoreStorageError(() => deleteRecord(id));
+    for (const id of deletedIds) resumeDeletion(TOMBSTONE_KEY_PREFIX + id, () => finishDeletion(id));
     const remainingKeys = deletedIds.length === 0 ? keys : store.listKeys();
     return selectIds(remainingKeys, RECORD_KEY_PREFIX).map(readEntry);
   }

@@ -52,7 +52,7 @@ describe('the camera', () => {
   test.each([
     ['requestPermission', 'requestCameraPermissionsAsync', false],
     ['hasPermission', 'getCameraPermissionsAsync', true],
-  ])('%s gives the answer of %s', async (methodName, libraryMethodName, isGranted) => {
+  ])('%s returns the result of %s', async (methodName, libraryMethodName, isGranted) => {
     jest.spyOn(Camera, libraryMethodName).mockResolvedValueOnce({ granted: isGranted });
 
     expect(await adapters.camera[methodName]()).toBe(isGranted);

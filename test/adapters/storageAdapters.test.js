@@ -7,7 +7,7 @@ import { createMmkvStore } from '../../src/adapters/createMmkvStore.js';
 import { excludeDocumentsFromBackup } from '../../src/adapters/excludeDocumentsFromBackup.js';
 import { fileStore } from '../../src/adapters/fileStore.js';
 import { imageEditor } from '../../src/adapters/imageEditor.js';
-import { liveObjects } from '../support/mockImageManipulator.js';
+import { unreleasedObjects } from '../support/mockImageManipulator.js';
 
 describe('an MMKV store', () => {
   test('returns what was set', () => {
@@ -144,18 +144,23 @@ describe('the image editor', () => {
     const page = await encodeImage({ width: 1500, height: 2000, byteCount: 2_000_000 });
 
     expect(page.compress).toBe(0.7);
+  });
+
+  test('deletes each encoding that was too large', async () => {
+    await encodeImage({ width: 1500, height: 2000, byteCount: 2_000_000 });
+
     expect(new Directory(Paths.cache, 'ImageManipulator').list()).toHaveLength(1);
   });
 
   test('releases every bitmap', async () => {
     await encodeImage({ width: 3000, height: 4000 });
 
-    expect(liveObjects.size).toBe(0);
+    expect(unreleasedObjects.size).toBe(0);
   });
 
   test('releases its context when the image cannot be decoded', async () => {
     await expect(encodeImage('not an image')).rejects.toThrow();
-    expect(liveObjects.size).toBe(0);
+    expect(unreleasedObjects.size).toBe(0);
   });
 
   test('reports a page that cannot be written as a storage failure', async () => {

@@ -61,7 +61,7 @@ describe('photos', () => {
     expect(getAnalysis().pageCount).toBe(10);
   });
 
-  test('reports a damaged image and keeps the others', async () => {
+  test('reports a corrupt image and keeps the others', async () => {
     const { draftEditor, device, readPages } = startServices();
     device.pickedImages[1].isCorrupt = true;
 

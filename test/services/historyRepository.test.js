@@ -23,12 +23,18 @@ function throwDiskError() {
 /** Runs an operation on a repository whose writes stop, as at a kill, after writeCount of them. */
 function runUntilKilled(writeCount, runOperation) {
   let remainingWriteCount = writeCount;
-  const limitWrites = (adapter, names) => ({
-    ...adapter,
-    ...Object.fromEntries(
-      names.map((name) => [name, (...parameters) => remainingWriteCount-- > 0 && adapter[name](...parameters)]),
-    ),
-  });
+
+  function limitWrites(adapter, methodNames) {
+    const limitedAdapter = { ...adapter };
+    for (const methodName of methodNames) {
+      limitedAdapter[methodName] = (...parameters) => {
+        if (remainingWriteCount > 0) adapter[methodName](...parameters);
+        remainingWriteCount -= 1;
+      };
+    }
+    return limitedAdapter;
+  }
+
   runOperation(
     openRepository({
       store: limitWrites(store, ['setString', 'removeKey', 'resetStore']),
@@ -137,6 +143,17 @@ describe('deleting', () => {
     expect(listIds(openRepository())).toEqual(['calculation-1', 'analysis-1']);
   });
 
+  test('keeps a record that is saved after a "delete all" was resumed on a full disk', () => {
+    runUntilKilled(2, (repository) => repository.deleteAllRecords());
+    const fullStore = { ...store, setString: throwDiskError };
+    const repository = openRepository({ store: fullStore, fileStore });
+    fullStore.setString = store.setString;
+
+    repository.saveRecord(buildCalcRecord({ id: 'later' }));
+
+    expect(listIds(openRepository())).toEqual(['later']);
+  });
+
   test('never deletes files because the store does not list them', () => {
     store.resetStore();
 
@@ -146,17 +163,17 @@ describe('deleting', () => {
   });
 });
 
-describe('damage', () => {
+describe('corruption', () => {
   beforeEach(() => openRepository().saveRecord(buildCalcRecord()));
 
   test('rebuilds a missing index', () => {
-    store.removeKey('index1:calculation-1');
+    store.removeKey('index2:calculation-1');
 
     expect(openRepository().listEntries()).toMatchObject([{ kind: 'convert', title: 'বিলের জমি' }]);
   });
 
   test('rebuilds a corrupt index entry', () => {
-    store.setString('index1:calculation-1', '{"id":');
+    store.setString('index2:calculation-1', '{"id":');
 
     expect(openRepository().listEntries()).toMatchObject([{ kind: 'convert', title: 'বিলের জমি' }]);
   });
@@ -172,7 +189,7 @@ describe('damage', () => {
     expect(store.getString('record:other')).toBe(json);
   });
 
-  test('reports a corrupt record behind a sound index entry when it is opened', () => {
+  test('reports a corrupt record behind a valid index entry when it is opened', () => {
     store.setString('record:calculation-1', '{');
     const repository = openRepository();
 

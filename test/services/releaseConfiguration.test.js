@@ -88,8 +88,11 @@ describe('Android', () => {
     expect(metadataNames.filter((name) => name.includes('mlkit'))).toEqual([]);
   });
 
-  test('builds expo-camera from source without ML Kit, which its prebuilt library includes', () => {
+  test('builds expo-camera from source, because its prebuilt library includes ML Kit', () => {
     expect(readJsonFile('package.json').expo.autolinking.android.buildFromSource).toEqual(['expo-camera']);
+  });
+
+  test('leaves out the barcode scanner', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
       key: 'expo.camera.barcode-scanner-enabled',

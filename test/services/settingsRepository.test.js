@@ -5,7 +5,10 @@ test('a fresh install has the specified defaults', () => {
   const repository = createSettingsRepository(createMemoryStore());
 
   expect(repository.getSettings()).toEqual({ kathaSqft: 720, kaniDecimal: 40, decimals: 3, consentedProvider: null });
-  expect(repository.isUnreadable()).toBe(false);
+});
+
+test('absent settings are not reported as unreadable', () => {
+  expect(createSettingsRepository(createMemoryStore()).isUnreadable()).toBe(false);
 });
 
 test('keeps a change after a restart', () => {

@@ -36,6 +36,14 @@ describe('a store of format 1', () => {
     );
   });
 
+  test('holds no key of a record after its deletion', () => {
+    const store = createMemoryStore(storedValues.history);
+
+    createHistoryRepository({ store, fileStore: { deleteDirectory() {} } }).deleteRecord('corrected-deed');
+
+    expect(store.listKeys().filter((key) => key.endsWith('corrected-deed'))).toEqual([]);
+  });
+
   test.each(RECORD_IDS)('opens the record %s whole', (id) => {
     expect(openHistory().getRecord(id)).toMatchObject(JSON.parse(storedValues.history[`record:${id}`]));
   });

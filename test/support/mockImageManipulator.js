@@ -4,13 +4,13 @@
 import { File, Paths } from 'expo-file-system';
 
 /** The contexts and images that have not been released. */
-export const liveObjects = new Set();
+export const unreleasedObjects = new Set();
 
 let savedImageCount = 0;
 
 function createSharedObject(members) {
-  const sharedObject = { ...members, release: () => liveObjects.delete(sharedObject) };
-  liveObjects.add(sharedObject);
+  const sharedObject = { ...members, release: () => unreleasedObjects.delete(sharedObject) };
+  unreleasedObjects.add(sharedObject);
   return sharedObject;
 }
 
