@@ -1,7 +1,6 @@
-import { sum } from 'd3-array';
-import { getWidth } from './imaging/box.js';
 import { mapBoxToSource } from './imaging/homography.js';
-import { discardNoise, isClearWord } from './recognition/discardNoise.js';
+import { assessLegibility } from './recognition/assessLegibility.js';
+import { discardNoise } from './recognition/discardNoise.js';
 import { unifyDigitScript } from './recognition/unifyDigitScript.js';
 
 /**
@@ -19,43 +18,29 @@ import { unifyDigitScript } from './recognition/unifyDigitScript.js';
  *   fractions of the page as uploaded.
  */
 
-const MIN_LEGIBLE_CONFIDENCE = 68;
-const MIN_CLEAR_WORD_COUNT = 3;
+/** Inserts the words of each segment into a page's layout, and returns a RecognizedPage. */
+export function assemblePage(pageNumber, layout, rawWordsBySegment) {
+  const wordsBySegment = unifyDigitScript(discardNoise(rawWordsBySegment));
 
-/** Weighted by width, so that the few printed words of a stamp paper cannot vouch for a handwritten body. */
-function calculatePageConfidence(words) {
-  const textWidth = sum(words, (word) => getWidth(word.pageBox));
-  return textWidth === 0 ? 0 : Math.round(sum(words, (word) => word.confidence * getWidth(word.pageBox)) / textWidth);
-}
-
-/** Puts the words of each strip into a page's layout, and returns a RecognizedPage. */
-export function assemblePage(pageNumber, layout, rawWordsByStrip) {
-  const wordsByStrip = unifyDigitScript(discardNoise(rawWordsByStrip));
-  const locateWord = ({ pageBox, ...word }) => ({
-    ...word,
-    boundingBox: mapBoxToSource(pageBox, layout.sourceMapping),
-  });
+  function assembleWord({ pageBox, ...word }) {
+    return { ...word, boundingBox: mapBoxToSource(pageBox, layout.sourceMapping) };
+  }
 
   function assembleLines(lines) {
     return lines
-      .map(({ stripIndexes }) => stripIndexes.flatMap((stripIndex) => wordsByStrip[stripIndex]))
+      .map(({ segmentIndexes }) => segmentIndexes.flatMap((segmentIndex) => wordsBySegment[segmentIndex]))
       .filter((words) => words.length > 0)
-      .map((words) => ({ kind: 'line', words: words.map(locateWord) }));
+      .map((words) => ({ kind: 'line', words: words.map(assembleWord) }));
   }
 
   function assembleTable({ rows }) {
-    return {
-      kind: 'table',
-      rows: rows.map((cells) => cells.map((cell) => ({ ...cell, lines: assembleLines(cell.lines) }))),
-    };
+    const assembleCell = (cell) => ({ ...cell, lines: assembleLines(cell.lines) });
+    return { kind: 'table', rows: rows.map((cells) => cells.map(assembleCell)) };
   }
 
-  const pageWords = rawWordsByStrip.flat();
-  const confidence = calculatePageConfidence(pageWords);
   return {
     pageNumber,
-    isLegible: confidence >= MIN_LEGIBLE_CONFIDENCE && pageWords.filter(isClearWord).length >= MIN_CLEAR_WORD_COUNT,
-    confidence,
+    ...assessLegibility(rawWordsBySegment.flat()),
     blocks: layout.blocks.flatMap((block) => (block.kind === 'table' ? assembleTable(block) : assembleLines([block]))),
     marginLines: assembleLines(layout.marginLines),
   };

@@ -4,10 +4,18 @@ import { Piscina } from 'piscina';
 import { AnalysisError } from '../../../src/models/errorCodes.js';
 import { assemblePage } from './assemblePage.js';
 
-/** Small tasks keep every worker busy to the end, also on a deed of one page. */
-const STRIPS_PER_TASK = 3;
+/** Small tasks balance the load across the workers, also on a deed of one page. */
+const SEGMENTS_PER_TASK = 3;
 
 const RECOGNITION_WORKER_URL = new URL('./recognitionWorker.js', import.meta.url);
+
+function listPageSources({ sourceType, files, pageCount }) {
+  return range(pageCount).map((pageIndex) => ({
+    sourceType,
+    file: sourceType === 'pdf' ? files[0] : files[pageIndex],
+    pageIndex,
+  }));
+}
 
 /** Starts a pool that turns uploads into RecognizedPages. It resolves when all workerCount workers are ready. */
 export async function createPageRecognizer({ workerCount, workerUrl = RECOGNITION_WORKER_URL }) {
@@ -21,38 +29,34 @@ export async function createPageRecognizer({ workerCount, workerUrl = RECOGNITIO
   // Piscina replaces a worker that crashes while idle, and emits an event that would otherwise end the process.
   pool.on('error', () => {});
 
+  async function recognizeSegments(segmentImages, signal) {
+    const tasks = range(0, segmentImages.length, SEGMENTS_PER_TASK).map((startIndex) => {
+      const batch = segmentImages.slice(startIndex, startIndex + SEGMENTS_PER_TASK);
+      return pool.run(batch, { name: 'recognizeSegments', signal });
+    });
+    return (await Promise.all(tasks)).flat();
+  }
+
   async function recognizePage(pageSource, signal) {
     const { layout, failure } = await pool.run(pageSource, { name: 'preparePage', signal });
     if (failure) throw new AnalysisError(failure.errorCode, failure.message);
-
-    const batches = await Promise.all(
-      range(0, layout.strips.length, STRIPS_PER_TASK).map((startIndex) =>
-        pool.run(layout.strips.slice(startIndex, startIndex + STRIPS_PER_TASK), { name: 'recognizeStrips', signal }),
-      ),
-    );
-    return assemblePage(pageSource.pageIndex + 1, layout, batches.flat());
+    return assemblePage(pageSource.pageIndex + 1, layout, await recognizeSegments(layout.segmentImages, signal));
   }
 
-  /** An abort, or the failure of one page, ends the workers that are still busy with this upload. */
-  async function recognizePages({ sourceType, files, pageCount }, { signal } = {}) {
-    signal?.throwIfAborted();
+  /** An abort, or the failure of one page, terminates the workers that still run a task of this upload. */
+  async function recognizePages(upload, { signal } = {}) {
     const controller = new AbortController();
-    const abortTasks = () => controller.abort();
-    setMaxListeners(Infinity, controller.signal);
-    signal?.addEventListener('abort', abortTasks);
+    const taskSignal = signal ? AbortSignal.any([signal, controller.signal]) : controller.signal;
+    // Every queued task adds a listener.
+    setMaxListeners(Infinity, taskSignal);
     try {
-      const pageSources = range(pageCount).map((pageIndex) => ({
-        sourceType,
-        file: files[sourceType === 'pdf' ? 0 : pageIndex],
-        pageIndex,
-      }));
-      return await Promise.all(pageSources.map((pageSource) => recognizePage(pageSource, controller.signal)));
+      return await Promise.all(listPageSources(upload).map((pageSource) => recognizePage(pageSource, taskSignal)));
     } finally {
-      signal?.removeEventListener('abort', abortTasks);
-      abortTasks();
+      controller.abort();
     }
   }
 
-  await Promise.all(range(workerCount).map(() => pool.run([], { name: 'recognizeStrips' })));
+  // A worker accepts its first task only after it has loaded its models.
+  await Promise.all(range(workerCount).map(() => pool.run([], { name: 'recognizeSegments' })));
   return { recognizePages, close: () => pool.destroy() };
 }

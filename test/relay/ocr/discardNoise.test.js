@@ -4,23 +4,27 @@ import { discardNoise } from '../../../relay/readers/ocr/recognition/discardNois
 import { createBox } from './syntheticPages.js';
 
 const BODY_WORDS = [{ text: 'তফসিল', isUncertain: false, pageBox: createBox(200, 200, 600, 600) }];
+const INSIDE_X = 400;
+const OUTSIDE_X = 900;
 
 function isKept(text, left) {
-  return discardNoise([BODY_WORDS, [{ text, isUncertain: true, pageBox: createBox(left, 300, 20, 20) }]])[1].length > 0;
+  const word = { text, isUncertain: true, pageBox: createBox(left, 300, 20, 20) };
+  const [, keptWords] = discardNoise([BODY_WORDS, [word]]);
+  return keptWords.includes(word);
 }
 
-test('discards a doubtful letter outside the text', () => {
-  assert.equal(isKept('ঢ', 900), false);
+test('discards an uncertain letter outside the text', () => {
+  assert.equal(isKept('ঢ', OUTSIDE_X), false);
 });
 
-test('discards a lone stroke inside the text', () => {
-  assert.equal(isKept('।', 400), false);
+test('discards an isolated stroke inside the text', () => {
+  assert.equal(isKept('।', INSIDE_X), false);
 });
 
-test('keeps a doubtful digit inside the text', () => {
-  assert.equal(isKept('১', 400), true);
+test('keeps an uncertain digit inside the text', () => {
+  assert.equal(isKept('১', INSIDE_X), true);
 });
 
-test('keeps a doubtful number outside the text', () => {
-  assert.equal(isKept('৩৮৬২', 900), true);
+test('keeps an uncertain number outside the text', () => {
+  assert.equal(isKept('৩৮৬২', OUTSIDE_X), true);
 });

@@ -10,7 +10,7 @@ async function loadPdfPage(pdfDocument) {
   return loadPageImage({ sourceType: 'pdf', file: await pdfDocument.save(), pageIndex: 0 });
 }
 
-test('renders an enormous PDF page within the pixel limit', async () => {
+test('renders an oversized PDF page within the pixel limit', async () => {
   const pdfDocument = await PDFDocument.create();
   pdfDocument.addPage([100000, 400000]);
 
@@ -29,7 +29,7 @@ test('renders the image of a scanned PDF in red, green, blue order', async () =>
   assert.deepEqual([...data.subarray(0, 3)], [255, 0, 0]);
 });
 
-test('turns a photo as its EXIF orientation says', async () => {
+test('rotates a photo by its EXIF orientation', async () => {
   const file = await createRedImage(40, 20).withMetadata({ orientation: 6 }).jpeg().toBuffer();
 
   const { width, height } = await loadPageImage({ sourceType: 'photos', file, pageIndex: 0 });

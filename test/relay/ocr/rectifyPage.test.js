@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'd3-array';
 import { getHeight, getWidth } from '../../../relay/readers/ocr/imaging/box.js';
-import { findComponents } from '../../../relay/readers/ocr/imaging/components.js';
+import { findConnectedComponents } from '../../../relay/readers/ocr/imaging/connectedComponents.js';
 import { estimateLineDirection } from '../../../relay/readers/ocr/imaging/estimateLineDirection.js';
 import { mapPoint } from '../../../relay/readers/ocr/imaging/homography.js';
 import { loadPageImage } from '../../../relay/readers/ocr/imaging/loadPageImage.js';
@@ -11,10 +11,23 @@ import { findGlyphs } from '../../../relay/readers/ocr/layout/findGlyphs.js';
 import { createBox, createPage, createParagraph, createWord } from './syntheticPages.js';
 import { formatBoxesAsSvg, renderPhoto } from './syntheticPhotos.js';
 
-const SIXTY_WORDS = formatBoxesAsSvg(createParagraph(80, 100, 10, 6));
+const SIXTY_WORDS_SVG = formatBoxesAsSvg(createParagraph(80, 100, 10, 6));
 
 async function rectifyPhoto(content, options) {
   return rectifyPage(await loadPageImage({ sourceType: 'photos', file: await renderPhoto(content, options) }));
+}
+
+/** x and y are relative to the centre of the page. */
+function createConvergingLines(convergence) {
+  const boxes = [];
+  for (const [lineIndex, y] of range(-500, 501, 50).entries()) {
+    // A varying indent prevents the words from forming columns.
+    const indent = (lineIndex * 37) % 80;
+    for (const x of range(indent - 440, 401, 80)) {
+      boxes.push(...createWord(468 + x, 700 + Math.round(y * (1 + convergence * x))));
+    }
+  }
+  return boxes;
 }
 
 function assertClose(actual, expected, tolerance) {
@@ -28,8 +41,8 @@ for (const [rotationDegrees, expectedX, expectedY] of [
   [180, 800, 900],
   [270, 100, 800],
 ]) {
-  test(`finds the top left corner of a sheet turned by ${rotationDegrees} degrees`, async () => {
-    const { sourceMapping } = await rectifyPhoto(SIXTY_WORDS, { rotationDegrees });
+  test(`finds the top left corner of a sheet rotated by ${rotationDegrees} degrees`, async () => {
+    const { sourceMapping } = await rectifyPhoto(SIXTY_WORDS_SVG, { rotationDegrees });
 
     const [x, y] = mapPoint(sourceMapping.homography, 0, 0);
 
@@ -39,25 +52,29 @@ for (const [rotationDegrees, expectedX, expectedY] of [
 }
 
 test('scales small print up to the standard letter height', async () => {
-  const page = await rectifyPhoto(`<g transform="scale(0.7)">${SIXTY_WORDS}</g>`);
+  const page = await rectifyPhoto(`<g transform="scale(0.7)">${SIXTY_WORDS_SVG}</g>`);
 
   assertClose(getHeight(findGlyphs(page).glyphs[0]), 20, 3);
 });
 
 test('keeps the words on both sides of a sharp shadow', async () => {
-  const page = await rectifyPhoto(SIXTY_WORDS, { overlay: '<rect y="568" width="1000" height="432" opacity="0.4"/>' });
+  const page = await rectifyPhoto(SIXTY_WORDS_SVG, {
+    overlay: '<rect y="568" width="1000" height="432" opacity="0.4"/>',
+  });
 
-  assert.equal(findGlyphs(page).glyphs.filter((glyph) => glyph.headlineY !== null && getWidth(glyph) < 100).length, 60);
+  // The shadow's edge remains as one wide component.
+  const words = findGlyphs(page).glyphs.filter((glyph) => glyph.headlineY !== null && getWidth(glyph) < 100);
+  assert.equal(words.length, 60);
 });
 
 test('keeps the words outside a shaded box that holds most of the text', async () => {
-  const page = await rectifyPhoto(`<rect x="60" y="192" width="480" height="448" fill="#cfc9b8"/>${SIXTY_WORDS}`);
+  const page = await rectifyPhoto(`<rect x="60" y="192" width="480" height="448" fill="#cfc9b8"/>${SIXTY_WORDS_SVG}`);
 
   assert.equal(findGlyphs(page).glyphs.length, 60);
 });
 
-test('tells blue ink from black on yellowed paper', async () => {
-  const page = await rectifyPhoto(SIXTY_WORDS + formatBoxesAsSvg(createWord(80, 700), '#239'));
+test('distinguishes blue text from black on yellowed paper', async () => {
+  const page = await rectifyPhoto(SIXTY_WORDS_SVG + formatBoxesAsSvg(createWord(80, 700), '#239'));
 
   assert.equal(findGlyphs(page).glyphs.filter((glyph) => glyph.isColored).length, 1);
 });
@@ -68,20 +85,16 @@ test('returns null for a blank sheet', async () => {
 
 test('returns null for a texture', () => {
   const spots = range(0, 1400, 14).flatMap((y) => range(0, 1000, 14).map((x) => createBox(x, y, 7, 7)));
-  const { data, width, height } = createPage(spots).darkness;
+  const { data, width, height } = createPage(spots).intensity;
   const pixels = new Uint8Array(3 * data.length).map((_, offset) => 255 - data[Math.floor(offset / 3)]);
 
   assert.equal(rectifyPage({ data: pixels, width, height, channelCount: 3 }), null);
 });
 
-test('measures how lines converge under perspective', () => {
-  const words = range(-500, 501, 50).flatMap((y, lineIndex) =>
-    range(-440 + ((lineIndex * 37) % 80), 401, 80).flatMap((x) =>
-      createWord(468 + x, 700 + Math.round(y * (1 + 0.0001 * x))),
-    ),
-  );
+test('estimates the convergence of lines under perspective', () => {
+  const { intensity } = createPage(createConvergingLines(0.0001));
 
-  const { convergence } = estimateLineDirection(findComponents(createPage(words).darkness, 1));
+  const { convergence } = estimateLineDirection(findConnectedComponents(intensity, 1));
 
   assertClose(convergence, 0.0001, 0.00001);
 });

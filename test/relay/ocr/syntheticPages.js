@@ -30,28 +30,15 @@ export function createRing(centerX, centerY, radius) {
   );
 }
 
-export function drawInk(page, boxes, { darkness = 255, chroma = 0 } = {}) {
+export function drawBoxes(page, boxes, { intensity = 255, chroma = 0 } = {}) {
   for (const box of boxes) {
-    fillBox(page.darkness, box, darkness);
+    fillBox(page.intensity, box, intensity);
     fillBox(page.chroma, box, chroma);
   }
   return page;
 }
 
-/** Returns a rectified page of 1000 x 1400 pixels with boxes in black ink. */
+/** Returns a rectified page of 1000 x 1400 pixels with black boxes. */
 export function createPage(boxes = []) {
-  return drawInk({ darkness: createPlane(1000, 1400), chroma: createPlane(1000, 1400) }, boxes);
-}
-
-/** Returns a glyph on a strip whose letters are 20 pixels high and stand on y = 40. */
-export function createGlyph(left, width, { top = 20, height = 20, ...overrides } = {}) {
-  const box = createBox(left, top, width, height);
-  const area = width <= 5 ? width * height : (width * height) / 3;
-  return { ...box, pageBox: box, area, hasHeadline: false, isColored: false, isObstructed: false, ...overrides };
-}
-
-export const createPoint = (left) => createGlyph(left, 4, { top: 36, height: 4 });
-
-export function createDigits(left, digitCount, overrides) {
-  return range(digitCount).map((index) => createGlyph(left + 16 * index, 15, overrides));
+  return drawBoxes({ intensity: createPlane(1000, 1400), chroma: createPlane(1000, 1400) }, boxes);
 }

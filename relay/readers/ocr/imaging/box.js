@@ -7,6 +7,9 @@ import { max, min } from 'd3-array';
 
 export const getWidth = (box) => box.right - box.left;
 export const getHeight = (box) => box.bottom - box.top;
+export const getLongSide = (box) => Math.max(getWidth(box), getHeight(box));
+export const getShortSide = (box) => Math.min(getWidth(box), getHeight(box));
+export const getBoxArea = (box) => getWidth(box) * getHeight(box);
 export const getCenterX = (box) => (box.left + box.right) / 2;
 export const getCenterY = (box) => (box.top + box.bottom) / 2;
 
@@ -20,8 +23,8 @@ export function getVerticalGap(first, second) {
   return Math.max(first.top, second.top) - Math.min(first.bottom, second.bottom);
 }
 
-export function isWithinDistance(first, second, distance) {
-  return getHorizontalGap(first, second) <= distance && getVerticalGap(first, second) <= distance;
+export function isWithinDistance(first, second, distancePixels) {
+  return getHorizontalGap(first, second) <= distancePixels && getVerticalGap(first, second) <= distancePixels;
 }
 
 export function isCenterInside(inner, outer) {
@@ -30,15 +33,30 @@ export function isCenterInside(inner, outer) {
   return x >= outer.left && x < outer.right && y >= outer.top && y < outer.bottom;
 }
 
-export function expandBox({ left, top, right, bottom }, margin) {
-  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+export function expandBox({ left, top, right, bottom }, marginPixels) {
+  return {
+    left: left - marginPixels,
+    top: top - marginPixels,
+    right: right + marginPixels,
+    bottom: bottom + marginPixels,
+  };
 }
 
-export function uniteBoxes(boxes) {
+export function getBoundingBox(boxes) {
   return {
     left: min(boxes, (box) => box.left),
     top: min(boxes, (box) => box.top),
     right: max(boxes, (box) => box.right),
     bottom: max(boxes, (box) => box.bottom),
   };
+}
+
+/** Returns [x, y] points, clockwise from the top left. */
+export function listCorners({ left, top, right, bottom }) {
+  return [
+    [left, top],
+    [right, top],
+    [right, bottom],
+    [left, bottom],
+  ];
 }

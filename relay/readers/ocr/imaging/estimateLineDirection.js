@@ -1,24 +1,37 @@
 import { cross, greatest, max, mean, range, sum } from 'd3-array';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const COARSE_POINT_COUNT = 3000;
-const FINE_POINT_COUNT = 8000;
-const COARSE_BIN_PIXELS = 6;
-const FINE_BIN_PIXELS = 2;
+/**
+ * @typedef {object} LineDirection
+ * @property {{ x: number, y: number }} center
+ * @property {number} angleRadians The lines' direction at center, clockwise. It may oppose the reading direction.
+ * @property {number} convergence The change of slope per pixel across the lines, which perspective causes.
+ */
 
-/** Each search tries stepCount steps to either side of the last one's result. */
-const COARSE_SEARCH = { stepCount: 6, stepDegrees: 0.6, convergenceStep: 2.5e-5 };
-const MEDIUM_SEARCH = { stepCount: 3, stepDegrees: 0.15, convergenceStep: 6e-6 };
-const FINE_SEARCH = { stepCount: 2, stepDegrees: 0.05, convergenceStep: 2e-6 };
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Half a turn, whose ends are far from both an upright and a sideways page. */
+const INITIAL_ANGLES_DEGREES = range(-45, 135);
+
+const COARSE_PROFILE = { pointCount: 3000, binPixels: 6 };
+const FINE_PROFILE = { pointCount: 8000, binPixels: 2 };
+
+/** Each grid search tries stepCount steps to either side of the previous result. */
+const COARSE_GRID = { stepCount: 6, stepDegrees: 0.6, convergenceStep: 2.5e-5 };
+const MEDIUM_GRID = { stepCount: 3, stepDegrees: 0.15, convergenceStep: 6e-6 };
+const FINE_GRID = { stepCount: 2, stepDegrees: 0.05, convergenceStep: 2e-6 };
+
+/** Convergence can project a point this many times as far from the centre as it lies. */
+const MAX_PROJECTION_GAIN = 1.5;
+const GRADIENT_SPAN_BINS = 2;
 
 function samplePoints(components, pointCount) {
-  const interval = Math.ceil(sum(components, (component) => component.area) / pointCount);
+  const intervalPixels = Math.ceil(sum(components, (component) => component.area) / pointCount);
   const points = [];
   let skipCount = 0;
   for (const component of components) {
     for (const run of component.runs) {
       let x = run.left + skipCount;
-      for (; x < run.right; x += interval) points.push({ x, y: run.top });
+      for (; x < run.right; x += intervalPixels) points.push({ x, y: run.top });
       skipCount = x - run.right;
     }
   }
@@ -30,59 +43,61 @@ function projectOffset(x, y, cosine, sine, convergence) {
 }
 
 /** Returns a function that gives a pixel's distance across the lines. It is constant along one line of text. */
-export function createLineProjection({ center, angle, convergence }) {
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
+export function createLineProjection({ center, angleRadians, convergence }) {
+  const cosine = Math.cos(angleRadians);
+  const sine = Math.sin(angleRadians);
   return (x, y) => projectOffset(x - center.x, y - center.y, cosine, sine, convergence);
 }
 
-/** Returns a function that scores a direction. The score peaks where ink and gaps alternate most sharply. */
+/** Returns a function that scores a LineDirection by the squared gradient of the points' projection profile. */
 function createDirectionScorer(points, center, binPixels) {
   const offsetsX = Float64Array.from(points, ({ x }) => x - center.x);
   const offsetsY = Float64Array.from(points, ({ y }) => y - center.y);
-  const radius = 1.5 * max(offsetsX, (x, index) => Math.hypot(x, offsetsY[index])) + 2 * binPixels;
-  const histogram = new Int32Array(Math.ceil((2 * radius) / binPixels));
-  return function scoreDirection({ angle, convergence }) {
-    const cosine = Math.cos(angle);
-    const sine = Math.sin(angle);
-    histogram.fill(0);
+  const maxDistance = max(offsetsX, (x, index) => Math.hypot(x, offsetsY[index]));
+  const radius = MAX_PROJECTION_GAIN * maxDistance + GRADIENT_SPAN_BINS * binPixels;
+  const profile = new Int32Array(Math.ceil((2 * radius) / binPixels));
+
+  return function scoreDirection({ angleRadians, convergence }) {
+    const cosine = Math.cos(angleRadians);
+    const sine = Math.sin(angleRadians);
+    profile.fill(0);
     for (let index = 0; index < offsetsX.length; index += 1) {
       const distance = projectOffset(offsetsX[index], offsetsY[index], cosine, sine, convergence);
-      histogram[((distance + radius) / binPixels) | 0] += 1;
+      profile[((distance + radius) / binPixels) | 0] += 1;
     }
     let score = 0;
-    for (let index = 2; index < histogram.length; index += 1) score += (histogram[index] - histogram[index - 2]) ** 2;
+    for (let index = GRADIENT_SPAN_BINS; index < profile.length; index += 1) {
+      const gradient = profile[index] - profile[index - GRADIENT_SPAN_BINS];
+      score += gradient * gradient;
+    }
     return score;
   };
 }
 
-function listNearbyDirections({ center, angle, convergence }, { stepCount, stepDegrees, convergenceStep }) {
+function listNearbyDirections({ center, angleRadians, convergence }, { stepCount, stepDegrees, convergenceStep }) {
   const steps = range(-stepCount, stepCount + 1);
   return cross(steps, steps, (angleSteps, convergenceSteps) => ({
     center,
-    angle: angle + angleSteps * stepDegrees * RADIANS_PER_DEGREE,
+    angleRadians: angleRadians + angleSteps * stepDegrees * RADIANS_PER_DEGREE,
     convergence: convergence + convergenceSteps * convergenceStep,
   }));
 }
 
-/**
- * Finds how the lines of text run, from projection profiles. `angle` is their direction at `center`, in radians
- * clockwise, and may be half a turn from the reading direction. `convergence` is the change of slope per pixel across
- * the lines that perspective causes.
- */
+/** Returns the LineDirection of a page's text components, by a coarse-to-fine search over projection profiles. */
 export function estimateLineDirection(components) {
-  const coarsePoints = samplePoints(components, COARSE_POINT_COUNT);
+  const coarsePoints = samplePoints(components, COARSE_PROFILE.pointCount);
+  const finePoints = samplePoints(components, FINE_PROFILE.pointCount);
   const center = { x: mean(coarsePoints, (point) => point.x), y: mean(coarsePoints, (point) => point.y) };
-  const scoreCoarsely = createDirectionScorer(coarsePoints, center, COARSE_BIN_PIXELS);
-  const scoreFinely = createDirectionScorer(samplePoints(components, FINE_POINT_COUNT), center, FINE_BIN_PIXELS);
+  const scoreCoarseProfile = createDirectionScorer(coarsePoints, center, COARSE_PROFILE.binPixels);
+  const scoreFineProfile = createDirectionScorer(finePoints, center, FINE_PROFILE.binPixels);
 
-  const parallelDirections = range(-45, 135).map((degrees) => ({
+  const initialDirections = INITIAL_ANGLES_DEGREES.map((angleDegrees) => ({
     center,
-    angle: degrees * RADIANS_PER_DEGREE,
+    angleRadians: angleDegrees * RADIANS_PER_DEGREE,
     convergence: 0,
   }));
-  let direction = greatest(parallelDirections, scoreCoarsely);
-  direction = greatest(listNearbyDirections(direction, COARSE_SEARCH), scoreCoarsely);
-  direction = greatest(listNearbyDirections(direction, MEDIUM_SEARCH), scoreFinely);
-  return greatest(listNearbyDirections(direction, FINE_SEARCH), scoreFinely);
+  let direction = greatest(initialDirections, scoreCoarseProfile);
+  direction = greatest(listNearbyDirections(direction, COARSE_GRID), scoreCoarseProfile);
+  direction = greatest(listNearbyDirections(direction, MEDIUM_GRID), scoreFineProfile);
+  return greatest(listNearbyDirections(direction, FINE_GRID), scoreFineProfile);
 }

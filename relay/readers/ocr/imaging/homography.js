@@ -1,4 +1,5 @@
 import { extent } from 'd3-array';
+import { listCorners } from './box.js';
 
 /**
  * Returns the 3 x 3 matrix, row by row, that maps the pixels of a width x height rectangle onto a quadrilateral.
@@ -23,8 +24,8 @@ export function mapPoint([xRow, yRow, depthRow], x, y) {
 }
 
 /** Maps a box on the rectified page to its bounding box in fractions of the page as uploaded. */
-export function mapBoxToSource({ left, top, right, bottom }, { homography, sourceWidth, sourceHeight }) {
-  const corners = [left, right].flatMap((x) => [top, bottom].map((y) => mapPoint(homography, x, y)));
+export function mapBoxToSource(box, { homography, sourceWidth, sourceHeight }) {
+  const corners = listCorners(box).map(([x, y]) => mapPoint(homography, x, y));
   const clampFraction = (value) => Math.min(1, Math.max(0, value));
   const [minX, maxX] = extent(corners, ([x]) => clampFraction(x / sourceWidth));
   const [minY, maxY] = extent(corners, ([, y]) => clampFraction(y / sourceHeight));

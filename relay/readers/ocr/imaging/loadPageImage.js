@@ -2,8 +2,9 @@ import sharp from 'sharp';
 import { AnalysisError } from '../../../../src/models/errorCodes.js';
 import { openPdfDocument } from '../../../uploads/openPdfDocument.js';
 
-/** About 170 dpi on a legal sheet. It bounds memory whatever size a page claims. */
+/** About 170 dpi on a legal sheet. It bounds memory whatever size a page declares. */
 const MAX_LONG_SIDE_PIXELS = 2400;
+const RGBA_CHANNEL_COUNT = 4;
 
 async function decodePhoto(file) {
   const { data, info } = await sharp(file, { autoOrient: true, failOn: 'error' })
@@ -25,7 +26,7 @@ async function renderPdfPage(file, pageIndex) {
       width: Math.max(1, Math.round(originalWidth * scale)),
       height: Math.max(1, Math.round(originalHeight * scale)),
     });
-    return { data, width, height, channelCount: 4 };
+    return { data, width, height, channelCount: RGBA_CHANNEL_COUNT };
   } finally {
     pdfDocument.destroy();
   }

@@ -1,26 +1,28 @@
 import { expandBox } from '../imaging/box.js';
+import { clipBox } from '../imaging/plane.js';
 
 const RULE_EDGE_PIXELS = 2;
 
-/** A rule's darkness varies along its length, up to this multiple of its mean. */
+/** A rule's intensity varies along its length, up to this multiple of its mean. */
 const PEAK_TO_MEAN_RATIO = 1.5;
 
-function listOffsets({ width, height }, rule) {
+function collectPixelOffsets(plane, rule) {
   const offsets = new Set();
   for (const run of rule.runs) {
-    const { left, top, right, bottom } = expandBox(run, RULE_EDGE_PIXELS);
-    for (let y = Math.max(0, top); y < Math.min(height, bottom); y += 1) {
-      for (let x = Math.max(0, left); x < Math.min(width, right); x += 1) offsets.add(y * width + x);
+    const { left, top, right, bottom } = clipBox(expandBox(run, RULE_EDGE_PIXELS), plane);
+    for (let y = top; y < bottom; y += 1) {
+      for (let x = left; x < right; x += 1) offsets.add(y * plane.width + x);
     }
   }
   return offsets;
 }
 
-/** Subtracts each rule's own darkness. A crease looks like a faint rule, and the print that it crosses must stay. */
-export function eraseRules(darkness, { horizontalRules, verticalRules }) {
+/** Subtracts each rule's own intensity. A crease is detected as a faint rule, and the text that it crosses must remain. */
+export function eraseRules(intensity, { horizontalRules, verticalRules }) {
   for (const rule of [...horizontalRules, ...verticalRules]) {
-    const ruleDarkness = PEAK_TO_MEAN_RATIO * rule.darkness;
-    for (const offset of listOffsets(darkness, rule))
-      darkness.data[offset] = Math.max(0, darkness.data[offset] - ruleDarkness);
+    const peakIntensity = PEAK_TO_MEAN_RATIO * rule.meanIntensity;
+    for (const offset of collectPixelOffsets(intensity, rule)) {
+      intensity.data[offset] = Math.max(0, intensity.data[offset] - peakIntensity);
+    }
   }
 }

@@ -1,81 +1,63 @@
-import { group, least, range, rollup, sum } from 'd3-array';
-import { getHeight, getHorizontalGap, getWidth } from '../imaging/box.js';
-import { calculateMeanValue, connectRuns, findComponents } from '../imaging/components.js';
-import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
-import { MIN_COLORED_CHROMA, MIN_TEXT_DARKNESS } from './inkThresholds.js';
+import { sum } from 'd3-array';
+import { getHeight, getWidth } from '../imaging/box.js';
+import { calculateMeanValue, findConnectedComponents } from '../imaging/connectedComponents.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
+import { findLeaderDots } from './findLeaderDots.js';
+import { MIN_TEXT_INTENSITY } from './intensityThresholds.js';
+import { splitTouchingLines } from './splitTouchingLines.js';
 
-const MIN_GLYPH_AREA = 5;
-const MAX_GLYPH_HEIGHT = 4 * LETTER_HEIGHT;
-const MAX_SINGLE_LINE_HEIGHT = 2.3 * LETTER_HEIGHT;
-const MAX_CONTACT_WIDTH = 0.5 * LETTER_HEIGHT;
-const MIN_HEADLINE_LENGTH = 1.3 * LETTER_HEIGHT;
-const MAX_DOT_SIZE = 0.4 * LETTER_HEIGHT;
-const MAX_LEADER_GAP = 0.75 * LETTER_HEIGHT;
-const MIN_LEADER_DOT_COUNT = 3;
-const MIN_SIGNATURE_WIDTH = 3 * LETTER_HEIGHT;
-const MIN_SIGNATURE_HEIGHT = 1.4 * LETTER_HEIGHT;
+/**
+ * A Glyph is one connected component of text: a dot, a digit, or the letters that share a headline (matra).
+ * @typedef {import('../imaging/connectedComponents.js').Component & GlyphFeatures} Glyph
+ * @typedef {{ centroidY: number, headlineY: number | null, isColored: boolean }} GlyphFeatures
+ */
 
-function countInkByRow({ runs }) {
-  return rollup(
-    runs,
-    (rowRuns) => sum(rowRuns, getWidth),
-    (run) => run.top,
-  );
-}
+/** A decimal point has at least this area. */
+const MIN_GLYPH_AREA_PIXELS = 5;
+const MAX_GLYPH_HEIGHT_PIXELS = 4 * LETTER_HEIGHT_PIXELS;
+const MIN_COLORED_CHROMA = 16;
 
-/** In tightly set text a descender touches the line below. The contact is the thinnest row between the lines. */
-function splitTouchingLines(component) {
-  const isBracket = getWidth(component) < MIN_HEADLINE_LENGTH;
-  if (isBracket || getHeight(component) <= MAX_SINGLE_LINE_HEIGHT) return [component];
+/** A headline is longer than any stroke of a digit, and spans at least this fraction of its component. */
+const MIN_HEADLINE_LENGTH_PIXELS = 1.3 * LETTER_HEIGHT_PIXELS;
+const MIN_HEADLINE_WIDTH_FRACTION = 1 / 3;
 
-  const inkByRow = countInkByRow(component);
-  const contactY = least(range(component.top + LETTER_HEIGHT, component.bottom - LETTER_HEIGHT), (y) =>
-    inkByRow.get(y),
-  );
-  if (inkByRow.get(contactY) > MAX_CONTACT_WIDTH) return [component];
+/** The letters extend this far below a headline. The fraction, of the component's height, applies to small print. */
+const MIN_LETTER_DEPTH_PIXELS = 0.8 * LETTER_HEIGHT_PIXELS;
+const MIN_LETTER_DEPTH_FRACTION = 0.85;
 
-  const upperRuns = component.runs.filter((run) => run.top < contactY);
-  const lowerRuns = component.runs.filter((run) => run.top >= contactY);
-  return [...connectRuns(upperRuns), ...connectRuns(lowerRuns)].flatMap(splitTouchingLines);
-}
-
-function isDrawing(shape) {
-  const isLarge = getWidth(shape) >= MIN_SIGNATURE_WIDTH && getHeight(shape) >= MIN_SIGNATURE_HEIGHT;
-  const isSignature = isLarge && shape.isColored && shape.headlineY === null;
-  return isSignature || getHeight(shape) > MAX_GLYPH_HEIGHT;
-}
-
-/** The dots of a line to be filled in would be read as decimal points. */
-function findLeaderDots(shapes) {
-  const dots = shapes.filter((shape) => Math.max(getWidth(shape), getHeight(shape)) <= MAX_DOT_SIZE);
-  const dotsByRow = group(dots, (dot) => Math.round(dot.centerY));
-  return dots.filter((dot) => {
-    const levelDots = [-1, 0, 1].flatMap((offset) => dotsByRow.get(Math.round(dot.centerY) + offset) ?? []);
-    return levelDots.filter((other) => getHorizontalGap(dot, other) <= MAX_LEADER_GAP).length >= MIN_LEADER_DOT_COUNT;
-  });
-}
+const MIN_SIGNATURE_WIDTH_PIXELS = 3 * LETTER_HEIGHT_PIXELS;
+const MIN_SIGNATURE_HEIGHT_PIXELS = 1.4 * LETTER_HEIGHT_PIXELS;
 
 function findHeadlineY(component) {
-  const minLength = Math.max(MIN_HEADLINE_LENGTH, getWidth(component) / 3);
-  const maxY = component.bottom - Math.min(0.8 * LETTER_HEIGHT, 0.85 * getHeight(component));
+  const minLength = Math.max(MIN_HEADLINE_LENGTH_PIXELS, MIN_HEADLINE_WIDTH_FRACTION * getWidth(component));
+  const maxY = component.bottom - Math.min(MIN_LETTER_DEPTH_PIXELS, MIN_LETTER_DEPTH_FRACTION * getHeight(component));
   return component.runs.find((run) => getWidth(run) >= minLength && run.top <= maxY)?.top ?? null;
 }
 
-/**
- * Sorts a page's ink into drawings and glyphs. A glyph is one connected piece of text: a dot, a digit, or the letters
- * that share a headline. Its `centerY` is its centre of mass.
- */
-export function findGlyphs({ darkness, chroma }) {
-  const shapes = findComponents(darkness, MIN_TEXT_DARKNESS)
+function addGlyphFeatures(component, chroma) {
+  return {
+    ...component,
+    centroidY: sum(component.runs, (run) => run.top * getWidth(run)) / component.area,
+    headlineY: findHeadlineY(component),
+    isColored: calculateMeanValue(chroma, component.runs) >= MIN_COLORED_CHROMA,
+  };
+}
+
+function isSignature(component) {
+  const isLarge =
+    getWidth(component) >= MIN_SIGNATURE_WIDTH_PIXELS && getHeight(component) >= MIN_SIGNATURE_HEIGHT_PIXELS;
+  return isLarge && component.isColored && component.headlineY === null;
+}
+
+const isGraphic = (component) => isSignature(component) || getHeight(component) > MAX_GLYPH_HEIGHT_PIXELS;
+
+/** Classifies the connected components of a Foreground as `glyphs` or `graphics`. */
+export function findGlyphs({ intensity, chroma }) {
+  const components = findConnectedComponents(intensity, MIN_TEXT_INTENSITY)
     .flatMap(splitTouchingLines)
-    .filter((component) => component.area >= MIN_GLYPH_AREA)
-    .map((component) => ({
-      ...component,
-      centerY: sum(component.runs, (run) => run.top * getWidth(run)) / component.area,
-      headlineY: findHeadlineY(component),
-      isColored: calculateMeanValue(chroma, component) >= MIN_COLORED_CHROMA,
-    }));
-  const drawings = shapes.filter(isDrawing);
-  const excludedShapes = new Set([...drawings, ...findLeaderDots(shapes)]);
-  return { glyphs: shapes.filter((shape) => !excludedShapes.has(shape)), drawings };
+    .filter((component) => component.area >= MIN_GLYPH_AREA_PIXELS)
+    .map((component) => addGlyphFeatures(component, chroma));
+  const graphics = components.filter(isGraphic);
+  const nonTextComponents = new Set([...graphics, ...findLeaderDots(components)]);
+  return { glyphs: components.filter((component) => !nonTextComponents.has(component)), graphics };
 }

@@ -1,51 +1,57 @@
 import { least, min, sum } from 'd3-array';
 import { getVerticalGap, getWidth } from '../imaging/box.js';
-import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
-import { findSegments, measureVerticalOffset } from './findSegments.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
+import { findSegments } from './findSegments.js';
+import { measureVerticalOffset } from './segment.js';
 
 const MAX_MARGIN_WIDTH_FRACTION = 0.28;
-const MIN_GUTTER_WIDTH = 0.9 * LETTER_HEIGHT;
-const EDGE_TOLERANCE = 0.6 * LETTER_HEIGHT;
-const MAX_CROSSING_RATIO = 0.4;
-const MAX_ALIGNED_OFFSET = 0.3 * LETTER_HEIGHT;
-const MIN_LABEL_HEIGHT = 0.85 * LETTER_HEIGHT;
+const MIN_GUTTER_WIDTH_PIXELS = 0.9 * LETTER_HEIGHT_PIXELS;
+const EDGE_TOLERANCE_PIXELS = 0.6 * LETTER_HEIGHT_PIXELS;
 
-/** Many lines start at the body's left edge, and few cross it. */
+/** The segments that cross the body's left edge, relative to those that start at it. */
+const MAX_CROSSING_RATIO = 0.4;
+const MAX_LABEL_OFFSET_PIXELS = 0.3 * LETTER_HEIGHT_PIXELS;
+const MIN_LABEL_HEIGHT_PIXELS = 0.85 * LETTER_HEIGHT_PIXELS;
+
+/** A few endorsements look like labels by chance, so labels must make up this much of the black text's width. */
+const MIN_LABEL_WIDTH_FRACTION = 2 / 3;
+
 function isLeftEdge(x, segments) {
-  const startCount = segments.filter((segment) => Math.abs(segment.left - x) <= EDGE_TOLERANCE).length;
-  const crossingCount = segments.filter(
-    ({ left, right }) => left < x - EDGE_TOLERANCE && right > x - EDGE_TOLERANCE,
-  ).length;
+  const outerX = x - EDGE_TOLERANCE_PIXELS;
+  const startCount = segments.filter((segment) => Math.abs(segment.left - x) <= EDGE_TOLERANCE_PIXELS).length;
+  const crossingCount = segments.filter((segment) => segment.left < outerX && segment.right > outerX).length;
   return crossingCount <= MAX_CROSSING_RATIO * startCount;
 }
 
-function resemblesLabel(segment, bodySegments) {
-  const neighbor = least(
-    bodySegments.filter((other) => getVerticalGap(segment, other) < 0),
-    (other) => other.left,
-  );
-  return (
-    segment.letters.some((letter) => letter.bottom - (letter.headlineY ?? letter.top) >= MIN_LABEL_HEIGHT) &&
-    (!neighbor || measureVerticalOffset(segment, neighbor) <= MAX_ALIGNED_OFFSET)
-  );
+function findBodyLeft(segments, pageWidth) {
+  const maxMarginWidth = MAX_MARGIN_WIDTH_FRACTION * pageWidth;
+  const lineStarts = segments.filter((segment) => segment.right > maxMarginWidth).map((segment) => segment.left);
+  return min(lineStarts.filter((x) => x <= maxMarginWidth && isLeftEdge(x, segments))) ?? 0;
 }
 
-/**
- * Returns the set of glyphs in the endorsement column, left of the body. Item numbers and labels can stand there too.
- * They are black, of the body's size and on its baselines, as only a few endorsements are by chance.
- */
-export function findMarginGlyphs(glyphs, pageWidth) {
-  const maxMarginWidth = MAX_MARGIN_WIDTH_FRACTION * pageWidth;
-  const segments = findSegments(glyphs, MIN_GUTTER_WIDTH);
-  const lineStarts = segments.filter((segment) => segment.right > maxMarginWidth).map((segment) => segment.left);
-  const bodyLeft = min(lineStarts.filter((x) => x <= maxMarginWidth && isLeftEdge(x, segments))) ?? 0;
+/** A label has the body's letter height and lies on one of its baselines. */
+function isLabelCandidate(segment, bodySegments) {
+  const overlappingSegments = bodySegments.filter((other) => getVerticalGap(segment, other) < 0);
+  const neighbor = least(overlappingSegments, (other) => other.left);
+  const hasBodyHeight = segment.letters.some(
+    (letter) => letter.bottom - (letter.headlineY ?? letter.top) >= MIN_LABEL_HEIGHT_PIXELS,
+  );
+  return hasBodyHeight && (!neighbor || measureVerticalOffset(segment, neighbor) <= MAX_LABEL_OFFSET_PIXELS);
+}
 
+function findLabels(outerSegments, bodySegments) {
+  const blackSegments = outerSegments.filter((segment) => !segment.letters.some((letter) => letter.isColored));
+  const candidates = blackSegments.filter((segment) => isLabelCandidate(segment, bodySegments));
+  return sum(candidates, getWidth) > MIN_LABEL_WIDTH_FRACTION * sum(blackSegments, getWidth) ? candidates : [];
+}
+
+/** Returns the set of glyphs in the endorsement column, left of the body. Outdented item labels belong to the body. */
+export function findMarginGlyphs(glyphs, pageWidth) {
+  const segments = findSegments(glyphs, MIN_GUTTER_WIDTH_PIXELS);
+  const bodyLeft = findBodyLeft(segments, pageWidth);
   const outerSegments = segments.filter((segment) => segment.right <= bodyLeft);
   const bodySegments = segments.filter((segment) => segment.right > bodyLeft);
-  const blackSegments = outerSegments.filter((segment) => !segment.letters.some((letter) => letter.isColored));
-  const labels = blackSegments.filter((segment) => resemblesLabel(segment, bodySegments));
-  const hasLabels = sum(labels, getWidth) > (2 / 3) * sum(blackSegments, getWidth);
-
-  const marginSegments = outerSegments.filter((segment) => !(hasLabels && labels.includes(segment)));
+  const labels = findLabels(outerSegments, bodySegments);
+  const marginSegments = outerSegments.filter((segment) => !labels.includes(segment));
   return new Set(marginSegments.flatMap((segment) => [...segment.letters, ...segment.marks]));
 }

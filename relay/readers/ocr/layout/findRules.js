@@ -1,76 +1,79 @@
 import { max } from 'd3-array';
-import { getHeight, getWidth, isWithinDistance } from '../imaging/box.js';
-import { calculateMeanValue, connectRuns, findRuns } from '../imaging/components.js';
+import { getLongSide, getWidth, isWithinDistance } from '../imaging/box.js';
+import { calculateMeanValue, connectRuns, findRuns } from '../imaging/connectedComponents.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
 import { transposePlane } from '../imaging/plane.js';
-import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
-import { MIN_HAIRLINE_DARKNESS, MIN_TEXT_DARKNESS } from './inkThresholds.js';
+import { MIN_TEXT_INTENSITY, MIN_THIN_LINE_INTENSITY } from './intensityThresholds.js';
 
-/** Rules this close to each other meet. */
-export const RULE_JOINT_DISTANCE = 0.25 * LETTER_HEIGHT;
+const MAX_JUNCTION_GAP_PIXELS = 0.25 * LETTER_HEIGHT_PIXELS;
+const MIN_RUN_LENGTH_PIXELS = 1.6 * LETTER_HEIGHT_PIXELS;
+const MIN_LONG_RULE_LENGTH_PIXELS = 3.5 * LETTER_HEIGHT_PIXELS;
 
-const MIN_RUN_LENGTH = 1.6 * LETTER_HEIGHT;
-const MIN_LONE_RULE_LENGTH = 3.5 * LETTER_HEIGHT;
-
-/** A pixel lies on a ridge when it is darker than the pixels this far above and below it. */
+/** A ridge pixel has MIN_RIDGE_CONTRAST times the intensity of the pixels this far above and below it. */
 const RIDGE_RADIUS_PIXELS = 4;
 const MIN_RIDGE_CONTRAST = 1.5;
 const MIN_RIDGE_FRACTION = 0.7;
-const UNBROKEN_RIDGE_FRACTION = 0.95;
+
+/** Stems interrupt a headline's ridge, so a run with this fraction of ridge pixels is a rule whatever lies below it. */
+const CONTINUOUS_RIDGE_FRACTION = 0.95;
 const STEM_DEPTH_PIXELS = 7;
 const MAX_STEM_FRACTION = 0.2;
 
-/** A word's headline is long and thin too, but letters hang from it. */
+export const hasJunction = (firstRule, secondRule) => isWithinDistance(firstRule, secondRule, MAX_JUNCTION_GAP_PIXELS);
+
+/** A word's headline is long and thin too, but has the stems of letters below it. */
 function isRuleRun({ data, width }, run) {
   const length = getWidth(run);
-  if (length < MIN_RUN_LENGTH) return false;
+  if (length < MIN_RUN_LENGTH_PIXELS) return false;
 
   let ridgeCount = 0;
   let stemCount = 0;
   for (let offset = run.top * width + run.left; offset < run.top * width + run.right; offset += 1) {
-    const flankDarkness = Math.max(
-      data[offset - RIDGE_RADIUS_PIXELS * width] ?? 0,
-      data[offset + RIDGE_RADIUS_PIXELS * width] ?? 0,
-    );
-    if (data[offset] > MIN_RIDGE_CONTRAST * flankDarkness) ridgeCount += 1;
-    if (data[offset + STEM_DEPTH_PIXELS * width] >= MIN_TEXT_DARKNESS) stemCount += 1;
+    const intensityAbove = data[offset - RIDGE_RADIUS_PIXELS * width] ?? 0;
+    const intensityBelow = data[offset + RIDGE_RADIUS_PIXELS * width] ?? 0;
+    if (data[offset] > MIN_RIDGE_CONTRAST * Math.max(intensityAbove, intensityBelow)) ridgeCount += 1;
+    if (data[offset + STEM_DEPTH_PIXELS * width] >= MIN_TEXT_INTENSITY) stemCount += 1;
   }
-  return (
-    ridgeCount >= MIN_RIDGE_FRACTION * length &&
-    (stemCount <= MAX_STEM_FRACTION * length || ridgeCount >= UNBROKEN_RIDGE_FRACTION * length)
-  );
+  if (ridgeCount >= CONTINUOUS_RIDGE_FRACTION * length) return true;
+  return ridgeCount >= MIN_RIDGE_FRACTION * length && stemCount <= MAX_STEM_FRACTION * length;
 }
 
-function findHorizontalRules(darkness) {
-  const runs = findRuns(darkness, MIN_HAIRLINE_DARKNESS).filter((run) => isRuleRun(darkness, run));
-  const measureDarkness = (run) => calculateMeanValue(darkness, { runs: [run], area: getWidth(run) });
-  return connectRuns(runs).map((rule) => ({ ...rule, darkness: max(rule.runs, measureDarkness) }));
+function findHorizontalRules(intensity) {
+  const runs = findRuns(intensity, MIN_THIN_LINE_INTENSITY).filter((run) => isRuleRun(intensity, run));
+  return connectRuns(runs).map((rule) => ({
+    ...rule,
+    meanIntensity: max(rule.runs, (run) => calculateMeanValue(intensity, [run])),
+  }));
 }
 
-function findVerticalRules(darkness) {
-  const transposeBox = ({ left, top, right, bottom }) => ({ left: top, top: left, right: bottom, bottom: right });
-  return findHorizontalRules(transposePlane(darkness)).map((rule) => ({
+const transposeBox = ({ left, top, right, bottom }) => ({ left: top, top: left, right: bottom, bottom: right });
+
+function findVerticalRules(intensity) {
+  return findHorizontalRules(transposePlane(intensity)).map((rule) => ({
     ...transposeBox(rule),
-    darkness: rule.darkness,
+    meanIntensity: rule.meanIntensity,
     runs: rule.runs.map(transposeBox),
   }));
 }
 
-const isLong = (rule) => Math.max(getWidth(rule), getHeight(rule)) >= MIN_LONE_RULE_LENGTH;
+const isLongRule = (rule) => getLongSide(rule) >= MIN_LONG_RULE_LENGTH_PIXELS;
 
-/** A short stroke is a dash or part of a letter, unless it joins two long rules. */
-function discardStrokes(rules, crossRules) {
-  const longCrossRules = crossRules.filter(isLong);
-  const countJoints = (rule) =>
-    longCrossRules.filter((other) => isWithinDistance(rule, other, RULE_JOINT_DISTANCE)).length;
-  return rules.filter((rule) => isLong(rule) || countJoints(rule) >= 2);
+/** A short candidate is a dash or a stroke of a letter, unless it connects two long perpendicular rules. */
+function discardTextStrokes(candidates, perpendicularCandidates) {
+  const perpendicularRules = perpendicularCandidates.filter(isLongRule);
+  const countJunctions = (rule) => perpendicularRules.filter((other) => hasJunction(rule, other)).length;
+  return candidates.filter((rule) => isLongRule(rule) || countJunctions(rule) >= 2);
 }
 
-/** Returns the components of a page's table rules, frames, underlines and creases, each with its `darkness`. */
-export function findRules(darkness) {
-  const horizontalRules = findHorizontalRules(darkness);
-  const verticalRules = findVerticalRules(darkness);
+/**
+ * Returns a page's ruling lines: table rules, frames, underlines and creases. Each is a box with its `runs` and the
+ * `meanIntensity` along its centre.
+ */
+export function findRules(intensity) {
+  const horizontalCandidates = findHorizontalRules(intensity);
+  const verticalCandidates = findVerticalRules(intensity);
   return {
-    horizontalRules: discardStrokes(horizontalRules, verticalRules),
-    verticalRules: discardStrokes(verticalRules, horizontalRules),
+    horizontalRules: discardTextStrokes(horizontalCandidates, verticalCandidates),
+    verticalRules: discardTextStrokes(verticalCandidates, horizontalCandidates),
   };
 }

@@ -1,123 +1,94 @@
-import { least, sort, sum } from 'd3-array';
-import { getHeight, getHorizontalGap, getVerticalGap, getWidth, uniteBoxes } from '../imaging/box.js';
-import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
+import { least, sort } from 'd3-array';
+import { getBoundingBox, getHeight, getHorizontalGap, getVerticalGap, getWidth } from '../imaging/box.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
+import { groupSegmentsIntoLines } from './groupSegmentsIntoLines.js';
+import { calculateCentroidY, calculateLocalCentroidY, createSegment, LOCAL_LETTER_COUNT } from './segment.js';
 
-const MIN_LETTER_HEIGHT = 0.5 * LETTER_HEIGHT;
-const MIN_FULL_LETTER_HEIGHT = 0.8 * LETTER_HEIGHT;
-const MIN_LETTER_AREA = 25;
-const MAX_LETTER_OFFSET = 0.55 * LETTER_HEIGHT;
-const MAX_MARK_OFFSET = 1.15 * LETTER_HEIGHT;
-const MAX_LINE_OFFSET = 0.7 * LETTER_HEIGHT;
-const MIN_DASH_WIDTH = 0.35 * LETTER_HEIGHT;
-const MIN_SPACE_WIDTH = 0.3 * LETTER_HEIGHT;
-const MAX_COMMA_GAP = 0.5 * LETTER_HEIGHT;
-const MAX_DOT_GAP = 0.9 * LETTER_HEIGHT;
-const NEIGHBOR_COUNT = 4;
+/** A smaller glyph is a mark. */
+const MIN_LETTER_HEIGHT_PIXELS = 0.5 * LETTER_HEIGHT_PIXELS;
+const MIN_LETTER_AREA_PIXELS = 25;
 
-const isLetter = (glyph) => getHeight(glyph) >= MIN_LETTER_HEIGHT && glyph.area >= MIN_LETTER_AREA;
+/** An offset is the vertical distance between a glyph's centroid and that of its segment. */
+const MAX_LETTER_OFFSET_PIXELS = 0.55 * LETTER_HEIGHT_PIXELS;
+const MAX_MARK_OFFSET_PIXELS = 1.15 * LETTER_HEIGHT_PIXELS;
 
-function calculateCenterY(glyphs) {
-  return sum(glyphs, (glyph) => glyph.centerY * glyph.area) / sum(glyphs, (glyph) => glyph.area);
-}
+/** A lower glyph may be a comma, which follows its segment within MAX_COMMA_GAP_PIXELS. */
+const MIN_FULL_LETTER_HEIGHT_PIXELS = 0.8 * LETTER_HEIGHT_PIXELS;
+const MAX_COMMA_GAP_PIXELS = 0.5 * LETTER_HEIGHT_PIXELS;
 
-/** A line on curled paper bends, so its height is measured at the letters nearest to box. */
-function calculateCenterYNear(segment, box) {
-  return calculateCenterY(sort(segment.letters, (letter) => getHorizontalGap(letter, box)).slice(0, NEIGHBOR_COUNT));
-}
+/** A narrower mark is a dot, which is noise beyond MAX_DOT_GAP_PIXELS from a letter. */
+const MIN_DASH_WIDTH_PIXELS = 0.35 * LETTER_HEIGHT_PIXELS;
+const MAX_DOT_GAP_PIXELS = 0.9 * LETTER_HEIGHT_PIXELS;
 
-export function measureVerticalOffset(first, second) {
-  return Math.abs(calculateCenterYNear(first, second) - calculateCenterYNear(second, first));
-}
+const isLetter = (glyph) => getHeight(glyph) >= MIN_LETTER_HEIGHT_PIXELS && glyph.area >= MIN_LETTER_AREA_PIXELS;
 
-function chainLetters(letters, maxGap) {
+/** Appends each letter, from left to right, to the segment whose end is vertically nearest. */
+function linkLetters(letters, maxGapPixels) {
   const segments = [];
   for (const letter of sort(letters, (glyph) => glyph.left)) {
     const measureOffset = (segment) =>
-      Math.abs(letter.centerY - calculateCenterY(segment.letters.slice(-NEIGHBOR_COUNT)));
-    const openSegments = segments.filter((segment) => letter.left - segment.right <= maxGap);
-    const segment = least(openSegments, measureOffset);
-    if (segment && measureOffset(segment) <= MAX_LETTER_OFFSET) {
-      Object.assign(segment, uniteBoxes([segment, letter]));
-      segment.letters.push(letter);
+      Math.abs(letter.centroidY - calculateCentroidY(segment.letters.slice(-LOCAL_LETTER_COUNT)));
+    const candidates = segments.filter(
+      (segment) =>
+        letter.left - segment.right <= maxGapPixels && getVerticalGap(segment, letter) <= MAX_LETTER_OFFSET_PIXELS,
+    );
+    const nearestSegment = least(candidates, measureOffset);
+    if (nearestSegment && measureOffset(nearestSegment) <= MAX_LETTER_OFFSET_PIXELS) {
+      Object.assign(nearestSegment, getBoundingBox([nearestSegment, letter]));
+      nearestSegment.letters.push(letter);
     } else {
-      segments.push({ ...uniteBoxes([letter]), letters: [letter] });
+      segments.push(createSegment([letter]));
     }
   }
   return segments;
 }
 
-function findHostSegment(glyph, segments, maxGap) {
-  const candidates = segments
-    .filter((segment) => getHorizontalGap(segment, glyph) <= maxGap && getVerticalGap(segment, glyph) <= LETTER_HEIGHT)
-    .map((segment) => ({ segment, offset: Math.abs(glyph.centerY - calculateCenterYNear(segment, glyph)) }))
-    .filter(({ offset }) => offset <= MAX_MARK_OFFSET);
-  return least(candidates, ({ segment, offset }) => offset + Math.max(0, getHorizontalGap(segment, glyph)))?.segment;
+/** Returns the segment that a mark belongs to, or undefined. */
+function findParentSegment(mark, segments, maxGapPixels) {
+  const measureOffset = (segment) => Math.abs(mark.centroidY - calculateLocalCentroidY(segment, mark));
+  const candidates = segments.filter(
+    (segment) =>
+      getHorizontalGap(segment, mark) <= maxGapPixels &&
+      getVerticalGap(segment, mark) <= LETTER_HEIGHT_PIXELS &&
+      measureOffset(segment) <= MAX_MARK_OFFSET_PIXELS,
+  );
+  return least(candidates, (segment) => measureOffset(segment) + Math.max(0, getHorizontalGap(segment, mark)));
 }
 
-/** A comma or a detached vowel sign can be as tall as a small letter, and then starts a chain of its own. */
-function isTallMark(letter, longerChains) {
-  const maxGap = getHeight(letter) < MIN_FULL_LETTER_HEIGHT ? MAX_COMMA_GAP : 0;
-  return findHostSegment(letter, longerChains, maxGap) !== undefined;
+/** A comma or a detached vowel sign can be as tall as a small letter, and then forms a segment of its own. */
+function isTallMark(letter, widerSegments) {
+  const maxGapPixels = getHeight(letter) < MIN_FULL_LETTER_HEIGHT_PIXELS ? MAX_COMMA_GAP_PIXELS : 0;
+  return findParentSegment(letter, widerSegments, maxGapPixels) !== undefined;
 }
 
-/** A low stroke, such as that of ং, can start a new chain that the following letters continue. */
-function mergeNeighbors(line, maxGap) {
-  const segments = [];
-  for (const chain of line) {
-    const isNeighbor = chain.left - segments.at(-1)?.right <= maxGap;
-    const letters = isNeighbor ? [...segments.pop().letters, ...chain.letters] : chain.letters;
-    segments.push({ ...uniteBoxes(letters), letters: sort(letters, (letter) => letter.left), marks: [] });
+/** A low stroke, such as that of ং, can start a new segment in the middle of a line. */
+function mergeAdjacentSegments(lineSegments, maxGapPixels) {
+  const mergedSegments = [];
+  for (const segment of lineSegments) {
+    const isAdjacent = mergedSegments.length > 0 && segment.left - mergedSegments.at(-1).right <= maxGapPixels;
+    const previousLetters = isAdjacent ? mergedSegments.pop().letters : [];
+    mergedSegments.push(createSegment([...previousLetters, ...segment.letters]));
   }
-  return segments;
+  return mergedSegments;
 }
 
-/**
- * Groups glyphs into segments: stretches of one line with no gap wider than maxGap pixels. A segment is a box with its
- * `letters` from left to right and its `marks`, such as dots and vowel signs. A mark far from any letter is dropped.
- */
-export function findSegments(glyphs, maxGap) {
+function attachMark(mark, segments, maxDashGapPixels) {
+  const maxGapPixels = getWidth(mark) < MIN_DASH_WIDTH_PIXELS ? MAX_DOT_GAP_PIXELS : maxDashGapPixels;
+  const segment = findParentSegment(mark, segments, maxGapPixels);
+  if (segment?.letters.some((letter) => getHorizontalGap(letter, mark) <= maxGapPixels)) segment.marks.push(mark);
+}
+
+/** Groups glyphs into Segments with no gap wider than maxGapPixels. A mark far from every letter is discarded. */
+export function findSegments(glyphs, maxGapPixels) {
   const marks = glyphs.filter((glyph) => !isLetter(glyph));
-  const chains = [];
-  for (const chain of sort(chainLetters(glyphs.filter(isLetter), maxGap), (segment) => -getWidth(segment))) {
-    if (chain.letters.every((letter) => isTallMark(letter, chains))) marks.push(...chain.letters);
-    else chains.push(chain);
+  const candidates = linkLetters(glyphs.filter(isLetter), maxGapPixels);
+  const textSegments = [];
+  for (const candidate of sort(candidates, (segment) => -getWidth(segment))) {
+    if (candidate.letters.every((letter) => isTallMark(letter, textSegments))) marks.push(...candidate.letters);
+    else textSegments.push(candidate);
   }
 
-  const segments = groupSegmentsIntoLines(chains).flatMap((line) => mergeNeighbors(line, maxGap));
-  for (const mark of marks) {
-    const maxMarkGap = getWidth(mark) < MIN_DASH_WIDTH ? MAX_DOT_GAP : maxGap;
-    const segment = findHostSegment(mark, segments, maxMarkGap);
-    if (segment?.letters.some((letter) => getHorizontalGap(letter, mark) <= maxMarkGap)) segment.marks.push(mark);
-  }
+  const segments = groupSegmentsIntoLines(textSegments).flatMap((line) => mergeAdjacentSegments(line, maxGapPixels));
+  for (const mark of marks) attachMark(mark, segments, maxGapPixels);
   return segments;
-}
-
-/** Cuts a segment where its ink changes colour, so that a value filled in by pen is read at its own size. */
-export function splitAtInkChanges(segment) {
-  const parts = [];
-  for (const letter of segment.letters) {
-    const previous = parts.at(-1);
-    const isSamePart =
-      previous &&
-      (previous.letters.at(-1).isColored === letter.isColored || letter.left - previous.right < MIN_SPACE_WIDTH);
-    const letters = isSamePart ? [...parts.pop().letters, letter] : [letter];
-    parts.push({ ...uniteBoxes(letters), letters, marks: [] });
-  }
-  for (const mark of segment.marks) least(parts, (part) => getHorizontalGap(part, mark)).marks.push(mark);
-  return parts;
-}
-
-/** Returns lines from top to bottom, each an array of segments from left to right. */
-export function groupSegmentsIntoLines(segments) {
-  const lines = [];
-  for (const segment of sort(segments, (box) => box.left)) {
-    const measureOffset = (line) => measureVerticalOffset(line.at(-1), segment);
-    const line = least(
-      lines.filter((other) => getVerticalGap(other.at(-1), segment) < 0),
-      measureOffset,
-    );
-    if (line && measureOffset(line) <= MAX_LINE_OFFSET) line.push(segment);
-    else lines.push([segment]);
-  }
-  return sort(lines, (line) => calculateCenterY(line[0].letters.slice(0, NEIGHBOR_COUNT)));
 }

@@ -1,45 +1,41 @@
-import { getHeight, getWidth } from '../imaging/box.js';
-import { groupIntoColumns } from './assignGlyphs.js';
+import { getBoxArea, getHeight, getLongSide, getWidth } from '../imaging/box.js';
+import { groupIntoColumns } from './groupIntoColumns.js';
 
 const MIN_DANDA_HEIGHT_IN_LETTERS = 0.8;
 const MAX_DANDA_ASPECT_RATIO = 0.28;
-const MIN_DANDA_FILL_FRACTION = 0.72;
+const MIN_DANDA_FILL_RATIO = 0.72;
 const MAX_DOT_SIZE_IN_LETTERS = 0.4;
 
 const LEADING_NUMBER = /^\P{L}*\p{Nd}/u; // :৪১৯
 const TRAILING_NUMBER = /\p{Nd}\P{L}*$/u; // 241।
 
 function isDanda(column, letterHeight) {
-  const [width, height] = [getWidth(column), getHeight(column)];
   return (
-    height >= MIN_DANDA_HEIGHT_IN_LETTERS * letterHeight &&
-    width <= MAX_DANDA_ASPECT_RATIO * height &&
-    column.glyphs[0].area >= MIN_DANDA_FILL_FRACTION * width * height
+    getHeight(column) >= MIN_DANDA_HEIGHT_IN_LETTERS * letterHeight &&
+    getWidth(column) <= MAX_DANDA_ASPECT_RATIO * getHeight(column) &&
+    column.glyphs[0].area >= MIN_DANDA_FILL_RATIO * getBoxArea(column)
   );
 }
 
 function isColon({ glyphs }, letterHeight) {
-  return (
-    glyphs.length === 2 &&
-    glyphs.every((dot) => Math.max(getWidth(dot), getHeight(dot)) <= MAX_DOT_SIZE_IN_LETTERS * letterHeight)
-  );
+  return glyphs.length === 2 && glyphs.every((dot) => getLongSide(dot) <= MAX_DOT_SIZE_IN_LETTERS * letterHeight);
 }
 
 /**
- * The models read a colon before a number, or a danda after it, as one more digit. This finds both by their shape and
- * returns them as `prefix` and `suffix`, with the `word` between them. A text that lacked them loses its confidence.
+ * The models recognise a colon before a number, or a danda after it, as one more digit. This detects both by their shape
+ * and returns them as `prefix` and `suffix`, with the `word` between them. A text that lacks them gets zero confidence.
  */
 export function detachPunctuation(word, letterHeight) {
-  const { text, confidence } = word;
+  const { text } = word;
   const columns = groupIntoColumns(word.glyphs);
-  const prefix = LEADING_NUMBER.test(text) && isColon(columns[0], letterHeight) ? ':' : '';
-  const suffix =
-    (columns.length === 1 || TRAILING_NUMBER.test(text)) && isDanda(columns.at(-1), letterHeight) ? '।' : '';
+  const hasColon = LEADING_NUMBER.test(text) && isColon(columns[0], letterHeight);
+  const hasDanda = (columns.length === 1 || TRAILING_NUMBER.test(text)) && isDanda(columns.at(-1), letterHeight);
+  const prefix = hasColon ? ':' : '';
+  const suffix = hasDanda ? '।' : '';
   const glyphs = columns.slice(prefix.length, columns.length - suffix.length).flatMap((column) => column.glyphs);
 
-  const isRead = text.startsWith(prefix) && text.endsWith(suffix);
-  const reading = isRead
-    ? { text: text.slice(prefix.length, text.length - suffix.length), confidence }
-    : { text, confidence: 0 };
-  return { prefix, suffix, word: { ...word, ...reading, glyphs } };
+  if (!text.startsWith(prefix) || !text.endsWith(suffix)) {
+    return { prefix, suffix, word: { ...word, glyphs, confidence: 0 } };
+  }
+  return { prefix, suffix, word: { ...word, glyphs, text: text.slice(prefix.length, text.length - suffix.length) } };
 }

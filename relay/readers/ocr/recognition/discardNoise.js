@@ -1,30 +1,25 @@
-import { isWithinDistance, uniteBoxes } from '../imaging/box.js';
-import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
+import { getBoundingBox, isWithinDistance } from '../imaging/box.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
+import { isCertainWord } from './isCertainWord.js';
 
-/** An item number can hang this far outside the text. */
-const MAX_LABEL_DISTANCE = 5 * LETTER_HEIGHT;
+/** An item number can be outdented this far from the text. */
+const MAX_OUTDENT_PIXELS = 5 * LETTER_HEIGHT_PIXELS;
 
-const TWO_LETTERS = /\p{L}.*\p{L}/u; // দাগ
 const TWO_DIGITS = /\p{Nd}.*\p{Nd}/u; // ৪১
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u; // ক
 
-export const isClearWord = (word) => !word.isUncertain && TWO_LETTERS.test(word.text);
+function isContent(word, textBox) {
+  if (isCertainWord(word) || TWO_DIGITS.test(word.text)) return true;
+  const maxDistancePixels = word.isUncertain ? 0 : MAX_OUTDENT_PIXELS;
+  return LETTER_OR_DIGIT.test(word.text) && isWithinDistance(word.pageBox, textBox, maxDistancePixels);
+}
 
 /**
- * Empties the strips that come from specks, party photographs and the surroundings of the sheet: those with no letter
- * or digit, and those outside the page's text that hold neither a clear word nor a number.
+ * Empties the segments that come from speckle, party photographs and the surroundings of the sheet: those with no letter
+ * or digit, and those outside the page's text that hold neither a certain word nor a number.
  */
-export function discardNoise(wordsByStrip) {
-  const isText = (word) => isClearWord(word) || TWO_DIGITS.test(word.text);
-  const textBox = uniteBoxes(
-    wordsByStrip
-      .flat()
-      .filter(isClearWord)
-      .map((word) => word.pageBox),
-  );
-  const isContent = (word) =>
-    isText(word) ||
-    (LETTER_OR_DIGIT.test(word.text) &&
-      isWithinDistance(word.pageBox, textBox, word.isUncertain ? 0 : MAX_LABEL_DISTANCE));
-  return wordsByStrip.map((words) => (words.some(isContent) ? words : []));
+export function discardNoise(wordsBySegment) {
+  const certainWords = wordsBySegment.flat().filter(isCertainWord);
+  const textBox = getBoundingBox(certainWords.map((word) => word.pageBox));
+  return wordsBySegment.map((words) => (words.some((word) => isContent(word, textBox)) ? words : []));
 }

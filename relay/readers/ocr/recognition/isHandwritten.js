@@ -1,20 +1,24 @@
 import { getHeight } from '../imaging/box.js';
-import { LETTER_HEIGHT } from '../imaging/rectifyPage.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
+import { DIGIT } from './digitPatterns.js';
 
-const DIGIT = /\p{Nd}/u; // ৭ or 7
 const MIN_COLORED_PRINT_CONFIDENCE = 90;
-const MAX_PRINTED_DIGIT_HEIGHT = 1.4 * LETTER_HEIGHT;
+const MAX_PRINTED_DIGIT_HEIGHT_PIXELS = 1.4 * LETTER_HEIGHT_PIXELS;
 const MAX_BASELINE_OFFSET_IN_LETTERS = 0.3;
 
-/** A model can misread a handwritten digit confidently, so a number's colour, size and baseline decide. */
+/** A lower glyph is punctuation. */
+const MIN_GLYPH_HEIGHT_IN_LETTERS = 0.5;
+
+/** A model can misread a handwritten digit with high confidence, so a number is judged by colour, size and baseline. */
 export function isHandwritten({ text, confidence, glyphs }, letterHeight) {
-  const letters = glyphs.filter((glyph) => getHeight(glyph) >= letterHeight / 2);
+  const letters = glyphs.filter((glyph) => getHeight(glyph) >= MIN_GLYPH_HEIGHT_IN_LETTERS * letterHeight);
   const isColored = letters.some((glyph) => glyph.isColored);
   if (!DIGIT.test(text)) return isColored && confidence < MIN_COLORED_PRINT_CONFIDENCE;
 
-  const isOversized = letters.every((glyph) => getHeight(glyph) > MAX_PRINTED_DIGIT_HEIGHT);
+  const baselineY = 2 * letterHeight;
+  const isOversized = letters.every((glyph) => getHeight(glyph) > MAX_PRINTED_DIGIT_HEIGHT_PIXELS);
   const isOffBaseline = letters.every(
-    (glyph) => Math.abs(glyph.bottom - 2 * letterHeight) > MAX_BASELINE_OFFSET_IN_LETTERS * letterHeight,
+    (glyph) => Math.abs(glyph.bottom - baselineY) > MAX_BASELINE_OFFSET_IN_LETTERS * letterHeight,
   );
   return isColored || isOversized || isOffBaseline;
 }

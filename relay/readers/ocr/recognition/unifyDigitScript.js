@@ -1,32 +1,36 @@
+import { UNAMBIGUOUS_LATIN_DIGIT } from './digitPatterns.js';
+
+/** With this many Bangla numbers for each Latin one, a page's digits are taken to be Bangla. */
+const MIN_BANGLA_TO_LATIN_RATIO = 2;
+
 const LATIN_NUMBER = /^\P{L}*\d\P{L}*$/u; // 12.50,
 const BANGLA_DIGIT = /[০-৯]/; // ৭
-export const DISTINCT_LATIN_DIGIT = /[1-7]/; // 5, which resembles no Bangla digit
-const BANGLA_LOOKALIKE_NUMBER = /^\P{Nd}*([০৪৭]\P{Nd}*)+$/u; // ৪০,
-const LOOKALIKE_DIGIT = /[089]/g; // 8, which resembles ৪
+const BANGLA_HOMOGLYPH_NUMBER = /^\P{Nd}*([০৪৭]\P{Nd}*)+$/u; // ৪০,
+const LATIN_HOMOGLYPH = /[089]/g; // 8, which resembles ৪
 
-const BANGLA_DIGIT_BY_LOOKALIKE = { 0: '০', 8: '৪', 9: '৭' };
+const BANGLA_DIGIT_BY_HOMOGLYPH = { 0: '০', 8: '৪', 9: '৭' };
 
-function respellLatinLookalike(word) {
-  if (!LATIN_NUMBER.test(word.text) || DISTINCT_LATIN_DIGIT.test(word.text)) return word;
-  return {
-    ...word,
-    text: word.text.replace(LOOKALIKE_DIGIT, (digit) => BANGLA_DIGIT_BY_LOOKALIKE[digit]),
-    isUncertain: true,
-  };
+function convertLatinHomoglyphs(word) {
+  if (!LATIN_NUMBER.test(word.text) || UNAMBIGUOUS_LATIN_DIGIT.test(word.text)) return word;
+  const text = word.text.replace(LATIN_HOMOGLYPH, (digit) => BANGLA_DIGIT_BY_HOMOGLYPH[digit]);
+  return { ...word, text, isUncertain: true };
 }
 
-function doubtBanglaLookalike(word) {
-  return BANGLA_LOOKALIKE_NUMBER.test(word.text) ? { ...word, isUncertain: true } : word;
+function flagBanglaHomoglyphs(word) {
+  return BANGLA_HOMOGLYPH_NUMBER.test(word.text) ? { ...word, isUncertain: true } : word;
 }
 
 /**
- * ৪০ and 80 look the same, so only the page's other numbers can tell them apart. A number that consists of such
- * lookalikes, and was read in the page's rarer script, becomes uncertain.
+ * ৪০ and 80 are homoglyphs, so only the page's other numbers distinguish them. A number that consists of homoglyphs,
+ * and was recognised in the page's minority script, becomes uncertain.
  */
-export function unifyDigitScript(wordsByStrip) {
-  const countWords = (pattern) => wordsByStrip.flat().filter((word) => pattern.test(word.text)).length;
-  const latinCount = countWords(DISTINCT_LATIN_DIGIT);
-  const banglaCount = countWords(BANGLA_DIGIT);
-  if (banglaCount >= 2 * latinCount) return wordsByStrip.map((words) => words.map(respellLatinLookalike));
-  return latinCount > banglaCount ? wordsByStrip.map((words) => words.map(doubtBanglaLookalike)) : wordsByStrip;
+export function unifyDigitScript(wordsBySegment) {
+  const pageWords = wordsBySegment.flat();
+  const latinCount = pageWords.filter((word) => UNAMBIGUOUS_LATIN_DIGIT.test(word.text)).length;
+  const banglaCount = pageWords.filter((word) => BANGLA_DIGIT.test(word.text)).length;
+  if (banglaCount >= MIN_BANGLA_TO_LATIN_RATIO * latinCount) {
+    return wordsBySegment.map((words) => words.map(convertLatinHomoglyphs));
+  }
+  if (latinCount > banglaCount) return wordsBySegment.map((words) => words.map(flagBanglaHomoglyphs));
+  return wordsBySegment;
 }

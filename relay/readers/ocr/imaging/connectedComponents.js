@@ -2,18 +2,20 @@ import { group } from 'd3-array';
 
 /**
  * @typedef {import('./box.js').Box} Run A box one pixel high.
- * @typedef {import('./box.js').Box & { runs: Run[], area: number }} Component Pixels that touch, also diagonally.
+ * @typedef {import('./box.js').Box & { runs: Run[], area: number }} Component An 8-connected component.
  */
+
+const PIXELS_PER_INT32 = 4;
 
 /** Returns the runs of pixels at or above a positive threshold, in row order. */
 export function findRuns({ data, width, height }, threshold) {
-  const view = new DataView(data.buffer, data.byteOffset, data.length);
+  const dataView = new DataView(data.buffer, data.byteOffset, data.length);
   const runs = [];
   for (let y = 0; y < height; y += 1) {
     const rowOffset = y * width;
     for (let x = 0; x < width; x += 1) {
-      // Most of a page is blank, so it is skipped four pixels at a time.
-      while (x + 4 < width && view.getInt32(rowOffset + x, true) === 0) x += 4;
+      // Most of a plane is zero, so one comparison skips several pixels.
+      while (x + PIXELS_PER_INT32 < width && dataView.getInt32(rowOffset + x, true) === 0) x += PIXELS_PER_INT32;
       if (data[rowOffset + x] < threshold) continue;
       const left = x;
       while (x < width && data[rowOffset + x] >= threshold) x += 1;
@@ -33,6 +35,11 @@ function createComponent(runs) {
   return component;
 }
 
+/** Tells whether earlierRun ends before the upper left neighbour of run's first pixel, in row order. */
+function isBeforeNeighborhood(earlierRun, run) {
+  return earlierRun.bottom < run.top || (earlierRun.bottom === run.top && earlierRun.right < run.left);
+}
+
 /** Groups runs, given in row order, into components by union-find. */
 export function connectRuns(runs) {
   const parentIndexes = Int32Array.from(runs.keys());
@@ -46,31 +53,33 @@ export function connectRuns(runs) {
     return index;
   }
 
-  const isPassed = (other, run) => other.bottom < run.top || (other.bottom === run.top && other.right < run.left);
-  let firstIndex = 0;
+  let firstNeighborIndex = 0;
   runs.forEach((run, runIndex) => {
-    while (isPassed(runs[firstIndex], run)) firstIndex += 1;
-    for (let index = firstIndex; runs[index].bottom === run.top && runs[index].left <= run.right; index += 1) {
+    while (isBeforeNeighborhood(runs[firstNeighborIndex], run)) firstNeighborIndex += 1;
+    for (let index = firstNeighborIndex; runs[index].bottom === run.top && runs[index].left <= run.right; index += 1) {
       parentIndexes[findRootIndex(runIndex)] = findRootIndex(index);
     }
   });
 
-  return Array.from(group(runs, (_, index) => findRootIndex(index)).values(), createComponent);
+  const runsByRootIndex = group(runs, (_, runIndex) => findRootIndex(runIndex));
+  return Array.from(runsByRootIndex.values(), createComponent);
 }
 
-export function findComponents(plane, threshold) {
+export function findConnectedComponents(plane, threshold) {
   return connectRuns(findRuns(plane, threshold));
 }
 
-/** The centre of a run lies on the spine of its stroke, where the ink is darkest. */
+/** The centre of a run lies on the medial axis of its stroke, where the intensity peaks. */
 export function listRunCenterValues({ data, width }, { runs }) {
   return runs.map((run) => data[run.top * width + Math.floor((run.left + run.right) / 2)]);
 }
 
-export function calculateMeanValue({ data, width }, { runs, area }) {
-  let total = 0;
-  for (const run of runs) {
-    for (let x = run.left; x < run.right; x += 1) total += data[run.top * width + x];
+export function calculateMeanValue({ data, width }, runs) {
+  let valueSum = 0;
+  let pixelCount = 0;
+  for (const { left, top, right } of runs) {
+    for (let x = left; x < right; x += 1) valueSum += data[top * width + x];
+    pixelCount += right - left;
   }
-  return total / area;
+  return valueSum / pixelCount;
 }

@@ -1,0 +1,2 @@
+export const DIGIT = /\p{Nd}/u; // ৭ or 7
+export const UNAMBIGUOUS_LATIN_DIGIT = /[1-7]/; // 5, which resembles no Bangla digit

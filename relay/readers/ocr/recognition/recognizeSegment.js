@@ -1,0 +1,41 @@
+import { getBoundingBox } from '../imaging/box.js';
+import { alignWordsToGlyphs } from './alignWordsToGlyphs.js';
+import { detachPunctuation } from './detachPunctuation.js';
+import { isHandwritten } from './isHandwritten.js';
+import { joinSplitNumbers } from './joinSplitNumbers.js';
+import { runFirstPass } from './runFirstPass.js';
+import { verifyWord } from './verifyWord.js';
+
+/** A long segment below this confidence is handwriting or texture, which no verification pass can recognise. */
+const MIN_PRINT_CONFIDENCE = 40;
+const MIN_LONG_SEGMENT_WIDTH_IN_LETTERS = 15;
+
+async function recognizeWord(firstPassWord, segmentImage, engines) {
+  const { prefix, suffix, word } = detachPunctuation(firstPassWord, segmentImage.letterHeight);
+  const { glyphs } = word;
+  if (glyphs.length === 0) return { text: prefix + suffix, confidence: firstPassWord.confidence, isUncertain: false };
+
+  const { text, confidence, isUncertain } = await verifyWord(word, segmentImage, engines);
+  const hasUnreliableGlyphs =
+    word.hasAmbiguousGap ||
+    glyphs.some((glyph) => glyph.isOccluded) ||
+    isHandwritten({ text, confidence, glyphs }, segmentImage.letterHeight);
+  return { text: prefix + text + suffix, confidence, isUncertain: isUncertain || hasUnreliableGlyphs };
+}
+
+/** Returns the words of a SegmentImage, each as `{ text, confidence, isUncertain, pageBox }`. */
+export async function recognizeSegment(segmentImage, engines) {
+  const { plane, letterHeight } = segmentImage;
+  const { words, modelName, confidence } = await runFirstPass(segmentImage, engines);
+  const isLong = plane.width >= MIN_LONG_SEGMENT_WIDTH_IN_LETTERS * letterHeight;
+  const isIllegible = isLong && confidence < MIN_PRINT_CONFIDENCE;
+
+  const recognizedWords = [];
+  for (const word of joinSplitNumbers(alignWordsToGlyphs(words, segmentImage), letterHeight)) {
+    const result = isIllegible
+      ? { text: word.text, confidence: word.confidence, isUncertain: true }
+      : await recognizeWord({ ...word, modelName }, segmentImage, engines);
+    recognizedWords.push({ ...result, pageBox: getBoundingBox(word.glyphs.map((glyph) => glyph.pageBox)) });
+  }
+  return recognizedWords.filter((word) => word.text !== '');
+}
