@@ -1,23 +1,25 @@
 import { parseDeedText } from '../../../scripts/corpus/parseDeedText.js';
 
-const DEFAULT_LINE_LENGTH = 84;
+const LINE_LENGTH = 84;
 const LINE_HEIGHT = 1 / 250;
 const COLUMN_GAP_LENGTH = 6;
 const PAGE_LENGTH = 400;
 const CELL_LINE_BREAK = '¶';
 const UNCERTAIN_MARK = '?';
+const UNCERTAIN_CONFIDENCE = 60;
+const CLEAR_CONFIDENCE = 96;
 
 const WORD = /\S+/g; // নং-১২৩,
 
 /** Lays out monospaced lines from the top of a page. Offsets and lengths count characters. */
-function createTypesetter(lineLength) {
+function createTypesetter() {
   let lineIndex = 0;
 
   function createWord(text, offset) {
     const isUncertain = text.endsWith(UNCERTAIN_MARK);
     return {
       text: isUncertain ? text.slice(0, -1) : text,
-      confidence: isUncertain ? 60 : 96,
+      confidence: isUncertain ? UNCERTAIN_CONFIDENCE : CLEAR_CONFIDENCE,
       isUncertain,
       boundingBox: {
         x: offset / PAGE_LENGTH,
@@ -36,7 +38,7 @@ function createTypesetter(lineLength) {
   function createWrappedLines(text) {
     const lineTexts = [];
     for (const word of text.split(' ').filter(Boolean)) {
-      const hasRoom = lineTexts.length > 0 && lineTexts.at(-1).length + word.length < lineLength;
+      const hasRoom = lineTexts.length > 0 && lineTexts.at(-1).length + word.length < LINE_LENGTH;
       lineTexts.push(hasRoom ? `${lineTexts.pop()} ${word}` : word);
     }
     return lineTexts.map(createLine);
@@ -66,13 +68,13 @@ function createTypesetter(lineLength) {
  * Turns text in the format of deed.txt into what OCR would return for it. A word that ends in ? is uncertain, and ¶
  * breaks a line inside a table cell.
  */
-export function createRecognizedPages(source, { lineLength = DEFAULT_LINE_LENGTH } = {}) {
+export function createRecognizedPages(source) {
   return parseDeedText(source).map(({ blocks }, index) => {
-    const createBlocks = createTypesetter(lineLength);
+    const createBlocks = createTypesetter();
     return {
       pageNumber: index + 1,
       isLegible: blocks.length > 0,
-      confidence: 90,
+      confidence: CLEAR_CONFIDENCE,
       blocks: blocks.filter(({ type }) => type !== 'marginNote').flatMap(createBlocks),
       marginLines: blocks.filter(({ type }) => type === 'marginNote').flatMap(createBlocks),
     };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, formatLands, summarizeDeed } from './readDeedText.js';
+import { formatField, formatLands, summarizeDeed } from '../readDeedText.js';
 
 const CASES = [
   {

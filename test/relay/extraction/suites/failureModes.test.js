@@ -2,8 +2,8 @@
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { extractTranscript } from '../../../relay/readers/ocr/extraction/extractTranscript.js';
-import { createRecognizedPages } from './createRecognizedPages.js';
+import { extractTranscript } from '../../../../relay/readers/ocr/extraction/extractTranscript.js';
+import { createRecognizedPages } from '../createRecognizedPages.js';
 import {
   formatField,
   formatLands,
@@ -11,7 +11,7 @@ import {
   listFindingCodes,
   summarizeDeed,
   writeDeedText,
-} from './readDeedText.js';
+} from '../readDeedText.js';
 
 const PARTIES = 'আব্দুল করিম > মোঃ রফিক মিয়া';
 const HISTORY = `৭। মালিকানার ধারাবাহিক বিবরণ: হাতেম আলী, পিতা- জমির আলী এর নিকট হইতে আমি ২২/০৩/২০০৪ তারিখের ২২৮৯ নং দলিলে ৯৫,০০০/- টাকা পণে খরিদ করি।`;
@@ -24,10 +24,12 @@ test('reports the part sold and not the whole holding', () => {
   assert.equal(summarizePlot('৯৫৬ দাগে ৩১০ শতাংশ, তন্মধ্যে ০৬ (ছয়) শতাংশ।').lands[0].amountDecimal, 6);
 });
 
-test('does not report a prior deed’s number or date as this deed’s', () => {
-  const { deedNumber, deedDate } = summarizeDeed({ header: '', body: HISTORY });
+test('does not report a prior deed’s number as this deed’s', () => {
+  assert.equal(summarizeDeed({ header: '', body: HISTORY }).deedNumber, null);
+});
 
-  assert.deepEqual([deedNumber, deedDate], [null, null]);
+test('does not report a prior deed’s date as this deed’s', () => {
+  assert.equal(summarizeDeed({ header: '', body: HISTORY }).deedDate, null);
 });
 
 test('does not report a prior owner as a donor', () => {
@@ -88,21 +90,25 @@ test('does not sum an area that the deed repeats', () => {
   assert.deepEqual(formatLands(summary), ['বকুলতলা |  | 262 | 4.5']);
 });
 
-test('does not take the stamp’s value, the rent or an earlier price for the price', () => {
-  const parts = { header: '৳১০০ একশত টাকা', body: HISTORY, closing: 'মং ১৩.২৫ টাকা জমায় ভোগ করিবেন।' };
+for (const [description, parts] of [
+  ['the stamp’s value', { header: '৳১০০ একশত টাকা' }],
+  ['an earlier price', { body: HISTORY }],
+  ['the rent', { closing: 'মং ১৩.২৫ টাকা জমায় ভোগ করিবেন।' }],
+]) {
+  test(`does not read ${description} as the price`, () => {
+    assert.equal(summarizeDeed(parts).considerationTaka, null);
+  });
+}
 
-  assert.equal(summarizeDeed(parts).considerationTaka, null);
-});
-
-test('does not take a birth, the stamp’s sale or a copy’s issue for the date', () => {
-  const parts = {
-    header: 'স্ট্যাম্প বিক্রয়ের তারিখ ০১/০৬/২০২৩',
-    body: 'জন্ম তারিখ: ০৯/০২/১৯৮৪',
-    closing: 'নকল সরবরাহের তারিখ ২২/৮/২০২৪।',
-  };
-
-  assert.equal(summarizeDeed(parts).deedDate, null);
-});
+for (const [description, parts] of [
+  ['the stamp’s sale', { header: 'স্ট্যাম্প বিক্রয়ের তারিখ ০১/০৬/২০২৩' }],
+  ['a birth', { body: 'জন্ম তারিখ: ০৯/০২/১৯৮৪' }],
+  ['a copy’s issue', { closing: 'নকল সরবরাহের তারিখ ২২/৮/২০২৪।' }],
+]) {
+  test(`does not read the date of ${description} as the deed’s`, () => {
+    assert.equal(summarizeDeed(parts).deedDate, null);
+  });
+}
 
 test('does not read the neighbours’ dags as plots', () => {
   const summary = summarizePlot(
@@ -133,7 +139,7 @@ test('reads nothing from an item that says প্রযোজ্য নহে', 
   assert.equal(summarizeDeed({ body }).transcript.attorney, null);
 });
 
-test('does not take a party’s home for the land’s location', () => {
+test('does not take a party’s address for the land’s location', () => {
   const parties = 'গ্রহীতা: রফিক মিয়া, পিতা কাশেম আলী, জেলা ফেনী।\nদাতা: আব্দুল করিম, পিতা রহিম উদ্দিন, জেলা ভোলা।';
 
   assert.equal(summarizeDeed({ parties }).transcript.lands[0].district, null);
@@ -163,10 +169,16 @@ test('reads khatians that a dot separates as two uncertain numbers', () => {
   );
 });
 
-test('marks a number uncertain when it mixes scripts or touches a Latin letter', () => {
-  const [land] = summarizePlot('খতিয়ান ৩২l, দাগ 8১৯, জমি ৮ শতক।').transcript.lands;
+test('marks a number uncertain when it mixes scripts', () => {
+  const [land] = summarizePlot('দাগ 8১৯, জমি ৮ শতক।').transcript.lands;
 
-  assert.deepEqual([formatField(land.khatians[0].number), formatField(land.dags[0].number)], ['৩২?', '8১৯?']);
+  assert.equal(formatField(land.dags[0].number), '8১৯?');
+});
+
+test('marks a number uncertain when a Latin letter is joined to it', () => {
+  const [land] = summarizePlot('খতিয়ান ৩২l, দাগ ৪১৯, জমি ৮ শতক।').transcript.lands;
+
+  assert.equal(formatField(land.khatians[0].number), '৩২?');
 });
 
 for (const note of [

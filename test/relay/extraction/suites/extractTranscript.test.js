@@ -1,25 +1,26 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { transcriptSchema } from '../../../src/models/deed/transcriptSchema.js';
-import { extractFromText, writeDeedText } from './readDeedText.js';
+import { transcriptSchema } from '../../../../src/models/deed/transcriptSchema.js';
+import { extractFromText, writeDeedText } from '../readDeedText.js';
 
-const FRAGMENTS = `দাতা: গ্রহীতা: ১ম_পক্ষ নাম পিতা মোঃ করিম গং আমমোক্তার তফসিল: কৈফিয়ত: স্থলে মৌজা খতিয়ান দাগ দাগে নং আর.এস
+const WORDS = `দাতা: গ্রহীতা: নাম পিতা মোঃ করিম গং আমমোক্তার তফসিল: কৈফিয়ত: স্থলে মৌজা খতিয়ান দাগ দাগে নং আর.এস
   সাবেক মোট বিক্রীত মধ্যে শতক একর (শতাংশ) টাকা মূল্য: কথায় পাঁচ তারিখ মাঘ ফর্দ দলিল উত্তরে দক্ষিণে পূর্বে ১২ ০.৫ ৭০/১ ১।
-  (২) ৯/৩/২০০৯ ৫০০/- ৩২? করিলাম না ( ) , । - / ' | | | |`
-  .replaceAll('\n ', '')
-  .split(' ')
-  .map((fragment) => fragment.replace('_', ' '));
+  (২) ৯/৩/২০০৯ ৫০০/- ৩২? করিলাম না ( ) , । - / '`;
+const WHITESPACE = /\s+/; // a line break and its indentation
+
+/** Repetition makes lines and tables more likely. */
+const MARKUP = ['|', '|', '|', '|', '\n', '\n', '|\n|', '|\n|', '\n---\n'];
 
 const textArbitrary = fc
-  .array(fc.constantFrom(...FRAGMENTS, '\n', '\n', '|\n|', '|\n|', '\n---\n'), {
+  .array(fc.constantFrom(...WORDS.split(WHITESPACE), '১ম পক্ষ', ...MARKUP), {
     minLength: 5,
     maxLength: 40,
     size: 'max',
   })
   .map((fragments) => fragments.join(' '));
 
-test('returns a valid transcript for any jumble of a deed’s words', () => {
+test('returns a valid transcript for any sequence of a deed’s words', () => {
   const partsArbitrary = fc.record(
     { title: fc.constant('# বণ্টননামা'), summary: textArbitrary, body: textArbitrary, schedule: textArbitrary },
     { requiredKeys: [] },
@@ -31,11 +32,16 @@ test('returns a valid transcript for any jumble of a deed’s words', () => {
   );
 });
 
-test('locates a value by its page and the box around its words', () => {
-  const [land] = extractFromText(writeDeedText({ body: '---', schedule: 'দাগ 956, জমি 8 শতক' })).lands;
-  const { pageNumber, boundingBox } = land.transferredArea;
+test('gives a field the number of its page', () => {
+  const [land] = extractFromText(writeDeedText({ body: '---' })).lands;
 
-  assert.equal(pageNumber, 2);
+  assert.equal(land.transferredArea.pageNumber, 2);
+});
+
+test('gives a field the bounding box of its words', () => {
+  const [land] = extractFromText(writeDeedText({ body: '---', schedule: 'দাগ 956, জমি 8 শতক' })).lands;
+  const { boundingBox } = land.transferredArea;
+
   assert.deepEqual(
     Object.values(boundingBox).map((fraction) => fraction.toFixed(4)),
     ['0.0325', '0.0080', '0.0125', '0.0040'],

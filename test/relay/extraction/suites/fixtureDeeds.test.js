@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { scoreResponse } from '../../../scripts/evaluation/scoreResponse.js';
-import { DEFAULT_UNIT_STANDARDS } from '../../../src/models/areaUnits.js';
-import { buildDeedSummary } from '../../../src/models/deed/buildDeedSummary.js';
-import { extractFromText } from './readDeedText.js';
+import { scoreResponse } from '../../../../scripts/evaluation/scoreResponse.js';
+import { DEFAULT_UNIT_STANDARDS } from '../../../../src/models/areaUnits.js';
+import { buildDeedSummary } from '../../../../src/models/deed/buildDeedSummary.js';
+import { extractFromText } from '../readDeedText.js';
 
-const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../fixtures/deeds');
+const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../../fixtures/deeds');
 
 /** A round joins this list only after its first score, which measures the reader on deeds that it has not seen. */
 const TUNED_ROUNDS = ['round-1', 'round-2', 'round-3', 'round-4', 'round-5', 'round-6', 'round-7', 'round-8'];
@@ -32,7 +32,7 @@ for (const roundName of TUNED_ROUNDS) {
     const readCaseFile = (fileName) =>
       readFileSync(path.join(FIXTURE_DIRECTORY, roundName, caseName, fileName), 'utf8');
     const expected = JSON.parse(readCaseFile('expected.json'));
-    // Only the picture of such a case is unreadable.
+    // Only the image of such a case is unreadable.
     if (expected.outcome === 'unreadable') continue;
 
     test(`reads every fact and finding in the text of ${roundName}/${caseName}`, () => {

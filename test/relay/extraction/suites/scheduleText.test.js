@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, formatLands, listFindingCodes, summarizeDeed } from './readDeedText.js';
+import { formatField, formatLands, listFindingCodes, summarizeDeed } from '../readDeedText.js';
 
 const CASES = [
   {
@@ -163,11 +163,14 @@ test('finds a schedule whose heading OCR has lost', () => {
   assert.deepEqual(formatLands(summarizeDeed({ scheduleHeading: '', schedule })), ['বকুলতলা | other 327 | 956 | 9']);
 });
 
-test('gives one land from the summary when the pages hold no schedule', () => {
-  const summary = summarizeDeed({ summary: 'মৌজা: বকুলতলা\nজমির পরিমাণ: ১৬ শতক', scheduleHeading: '', schedule: '' });
+const SUMMARY_ONLY = { summary: 'মৌজা: বকুলতলা\nজমির পরিমাণ: ১৬ শতক', scheduleHeading: '', schedule: '' };
 
-  assert.deepEqual(formatLands(summary), ['বকুলতলা |  |  | 16']);
-  assert.deepEqual(listFindingCodes(summary), ['schedule_missing']);
+test('gives one land from the summary when the pages hold no schedule', () => {
+  assert.deepEqual(formatLands(summarizeDeed(SUMMARY_ONLY)), ['বকুলতলা |  |  | 16']);
+});
+
+test('reports a missing schedule although the summary describes the land', () => {
+  assert.deepEqual(listFindingCodes(summarizeDeed(SUMMARY_ONLY)), ['schedule_missing']);
 });
 
 test('does not take the dags of the history for a schedule', () => {
@@ -201,8 +204,8 @@ test('does not take the last subtotal for the total', () => {
 });
 
 for (const [title, dagText, expected] of [
-  ['confirms a doubted dag by its words', '২৬২? (দুইশত বাষট্টি)', '২৬২'],
-  ['doubts a dag that differs from its words, and keeps its digits', '২৬২ (দুইশত তেষট্টি)', '২৬২?'],
+  ['confirms an uncertain dag by its words', '২৬২? (দুইশত বাষট্টি)', '২৬২'],
+  ['marks a dag uncertain when it differs from its words', '২৬২ (দুইশত তেষট্টি)', '২৬২?'],
 ]) {
   test(title, () => {
     const [land] = summarizeDeed({ schedule: `দাগ নং ${dagText}, জমি ৮ শতক।` }).transcript.lands;
@@ -221,7 +224,7 @@ test('reads the number before a mouza’s name as its J.L. number', () => {
   assert.equal(summarizeDeed({ schedule: '১২৬ নং বকুলতলা মৌজার ৯৫৬ দাগে ৮ শতক।' }).lands[0].jlNo, '126');
 });
 
-test('confirms a doubted area by the stated total', () => {
+test('confirms an uncertain area by the stated total', () => {
   const parts = { schedule: 'মৌজা বকুলতলা, দাগ ৯৫৬, বিক্রীত ৮? শতক।', summary: 'জমির পরিমাণ: ৮ শতক' };
 
   assert.equal(formatField(summarizeDeed(parts).transcript.lands[0].transferredArea), '৮ শতক');

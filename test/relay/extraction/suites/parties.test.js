@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, formatParties, summarizeDeed } from './readDeedText.js';
+import { formatField, formatParties, summarizeDeed } from '../readDeedText.js';
 
 const DONOR = 'আব্দুল করিম, পিতা- মৃত রহিম উদ্দিন, সাং- শিমুলিয়া, জেলা- ঢাকা';
 const RECIPIENT = 'রফিক মিয়া, পিতা- কাশেম আলী, সাং- বকুলতলা, জেলা- ঢাকা';
@@ -71,9 +71,9 @@ test('gives each of two persons side by side the father in their own column', ()
 });
 
 for (const [title, name, expected] of [
-  ['trusts a common name that OCR has little confidence in', 'আব্দুল করিম?', 'আব্দুল করিম'],
-  ['doubts a rare name that OCR has little confidence in', 'আব্দুল মছব্বির?', 'আব্দুল মছব্বির?'],
-  ['doubts a name that is one letter from a common name, and keeps it as read', 'তানতীর হাসান', 'তানতীর হাসান?'],
+  ['marks a common name clear although its OCR confidence is low', 'আব্দুল করিম?', 'আব্দুল করিম'],
+  ['marks a rare name uncertain when its OCR confidence is low', 'আব্দুল মছব্বির?', 'আব্দুল মছব্বির?'],
+  ['marks a name uncertain when it is one letter from a common name', 'তানতীর হাসান', 'তানতীর হাসান?'],
 ]) {
   test(title, () => {
     assert.equal(formatField(readDonors(`${name} পিতা রহিম উদ্দিন।`)[0].name), expected);
@@ -161,11 +161,14 @@ for (const [layout, attorneyText] of Object.entries({
   'a sentence that cites the power':
     '। তাঁহার পক্ষে ০৯/০১/২০২২ তারিখের ৩১৮ নং আমমোক্তারনামা বলে নিযুক্ত সেলিম খান, পিতা- হাতেম খান।',
 })) {
-  test(`reads an attorney from ${layout}, and not as a party`, () => {
-    const summary = summarizeDeed({ parties: `গ্রহীতা: ${RECIPIENT}।\nদাতা: ${DONOR}${attorneyText}` });
+  const parties = `গ্রহীতা: ${RECIPIENT}।\nদাতা: ${DONOR}${attorneyText}`;
 
-    assert.equal(formatField(summary.transcript.attorney), 'সেলিম খান');
-    assert.equal(formatParties(summary), 'আব্দুল করিম > রফিক মিয়া');
+  test(`reads an attorney from ${layout}`, () => {
+    assert.equal(formatField(summarizeDeed({ parties }).transcript.attorney), 'সেলিম খান');
+  });
+
+  test(`does not read the attorney in ${layout} as a party`, () => {
+    assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম > রফিক মিয়া');
   });
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { summarizeDeed } from './readDeedText.js';
+import { summarizeDeed } from '../readDeedText.js';
 
 /** Each case is a title, a sentence of a deed, and words of its expected meaning. */
 const CASES = [
@@ -51,12 +51,12 @@ for (const [title, sentence] of [
   });
 }
 
-test('does not carry a later clause’s negation back to the price', () => {
+test('does not apply a later clause’s negation to the price', () => {
   const [clause] = readClauses('সমুদয় টাকা বুঝিয়া পাইয়া বিক্রয় করিলাম, ইহাতে আমার কোন স্বত্ব রহিল না।');
 
   assert.equal(clause.meaningBn, 'দাতা স্বীকার করেছেন যে তিনি টাকা বুঝে পেয়েছেন।');
 });
 
-test('does not let a distant negation turn a participle around', () => {
+test('does not apply a distant negation to a participle', () => {
   assert.deepEqual(readClauses('সমুদয় টাকা বুঝিয়া পাইয়া উক্ত জমিতে আমার আর কোন প্রকার স্বত্ব রহিল না।'), []);
 });
