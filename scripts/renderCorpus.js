@@ -7,10 +7,10 @@ import { parseDeedText } from './corpus/parseDeedText.js';
 import { renderCase } from './corpus/renderCase.js';
 import { launchChromium } from './launchChromium.js';
 
-async function writeCase(chromium, caseDirectory, caseOutputDirectory) {
+async function writeCase(browser, caseDirectory, caseOutputDirectory) {
   const pages = parseDeedText(await readFile(path.join(caseDirectory, 'deed.txt'), 'utf8'));
   const appearance = parseAppearance(await readFile(path.join(caseDirectory, 'appearance.json'), 'utf8'));
-  const { pdf, photos } = await renderCase(chromium, pages, appearance);
+  const { pdf, photos } = await renderCase(browser, pages, appearance);
 
   await mkdir(caseOutputDirectory, { recursive: true });
   await copyFile(path.join(caseDirectory, 'expected.json'), path.join(caseOutputDirectory, 'expected.json'));
@@ -26,8 +26,8 @@ if (!sourceDirectory || !outputDirectory) {
   process.exit(2);
 }
 
-const entries = await readdir(sourceDirectory, { withFileTypes: true });
-const caseNames = entries.filter((entry) => entry.isDirectory()).map((entry) => entry.name);
+const directoryEntries = await readdir(sourceDirectory, { withFileTypes: true });
+const caseNames = directoryEntries.filter((entry) => entry.isDirectory()).map((entry) => entry.name);
 const browser = await launchChromium();
 for (const caseName of caseNames) {
   try {

@@ -6,6 +6,7 @@ import { buildFontFaces } from './fontFaces.js';
 
 const STYLESHEET = readFileSync(new URL('document.css', import.meta.url), 'utf8');
 const TAG_BY_BLOCK_TYPE = { title: 'h1', heading: 'h2', paragraph: 'p', marginNote: 'p' };
+const STAMP_SERIAL_RANGE = [1_000_000, 9_000_000]; // A stamp paper's serial has seven digits.
 
 function buildContent({ spans }, random) {
   return spans
@@ -14,7 +15,8 @@ function buildContent({ spans }, random) {
 }
 
 function buildRow(cells, random) {
-  return `<tr>${cells.map((cell) => `<td colspan="${cell.columnSpan}">${buildContent(cell, random)}</td>`).join('')}</tr>`;
+  const cellElements = cells.map((cell) => `<td colspan="${cell.columnSpan}">${buildContent(cell, random)}</td>`);
+  return `<tr>${cellElements.join('')}</tr>`;
 }
 
 function buildBlock(block, random) {
@@ -51,9 +53,9 @@ function buildSheet({ blocks, pageNumber, stampSerial }, appearance, random) {
 
 export function buildDocumentHtml(pages, appearance, random) {
   const { font, fontSizePx, lineHeight, textAlign, headingStyle, tableRules } = appearance.print;
-  const firstStampSerial = Math.floor(random.getInRange(1_000_000, 9_000_000));
-  const sheets = pages.map(({ blocks }, index) =>
-    buildSheet({ blocks, pageNumber: index + 1, stampSerial: firstStampSerial + index }, appearance, random),
+  const firstStampSerial = Math.floor(random.getValueInRange(...STAMP_SERIAL_RANGE));
+  const sheets = pages.map(({ blocks }, pageIndex) =>
+    buildSheet({ blocks, pageNumber: pageIndex + 1, stampSerial: firstStampSerial + pageIndex }, appearance, random),
   );
   return `<!doctype html>
     <html lang="bn">

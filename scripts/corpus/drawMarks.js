@@ -5,6 +5,8 @@ import escapeHtml from 'escape-html';
 const ROSETTE_ELLIPSE_COUNT = 18;
 const SIGNATURE_CURVE_COUNT = 8;
 const SEAL_LEFT_RANGE_PERCENT = { margin: [1, 4], body: [15, 75] };
+const SEAL_TOP_RANGE_PERCENT = [25, 75];
+const MAX_SEAL_ROTATION_DEGREES = 30;
 
 function drawRosette(valueDigits) {
   const ellipses = Array.from(
@@ -24,34 +26,46 @@ export function drawStampBand({ color, heightPx, valueDigits, valueWords }) {
 }
 
 export function drawSeal({ lines, shape, position }, random) {
-  const leftPercent = random.getInRange(...SEAL_LEFT_RANGE_PERCENT[position]);
-  const style = `left: ${leftPercent}%; top: ${random.getInRange(25, 75)}%; rotate: ${random.getOffset(30)}deg`;
+  const leftPercent = random.getValueInRange(...SEAL_LEFT_RANGE_PERCENT[position]);
+  const topPercent = random.getValueInRange(...SEAL_TOP_RANGE_PERCENT);
+  const rotationDegrees = random.getOffset(MAX_SEAL_ROTATION_DEGREES);
+  const style = `left: ${leftPercent}%; top: ${topPercent}%; rotate: ${rotationDegrees}deg`;
   return `<div class="seal ${shape}" style="${style}">${lines.map(escapeHtml).join('<br>')}</div>`;
 }
 
 export function drawSignature(random) {
   const curves = Array.from({ length: SIGNATURE_CURVE_COUNT }, (_, index) => {
-    const x = 18 + index * 13;
-    return `S ${x + random.getOffset(22)} ${random.getInRange(-8, 44)} ${x} ${random.getInRange(10, 26)}`;
+    const endX = 18 + index * 13;
+    const controlX = endX + random.getOffset(22);
+    const controlY = random.getValueInRange(-8, 44);
+    const endY = random.getValueInRange(10, 26);
+    return `S ${controlX} ${controlY} ${endX} ${endY}`;
   });
   return `<svg class="signature" viewBox="0 0 130 36"><path d="M 6 26 ${curves.join(' ')}"/></svg>`;
 }
 
 export function drawPortrait(random) {
-  const style = `background: hsl(${random.getInRange(180, 230)} 40% 70%); rotate: ${random.getOffset(4)}deg`;
+  const backgroundHue = random.getValueInRange(180, 230);
+  const rotationDegrees = random.getOffset(4);
+  const shirtHue = random.getValueInRange(0, 360);
+  const style = `background: hsl(${backgroundHue} 40% 70%); rotate: ${rotationDegrees}deg`;
   return `<svg class="portrait" viewBox="0 0 40 50" style="${style}">
-    <ellipse cx="20" cy="52" rx="18" ry="20" fill="hsl(${random.getInRange(0, 360)} 25% 30%)"/>
+    <ellipse cx="20" cy="52" rx="18" ry="20" fill="hsl(${shirtHue} 25% 30%)"/>
     <ellipse cx="20" cy="18" rx="10" ry="11" fill="#221c18"/>
     <ellipse cx="20" cy="22" rx="8.5" ry="11" fill="#a87a58"/>
   </svg>`;
 }
 
+function drawHandwrittenGrapheme(grapheme, random) {
+  const translation = `${random.getOffset(1)}px ${random.getOffset(2.5)}px`;
+  const transform = `rotate(${random.getOffset(9)}deg) skewX(${random.getValueInRange(-18, -4)}deg)`;
+  const scale = random.getValueInRange(0.9, 1.15);
+  const style = `translate: ${translation}; transform: ${transform}; scale: ${scale}`;
+  return `<span style="${style}">${escapeHtml(grapheme)}</span>`;
+}
+
 export function drawHandwriting(text, random) {
-  const graphemes = Array.from(new Intl.Segmenter('bn').segment(text), ({ segment }) => {
-    const position = `translate: ${random.getOffset(1)}px ${random.getOffset(2.5)}px`;
-    const shape = `rotate(${random.getOffset(9)}deg) skewX(${random.getInRange(-18, -4)}deg)`;
-    const style = `${position}; transform: ${shape}; scale: ${random.getInRange(0.9, 1.15)}`;
-    return `<span style="${style}">${escapeHtml(segment)}</span>`;
-  });
-  return `<span class="handwriting">${graphemes.join('')}</span>`;
+  const segments = [...new Intl.Segmenter('bn').segment(text)];
+  const graphemeElements = segments.map(({ segment }) => drawHandwrittenGrapheme(segment, random));
+  return `<span class="handwriting">${graphemeElements.join('')}</span>`;
 }

@@ -9,11 +9,15 @@ async function listMissingFontFamilies() {
 
 // Runs in the page.
 function measureOverflowPx(sheet) {
-  const overflows = [...sheet.querySelectorAll('main, aside')].flatMap((column) => [
-    column.scrollHeight - column.clientHeight,
-    column.scrollWidth - column.clientWidth,
-  ]);
-  return Math.max(...overflows);
+  let overflowPx = 0;
+  for (const column of sheet.querySelectorAll('main, aside')) {
+    overflowPx = Math.max(
+      overflowPx,
+      column.scrollHeight - column.clientHeight,
+      column.scrollWidth - column.clientWidth,
+    );
+  }
+  return overflowPx;
 }
 
 /** Returns the document as a PDF with a text layer, and each of its sheets as a PNG on white. */
@@ -28,9 +32,9 @@ export async function printDocument(browser, html) {
 
     const sheets = await page.locator('.sheet').all();
     const sheetImages = [];
-    for (const [index, sheet] of sheets.entries()) {
+    for (const [pageIndex, sheet] of sheets.entries()) {
       const overflowPx = await sheet.evaluate(measureOverflowPx);
-      if (overflowPx > 0) throw new RangeError(`page ${index + 1} overflows its sheet by ${overflowPx} px`);
+      if (overflowPx > 0) throw new RangeError(`page ${pageIndex + 1} overflows its sheet by ${overflowPx} px`);
       sheetImages.push(await sheet.screenshot());
     }
 

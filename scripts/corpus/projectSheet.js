@@ -2,9 +2,12 @@ import { CHANNEL_COUNT } from './bitmap.js';
 
 const EDGE_SHADOW_WIDTH_PX = 14;
 const EDGE_SHADOW_OPACITY = 0.3;
+// The curl is a sine wave across the sheet. Its frequencies are in radians per half of the sheet's height.
+const CURL_FREQUENCY_X = 4;
+const CURL_FREQUENCY_Y = 1.5;
 
 /** Maps a pixel of the frame to its position on the sheet, which may lie outside the sheet. */
-function mapToSheet(frameX, frameY, frameSize, sheetSize, pose) {
+function mapPixelToSheet(frameX, frameY, frameSize, sheetSize, pose) {
   // In these coordinates the origin is the sheet's centre and its top and bottom edges are at -1 and 1.
   const halfHeightPx = (frameSize.height * pose.scale) / 2;
   const x = (frameX - frameSize.width / 2 - pose.offsetXPx) / halfHeightPx;
@@ -12,7 +15,7 @@ function mapToSheet(frameX, frameY, frameSize, sheetSize, pose) {
   const depth = 1 + pose.perspectiveX * x + pose.perspectiveY * y;
   const flatX = (x * Math.cos(pose.skewRadians) + y * Math.sin(pose.skewRadians)) / depth;
   const flatY = (y * Math.cos(pose.skewRadians) - x * Math.sin(pose.skewRadians)) / depth;
-  const curlPx = pose.curlPx * Math.sin(4 * flatX + 1.5 * flatY + pose.curlPhase);
+  const curlPx = pose.curlPx * Math.sin(CURL_FREQUENCY_X * flatX + CURL_FREQUENCY_Y * flatY + pose.curlPhaseRadians);
   return {
     x: (sheetSize.width + flatX * sheetSize.height) / 2,
     y: (sheetSize.height + flatY * sheetSize.height) / 2 + curlPx,
@@ -37,10 +40,13 @@ function sampleBilinear({ data, info }, x, y, channel) {
 export function projectSheet(sheet, background, pose) {
   const { info } = background;
   const data = Uint8ClampedArray.from(background.data);
+  // sampleBilinear also reads the next column and row.
+  const maxSheetX = sheet.info.width - 2;
+  const maxSheetY = sheet.info.height - 2;
   for (let frameY = 0; frameY < info.height; frameY += 1) {
     for (let frameX = 0; frameX < info.width; frameX += 1) {
-      const { x, y } = mapToSheet(frameX, frameY, info, sheet.info, pose);
-      const outsideDistancePx = Math.max(-x, -y, x - (sheet.info.width - 2), y - (sheet.info.height - 2));
+      const { x, y } = mapPixelToSheet(frameX, frameY, info, sheet.info, pose);
+      const outsideDistancePx = Math.max(-x, -y, x - maxSheetX, y - maxSheetY);
       const shadowOpacity = EDGE_SHADOW_OPACITY * Math.max(0, 1 - outsideDistancePx / EDGE_SHADOW_WIDTH_PX);
       for (let channel = 0; channel < CHANNEL_COUNT; channel += 1) {
         const index = (frameY * info.width + frameX) * CHANNEL_COUNT + channel;

@@ -22,26 +22,26 @@ const GRADIENTS = `
 export const PAPER_NAMES = Object.keys(PAPER_BY_NAME);
 
 function buildSaturationMatrix(saturation) {
-  const otherWeight = (1 - saturation) / 3;
-  const ownWeight = saturation + otherWeight;
+  const offDiagonalWeight = (1 - saturation) / 3;
+  const diagonalWeight = saturation + offDiagonalWeight;
   return [
-    [ownWeight, otherWeight, otherWeight],
-    [otherWeight, ownWeight, otherWeight],
-    [otherWeight, otherWeight, ownWeight],
+    [diagonalWeight, offDiagonalWeight, offDiagonalWeight],
+    [offDiagonalWeight, diagonalWeight, offDiagonalWeight],
+    [offDiagonalWeight, offDiagonalWeight, diagonalWeight],
   ];
 }
 
 function drawCircles({ count, maxRadiusPx, fill }, { width, height }, random) {
   const circles = Array.from({ length: count }, () => {
-    const radiusPx = random.getInRange(maxRadiusPx / 4, maxRadiusPx);
-    return `<circle cx="${random.getInRange(0, width)}" cy="${random.getInRange(0, height)}" r="${radiusPx}"/>`;
+    const radiusPx = random.getValueInRange(maxRadiusPx / 4, maxRadiusPx);
+    return `<circle cx="${random.getValueInRange(0, width)}" cy="${random.getValueInRange(0, height)}" r="${radiusPx}"/>`;
   });
   return `<g fill="${fill}">${circles.join('')}</g>`;
 }
 
 function drawCreases(creaseCount, { width, height }, random) {
   const creases = Array.from({ length: creaseCount }, (_, index) => {
-    const y = (height * (index + 1)) / (creaseCount + 1) + random.getInRange(-100, -40);
+    const y = (height * (index + 1)) / (creaseCount + 1) + random.getValueInRange(-100, -40);
     return `<rect y="${y}" width="${width}" height="90" transform="skewY(${random.getOffset(0.8)})"/>`;
   });
   return `<g fill="url(#crease)">${creases.join('')}</g>`;
@@ -50,7 +50,7 @@ function drawCreases(creaseCount, { width, height }, random) {
 /** Returns a bitmap of `sheetImage` as it looks on the given paper. */
 export async function simulatePaper(sheetImage, { type, creaseCount, blurSigma }, random) {
   const { color, saturation, contrast, stainCount, speckCount } = PAPER_BY_NAME[type];
-  const ink = await createBitmap(
+  const printedBitmap = await createBitmap(
     sharp(sheetImage)
       .recomb(buildSaturationMatrix(saturation))
       .blur(blurSigma)
@@ -59,9 +59,10 @@ export async function simulatePaper(sheetImage, { type, creaseCount, blurSigma }
   const layers = [
     GRADIENTS,
     `<rect width="100%" height="100%" fill="${color}"/>`,
-    drawCircles({ count: stainCount, maxRadiusPx: 260, fill: 'url(#stain)' }, ink.info, random),
-    drawCircles({ count: speckCount, maxRadiusPx: 2, fill: '#555' }, ink.info, random),
-    drawCreases(creaseCount, ink.info, random),
+    drawCircles({ count: stainCount, maxRadiusPx: 260, fill: 'url(#stain)' }, printedBitmap.info, random),
+    drawCircles({ count: speckCount, maxRadiusPx: 2, fill: '#555' }, printedBitmap.info, random),
+    drawCreases(creaseCount, printedBitmap.info, random),
   ];
-  return createBitmap(openBitmap(ink).composite([{ input: createSvg(ink.info, layers.join('')), blend: 'multiply' }]));
+  const paperSvg = createSvg(printedBitmap.info, layers.join(''));
+  return createBitmap(openBitmap(printedBitmap).composite([{ input: paperSvg, blend: 'multiply' }]));
 }

@@ -6,7 +6,7 @@ const FRAME_SIZE = { width: 1500, height: 2000 };
 const MAX_OFFSET_PX = 50;
 const JPEG_QUALITY = 80;
 
-function choosePose({ sheetScale, maxSkewDegrees, maxPerspective, maxCurlPx }, random) {
+function createRandomPose({ sheetScale, maxSkewDegrees, maxPerspective, maxCurlPx }, random) {
   return {
     scale: sheetScale,
     offsetXPx: random.getOffset(MAX_OFFSET_PX),
@@ -14,7 +14,7 @@ function choosePose({ sheetScale, maxSkewDegrees, maxPerspective, maxCurlPx }, r
     perspectiveX: random.getOffset(maxPerspective),
     perspectiveY: random.getOffset(maxPerspective),
     curlPx: random.getOffset(maxCurlPx),
-    curlPhase: random.getOffset(Math.PI),
+    curlPhaseRadians: random.getOffset(Math.PI),
   };
 }
 
@@ -29,7 +29,7 @@ function drawShadows(opacity, random) {
       <stop offset="0.75" stop-opacity="${opacity * 0.7}"/><stop offset="1" stop-opacity="0"/>
     </radialGradient>
     <rect width="100%" height="100%" fill="url(#falloff)"/>
-    <ellipse cx="${random.getInRange(0, 100)}%" cy="100%" rx="35%" ry="${random.getInRange(20, 50)}%" fill="url(#phone)"/>`,
+    <ellipse cx="${random.getValueInRange(0, 100)}%" cy="100%" rx="35%" ry="${random.getValueInRange(20, 50)}%" fill="url(#phone)"/>`,
   );
 }
 
@@ -43,16 +43,16 @@ function addNoise(bitmap, amplitude, random) {
 }
 
 /** Returns a JPEG of the `sheet` bitmap as a phone would photograph it. */
-export async function simulatePhoto(sheet, pageNumber, photo, random) {
-  const background = await drawBackground(photo.background, FRAME_SIZE, random);
-  const scene = projectSheet(sheet, background, choosePose(photo, random));
-  const exposure = await createBitmap(
-    openBitmap(scene)
-      .blur({ sigma: photo.blurSigma, precision: 'float', minAmplitude: 0.05 })
-      .composite([{ input: drawShadows(photo.shadowOpacity, random) }]),
+export async function simulatePhoto(sheet, pageNumber, photoOptions, random) {
+  const background = await drawBackground(photoOptions.background, FRAME_SIZE, random);
+  const projectedBitmap = projectSheet(sheet, background, createRandomPose(photoOptions, random));
+  const shadedBitmap = await createBitmap(
+    openBitmap(projectedBitmap)
+      .blur({ sigma: photoOptions.blurSigma, precision: 'float', minAmplitude: 0.05 })
+      .composite([{ input: drawShadows(photoOptions.shadowOpacity, random) }]),
   );
-  return openBitmap(addNoise(exposure, photo.noiseAmplitude, random))
-    .rotate(photo.rotationDegreesByPage[pageNumber] ?? 0)
+  return openBitmap(addNoise(shadedBitmap, photoOptions.noiseAmplitude, random))
+    .rotate(photoOptions.rotationDegreesByPage[pageNumber] ?? 0)
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer();
 }
