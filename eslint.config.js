@@ -53,7 +53,7 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['test/{models,services,i18n,theme,adapters,app,support}/**'],
+    files: ['test/{acceptance,adapters,app,i18n,models,services,support,theme}/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

@@ -26,7 +26,7 @@ function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{adapters,app}/**/*.test.js'],
+    testMatch: ['<rootDir>/test/{acceptance,adapters,app}/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockUiLibraries.js'],
     transform: {
       [`/node_modules/(${UI_LIBRARIES})/.+\\.[jt]sx?$`]: ['@swc/jest', { ...LAZY_SWC_OPTIONS, sourceMaps: false }],
@@ -37,7 +37,7 @@ function createPhoneProject(platform) {
 }
 
 export default {
-  // With an empty cache, a worker's first test also compiles React Native.
+  // With an empty cache, the first test also compiles React Native.
   testTimeout: 600_000,
   projects: [
     {

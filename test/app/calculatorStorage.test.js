@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSettingsRepository } from '../../src/services/createSettingsRepository.js';
-import { advanceTime, fillField, pressButton, renderApp } from '../support/appActions.js';
-import { enterRectangle, pressRadio, saveCalculation, saveCustomKatha } from '../support/calculatorActions.js';
+import { advanceTime, fillField, pressButton, pressRadio, renderApp } from '../support/appActions.js';
+import { enterRectangle, saveCalculation, saveCustomKatha } from '../support/calculatorActions.js';
 import { createTestAdapters } from '../support/createTestAdapters.js';
 
 const PLOT_SUBTITLE = /ফুট · /; // ৬০ × ৩০ ফুট · ৪.১৩২ শতাংশ
@@ -23,20 +23,6 @@ describe('a saved calculation', () => {
     await pressButton('ফিরে যান');
     await pressButton(/উত্তর ভিটা/);
   }
-
-  test('acceptance check 6: it is listed in History and reopens with the same values', async () => {
-    await renderApp();
-    await enterRectangle();
-    await saveCalculation('উত্তর ভিটা');
-    await pressButton('ফিরে যান');
-    await pressButton('ইতিহাস');
-
-    await pressButton(/^উত্তর ভিটা/);
-
-    expect(screen.getByText('৪.১৩২')).toBeOnTheScreen();
-    expect(screen.getByText('৬০ ফুট')).toBeOnTheScreen();
-    expect(screen.getByText('৩০ ফুট')).toBeOnTheScreen();
-  });
 
   test('keeps its own katha after the setting changes', async () => {
     await reopenAfterKathaChange();
@@ -104,16 +90,6 @@ describe('Settings', () => {
     await renderApp(adapters);
     await pressButton('সেটিংস');
   }
-
-  test('acceptance check 11: a katha of 1,440 sq ft halves the katha result', async () => {
-    await openSettings();
-    await saveCustomKatha('1,440');
-    await pressButton('ফিরে যান');
-
-    await enterRectangle();
-
-    expect(screen.getByLabelText('কাঠা: ১.২৫০')).toBeOnTheScreen();
-  });
 
   test('refuses a katha typed in the wrong unit', async () => {
     await openSettings();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
-import { fillField, pressButton, renderApp } from '../support/appActions.js';
-import { enterRectangle, fillFields, pressRadio } from '../support/calculatorActions.js';
+import { fillField, fillFields, pressButton, pressRadio, renderApp } from '../support/appActions.js';
+import { enterRectangle } from '../support/calculatorActions.js';
 
 let adapters;
 
@@ -14,31 +14,7 @@ beforeEach(async () => {
   adapters = await renderApp();
 });
 
-test('acceptance check 1: a fresh install says that there is no work yet', () => {
-  expect(screen.getByText('এখনো কোনো কাজ নেই')).toBeOnTheScreen();
-});
-
-test.each([
-  ['দলিল বিশ্লেষণ', 'ছবি তুলুন'],
-  ['জমির মাপ', 'দৈর্ঘ্য'],
-  ['একক রূপান্তর', 'পরিমাণ'],
-  ['আনা-গন্ডা', 'মোট জমি'],
-])('acceptance check 1: the tool %s opens', async (toolName, controlLabel) => {
-  await pressButton(toolName);
-
-  expect(screen.getByLabelText(controlLabel)).toBeOnTheScreen();
-});
-
 describe('the land calculator', () => {
-  test('acceptance check 2: 60 × 30 feet is shown in every unit', async () => {
-    await enterRectangle();
-
-    expect(screen.getByText('৪.১৩২')).toBeOnTheScreen();
-    expect(screen.getByLabelText('বর্গফুট: ১,৮০০')).toBeOnTheScreen();
-    expect(screen.getByLabelText('কাঠা: ২.৫০০')).toBeOnTheScreen();
-    expect(screen.getByLabelText('বিঘা: ০.১২৫')).toBeOnTheScreen();
-  });
-
   test('keeps invalid text as typed, with its cause in place of the result', async () => {
     await enterRectangle();
 
@@ -100,14 +76,6 @@ describe('the land calculator', () => {
 describe('the converter', () => {
   beforeEach(() => pressButton('একক রূপান্তর'));
 
-  test('acceptance check 3: 33 decimals is shown in acres, katha and bigha', async () => {
-    await fillField('পরিমাণ', '33');
-
-    expect(screen.getByLabelText('কপি করুন: ০.৩৩০ একর')).toHaveTextContent(/০\.৩৩০/);
-    expect(screen.getByLabelText('কপি করুন: ১৯.৯৬৫ কাঠা')).toHaveTextContent(/১৯\.৯৬৫/);
-    expect(screen.getByLabelText('কপি করুন: ০.৯৯৮ বিঘা')).toHaveTextContent(/০\.৯৯৮/);
-  });
-
   test('copies a value with its unit', async () => {
     await pressButton('কানি');
     await fillField('পরিমাণ', '২');
@@ -120,21 +88,6 @@ describe('the converter', () => {
 
 describe('the ana-ganda calculator', () => {
   beforeEach(() => pressButton('আনা-গন্ডা'));
-
-  test('acceptance check 4: 4 ana 5 ganda of 100 decimals gives the fraction and the land', async () => {
-    await fillFields({ 'মোট জমি': '100', আনা: '4', গন্ডা: '5' });
-
-    expect(screen.getByLabelText('দশমিক অংশ: ০.২৬৫৬২৫')).toBeOnTheScreen();
-    expect(screen.getByText('২৬.৫৬৩')).toBeOnTheScreen();
-  });
-
-  test('acceptance check 5: 25 ganda gives an inline error and no output', async () => {
-    await fillFields({ 'মোট জমি': '100', আনা: '4', গন্ডা: '25' });
-
-    expect(screen.getByRole('alert')).toHaveTextContent('গন্ডা: ১৯ বা তার কম লিখুন।');
-    expect(screen.getByLabelText('দশমিক অংশ: –')).toBeOnTheScreen();
-    expect(screen.getByLabelText('সংরক্ষণ')).toBeDisabled();
-  });
 
   test('turns signs copied on the keypad into land', async () => {
     await fillField('মোট জমি', '৭৪');

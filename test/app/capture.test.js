@@ -1,11 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage.js';
-import { advanceTime, pressButton } from '../support/appActions.js';
-import { openSource, pickPdf, pickPhotos, pressButtons } from '../support/captureActions.js';
-
-const SHUTTER = 'এই পাতার ছবি তুলুন';
-const CAMERA_DENIED = { deviceState: { hasCameraPermission: false } };
+import { advanceTime, pressButton, pressButtons } from '../support/appActions.js';
+import { CAMERA_DENIED, openSource, pickPdf, pickPhotos, SHUTTER } from '../support/captureActions.js';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
@@ -16,24 +13,6 @@ async function uploadPages({ deedAnalyzer, device }) {
 }
 
 describe('camera permission', () => {
-  test('acceptance check 9: a denied camera is explained, with a link to settings', async () => {
-    const { linking } = await openSource(CAMERA_DENIED);
-
-    await pressButtons('ছবি তুলুন', 'সেটিংস খুলুন');
-
-    expect(screen.getByText(/দলিলের পাতার ছবি তুলতে ক্যামেরা লাগে/)).toBeOnTheScreen();
-    expect(linking.openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  test('acceptance check 9: the picker works without the camera', async () => {
-    await openSource(CAMERA_DENIED);
-    await pressButton('ছবি তুলুন');
-
-    await pickPhotos();
-
-    expect(screen.getByText('পাতা ৩/১০')).toBeOnTheScreen();
-  });
-
   test('the explanation leaves when the user returns from settings with the permission', async () => {
     const { device } = await openSource(CAMERA_DENIED);
     await pressButton('ছবি তুলুন');

@@ -4,14 +4,12 @@ import { createFakeAnalyzer } from '../../dev/standIns/createFakeAnalyzer.js';
 import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage.js';
 import { ANALYSIS_ERROR_CODES } from '../../src/models/errorCodes.js';
 import { APPEARANCE_BY_ERROR_CODE } from '../../src/screens/processing/failureAppearances.js';
-import { advanceTime, pressButton, renderApp } from '../support/appActions.js';
-import { analyzePdf, openSource, pressButtons } from '../support/captureActions.js';
+import { advanceTime, pressButton, pressButtons, renderApp } from '../support/appActions.js';
+import { analyzePdf } from '../support/captureActions.js';
 import { createTestAdapters } from '../support/createTestAdapters.js';
 
 const BACK = 'ফিরে যান';
 const RETRY = 'আবার চেষ্টা করুন';
-const RESULT_HEADING = 'দলিলের সারাংশ';
-const DEED_TITLE = 'দাগ ৯৫৬, বকুলটেক';
 const DELAYED_ANALYSIS_MS = 30_000;
 
 /** iOS has no hardware button, so the header's stands for its back gesture. */
@@ -19,56 +17,6 @@ async function goBackAsSystem() {
   if (Platform.OS === 'ios') await pressButton(BACK);
   else await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
-
-async function analyzeTwoPhotosOffline() {
-  const adapters = await openSource({ deviceState: { isOffline: true } });
-  await pressButtons('ছবি তুলুন', 'এই পাতার ছবি তুলুন', 'এই পাতার ছবি তুলুন', 'শেষ', 'বিশ্লেষণ করুন');
-  return adapters;
-}
-
-test("acceptance check 7: a PDF's result shows its parties, dag, khatian and amount", async () => {
-  await analyzePdf();
-
-  for (const text of [/হারুন অর রশিদ/, /তৌহিদুল আলম/, /৯৫৬/, /৩২৭/, /৮\.০০০/]) {
-    expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
-  }
-});
-
-test('acceptance check 7: Back from the result leads Home, and History lists the deed as done', async () => {
-  await analyzePdf();
-
-  await pressButtons(BACK, 'ইতিহাস');
-
-  expect(screen.getByText(DEED_TITLE)).toBeOnTheScreen();
-  expect(screen.queryByText(RETRY)).toBeNull();
-});
-
-test('acceptance check 8: an offline phone says so', async () => {
-  await analyzeTwoPhotosOffline();
-
-  expect(screen.getByText('ইন্টারনেট সংযোগ নেই')).toBeOnTheScreen();
-});
-
-test('acceptance check 8: the offline draft is in History, and its Retry succeeds once online', async () => {
-  const { device } = await analyzeTwoPhotosOffline();
-  await pressButton('ইতিহাসে যান');
-  expect(screen.getByText('খসড়া')).toBeOnTheScreen();
-
-  device.isOffline = false;
-  await pressButton(RETRY);
-
-  expect(screen.getByText(RESULT_HEADING)).toBeOnTheScreen();
-});
-
-test('acceptance check 10: a deleted analysis leaves History, and its files are gone', async () => {
-  const { device } = await analyzePdf();
-  expect(device.disk.listStoredPaths()).toHaveLength(1);
-
-  await pressButtons(BACK, 'ইতিহাস', `মুছুন: ${DEED_TITLE}`, 'হ্যাঁ, মুছুন');
-
-  expect(screen.getByText('এখনো কোনো কাজ নেই')).toBeOnTheScreen();
-  expect(device.disk.listStoredPaths()).toEqual([]);
-});
 
 describe('while an analysis runs', () => {
   test.each([

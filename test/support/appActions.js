@@ -25,7 +25,20 @@ export async function pressButton(name) {
   await advanceTime();
 }
 
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
+export async function pressRadio(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime();
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+}
+
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) await fillField(label, text);
 }

@@ -1,14 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, fillField, pressButton } from './appActions.js';
-
-export async function fillFields(textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) await fillField(label, text);
-}
-
-export async function pressRadio(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime();
-}
+import { fillField, fillFields, pressButton, pressRadio } from './appActions.js';
 
 /** From Home, opens the land calculator and enters 60 × 30 feet. */
 export async function enterRectangle() {

@@ -1,10 +1,9 @@
 import { createFakeAnalyzer } from '../../dev/standIns/createFakeAnalyzer.js';
-import { pressButton, renderApp } from './appActions.js';
+import { pressButton, pressButtons, renderApp } from './appActions.js';
 import { createTestAdapters } from './createTestAdapters.js';
 
-export async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
-}
+export const SHUTTER = 'এই পাতার ছবি তুলুন';
+export const CAMERA_DENIED = { deviceState: { hasCameraPermission: false } };
 
 /** Opens Source on a phone with this deviceState, and returns the adapters. The other options are the fake analyzer's. */
 export async function openSource({ deviceState, ...analyzerOptions } = {}) {

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Image, Modal } from 'react-native';
+import { Modal } from 'react-native';
 import { createHistoryRepository } from '../../src/services/createHistoryRepository.js';
 import { advanceTime, fillField, pressButton, renderApp } from './appActions.js';
 import { createTestAdapters } from './createTestAdapters.js';
@@ -7,9 +7,6 @@ import { buildDoneAnalysis } from './recordBuilders.js';
 import { createLand, createSurveyNumber, createTranscript, createUncertainField } from './transcriptBuilders.js';
 
 const HOME_ROW = /১ জানুয়ারি ২০২৬/; // সাফ কবলা · ৬.৫০০ শতাংশ · ১ জানুয়ারি ২০২৬
-
-// jest-expo's mock of the native image loader takes a callback, whereas React Native expects a promise from it.
-jest.spyOn(Image, 'getSize').mockImplementation((uri, reportSize) => reportSize(1500, 2000));
 
 /** The deed's RS dag is 262. */
 export const MISREAD_DAG = {
