@@ -10,6 +10,11 @@ import { createJpeg, padFile } from '../support/sampleFiles.js';
 import { startTestRelay } from '../support/startRelay.js';
 import { startUpload } from '../support/startUpload.js';
 
+const TWO_MEGABYTE_REQUEST = encodeUpload({
+  sourceType: 'photos',
+  files: [padFile(await createJpeg(), 2 * BYTES_PER_MEGABYTE)],
+});
+
 describe('reader slots', () => {
   async function occupySlot(relay) {
     const upload = await startUpload(relay);
@@ -84,12 +89,8 @@ describe('the upload budget', () => {
     return { headers: { ...SAMPLE_PHOTO_REQUEST.headers, 'content-length': body.length }, body };
   }
 
-  async function encodeTwoMegabytePhoto() {
-    return encodeUpload({ sourceType: 'photos', files: [padFile(await createJpeg(), 2 * BYTES_PER_MEGABYTE)] });
-  }
-
   async function reserveTwoMegabytes(relay) {
-    const upload = await startUpload(relay, await encodeTwoMegabytePhoto());
+    const upload = await startUpload(relay, TWO_MEGABYTE_REQUEST);
     await upload.sendBytes(2 * BYTES_PER_MEGABYTE);
     return upload;
   }
@@ -154,7 +155,7 @@ describe('the upload budget', () => {
   test('releases the bytes of a completed request', async (testContext) => {
     const relay = await startTestRelay(testContext, { environment });
 
-    await postBody(relay, await encodeTwoMegabytePhoto());
+    await postBody(relay, TWO_MEGABYTE_REQUEST);
 
     assert.equal(formatOutcome(await postBody(relay, CHUNKED_REQUEST)), '200');
   });

@@ -47,7 +47,7 @@ async function runIsolatedRelay(environment, sendRequests) {
 
 /** Sends no Content-Length, so that an oversized file reaches the multipart parser. */
 async function postMarkedFile(relay, sourceType, fileBytes) {
-  const request = await encodeUpload({ sourceType, files: [fileBytes], fileName: `${MARKER}.jpg` });
+  const request = encodeUpload({ sourceType, files: [fileBytes], fileName: `${MARKER}.jpg` });
   await postBody(relay, removeContentLength(request), CLIENT_HEADERS);
 }
 

@@ -54,7 +54,7 @@ describe('upload validation', () => {
   for (const [sourceType, fileBytes] of Object.entries({ photos: JPEG_BYTES, pdf: PDF_BYTES })) {
     test(`refuses a file of sourceType ${sourceType} that is truncated anywhere after its signature`, async () => {
       const property = fc.asyncProperty(fc.integer({ min: 5, max: fileBytes.length - 3 }), async (byteCount) => {
-        const request = await encodeUpload({ sourceType, files: [fileBytes.subarray(0, byteCount)] });
+        const request = encodeUpload({ sourceType, files: [fileBytes.subarray(0, byteCount)] });
         assert.equal(formatOutcome(await postBody(relay, request)), '422 file_corrupt');
       });
 

@@ -37,6 +37,8 @@ export async function startFakeGemini(getResponse = createTranscriptResponse) {
     const { statusCode, headers, body } = await getResponse();
     response.writeHead(statusCode, { 'content-type': 'application/json', ...headers }).end(JSON.stringify(body));
   });
+  // Under CPU contention, Node's default of 5 s can close an idle connection just as the relay reuses it.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   function stopServer() {

@@ -27,8 +27,8 @@ export function postHeaders(relay, headers) {
   return readResponse(openRequest(relay, headers));
 }
 
-export async function postUpload(relay, upload) {
-  return postBody(relay, await encodeUpload(upload));
+export function postUpload(relay, upload) {
+  return postBody(relay, encodeUpload(upload));
 }
 
 export function postSamplePhoto(relay, extraHeaders) {

@@ -58,10 +58,7 @@ export const REFUSED_CASES_BY_OUTCOME = {
       () => encodePhotos(padFile(JPEG_BYTES, 7 * BYTES_PER_MEGABYTE), padFile(JPEG_BYTES, 7 * BYTES_PER_MEGABYTE + 1)),
     ],
     ['a declared length of 24 MB', () => encodePdf(padFile(PDF_BYTES, 24 * BYTES_PER_MEGABYTE))],
-    [
-      'a chunked body of 24 MB',
-      async () => removeContentLength(await encodePdf(padFile(PDF_BYTES, 24 * BYTES_PER_MEGABYTE))),
-    ],
+    ['a chunked body of 24 MB', () => removeContentLength(encodePdf(padFile(PDF_BYTES, 24 * BYTES_PER_MEGABYTE)))],
     [
       'a photo of 60000 x 60000 pixels',
       async () => encodePhotos(await createJpegWithDeclaredSize({ width: 60000, height: 60000 })),
