@@ -14,6 +14,10 @@ const SOURCES_BY_FONT = {
     normal: embedFont('anek-bangla/400Regular/AnekBangla_400Regular.ttf'),
     bold: embedFont('anek-bangla/700Bold/AnekBangla_700Bold.ttf'),
   },
+  'Baloo Da 2': {
+    normal: embedFont('baloo-da-2/BalooDa2_400Regular.ttf'),
+    bold: embedFont('baloo-da-2/BalooDa2_700Bold.ttf'),
+  },
   'Hind Siliguri': {
     normal: embedFont('hind-siliguri/400Regular/HindSiliguri_400Regular.ttf'),
     bold: embedFont('hind-siliguri/600SemiBold/HindSiliguri_600SemiBold.ttf'),
