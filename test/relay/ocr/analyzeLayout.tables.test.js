@@ -4,8 +4,12 @@ import { analyzeLayout } from '../../../relay/readers/ocr/layout/analyzeLayout.j
 import { countBodyGlyphs, countGlyphsByLine } from './countGlyphs.js';
 import { createBox, createGrid, createLine, createPage, createParagraph, drawBoxes } from './syntheticPages.js';
 
-function listCellValues(boxes, property) {
-  return analyzeLayout(createPage(boxes)).blocks[0].rows.map((cells) => cells.map((cell) => cell[property]));
+const HEADER_WORDS = [...createLine(120, 515, 1), ...createLine(420, 515, 1)];
+
+function listCellValues(rules, property) {
+  return analyzeLayout(createPage([...rules, ...HEADER_WORDS])).blocks[0].rows.map((cells) =>
+    cells.map((cell) => cell[property]),
+  );
 }
 
 test('puts each line of a ruled table in its cell', () => {
@@ -18,7 +22,7 @@ test('puts each line of a ruled table in its cell', () => {
 });
 
 test('finds a table whose rules are much fainter than its text', () => {
-  const page = drawBoxes(createPage(createLine(120, 515, 2)), createGrid([100, 400, 700], [500, 550]), {
+  const page = drawBoxes(createPage(HEADER_WORDS), createGrid([100, 400, 700], [500, 550]), {
     intensity: 40,
   });
 
@@ -29,7 +33,7 @@ test('finds a table whose rules are much fainter than its text', () => {
 });
 
 test('does not split a table row at a crease', () => {
-  const creasedPage = drawBoxes(createPage(), [createBox(20, 540, 900, 2)], { intensity: 45 });
+  const creasedPage = drawBoxes(createPage(HEADER_WORDS), [createBox(20, 540, 900, 2)], { intensity: 45 });
 
   const { blocks } = analyzeLayout(drawBoxes(creasedPage, createGrid([100, 400, 700], [500, 600])));
 
@@ -66,4 +70,34 @@ test('returns the text in a single frame as plain lines', () => {
     countBodyGlyphs(createPage([...createGrid([100, 700], [500, 560]), ...createLine(120, 520, 4)])),
     [4],
   );
+});
+
+for (const [description, faintLines] of [
+  [
+    "the paper's edge and two creases that fade out",
+    [createBox(40, 400, 2, 600), createBox(80, 400, 2, 600), createBox(40, 450, 320, 2), createBox(40, 800, 320, 2)],
+  ],
+  [
+    'two horizontal creases and a vertical one',
+    [createBox(40, 450, 900, 2), createBox(40, 800, 900, 2), createBox(505, 400, 2, 600)],
+  ],
+  [
+    "the paper's edges, a crease and a photograph's edge",
+    [createBox(40, 400, 2, 600), createBox(40, 1000, 900, 2), createBox(40, 450, 900, 2), createBox(80, 420, 2, 90)],
+  ],
+]) {
+  test(`keeps lines whole inside a grid of ${description}`, () => {
+    const creasedPage = drawBoxes(createPage(), faintLines, { intensity: 45 });
+
+    assert.deepEqual(countBodyGlyphs(drawBoxes(creasedPage, createParagraph(100, 500, 4, 10))), [10, 10, 10, 10]);
+  });
+}
+
+test('does not split a column at a crease that is as dark as the rules', () => {
+  const faintLines = [...createGrid([90, 400, 700], [480, 700]), createBox(209, 300, 2, 600)];
+  const page = drawBoxes(createPage(), faintLines, { intensity: 45 });
+
+  const layout = analyzeLayout(drawBoxes(page, createParagraph(100, 500, 4, 3)));
+
+  assert.deepEqual(countGlyphsByLine(layout, layout.blocks[0].rows[0][0].lines), [3, 3, 3, 3]);
 });

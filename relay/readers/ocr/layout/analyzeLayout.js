@@ -26,7 +26,7 @@ function separateTextFromGraphics(page) {
   eraseRules(page.intensity, rules);
   const seals = eraseSeals(page);
   const { glyphs, graphics } = findGlyphs(page);
-  return { glyphs, tables: findTables(rules, page.intensity), occluders: [...seals, ...graphics] };
+  return { glyphs, tables: findTables(rules, glyphs, page.intensity), occluders: [...seals, ...graphics] };
 }
 
 /**

@@ -39,7 +39,7 @@ function hasBottomBorder(cell, horizontalRules) {
   return ruledLength >= MIN_RULED_FRACTION * getWidth(cell);
 }
 
-/** Returns the box of a grid of rules, with its `columnCount` and its `cells` in reading order. */
+/** Returns the box of a grid of rules, with its `cells` in reading order. */
 export function buildTable({ horizontalRules, verticalRules }) {
   const box = getBoundingBox([...horizontalRules, ...verticalRules]);
   const columnLines = clusterIntoGridLines([box.left, ...verticalRules.map(getCenterX), box.right]);
@@ -72,5 +72,5 @@ export function buildTable({ horizontalRules, verticalRules }) {
       if (!isSpanned) cells.push(createCell(rowIndex, columnIndex));
     }
   }
-  return { ...box, columnCount, cells };
+  return { ...box, cells };
 }

@@ -2,11 +2,7 @@ import { least, sort } from 'd3-array';
 import { getBoundingBox, getHeight, getHorizontalGap, getVerticalGap, getWidth } from '../imaging/box.js';
 import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
 import { groupSegmentsIntoLines } from './groupSegmentsIntoLines.js';
-import { calculateCentroidY, calculateLocalCentroidY, createSegment, LOCAL_LETTER_COUNT } from './segment.js';
-
-/** A smaller glyph is a mark. */
-const MIN_LETTER_HEIGHT_PIXELS = 0.5 * LETTER_HEIGHT_PIXELS;
-const MIN_LETTER_AREA_PIXELS = 25;
+import { calculateCentroidY, calculateLocalCentroidY, createSegment, isLetter, LOCAL_LETTER_COUNT } from './segment.js';
 
 /** An offset is the vertical distance between a glyph's centroid and that of its segment. */
 const MAX_LETTER_OFFSET_PIXELS = 0.55 * LETTER_HEIGHT_PIXELS;
@@ -19,8 +15,6 @@ const MAX_COMMA_GAP_PIXELS = 0.5 * LETTER_HEIGHT_PIXELS;
 /** A narrower mark is a dot, which is noise beyond MAX_DOT_GAP_PIXELS from a letter. */
 const MIN_DASH_WIDTH_PIXELS = 0.35 * LETTER_HEIGHT_PIXELS;
 const MAX_DOT_GAP_PIXELS = 0.9 * LETTER_HEIGHT_PIXELS;
-
-const isLetter = (glyph) => getHeight(glyph) >= MIN_LETTER_HEIGHT_PIXELS && glyph.area >= MIN_LETTER_AREA_PIXELS;
 
 /** Appends each letter, from left to right, to the segment whose end is vertically nearest. */
 function linkLetters(letters, maxGapPixels) {

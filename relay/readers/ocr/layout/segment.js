@@ -1,5 +1,6 @@
 import { sort, sum } from 'd3-array';
-import { getBoundingBox, getHorizontalGap } from '../imaging/box.js';
+import { getBoundingBox, getHeight, getHorizontalGap } from '../imaging/box.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
 
 /**
  * A Segment is a part of a text line with no wide gap. Its box bounds its `letters`, which are Glyphs from left to
@@ -9,6 +10,12 @@ import { getBoundingBox, getHorizontalGap } from '../imaging/box.js';
 
 /** A line on curled paper bends, so its vertical position is measured over only this many letters. */
 export const LOCAL_LETTER_COUNT = 4;
+
+/** A smaller glyph is a mark. */
+const MIN_LETTER_HEIGHT_PIXELS = 0.5 * LETTER_HEIGHT_PIXELS;
+const MIN_LETTER_AREA_PIXELS = 25;
+
+export const isLetter = (glyph) => getHeight(glyph) >= MIN_LETTER_HEIGHT_PIXELS && glyph.area >= MIN_LETTER_AREA_PIXELS;
 
 export function createSegment(letters) {
   return { ...getBoundingBox(letters), letters: sort(letters, (letter) => letter.left), marks: [] };
