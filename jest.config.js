@@ -1,13 +1,6 @@
 // Day boundaries in the tests are those of the app's users.
 process.env.TZ = 'Asia/Dhaka';
 
-// Expo's Babel preset compiles React Native, Expo and the device libraries. The app and the UI libraries need only
-// syntax conversion, for which SWC takes a fraction of the time. Lazy imports load only the modules that a test uses.
-const SWC_OPTIONS = {
-  jsc: { parser: { syntax: 'typescript', tsx: true }, transform: { react: { runtime: 'automatic' } } },
-};
-const LAZY_SWC_OPTIONS = { ...SWC_OPTIONS, module: { type: 'commonjs', lazy: { patterns: ['.*'] } } };
-const APP_SOURCE = '^(?!.*/(node_modules|test)/).*/src/.+\\.js$'; // /app/src/App.js
 const UI_LIBRARIES = [
   '@react-navigation',
   'react-error-boundary',
@@ -21,6 +14,24 @@ const UI_LIBRARIES = [
   'react-native-zoom-toolkit',
   'standard-navigation',
 ].join('|');
+const UI_LIBRARY_SOURCE = `/node_modules/(${UI_LIBRARIES})/.+\\.[jt]sx?$`; // /node_modules/react-native-svg/src/index.ts
+const REACT_NATIVE_SOURCE = '/node_modules/@?react-native/.+\\.js$'; // /node_modules/react-native/index.js
+const APP_SOURCE = '^(?!.*/(node_modules|test)/).*/src/.+\\.js$'; // /app/src/App.js
+
+const JSX_TRANSFORM = { react: { runtime: 'automatic' } };
+const SWC_OPTIONS = { jsc: { parser: { syntax: 'typescript', tsx: true }, transform: JSX_TRANSFORM } };
+
+// Lazy imports load only the modules that a test uses.
+const LAZY_SWC_OPTIONS = { ...SWC_OPTIONS, module: { type: 'commonjs', lazy: { patterns: ['.*'] } } };
+
+// React Native relies on two effects of its Babel preset: const becomes var, and class fields become assignments.
+const FLOW_SWC_OPTIONS = {
+  jsc: {
+    target: 'es5',
+    parser: { syntax: 'flow', jsx: true, components: true, enums: true },
+    transform: { ...JSX_TRANSFORM, useDefineForClassFields: false },
+  },
+};
 
 function createPhoneProject(platform) {
   return {
@@ -28,8 +39,10 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,adapters,app}/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockUiLibraries.js'],
+    // These need only syntax conversion, for which SWC is faster. The preset's Babel compiles Expo and the rest.
     transform: {
-      [`/node_modules/(${UI_LIBRARIES})/.+\\.[jt]sx?$`]: ['@swc/jest', { ...LAZY_SWC_OPTIONS, sourceMaps: false }],
+      [REACT_NATIVE_SOURCE]: ['@swc/jest', { ...FLOW_SWC_OPTIONS, sourceMaps: false }],
+      [UI_LIBRARY_SOURCE]: ['@swc/jest', { ...LAZY_SWC_OPTIONS, sourceMaps: false }],
       [APP_SOURCE]: ['@swc/jest', LAZY_SWC_OPTIONS],
     },
     transformIgnorePatterns: [`/node_modules/(?!@?react-native|@?expo|${UI_LIBRARIES})`],
