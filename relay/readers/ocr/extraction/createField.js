@@ -43,3 +43,7 @@ export function createIllegibleField(tokens) {
 export function markUncertain(field) {
   return field?.extractionStatus === 'clear' ? { ...field, extractionStatus: 'uncertain' } : field;
 }
+
+export function markClear(field) {
+  return { ...field, extractionStatus: 'clear' };
+}

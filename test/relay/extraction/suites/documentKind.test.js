@@ -3,11 +3,8 @@ import { test } from 'node:test';
 import { extractFromText, writeDeedText } from '../readDeedText.js';
 
 const DEED = writeDeedText();
-const OTHER_DEED = writeDeedText({
-  header: '',
-  title: '# দানপত্র দলিল',
-  parties: 'গ্রহীতা: সুমন দাস, পিতা- অমল দাস।\nদাতা: অমল দাস, পিতা- হরিপদ দাস।',
-});
+const OTHER_PARTIES = 'গ্রহীতা: সুমন দাস, পিতা- অমল দাস।\nদাতা: অমল দাস, পিতা- হরিপদ দাস।';
+const OTHER_DEED = writeDeedText({ header: '', title: '# দানপত্র দলিল', parties: OTHER_PARTIES });
 const KHATIAN = `# আর.এস খতিয়ান নং ৭০৯
   জেলা: যশোর | মৌজা: খেজুরগাতী
   | মালিকের নাম | অংশ | দাগ নং | জমি (একর) |
@@ -46,6 +43,31 @@ for (const [title, pages, expectedKind] of [
 ]) {
   test(`classifies ${title} as ${expectedKind}`, () => {
     assert.equal(extractFromText(pages.join('\n---\n')).documentKind, expectedKind);
+  });
+}
+
+for (const [title, parts] of [
+  ['has a title and other parties', [DEED, OTHER_DEED]],
+  ['has the same parties and another number', [DEED, writeDeedText({ header: 'দলিল নং ৯১' })]],
+  ['has neither a title nor a number', [DEED, writeDeedText({ header: '', title: '', parties: OTHER_PARTIES })]],
+  ['names its parties on the next page', [DEED, '# দানপত্র দলিল', '---', OTHER_PARTIES]],
+  ['follows only the last sheet of the first', [LATER_SHEET, OTHER_DEED]],
+]) {
+  test(`detects a second deed that begins in the middle of a page and ${title}`, () => {
+    assert.equal(extractFromText(parts.join('\n')).documentKind, 'multiple_deeds');
+  });
+}
+
+for (const [title, closing] of [
+  [
+    'a history that lists an earlier deed',
+    `## মালিকানার ধারাবাহিক বিবরণ\nদলিল নং ৯১\n| দাতা | গ্রহীতা | তারিখ |\n| অমল দাস | সুমন দাস | ৯/৩/১৯৮৮ |`,
+  ],
+  ['an endorsement with a misread number', 'দলিল নং ৪৭৩৮\nদাতা: আব্দুল করিম, পিতা- মৃত রহিম উদ্দিন।'],
+  ['a cover that repeats the title and the parties', writeDeedText({ scheduleHeading: '', schedule: '' })],
+]) {
+  test(`does not read ${title} after the schedule as a second deed`, () => {
+    assert.equal(extractFromText(writeDeedText({ closing })).documentKind, 'deed');
   });
 }
 

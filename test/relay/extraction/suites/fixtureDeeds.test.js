@@ -10,7 +10,7 @@ import { extractFromText } from '../readDeedText.js';
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../../fixtures/deeds');
 
 /** A round joins this list only after its first score, which measures the reader on deeds that it has not seen. */
-const TUNED_ROUNDS = ['round-1', 'round-2', 'round-3', 'round-4', 'round-5', 'round-6', 'round-7', 'round-8'];
+const TUNED_ROUNDS = [1, 2, 3, 4, 5, 6, 7, 8, 9].map((roundNumber) => `round-${roundNumber}`);
 
 function listDifferences(expected, transcript) {
   const response =

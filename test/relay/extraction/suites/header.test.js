@@ -53,6 +53,17 @@ const CASES_BY_FIELD_NAME = {
       { header: 'তারিখ: ১২/০৬/২০২৩', closing: 'অদ্য ১৪/০৬/২০২৩ তারিখে দাখিল হইল।' },
       '১২/০৬/২০২৩',
     ],
+    [
+      'is not that of a copy’s application in short lines',
+      { header: 'নকলের\nদরখাস্ত নং\n১৯৫৩ তাং\n১৬/০১/২০২২', summary: 'তারিখ- ০৯/০৯/২০০৯' },
+      '০৯/০৯/২০০৯',
+    ],
+    [
+      'is uncertain when the header has two',
+      { header: 'তারিখ: ১৬/০১/২০২২', summary: 'তারিখ: ০৯/০৯/২০০৯' },
+      '১৬/০১/২০২২?',
+    ],
+    ['is clear when the header has one day twice', { header: 'তারিখ: ৯/৯/০৯', summary: 'তারিখ: ০৯-০৯-২০০৯' }, '৯/৯/০৯'],
     ['is not a deadline', AGREEMENT, null],
     [
       'is uncertain when only a signature is dated',
@@ -62,6 +73,7 @@ const CASES_BY_FIELD_NAME = {
   ],
   registryOffice: [
     ['follows its label', { summary: '১। রেজিস্ট্রী অফিসের নাম: সিংগাইর, মানিকগঞ্জ।' }, 'সিংগাইর, মানিকগঞ্জ'],
+    ['has no case ending', { summary: 'পটিয়া সাব রেজিস্ট্রি অফিসের ১ নং বহি' }, 'পটিয়া সাব রেজিস্ট্রি অফিস'],
     ['may have no label', { summary: 'ফুলপুর সাব-রেজিস্ট্রি অফিস' }, 'ফুলপুর সাব-রেজিস্ট্রি অফিস'],
   ],
   consideration: [
@@ -125,18 +137,6 @@ test('reports a price whose digits and words differ in one of its statements', (
   const parts = { summary: 'মূল্য: ৭,০০০/- (সাত হাজার) টাকা', closing: 'মূল্য পরিশোধ: ৭,০০০/- (নয় হাজার) টাকা' };
 
   assert.deepEqual(listFindingCodes(summarizeDeed(parts)), ['price_words_mismatch']);
-});
-
-test('pairs each prior deed with its own date', () => {
-  const body =
-    'মালিকানার বিবরণ: আমি ১৪/১১/১৯৮৮ তারিখের ৬১০৫ নং সাফ কবলা ও ২২/০৩/২০০৪ তারিখের ২২৮৯ নং হেবা দলিল মূলে মালিক হই।';
-
-  assert.deepEqual(
-    summarizeDeed({ body }).transcript.priorDeeds.map(
-      ({ deedNumber, deedDate }) => `${deedNumber.text} ${deedDate.text}`,
-    ),
-    ['৬১০৫ ১৪/১১/১৯৮৮', '২২৮৯ ২২/০৩/২০০৪'],
-  );
 });
 
 test('recognizes a certified copy by its title', () => {

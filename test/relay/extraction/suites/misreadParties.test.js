@@ -76,3 +76,14 @@ test('reads a label whose reph OCR has dropped', () => {
 
   assert.equal(formatField(summarizeDeed({ body }).transcript.attorney), 'সেলিম খান');
 });
+
+for (const [title, name] of [
+  ['has a conjunct that OCR substitutes for another', 'মোস্তাজ উদ্দিন'],
+  ['is a known word without its reph', 'নীলাচল প্রপাটিজ লিমিটেড'],
+]) {
+  test(`marks a rare name uncertain when it ${title}`, () => {
+    const parties = `গ্রহীতা: ${name}, সাং- বকুলতলা।\nদাতা: ${DONOR}।`;
+
+    assert.equal(summarizeDeed({ parties }).transcript.recipients[0].name.extractionStatus, 'uncertain');
+  });
+}

@@ -91,6 +91,12 @@ test('repeats the previous father for ঐ', () => {
   );
 });
 
+test('repeats the previous address for ঐ', () => {
+  const donors = readDonors('(১) আব্দুল করিম, পিতা রহিম উদ্দিন, সাং শিমুলিয়া। (২) সালমা খাতুন, পিতা হাতেম আলী, সাং ঐ।');
+
+  assert.equal(donors[1].address.text, 'সাং শিমুলিয়া');
+});
+
 test('keeps a donor who has the recipient’s name and another father', () => {
   assert.equal(readDonors('রফিক মিয়া, পিতা রহিম উদ্দিন।')[0].name.text, 'রফিক মিয়া');
 });
@@ -176,14 +182,4 @@ test('does not read a minor’s guardian as an attorney', () => {
   const body = '৫। আমমোক্তার/প্রতিনিধি/অভিভাবকের নাম: নাবালক গ্রহীতার পক্ষে সেলিম খান, পিতা- হাতেম খান।';
 
   assert.equal(summarizeDeed({ body }).transcript.attorney, null);
-});
-
-test('reads each party’s share from the হারাহারি section', () => {
-  const parties = `গ্রহীতা: ${RECIPIENT}।\nদাতা: ১। আব্দুল করিম ২। সালমা খাতুন, উভয়ের পিতা রহিম উদ্দিন।`;
-  const body = '৯। একাধিক দাতার হারাহারি মালিকানা: সালমা খাতুন ১/৩ অংশ, আব্দুল করিম ২/৩ অংশ।';
-
-  assert.deepEqual(
-    summarizeDeed({ parties, body }).transcript.donors.map((donor) => donor.share.text),
-    ['২/৩', '১/৩'],
-  );
 });

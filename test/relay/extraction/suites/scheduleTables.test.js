@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, formatLands, summarizeDeed } from '../readDeedText.js';
+import { formatLands, summarizeDeed } from '../readDeedText.js';
 
 const CASES = [
   {
@@ -102,6 +102,12 @@ const CASES = [
     expected: ['বকুলতলা | RS 327 | 956 | 8', 'বকুলতলা | RS 328 | 957 | 5.5'],
   },
   {
+    title: 'splits two columns that were read as one',
+    table: `| আর.এস খতিয়ান দাগ নং | বিক্রীত জমি |
+      | ৩২৭ ৯৫৬ | ৮ শতক |`,
+    expected: ['বকুলতলা | RS 327 | 956 | 8'],
+  },
+  {
     title: 'keeps the headers for rows that continue on the next page',
     table: `| খতিয়ান | দাগ | বিক্রীত (শতক) |
       | ৩২৭ | ৯৫৬ | ৮ |\n---
@@ -128,40 +134,6 @@ for (const { title, table, expected } of CASES) {
     assert.deepEqual(formatLands(summarizeDeed({ schedule: `মৌজা: বকুলতলা\n${table}` })), expected);
   });
 }
-
-const SIDES = '১ম পক্ষ: আব্দুল করিম, পিতা রহিম উদ্দিন।\n২য় পক্ষ: আব্দুল জব্বার, পিতা রহিম উদ্দিন।';
-
-function listAllotments(title, schedule) {
-  const { lands } = summarizeDeed({ title, parties: SIDES, schedule }).transcript;
-  return lands.map(
-    (land) => `${formatField(land.allottee)}: ${land.dags[0].number.text}, ${land.transferredArea.text}`,
-  );
-}
-
-test('lists a partition’s allotments and not the whole estate before them', () => {
-  const schedule = `মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, জমি ৩০ শতক।
-    ## ক তফসিল (১ম পক্ষের ছাহাম)
-    ৯৫৬ দাগের উত্তরাংশে ১৮ শতক।
-    ## খ তফসিল (২য় পক্ষের ছাহাম)
-    উক্ত দাগের দক্ষিণাংশে ১২ শতক।`;
-
-  assert.deepEqual(listAllotments('# বণ্টননামা', schedule), ['আব্দুল করিম: ৯৫৬, ১৮ শতক', 'আব্দুল জব্বার: ৯৫৬, ১২ শতক']);
-});
-
-test('reads allottees from a column of names', () => {
-  const schedule = `| খতিয়ান | দাগ | জমি | প্রাপকের নাম |
-    | ৩২৭ | ৯৫৬ | ১৮ শতক | আব্দুল জব্বার |
-    | ৩২৭ | ৯৫৭ | ১২ শতক | আব্দুল করিম |`;
-
-  assert.deepEqual(listAllotments('# বণ্টননামা', schedule), ['আব্দুল জব্বার: ৯৫৬, ১৮ শতক', 'আব্দুল করিম: ৯৫৭, ১২ শতক']);
-});
-
-test('allots each side’s land in an exchange to the other side', () => {
-  const schedule = `১ম পক্ষের জমি: মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, ১৮ শতক।
-    ২য় পক্ষের জমি: মৌজা বকুলতলা, খতিয়ান ৭১, দাগ ২০৪, ১২ শতক।`;
-
-  assert.deepEqual(listAllotments('# এওয়াজ বদল দলিল', schedule), ['আব্দুল জব্বার: ৯৫৬, ১৮ শতক', 'আব্দুল করিম: ২০৪, ১২ শতক']);
-});
 
 test('gives each row the boundaries of its own row in a table of boundaries', () => {
   const schedule = `মৌজা বকুলতলা। ৯৫৬ দাগে ৮ শতক। ৯৫৭ দাগে ৫ শতক।

@@ -1,74 +1,37 @@
-import { createField } from '../createField.js';
+import { createField, isReadClearly } from '../createField.js';
 import { isPersonalData } from '../tokens/isPersonalData.js';
 import { hasTag, includesTag } from '../tokens/token.js';
-import { skipTags, splitSentences } from '../tokens/tokenRanges.js';
-import { createWordKey } from '../vocabulary/matchVocabulary.js';
-import { CLAUSE_RULES } from './clauseRules.js';
-import { readMood } from './readMood.js';
+import { skipTags, splitBefore, splitSentences } from '../tokens/tokenRanges.js';
+import { listMeanings } from './listMeanings.js';
 
+/** Longer text is several sentences that have lost their punctuation. */
 const MAX_SENTENCE_WORD_COUNT = 90;
-const DEFAULT_MAX_DISTANCE = 16;
 
-function parsePhrases(commaSeparatedPhrases = '') {
-  return commaSeparatedPhrases
-    .split(',')
-    .filter(Boolean)
-    .map((phrase) =>
-      phrase
-        .trim()
-        .split(' ')
-        .map((word) => ({ key: createWordKey(word), isStem: word.endsWith('*') })),
-    );
+/** A page break can separate a negation from its verb, so no sentence begins with one. */
+function listSentences({ body }) {
+  const fragmentLists = splitBefore(splitSentences(body), (fragment) => !hasTag(fragment[0], 'negation'));
+  return fragmentLists.map((fragments) => fragments.flat());
 }
 
-const RULES = CLAUSE_RULES.map((rule) => ({
-  maxDistance: DEFAULT_MAX_DISTANCE,
-  ...rule,
-  subjects: rule.subjects.map((phrases) => parsePhrases(phrases)),
-  predicate: parsePhrases(rule.predicate),
-  excluded: parsePhrases(rule.excluded),
-}));
-
-function listPhraseIndexes(keys, phrases) {
-  const isPhraseAt = (phrase, index) =>
-    phrase.every(({ key, isStem }, offset) =>
-      isStem ? keys[index + offset]?.startsWith(key) : keys[index + offset] === key,
-    );
-  return [...keys.keys()].filter((index) => phrases.some((phrase) => isPhraseAt(phrase, index)));
-}
-
-function findMeaning(rule, words, keys) {
-  const predicateIndexes = listPhraseIndexes(keys, rule.predicate);
-  if (predicateIndexes.length === 0 || listPhraseIndexes(keys, rule.excluded).length > 0) return undefined;
-
-  const subjectIndexLists = rule.subjects.map((phrases) => listPhraseIndexes(keys, phrases));
-  const governedIndexes = predicateIndexes.filter((index) =>
-    subjectIndexLists.every((indexes) => indexes.some((other) => other < index && index - other <= rule.maxDistance)),
-  );
-  return governedIndexes.map((index) => rule[readMood(words, index)]).find(Boolean);
+/** A sentence that ends in a verb with no full stop may have lost its negation. */
+function createQuoteField(sentence) {
+  const quote = sentence.slice(skipTags(sentence, 0, 'sign', 'itemNumber'));
+  return createField(quote, isReadClearly(quote) && !hasTag(quote.at(-1), 'verb'));
 }
 
 /** Quotes the first sentence that states each common clause, with its meaning in everyday Bangla. */
-export function extractClauses({ sections }) {
-  const statedMeanings = new Set();
-  const sentences = sections
-    .flatMap((section) => splitSentences(section.body))
-    .filter((sentence) => includesTag(sentence, 'verb', 'negation') && !sentence.some(isPersonalData));
-
-  return sentences.flatMap((sentence) => {
+export function extractClauses({ sections, category }) {
+  const clauses = [];
+  const statedMeanings = [];
+  for (const sentence of sections.flatMap(listSentences)) {
     const words = sentence.filter((token) => !hasTag(token, 'sign', 'itemNumber'));
-    if (words.length > MAX_SENTENCE_WORD_COUNT) return [];
-    const keys = words.map((word) => (hasTag(word, 'money') ? 'টাকা' : word.key));
-    const meanings = [...new Set(RULES.map((rule) => findMeaning(rule, words, keys)))].filter(
-      (meaning) => meaning !== undefined && !statedMeanings.has(meaning),
-    );
-    if (meanings.length === 0) return [];
+    const isStatement = includesTag(words, 'verb', 'negation') && words.length <= MAX_SENTENCE_WORD_COUNT;
+    if (!isStatement || words.some(isPersonalData)) continue;
 
-    meanings.forEach((meaning) => statedMeanings.add(meaning));
-    const quote = sentence.slice(skipTags(sentence, 0, 'sign', 'itemNumber'));
-    return {
-      quote: createField(quote),
-      meaningBn: meanings.join(' '),
-    };
-  });
+    const meanings = listMeanings(words, category).filter((meaning) => !statedMeanings.includes(meaning));
+    if (meanings.length === 0) continue;
+    statedMeanings.push(...meanings);
+    clauses.push({ quote: createQuoteField(sentence), meaningBn: meanings.join(' ') });
+  }
+  return clauses;
 }

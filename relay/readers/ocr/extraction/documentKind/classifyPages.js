@@ -1,10 +1,9 @@
-import { extractDeedNumber } from '../header/extractDeedNumber.js';
-import { listTitles } from '../header/extractDeedType.js';
-import { findNameMention } from '../names/nameMentions.js';
 import { parseDeed } from '../parseDeed.js';
 import { findPartyGroups } from '../parties/findPartyGroups.js';
 import { hasTag, includesTag } from '../tokens/token.js';
+import { isFirstPage, readDeedIdentity } from './deedIdentity.js';
 import { findSupportingPaperKind } from './findSupportingPaperKind.js';
+import { hasSecondDeed } from './hasSecondDeed.js';
 
 /** The later sheets of a deed name no party, so they are recognized by their headings. */
 const MIN_DEED_SECTION_COUNT = 3;
@@ -19,24 +18,6 @@ const DEED_SECTION_KINDS = [
   'affidavit',
   'signatures',
 ];
-
-/** Returns what identifies the deed that a page opens, or null for any later page. */
-function readOpening(page) {
-  const deedNumber = extractDeedNumber({ ...page, sections: [], marginTokens: [] });
-  const hasTitle = listTitles(page.frontMatter).length > 0;
-  const hasType = hasTitle || includesTag(page.frontMatter, 'nature') || includesTag(page.tokens, 'formulaEnd');
-  const names = findPartyGroups(page).flatMap((group) => group.persons.map((person) => person.name));
-  const isOpening = names.length > 0 ? hasType || deedNumber !== null : hasTitle && deedNumber !== null;
-  return isOpening ? { deedNumber, names, tokens: page.tokens } : null;
-}
-
-/** A page photographed twice, or a title repeated on each sheet, opens the same deed again. */
-function isAnotherDeed(opening, firstOpening) {
-  const numbers = [opening, firstOpening].map(({ deedNumber }) => deedNumber);
-  if (numbers.every((number) => number?.extractionStatus === 'clear')) return numbers[0].text !== numbers[1].text;
-  const hasOwnName = (left, right) => left.names.some((name) => !findNameMention(right.tokens, name));
-  return hasOwnName(opening, firstOpening) && hasOwnName(firstOpening, opening);
-}
 
 /** The tenancy of a shop or the sale of a car has parties too. */
 function isAboutLand({ tokens, frontMatter }) {
@@ -63,14 +44,11 @@ export function classifyPages(pages) {
   const parsedPages = pages.map((page) => parseDeed([page]));
   const paperKinds = parsedPages.map(findSupportingPaperKind);
   const deedPages = parsedPages.filter((_, index) => paperKinds[index] === null);
-  const deed = parseDeed(deedPages);
+  const deed = deedPages.length === 1 ? deedPages[0] : parseDeed(deedPages);
+  if (hasSecondDeed(deed, deedPages)) return { documentKind: 'multiple_deeds', deed };
 
-  const [firstOpening, ...laterOpenings] = deedPages.map(readOpening).filter(Boolean);
-  if (laterOpenings.some((opening) => isAnotherDeed(opening, firstOpening))) {
-    return { documentKind: 'multiple_deeds', deed };
-  }
-  if (isAboutLand(deed) && isDeed(deed) && (paperKinds[0] === null || firstOpening)) {
-    return { documentKind: 'deed', deed };
-  }
+  // Behind a supporting paper, a page that opens no deed may be that paper's own next page.
+  const hasDeedPage = paperKinds[0] === null || deedPages.some((page) => isFirstPage(readDeedIdentity(page)));
+  if (hasDeedPage && isAboutLand(deed) && isDeed(deed)) return { documentKind: 'deed', deed };
   return { documentKind: paperKinds.includes('khatian') ? 'khatian' : 'other', deed };
 }

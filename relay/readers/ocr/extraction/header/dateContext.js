@@ -1,5 +1,12 @@
 import { hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
-import { findIndexBefore, listFollowing, listNeighbors, listPreceding, listTagIndexes } from '../tokens/tokenRanges.js';
+import {
+  findIndexBefore,
+  listFollowing,
+  listNeighbors,
+  listPreceding,
+  listTagIndexes,
+  sliceBefore,
+} from '../tokens/tokenRanges.js';
 
 // Each count is how far from a date, in tokens, a word still describes it. Nearer words are stronger evidence.
 const POSTPOSITION_TOKEN_COUNT = 2;
@@ -46,6 +53,8 @@ export function isDateOfOtherEvent(tokens, index) {
   return (
     includesTag(qualifiers, 'personalDetail', 'past', 'future', 'otherMoney') ||
     includesTag(listPreceding(tokens, index, CLAUSE_TOKEN_COUNT), 'copy', 'stampVendor') ||
+    // A margin note that OCR has joined to the body has a paragraph break after each of its short lines.
+    includesTag(sliceBefore(tokens, index, INTRODUCTION_TOKEN_COUNT), 'application') ||
     includesTag(listFollowing(tokens, index, CLAUSE_TOKEN_COUNT), 'presentation') ||
     includesTag(listFollowing(tokens, index, POSTPOSITION_TOKEN_COUNT), 'future')
   );

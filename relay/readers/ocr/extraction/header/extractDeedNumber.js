@@ -1,4 +1,5 @@
 import { createField, createIllegibleField, createUncertainField, isReadClearly } from '../createField.js';
+import { CITING_SECTION_KINDS } from '../sections/selectSections.js';
 import {
   BREAK,
   findByTag,
@@ -10,9 +11,8 @@ import {
   isUnknownWord,
 } from '../tokens/token.js';
 import { listNeighbors, listPreceding, listTagIndexes, skipTags, sliceRun } from '../tokens/tokenRanges.js';
-import { listDeedNumberIndexes } from './deedCitations.js';
+import { listDeedNumberIndexes } from './listDeedNumberIndexes.js';
 
-const CITING_SECTION_KINDS = ['history', 'citedDeed', 'attorney', 'attachments'];
 const CITING_TAGS = ['past', 'history', 'firstPerson', 'erroneous'];
 
 /** As many as in "মূল দলিল নং:". */

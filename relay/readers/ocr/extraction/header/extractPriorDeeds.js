@@ -1,6 +1,6 @@
 import { createField } from '../createField.js';
-import { listDeedCitations } from './deedCitations.js';
 import { listOwnDeedNumbers } from './extractDeedNumber.js';
+import { listDeedCitations } from './listDeedCitations.js';
 
 /** Returns the citations of every deed but this one. */
 export function listPriorCitations(deed) {

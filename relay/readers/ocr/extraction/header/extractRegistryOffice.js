@@ -1,5 +1,5 @@
 import { createField } from '../createField.js';
-import { BREAK, hasTag, isUnknownWord } from '../tokens/token.js';
+import { BREAK, hasTag, isUnknownWord, removeCaseEndings } from '../tokens/token.js';
 import { findRunStart, listTagIndexes, skipTags, sliceRun, trimSigns } from '../tokens/tokenRanges.js';
 
 const OFFICE_NAME_TAGS = ['registry', 'nonParty', 'office', 'comma', 'colon', 'district', 'direction', 'landClass'];
@@ -23,5 +23,6 @@ function readOfficeName(tokens, officeIndex) {
 /** Only the front matter counts, because the history names the offices of earlier deeds. */
 export function extractRegistryOffice({ frontMatter }) {
   const names = listTagIndexes(frontMatter, 'office').map((index) => readOfficeName(frontMatter, index));
-  return createField(names.find((name) => name.some(isUnknownWord)) ?? []);
+  const nameWithPlace = names.find((name) => name.some(isUnknownWord)) ?? [];
+  return createField(removeCaseEndings(nameWithPlace, 'office'));
 }

@@ -1,5 +1,5 @@
 import { createField, isReadClearly } from '../createField.js';
-import { BREAK, hasTag, isUncertainToken, isUnknownWord } from '../tokens/token.js';
+import { BREAK, hasTag, isUncertainToken, isUnknownWord, removeCaseEndings } from '../tokens/token.js';
 import { findRunEnd, findRunStart } from '../tokens/tokenRanges.js';
 import { LABEL_SPELLINGS } from '../vocabulary/labelSpellings.js';
 import { RELATION_TAGS } from '../vocabulary/tagGroups.js';
@@ -39,16 +39,11 @@ function isWrapped(name, deedTokens) {
   );
 }
 
-/** The party of "জামে মসজিদের পক্ষে" is জামে মসজিদ. */
-function removeCaseEnding(token) {
-  const { text, caseEnding } = token;
-  return hasTag(token, 'organization') ? { ...token, text: text.slice(0, text.length - caseEnding.length) } : token;
-}
-
 /** Returns the Field for the name of a person or place, after its label if one is given. */
 export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
   const hasClearEnds = !hasUnknownPrefix(words) && !isTruncated(name, deed.tokens) && !isWrapped(name, deed.tokens);
   const hasClearWords = words.every((word) => isNameWordClear(word, deed.countByWord));
-  return createField([...label, ...name.map(removeCaseEnding)], hasClearEnds && hasClearWords);
+  // The party of "জামে মসজিদের পক্ষে" is জামে মসজিদ.
+  return createField([...label, ...removeCaseEndings(name, 'organization')], hasClearEnds && hasClearWords);
 }

@@ -2,6 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { isReadClearly } from '../createField.js';
 import { hasTag } from '../tokens/token.js';
 import { NAME_WORDS, PLACE_NAME_WORDS } from '../vocabulary/nameWords.js';
+import { isSystematicMisreading } from './isSystematicMisreading.js';
 
 /** Nothing confirms a rare word that the deed has only once. */
 const MIN_UNREPEATED_WORD_CONFIDENCE = 75;
@@ -58,6 +59,7 @@ export function isNameWordClear(token, countByWord) {
   }
   if (!isReadClearly([token]) || text.length < MIN_FULL_WORD_LENGTH || isSimilarToCommonWord(text)) return false;
 
+  if (isSystematicMisreading(token, countByWord)) return false;
   if ([...countByWord.keys()].some((other) => isNearDuplicate(text, other))) return false;
   return countByWord.get(text) > 1 || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE;
 }

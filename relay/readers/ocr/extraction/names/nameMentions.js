@@ -1,4 +1,4 @@
-import { least, min } from 'd3-array';
+import { least, min, sort } from 'd3-array';
 import { distance } from 'fastest-levenshtein';
 import { hasTag } from '../tokens/token.js';
 import { listTagIndexes } from '../tokens/tokenRanges.js';
@@ -24,12 +24,17 @@ export function findNameMention(tokens, name) {
   return closest && closest.editCount < nameKey.length * MAX_EDIT_RATIO ? closest : null;
 }
 
-/** Returns the mention of each person whom tokens name, with that person as its property `person`. */
+/**
+ * Returns the mention of each person whom tokens name, in reading order, with that person as its property `person`.
+ * Siblings' names may differ by one letter, so words that match several names belong to the closest.
+ */
 export function listPersonMentions(tokens, persons) {
   const mentions = [];
   for (const person of persons) {
     const mention = findNameMention(tokens, person.name);
     if (mention) mentions.push({ ...mention, person });
   }
-  return mentions;
+  const isClosest = ({ startIndex, editCount }) =>
+    mentions.every((other) => other.startIndex !== startIndex || other.editCount >= editCount);
+  return sort(mentions.filter(isClosest), (mention) => mention.startIndex);
 }

@@ -1,4 +1,4 @@
-import { listDeedNumberIndexes } from '../header/deedCitations.js';
+import { listDeedNumberIndexes } from '../header/listDeedNumberIndexes.js';
 import { createNameField } from '../names/createNameField.js';
 import { includesTag } from '../tokens/token.js';
 import { listPreceding } from '../tokens/tokenRanges.js';

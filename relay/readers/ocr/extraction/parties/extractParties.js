@@ -3,7 +3,7 @@ import { createNameField } from '../names/createNameField.js';
 import { BREAK, findLastByTag, includesTag } from '../tokens/token.js';
 import { isPrincipal } from './partyEntries.js';
 import { readAddress, readRelation } from './readPersonDetails.js';
-import { readShare } from './readShare.js';
+import { readShares } from './readShares.js';
 
 /** A name label and its signs may stand between the list number and the name. */
 const MAX_LIST_MARK_DISTANCE = 5;
@@ -37,7 +37,7 @@ function isBesidePreviousName({ precedingTokens, name }) {
   return hasColumnGap && !includesTag(precedingTokens, 'word');
 }
 
-function createParties(group, deed, isRoleUncertain) {
+function createParties(group, { deed, isRoleUncertain, shareByPerson }) {
   const persons = group.persons.filter(isPrincipal);
   const hasMixedDetails = persons.slice(1).some(isBesidePreviousName);
   return persons.map((person, index) => {
@@ -51,7 +51,7 @@ function createParties(group, deed, isRoleUncertain) {
       name: isUncertain || person.name.length === 1 ? markUncertain(name) : name,
       relation: isUncertain || hasMixedDetails ? markUncertain(relationField) : relationField,
       address: hasMixedDetails ? markUncertain(address) : address,
-      share: readShare(person, deed),
+      share: shareByPerson.get(person),
     };
   });
 }
@@ -60,7 +60,9 @@ function createParties(group, deed, isRoleUncertain) {
 export function extractParties(deed, partyGroups) {
   const hasOneSide = new Set(partyGroups.map((group) => group.role)).size === 1;
   const isRoleUncertain = hasOneSide || partyGroups.some((group) => group.isRoleInferred);
+  const principals = partyGroups.flatMap((group) => group.persons).filter(isPrincipal);
+  const context = { deed, isRoleUncertain, shareByPerson: readShares(principals, deed) };
   const listParties = (role) =>
-    partyGroups.filter((group) => group.role === role).flatMap((group) => createParties(group, deed, isRoleUncertain));
+    partyGroups.filter((group) => group.role === role).flatMap((group) => createParties(group, context));
   return { donors: listParties('donor'), recipients: listParties('recipient') };
 }

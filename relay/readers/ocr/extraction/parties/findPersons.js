@@ -42,13 +42,15 @@ function isPerson(words, context, isAfterPerson) {
   return isIntroduced && knownWordCount > words.length * MIN_KNOWN_WORD_RATIO;
 }
 
-/** A place that fills its line to the end must not take in the name that begins the next line. */
+/** Separates the last words of a full line, such as a place or "৬ মাস", from a name that begins the next line. */
 function findCandidateEnd(tokens, startIndex) {
   const endIndex = findNameEnd(tokens, startIndex);
   const isOnFirstLine = (token, index) => index < endIndex && token.breakBefore === BREAK.none;
   const lineEnd = findRunEnd(tokens, startIndex + 1, isOnFirstLine);
   if (endIndex - lineEnd < 2 || !isKnownNameWord(tokens[lineEnd])) return endIndex;
-  return hasTag(findLabel(tokens, startIndex), ...ADDRESS_TAGS, 'office', 'mouza') ? lineEnd : endIndex;
+  const isPlace = hasTag(findLabel(tokens, startIndex), ...ADDRESS_TAGS, 'office', 'mouza');
+  const isEndOfDate = tokens.slice(startIndex, lineEnd).every((token) => hasTag(token, 'dateWord', 'only'));
+  return isPlace || isEndOfDate ? lineEnd : endIndex;
 }
 
 /**

@@ -4,6 +4,10 @@ import { BREAK, hasTag, includesTag, joinText } from '../tokens/token.js';
 import { findRunEnd, listTagIndexes, skipTags, sliceBefore, trimSigns } from '../tokens/tokenRanges.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
+/** OCR also reads ঐ as this. */
+const MISREAD_DITTO = 'এ';
+
+/** Ends an address that has no closing punctuation. */
 const MAX_ADDRESS_TOKEN_COUNT = 45;
 const NON_ADDRESS_TAGS = [
   ...[...RELATION_TAGS, ...ROLE_TAGS, ...PROSE_TAGS, 'mother', 'share', 'fullStop', 'itemNumber'],
@@ -33,8 +37,7 @@ export function readRelation(tokens) {
   for (const labelIndex of listTagIndexes(tokens, ...RELATION_TAGS)) {
     const nameIndex = skipTags(tokens, labelIndex, ...RELATION_TAGS, 'nameLabel', 'sign');
     const name = trimSigns(tokens.slice(nameIndex, findNameEnd(tokens, nameIndex)));
-    // OCR also reads ঐ as এ.
-    if (hasTag(tokens[nameIndex], 'ditto') || joinText(name) === 'এ') return { isDitto: true };
+    if (hasTag(tokens[nameIndex], 'ditto') || joinText(name) === MISREAD_DITTO) return { isDitto: true };
     if (name.length > 0) {
       return {
         label: selectSpecificLabel(tokens.slice(labelIndex, nameIndex)),
@@ -57,5 +60,9 @@ export function readAddress(tokens) {
     const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !isPersonalData(token);
     return isConnected && isAddressPart && index - startIndex < MAX_ADDRESS_TOKEN_COUNT;
   });
-  return { tokens: trimSigns(tokens.slice(startIndex, endIndex)), isJoint: isJointLabel(tokens, labelIndex) };
+  const address = trimSigns(tokens.slice(startIndex, endIndex));
+  const values = address.filter((token) => !hasTag(token, 'sign', ...ADDRESS_TAGS));
+  if (values.length === 0) return null;
+  if (values.every((token) => hasTag(token, 'ditto') || token.text === MISREAD_DITTO)) return { isDitto: true };
+  return { tokens: address, isJoint: isJointLabel(tokens, labelIndex) };
 }

@@ -1,5 +1,5 @@
 import { comparePersonNames } from '../../../../../src/models/claim/compareNames.js';
-import { listDeedNumberIndexes } from '../header/deedCitations.js';
+import { listDeedNumberIndexes } from '../header/listDeedNumberIndexes.js';
 import { filterByTag, joinText } from '../tokens/token.js';
 import { isPrincipal } from './partyEntries.js';
 import { readRelation } from './readPersonDetails.js';

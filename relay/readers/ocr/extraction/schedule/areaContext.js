@@ -10,6 +10,9 @@ const FOLLOWING_TOKEN_COUNT = 7;
 /** As many as in "চালা শ্রেণির জমি, ইহার" before কাতে. */
 const MAX_CONNECTOR_DISTANCE = 5;
 
+/** An area with such a word is what the donor owns, which may be less than the dag: দাতার প্রাপ্ত ২০ শতক. */
+const HOLDING_TAGS = ['holding', 'donor', 'received', 'ownership', 'past'];
+
 const SQUARE_UNIT = /বর্গ|স্কযার/; // the key of ১২০০ বর্গফুট
 
 /** Returns the words that describe an area before it, back to the previous value or the start of its cell. */
@@ -78,6 +81,7 @@ export function describeArea(tokens, index) {
     isTransferred,
     isReceived,
     isWhole: hasPart || (hasWholeLabel && !isTransferred && !isReceived),
+    isHolding: includesTag(ownLabel, ...HOLDING_TAGS),
     isTotal: includesTag(label, 'total'),
     isTotalRow: includesTag(label, 'totalRow'),
     isRemainder: includesTag(ownLabel, 'remainder'),

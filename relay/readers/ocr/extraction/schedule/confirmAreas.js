@@ -1,14 +1,10 @@
 import { DEFAULT_UNIT_STANDARDS } from '../../../../../src/models/areaUnits.js';
 import { parseArea } from '../../../../../src/models/deed/parsing/parseArea.js';
 import { calculateTotalArea } from '../../../../../src/models/deed/totalArea.js';
-import { markUncertain } from '../createField.js';
+import { markClear, markUncertain } from '../createField.js';
 
 function parseAreaField(field) {
   return parseArea(field?.text ?? '', DEFAULT_UNIT_STANDARDS);
-}
-
-function markClear(field) {
-  return { ...field, extractionStatus: 'clear' };
 }
 
 function markUncertainUnlessCorroborated(field) {

@@ -1,8 +1,7 @@
-import { hasAllottees } from '../../../../../src/models/deed/categoryRules.js';
 import { createEmptyLand } from '../../../../../src/models/deed/transcriptSchema.js';
-import { createField, createUncertainField, markUncertain } from '../createField.js';
+import { markUncertain } from '../createField.js';
 import { listSectionTokens } from '../sections/selectSections.js';
-import { trimSigns } from '../tokens/tokenRanges.js';
+import { addBoundaries } from './addBoundaries.js';
 import { assignAllottees } from './assignAllottees.js';
 import { confirmAreas } from './confirmAreas.js';
 import { createLands } from './createLands.js';
@@ -15,29 +14,7 @@ import { readFacts } from './readFacts.js';
 import { readLandClasses } from './readLandClasses.js';
 import { readPlaces } from './readPlaces.js';
 import { removeRepeatedRows } from './removeRepeatedRows.js';
-
-function listDagNumbers({ dags }) {
-  return dags.map((dag) => dag.number.text);
-}
-
-/** Leaves out the whole estate, which the allotments repeat. A gift or sale keeps other plots that have no allottee. */
-function selectAllotments(lands, category) {
-  const allotments = lands.filter((land) => land.allottee !== null && land.transferredArea !== null);
-  if (allotments.length === 0) return lands;
-  if (hasAllottees(category)) return allotments;
-  const allottedNumbers = allotments.flatMap(listDagNumbers);
-  return lands.filter(
-    (land) => land.allottee || listDagNumbers(land).some((number) => !allottedNumbers.includes(number)),
-  );
-}
-
-/** One set of boundaries for each row goes to that row. Otherwise the first row has them all, in doubt if several. */
-function addBoundaries(lands, boundarySets) {
-  const fields = boundarySets.map((set) => createField(trimSigns(set)));
-  const isUnmatched = fields.length > 1 && fields.length !== lands.length;
-  const rowFields = isUnmatched ? [createUncertainField(trimSigns(boundarySets.flat()))] : fields;
-  return lands.map((land, index) => ({ ...land, boundaries: rowFields[index] ?? null }));
-}
+import { selectAllotments } from './selectAllotments.js';
 
 /** The summary does not say which of several rows a place or a class belongs to. */
 function fillFromSummary(lands, deed) {

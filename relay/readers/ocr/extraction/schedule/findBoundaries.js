@@ -4,8 +4,10 @@ import { findRunEnd, isSentenceStart, listFollowing, splitBefore } from '../toke
 /** Ends a side that has no closing punctuation. */
 const MAX_SIDE_TOKEN_COUNT = 22;
 
-/** OCR may lose one of the four labels. */
-const MIN_SIDE_COUNT = 3;
+const SIDE_COUNT = 4;
+
+/** OCR may lose one label. */
+const MIN_SIDE_COUNT = SIDE_COUNT - 1;
 
 /** "উত্তরে", "উত্তর:" and "উঃ" name a side. The উত্তর of a place's name does not. */
 function isSideLabel(tokens, index) {
@@ -50,4 +52,8 @@ export function findBoundaries(tokens) {
   const candidateSets = splitBefore(labelIndexes, (labelIndex, _, set) => isNewSet(tokens, labelIndex, set));
   const sets = candidateSets.filter((set) => set.length >= MIN_SIDE_COUNT || isBoundarySentence(tokens, set[0]));
   return sets.map((set, setIndex) => tokens.slice(set[0], findSideEnd(tokens, set.at(-1), sets[setIndex + 1]?.[0])));
+}
+
+export function hasEverySide(boundaryTokens) {
+  return boundaryTokens.filter((_, index) => isSideLabel(boundaryTokens, index)).length === SIDE_COUNT;
 }

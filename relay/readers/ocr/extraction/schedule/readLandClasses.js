@@ -1,4 +1,4 @@
-import { createField } from '../createField.js';
+import { createField, isReadClearly } from '../createField.js';
 import { hasTag, isNominative, isUnknownWord } from '../tokens/token.js';
 import { listTagIndexes, skipTags, sliceValue } from '../tokens/tokenRanges.js';
 
@@ -20,14 +20,26 @@ function isUnlabelledClass(tokens, index) {
   return hasTag(tokens[index + 1], 'area', 'land', 'classLabel') || hasTag(tokens[index - 1], 'area', 'dag');
 }
 
+/** বাড়ী ও বাগান */
+function readUnlabelledClass(tokens, startIndex) {
+  const isInClass = (token, index) =>
+    hasTag(token, 'landClass') || (hasTag(token, 'conjunction') && hasTag(tokens[index + 1], 'landClass'));
+  return sliceValue(tokens, startIndex, isInClass);
+}
+
+/** A word that the vocabulary lacks may be misread: বাস্ত for বাস্তু. */
+function createClassField(words) {
+  return createField(words, isReadClearly(words) && !words.some(isUnknownWord));
+}
+
 /** Finds each class of land, as { kind, token, field }. */
 export function readLandClasses(tokens) {
   const labelledClasses = listTagIndexes(tokens, 'classLabel').map((index) => readLabelledClass(tokens, index));
   const labelledTokens = new Set(labelledClasses.flat());
   const unlabelledClasses = listTagIndexes(tokens, 'landClass')
     .filter((index) => !labelledTokens.has(tokens[index]) && isUnlabelledClass(tokens, index))
-    .map((index) => [tokens[index]]);
+    .map((index) => readUnlabelledClass(tokens, index));
   return [...labelledClasses, ...unlabelledClasses]
     .filter((words) => words.length > 0)
-    .map((words) => ({ kind: 'landClass', token: words[0], field: createField(words) }));
+    .map((words) => ({ kind: 'landClass', token: words[0], field: createClassField(words) }));
 }

@@ -46,20 +46,31 @@ function readNameList(tokens, startIndex, maxCount) {
   return { names, endIndex: index };
 }
 
+function listLabelKinds(labels) {
+  const kinds = labels.map((label) => PLACE_LABEL_TAGS.find((tag) => hasTag(label, tag)));
+  return [...new Set(kinds.filter(Boolean))];
+}
+
+/** Labels that ও joins may share a name. A label before a comma has lost its own: "থানা , মৌজা X". */
+function pairLabelsWithNames(labels, names) {
+  const hasEveryName = names.length === listLabelKinds(labels).length;
+  const namedLabels = hasEveryName ? labels : sliceRunBefore(labels, labels.length, (token) => !hasTag(token, 'comma'));
+  return listLabelKinds(namedLabels).map((kind, index) => ({ kind, name: names[index] ?? names.at(-1) }));
+}
+
 /** Reads "মৌজা: X", "X মৌজার", "জেলা ও উপজেলা: X, Y", or "থানা ও জেলা X" where one name serves both labels. */
 function readLabelledPlaces(tokens, labelIndex, previousEndIndex) {
   const isInLabel = (token) => isContinuation(token) && hasTag(token, ...PLACE_LABEL_TAGS, ...LABEL_JOINING_TAGS);
   const labelEnd = findRunEnd(tokens, labelIndex + 1, isInLabel);
   const labels = tokens.slice(labelIndex, labelEnd);
-  const labelTags = labels.map((label) => PLACE_LABEL_TAGS.find((tag) => hasTag(label, tag)));
-  const kinds = [...new Set(labelTags.filter(Boolean))];
+  const kinds = listLabelKinds(labels);
 
   const isBeforeName = isNominative(labels[0]) || hasTag(labels[1], 'nameLabel');
   const valueIndex = skipTags(tokens, labelEnd, 'colon');
   const nameIndex = hasTag(tokens[valueIndex + 1], 'numberSign') ? valueIndex + 2 : valueIndex;
   const { names, endIndex } = readNameList(tokens, nameIndex, kinds.length);
   if (isBeforeName && names.length > 0 && !hasTag(tokens[labelEnd - 1], 'comma')) {
-    return { places: kinds.map((kind, index) => ({ kind, name: names[index] ?? names.at(-1) })), endIndex };
+    return { places: pairLabelsWithNames(labels, names), endIndex };
   }
   const name = readNameBefore(tokens, labelIndex, previousEndIndex);
   return { places: name.length > 0 ? [{ kind: kinds[0], name }] : [], endIndex: labelIndex + 1 };
@@ -89,7 +100,7 @@ export function readPlaces(tokens, deed) {
     .map(({ kind, name }) => ({
       kind,
       token: name[0],
-      field: createPlaceField(name, tokens, deed),
+      field: createPlaceField({ kind, name }, tokens, deed),
     }));
   return placeFacts.flatMap((fact) => [...readMouzaNumber(tokens, fact), fact]);
 }

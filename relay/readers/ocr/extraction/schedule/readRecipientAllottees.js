@@ -18,17 +18,9 @@ function readRecipientIndex(sentence, roleIndex) {
   return isNumbered ? Number(number.key) - 1 : ORDINAL_KEYS.indexOf(word?.key);
 }
 
-/** Siblings' names may differ by one letter, so words that match several names belong to the closest. */
-function listNamedRecipients(sentence, recipients) {
-  const mentions = listPersonMentions(sentence, recipients);
-  const hasCloserMatch = ({ startIndex, editCount }) =>
-    mentions.some((other) => other.startIndex === startIndex && other.editCount < editCount);
-  return mentions.filter((mention) => !hasCloserMatch(mention)).map((mention) => mention.person);
-}
-
 function listMentionedRecipients(sentence, recipients) {
   const indexes = listTagIndexes(sentence, 'recipient').map((roleIndex) => readRecipientIndex(sentence, roleIndex));
-  const namedRecipients = listNamedRecipients(sentence, recipients);
+  const namedRecipients = listPersonMentions(sentence, recipients).map((mention) => mention.person);
   return recipients.filter((recipient, index) => indexes.includes(index) || namedRecipients.includes(recipient));
 }
 

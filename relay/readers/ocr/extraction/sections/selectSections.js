@@ -2,6 +2,9 @@ import { hasTag, includesTag } from '../tokens/token.js';
 import { findRunEnd, sliceRun } from '../tokens/tokenRanges.js';
 import { RELATION_TAGS } from '../vocabulary/tagGroups.js';
 
+/** The sections that give the numbers and parties of other deeds. */
+export const CITING_SECTION_KINDS = ['history', 'citedDeed', 'attorney', 'attachments'];
+
 const FRONT_MATTER_KINDS = ['preamble', 'summary', 'totalArea', 'payment', 'signatures', 'citedDeed'];
 const SUMMARY_ITEM_KINDS = ['totalArea', 'payment'];
 

@@ -1,6 +1,7 @@
-import { BREAK, copyUnitToken, hasTag } from '../tokens/token.js';
+import { BREAK, copyUnitToken, hasTag, includesTag } from '../tokens/token.js';
 import { trimSigns } from '../tokens/tokenRanges.js';
 import { ROLE_TAGS, SURVEY_TAGS } from '../vocabulary/tagGroups.js';
+import { splitHeaders } from './splitHeaders.js';
 import {
   hasLabelColumn,
   isHeaderRow,
@@ -9,7 +10,7 @@ import {
   listColumnHeaders,
   listNameCells,
 } from './tableLabels.js';
-import { findCell, splitStackedRow, transposeRows } from './tableRows.js';
+import { findCell, splitCellLines, splitStackedRow, transposeRows } from './tableRows.js';
 
 const COLON = { text: ':', key: '', tags: ['sign', 'colon'], caseEnding: '', words: [], breakBefore: BREAK.none };
 
@@ -38,10 +39,24 @@ function flattenPlainRow(row) {
   return setLeadingBreak(tokens, BREAK.paragraph);
 }
 
+/** Narrow columns with no rule between them are read as one: "সাবেক দাগ হাল দাগ", with a value for each header. */
+function splitMergedColumns(header, cell) {
+  const headers = splitHeaders(header);
+  const numberHeaders = headers.filter((words) => includesTag(words, 'dag', 'khatian'));
+  if (numberHeaders.length <= 1) return null;
+  const values = cell.tokens.length === headers.length ? cell.tokens.map((token) => [token]) : splitCellLines(cell);
+  return values.length === headers.length
+    ? headers.flatMap((label, index) => joinLabelAndValue(label, values[index]))
+    : null;
+}
+
 /** Under "বিক্রীত জমি" split into একর and শতক, the cells form one amount with one label. A ভুল column is left out. */
 function flattenCell(cell, previousCell, headerRows, rowLabel) {
   const headers = headerRows.map((headerRow) => findCell(headerRow, cell.columnIndex)?.tokens ?? []);
   if (headers.some((header) => hasTag(header[0], 'erroneous'))) return [];
+
+  const splitColumns = headers.length === 1 ? splitMergedColumns(headers[0], cell) : null;
+  if (splitColumns) return splitColumns;
 
   const subheader = trimSigns(headers[1] ?? []);
   const isUnitColumn = subheader.length === 1 && hasTag(subheader[0], 'areaUnit');

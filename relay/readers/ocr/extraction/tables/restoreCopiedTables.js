@@ -1,26 +1,15 @@
-import { filterByTag, hasTag, includesTag, isNominative, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, findRunStart, skipTags, splitBefore } from '../tokens/tokenRanges.js';
+import { hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
+import { findRunEnd, findRunStart, skipTags } from '../tokens/tokenRanges.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 import { flattenTable } from './flattenTable.js';
+import { HEADER_NOUN_TAGS, splitHeaders } from './splitHeaders.js';
 import { createTokenRow } from './tableRows.js';
 
-const NUMBER_COLUMN_TAGS = ['register', 'jlNo', 'khatian', 'dag'];
 const WORD_COLUMN_TAGS = ['mouza', 'classLabel'];
-const COLUMN_END_TAGS = ['numberSign', 'nameLabel', 'land', 'quantity', ...WORD_COLUMN_TAGS];
-const HEADER_TAGS = [...NUMBER_COLUMN_TAGS, ...COLUMN_END_TAGS, ...SURVEY_TAGS, 'total', 'transferred', 'comma'];
+const HEADER_TAGS = [...HEADER_NOUN_TAGS, ...SURVEY_TAGS, 'total', 'transferred', 'comma'];
 
 /** Two labels in succession also occur in prose. */
 const MIN_COLUMN_COUNT = 3;
-
-/** A header ends in a nominative noun, unless a word such as নং follows it: "দাগ নং" and "দাগে মোট জমি" are two. */
-function splitHeaders(tokens) {
-  const words = filterByTag(tokens, 'word');
-  return splitBefore(words, (token, index) => {
-    const isAfterNoun =
-      hasTag(words[index - 1], ...NUMBER_COLUMN_TAGS, ...COLUMN_END_TAGS) && isNominative(words[index - 1]);
-    return isAfterNoun && !hasTag(token, 'numberSign');
-  });
-}
 
 /** A survey after the last header belongs to the first value. */
 function findHeaderEnd(tokens, startIndex) {

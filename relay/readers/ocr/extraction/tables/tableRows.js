@@ -15,7 +15,7 @@ export function transposeRows(rows) {
   return rows[0].map(({ columnIndex }) => createTokenRow(rows.map((row) => findCell(row, columnIndex)?.tokens ?? [])));
 }
 
-function splitCellLines({ tokens }) {
+export function splitCellLines({ tokens }) {
   return splitBefore(tokens, (token) => token.breakBefore !== BREAK.none);
 }
 

@@ -6,6 +6,8 @@ import { BREAK, hasTag, isContinuation, isUncertainToken, joinText, mergeTokens,
 
 const PARTY_WORD_KEY = createWordKey('পক্ষ');
 
+const NEGATIVE_PREFIXES = ['নি', 'না'];
+
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
 const FINITE_VERB_ENDING = /(?:[িইেরখ]লাম|(?:তে|যা|ে)(?:ছি|ছেন|ছে)|[িইরক](?:বে|বেন|বেক)(?:না)?|[িইর]লেন)$/; // করিলাম
 
@@ -54,6 +56,18 @@ function isPartOfName(tokens, index, { caseEnding }) {
   return isAfterName ? isBeforeName || hasTag(next, 'comma') : isBeforeName && caseEnding !== '';
 }
 
+/** The নি of নিঃস্বত্ব and the না of না-বালক are prefixes, and negate no verb. */
+function isNegativePrefix(tokens, index) {
+  const [token, sign, next] = tokens.slice(index, index + 3);
+  return (
+    NEGATIVE_PREFIXES.includes(token.text) &&
+    hasTag(sign, 'colon') &&
+    !sign.hasSpaceBefore &&
+    hasTag(next, 'word') &&
+    !next.hasSpaceBefore
+  );
+}
+
 function findTwoWordUnit(tokens, index) {
   if (!TWO_WORD_UNIT_START.test(tokens[index].key)) return null;
   const tags = listAmountTags(joinText(tokens.slice(index, index + 2)));
@@ -62,7 +76,7 @@ function findTwoWordUnit(tokens, index) {
 
 function tagSingleWord(tokens, index, match) {
   const token = tokens[index];
-  if (match && isPartOfName(tokens, index, match)) return token;
+  if (match && (isPartOfName(tokens, index, match) || isNegativePrefix(tokens, index))) return token;
   const formTags = FINITE_VERB_ENDING.test(token.key) ? ['verb'] : listAmountTags(token.text);
   if (!match && formTags.length === 0) return tagMisreadWord(tokens, index);
   return { ...token, tags: ['word', ...formTags, ...(match?.tags ?? [])], caseEnding: match?.caseEnding ?? '' };

@@ -50,6 +50,14 @@ export function isNominative(token) {
   return token.caseEnding === '';
 }
 
+/** Returns tokens with the text of each one that has tag in the nominative. */
+export function removeCaseEndings(tokens, tag) {
+  return tokens.map((token) => {
+    const stemLength = token.text.length - token.caseEnding.length;
+    return hasTag(token, tag) ? { ...token, text: token.text.slice(0, stemLength) } : token;
+  });
+}
+
 /** The position after the last token counts as the start of a line. */
 export function isLineStart(token) {
   return token === undefined || token.breakBefore === BREAK.wrap || token.breakBefore === BREAK.paragraph;

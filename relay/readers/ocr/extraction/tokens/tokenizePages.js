@@ -4,12 +4,12 @@ import { repeatTableHeaders } from '../tables/repeatTableHeaders.js';
 import { restoreCopiedTables } from '../tables/restoreCopiedTables.js';
 import { isHeaderRow, listNameCells } from '../tables/tableLabels.js';
 import { applyLabelUnits } from './applyLabelUnits.js';
+import { correctLineBreaks } from './correctLineBreaks.js';
 import { groupAmounts } from './groupAmounts.js';
 import { groupDates } from './groupDates.js';
 import { groupItemNumbers } from './groupItemNumbers.js';
 import { measurePage } from './measureBreaks.js';
 import { removeNonContentLines } from './removeNonContentLines.js';
-import { BREAK, hasTag } from './token.js';
 import { tokenizeLines, tokenizeRow } from './tokenizeLines.js';
 import { splitBefore } from './tokenRanges.js';
 
@@ -20,14 +20,8 @@ function isTableStart(row) {
   return isHeaderRow(row) || listNameCells(row).length > 0;
 }
 
-/** No paragraph begins with a unit or with নং, however short the line before it is. */
-function correctFalseBreak(token) {
-  const isFalseBreak = token.breakBefore === BREAK.paragraph && hasTag(token, 'unit', 'numberSign') && !token.tableRow;
-  return isFalseBreak ? { ...token, breakBefore: BREAK.wrap } : token;
-}
-
 function groupValues(wordTokens) {
-  let tokens = wordTokens.map(correctFalseBreak);
+  let tokens = correctLineBreaks(wordTokens);
   for (const applyStep of GROUPING_STEPS) tokens = applyStep(tokens);
   return tokens;
 }

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { LABEL_SPELLINGS } from './labelSpellings.js';
-import { findExactMatch, isNameKey, listStems, listWordKeys } from './matchVocabulary.js';
+import { findExactMatch, isNameKey, listStems, listWordKeys, REPH } from './matchVocabulary.js';
 
 /** The lengths from which a word tolerates one edit and two. Shorter words have other real words as neighbours. */
 const MIN_LENGTHS_IN_TEXT = [6, 11];
@@ -9,7 +9,6 @@ const MIN_LENGTHS_AS_LABEL = [3, 7];
 /** With fewer letters left, a label without its vowel signs or its reph equals other words. */
 const MIN_CONSONANT_COUNT = 4;
 const MIN_LENGTH_WITHOUT_REPH = 5;
-const REPH = 'র্';
 
 /** In running text only these labels are worth the risk of a false match, such as তালিকা for বালিকা. */
 const ESSENTIAL_TAGS = [

@@ -7,6 +7,8 @@ import { CASE_ENDINGS, NOMINATIVE_ENDINGS, UNINFLECTED_TAGS, WORD_SPELLINGS } fr
 /** A shorter stem takes no ending: মের is not the month মে. */
 const MIN_INFLECTED_STEM_LENGTH = 3;
 
+export const REPH = 'র্';
+
 /** Signs that OCR confuses or drops. */
 const FOLDED_SIGNS = { ঋ: 'খ', 'ৌ': 'ো', 'ৃ': 'ু', '়': '' };
 

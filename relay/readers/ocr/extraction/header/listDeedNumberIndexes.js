@@ -1,7 +1,5 @@
 import { BREAK, hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
-import { findRunEnd, findRunStart, listNeighbors, listTagIndexes } from '../tokens/tokenRanges.js';
-
-const MAX_DATE_DISTANCE = 12;
+import { findRunEnd, findRunStart, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 
 /** As many as in "নং এক খানা রেজিস্ট্রিকৃত সাফ" before কবলা. */
 const MAX_QUALIFIER_TOKEN_COUNT = 5;
@@ -37,22 +35,17 @@ function hasLabelAfter(tokens, index) {
   return hasTag(tokens[nounIndex], 'deed', 'deedType') && !hasTag(tokens[nounIndex + 1], 'donor', 'recipient');
 }
 
+/** The first number of "৩৫০২ নং ও ১৬/০১/১৯৭৮ তারিখের ৬১৯ নং কবলা" shares the label of the second. */
+function hasSharedLabel(tokens, index) {
+  if (!hasTag(tokens[index + 1], 'numberSign') || !hasTag(tokens[index + 2], 'conjunction')) return false;
+  const nextSignIndex = skipTags(tokens, index + 3, 'past', 'date', 'dateWord', 'dateLabel', 'number');
+  const isDated = hasTag(tokens[index - 1], 'dateLabel', 'dateWord');
+  return isDated && hasLabelAfter(tokens, nextSignIndex - 1);
+}
+
 /** Returns the index of each number that is labelled as a deed's, whether this deed's or an earlier one's. */
 export function listDeedNumberIndexes(tokens) {
   return listTagIndexes(tokens, 'number').filter(
-    (index) => hasLabelBefore(tokens, index) || hasLabelAfter(tokens, index),
+    (index) => hasLabelBefore(tokens, index) || hasLabelAfter(tokens, index) || hasSharedLabel(tokens, index),
   );
-}
-
-/** Returns each deed number with the nearest date in its sentence that no earlier number has taken. */
-export function listDeedCitations(tokens) {
-  const pairedDates = new Set();
-  return listDeedNumberIndexes(tokens).map((index) => {
-    const getDistance = (token) => Math.abs(tokens.indexOf(token, Math.max(0, index - MAX_DATE_DISTANCE)) - index);
-    const [date] = listNeighbors(tokens, index, MAX_DATE_DISTANCE)
-      .filter((token) => hasTag(token, 'date') && !pairedDates.has(token))
-      .sort((left, right) => getDistance(left) - getDistance(right));
-    pairedDates.add(date);
-    return { number: tokens[index], date };
-  });
 }

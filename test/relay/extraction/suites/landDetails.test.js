@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { formatField, summarizeDeed } from '../readDeedText.js';
+
+const PLOT = 'দাগ ৯৫৬, জমি ৮ শতক।';
+const BOUNDARIES = 'উত্তরে খাল, দক্ষিণে বিল, পূর্বে মাঠ, পশ্চিমে নদী';
+
+/** Each case is a title, a schedule and the expected field of its first land. A ? marks a field that is not clear. */
+const CASES_BY_FIELD_NAME = {
+  district: [
+    ['is uncertain when no district has that name', `জেলা বারশাল, ${PLOT}`, 'বারশাল?'],
+    ['is clear when a district has that name, whatever its OCR confidence', `জেলা বরিশাল? ${PLOT}`, 'বরিশাল'],
+  ],
+  upazila: [
+    ['is not the mouza’s name when OCR has lost its own', `থানা , মৌজা বকুলতলা, ${PLOT}`, null],
+    ['is uncertain when it may have lost a chandrabindu', `থানা সোনারগা, ${PLOT}`, 'সোনারগা?'],
+    ['is uncertain when the deed also has it with a final া', `পটিয়া পৌরসভা, থানা পটিয়। ${PLOT}`, 'পটিয়?'],
+  ],
+  landClass: [
+    ['keeps both of two classes', '৯৫৬ দাগে বাড়ী ও বাগান ৮ শতক।', 'বাড়ী ও বাগান'],
+    ['is uncertain when it is no known class', `শ্রেণী: বাস্ত, ${PLOT}`, 'বাস্ত?'],
+  ],
+  dagArea: [
+    ['is the whole of which a part is transferred', '৯৫৬ দাগে ৪০ শতক হইতে ৮ শতক।', '৪০ শতক'],
+    ['is uncertain when it is the donor’s holding', '৯৫৬ দাগে আমার খরিদা ২০ শতক হইতে ৮ শতক।', '২০ শতক?'],
+  ],
+  boundaries: [
+    ['are clear with four sides', `${PLOT}\n${BOUNDARIES}।`, BOUNDARIES],
+    [
+      'are uncertain when a side has lost its label',
+      `${PLOT}\nউত্তরে খাল, বিল, পূর্বে মাঠ, পশ্চিমে নদী।`,
+      'উত্তরে খাল, বিল, পূর্বে মাঠ, পশ্চিমে নদী?',
+    ],
+    ['are uncertain when they may be another row’s', `${PLOT}\nদাগ ৯৫৭, জমি ৫ শতক।\n${BOUNDARIES}।`, `${BOUNDARIES}?`],
+  ],
+};
+
+for (const [fieldName, cases] of Object.entries(CASES_BY_FIELD_NAME)) {
+  for (const [title, schedule, expected] of cases) {
+    test(`${fieldName} ${title}`, () => {
+      assert.equal(formatField(summarizeDeed({ schedule }).transcript.lands[0][fieldName]), expected);
+    });
+  }
+}
+
+for (const [title, cellText, expected] of [
+  ['repeats the previous row’s khatian as clear for ঐ', 'ঐ', '৩২৭'],
+  ['repeats the previous row’s khatian as uncertain for an unreadable cell', 'ঞৈঠ?', '৩২৭?'],
+]) {
+  test(title, () => {
+    const schedule = `| খতিয়ান | দাগ | বিক্রীত |\n| ৩২৭ | ৯৫৬ | ৮ শতক |\n| ${cellText} | ৯৫৭ | ৫ শতক |`;
+
+    assert.equal(formatField(summarizeDeed({ schedule }).transcript.lands[1].khatians[0].number), expected);
+  });
+}
