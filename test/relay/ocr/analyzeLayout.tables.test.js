@@ -95,7 +95,7 @@ for (const [description, faintLines] of [
 
 test('does not split a column at a crease that is as dark as the rules', () => {
   const faintLines = [...createGrid([90, 400, 700], [480, 700]), createBox(209, 300, 2, 600)];
-  const page = drawBoxes(createPage(), faintLines, { intensity: 45 });
+  const page = drawBoxes(createPage(createLine(420, 500, 1)), faintLines, { intensity: 45 });
 
   const layout = analyzeLayout(drawBoxes(page, createParagraph(100, 500, 4, 3)));
 
