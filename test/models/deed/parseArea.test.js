@@ -50,6 +50,7 @@ describe('an area of fixed size', () => {
     ['দশমিক ৫ একর', 50],
     ['·৫ একর', 50],
     ['৪-১/২ শতাংশ', 4.5],
+    ['১/২ একর', 50],
     ['৪ পূর্ণ ১/২ শতাংশ', 4.5],
     ['৫ (পাঁচ) শত অযুতাংশ', 5],
     ['সা\u200bড়ে ৩ শতক', 3.5],
@@ -110,6 +111,7 @@ describe('doubt', () => {
     ['৬,৫০০ শতাংশ', 6500, 'point_missing'],
     ['১.২৫০০ অযুতাংশ', 125, 'acre_figure'],
     ['৪/৫ শতাংশ', 0.8, 'below_one_decimal'],
+    ['৪/৫ একর', 80, 'partly_read'],
     ['১ বিঘা ১০ গন্ডা', 53.0578512397, 'several_amounts'],
   ])('%s gives %d with the doubt %s', (text, amountDecimal, doubtCode) => {
     expect(parseText(text)).toMatchObject({ amountDecimal, doubtCode, isCorroborated: false });

@@ -17,6 +17,7 @@ test.each([
   ['৳ ১২,৫০,০০০.০০', 1250000],
   ['Tk.1,250,000', 1250000],
   ['1250000', 1250000],
+  ['৫,০০,০৫০/-', 500050],
   ['১৩.২৫ টাকা', 13.25],
   ['২ টাকা ৬০ পয়সা', 2.6],
   ['১২ লক্ষ ৫০ হাজার টাকা', 1250000],
@@ -64,6 +65,7 @@ test.each([
   ['৭,২০,০০ (সাত লক্ষ বিশ হাজার) টাকা', 720000, 'partly_read'],
   ['৬ (পাঁচ) লক্ষ টাকা', 600000, 'words_mismatch'],
   ['১২ লহ্ম টাকা', 12, 'partly_read'],
+  ['পাঁচ লাখ পঞ্চাশ', 500050, 'partly_read'],
   ['৫,০০,০০০ টাকা ও ২,০০,০০০ টাকা', 500000, 'several_amounts'],
 ])('%s gives %d with the doubt %s', (text, amountTaka, doubtCode) => {
   expect(parseMoney(text)).toMatchObject({ amountTaka, doubtCode });

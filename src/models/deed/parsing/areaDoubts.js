@@ -12,6 +12,7 @@ const UNITS_COUNTED_IN_THOUSANDS = [...UNITS_BELOW_DECIMAL, 'sqft', 'sqm'];
 const ACRE_FIGURE = /^0*\d?\.\d{4}$/; // 0.3300 or 1.2500
 const ACRES_WITHOUT_POINT = /^\d{2,}$/; // 21, which is .21 without its point
 const DECIMALS_WITHOUT_POINT = /^0\d{2,}$/; // 0650, which is 06.50 without its point
+const BARE_FRACTION = /^(\d+) ?\/ ?(\d+)$/; // 5/6, but not 4 1/2
 
 /** An acre figure is often labelled with the unit that it is spoken in: ০.৩৩০০ শতাংশ, or ০.০৬ (ছয়) শতাংশ. */
 export function isMislabelledAcreFigure(quantity, quantities) {
@@ -67,8 +68,16 @@ function isWholeOfShare(tokens) {
   return hasShareUnit || tokens.slice(0, -1).some(({ unit, isGenitive }) => unit && isGenitive);
 }
 
+/** A slash between consecutive numbers also means "or": ৫/৬ কাঠা may be five or six. ১/২ is always a half. */
+function isFractionOrRange({ text }) {
+  const fractionMatch = BARE_FRACTION.exec(text);
+  if (!fractionMatch) return false;
+  const [numerator, denominator] = fractionMatch.slice(1).map(Number);
+  return numerator > 1 && denominator === numerator + 1;
+}
+
 /** True when tokens say more than the area that was read from quantities. */
 export function isAreaPartlyRead(tokens, quantities, isCorroborated) {
   if (hasUnreadText(tokens, quantities) || isWholeOfShare(tokens)) return true;
-  return !isCorroborated && hasAdjacentUnits(tokens);
+  return !isCorroborated && (hasAdjacentUnits(tokens) || quantities.some(isFractionOrRange));
 }

@@ -1,4 +1,4 @@
-const LAKH = 100000;
+export const LAKH = 100000;
 const CRORE = 10000000;
 
 /** A larger multiplier already holds its scale, as in ৫০,০০০ হাজার. Only crores are counted in hundreds. */

@@ -1,3 +1,4 @@
+import { LAKH, MULTIPLIER_LIMIT } from './evaluateNumberTokens.js';
 import { hasUnreadText } from './hasUnreadText.js';
 import { parseMoneyDigits } from './parseDigits.js';
 import { readQuantities } from './readQuantities.js';
@@ -5,8 +6,6 @@ import { tokenizeAmount } from './tokenizeAmount.js';
 
 const PAISA_PER_TAKA = 100;
 const MONEY_UNITS = ['taka', 'paisa', null];
-
-const SPOKEN_THOUSANDS = /(?:লক্স|লাখ) \d{1,2}$/; // ৫ লাখ ৫০, which people say for 5,50,000
 
 /** Returns each sum in taka, with paisa added to the taka before them. A sum that cannot be read is null. */
 function listSums(quantities) {
@@ -38,8 +37,15 @@ function hasLargerScale(tokens, amountTaka) {
   return tokens.some(({ type, value }) => type === 'scale' && value > amountTaka);
 }
 
-function isDoubtfulQuantity({ text, value, unit, hasStrayNeighbor }) {
-  return !value || hasStrayNeighbor || (unit === null && SPOKEN_THOUSANDS.test(text));
+/** People leave out the হাজার and the টাকা of 5,50,000, and say পাঁচ লাখ পঞ্চাশ. */
+function hasImpliedThousands({ text, value, unit }) {
+  const hasSeveralTokens = text.includes(' ');
+  const remainder = value % LAKH;
+  return unit === null && hasSeveralTokens && value > LAKH && remainder > 0 && remainder < MULTIPLIER_LIMIT;
+}
+
+function isDoubtfulQuantity({ value, hasStrayNeighbor }) {
+  return !value || hasStrayNeighbor;
 }
 
 function findDigitsDoubt(tokens, digitQuantities, digitSums, wordsTaka) {
@@ -64,7 +70,9 @@ export function parseMoney(text) {
   const amountTaka = digitSums[0] ?? wordsTaka;
   if (amountTaka === null) return { amountTaka, wordsTaka, isCorroborated: false, doubtCode: null };
 
-  const textDoubtCode = hasUnreadText(tokens, quantities) || hasOtherUnit(tokens) ? 'partly_read' : null;
+  const isAbbreviated = quantities.filter(({ value }) => value !== null).every(hasImpliedThousands);
+  const isPartlyRead = isAbbreviated || hasUnreadText(tokens, quantities) || hasOtherUnit(tokens);
+  const textDoubtCode = isPartlyRead ? 'partly_read' : null;
   const doubtCode = findDigitsDoubt(tokens, digitQuantities, digitSums, wordsTaka) ?? textDoubtCode;
   return { amountTaka, wordsTaka, isCorroborated: doubtCode === null && digitSums[0] === wordsTaka, doubtCode };
 }
