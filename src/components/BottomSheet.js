@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/themeHooks.js';
-import { RADIUS, SPACING } from '../theme/tokens.js';
+import { MAX_TITLE_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { SheetModal } from './SheetModal.js';
@@ -36,7 +36,7 @@ export function BottomSheet({ title, badge, footer, anchorRef, onClose, children
         >
           <View style={styles.header}>
             <View style={styles.titleRow}>
-              <AppText variant="title" role="heading" style={styles.title}>
+              <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.title}>
                 {title}
               </AppText>
               {badge}

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/tokens.js';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
-
-// The header does not scroll, so a larger title would take its height from the content.
-const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** The back button, the title, and icon buttons (children). */
 export function ScreenHeader({ title, color = 'text', children }) {

@@ -20,11 +20,11 @@ export function TextField({
 }) {
   const styles = useStyles();
 
-  // Paper's own input style has a fixed height, which clips large text.
+  // Paper's own input has a fixed height, which clips large text, and its font scale stops at 1.5.
   function renderInput(nativeInputProps) {
     return (
       <View style={styles.inputRow}>
-        <NativeTextInput {...nativeInputProps} style={styles.input} />
+        <NativeTextInput {...nativeInputProps} maxFontSizeMultiplier={undefined} style={styles.input} />
         {suffix && (
           <AppText variant="caption" color="secondaryText" style={styles.suffix}>
             {suffix}

@@ -5,6 +5,8 @@ export const BORDER_WIDTH = { thin: 1, thick: 2 };
 export const MIN_TOUCH_SIZE = 48;
 // The space kept between the caret and the footer, so that three lines of a field's error message stay in view.
 export const CARET_CLEARANCE = 88;
+// The header of a screen or a sheet does not scroll, so a larger title would take its height from the content.
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 // Android ignores fontWeight for fonts loaded at run time, so each weight is its own family.
 export const FONT_FAMILY = {
