@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--filter NAME_PREFIX] [--variant VARIANT]... [--output DIRECTORY]
+// Usage: npm run screenshots -- [--filter NAME_PREFIX]... [--variant VARIANT]... [--output DIRECTORY]
 
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -28,13 +28,13 @@ const ANIMATION_DURATION_MS = 350;
 
 const { values: options } = parseArgs({
   options: {
-    filter: { type: 'string', default: '' },
+    filter: { type: 'string', multiple: true, default: [''] },
     variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
     output: { type: 'string', default: 'build/screenshots' },
   },
 });
 
-const selectedScenarios = SCENARIOS.filter(({ name }) => name.startsWith(options.filter));
+const selectedScenarios = SCENARIOS.filter(({ name }) => options.filter.some((prefix) => name.startsWith(prefix)));
 if (selectedScenarios.length === 0) throw new RangeError(`--filter ${options.filter} is the prefix of no scenario`);
 const unknownVariant = options.variant.find((variantName) => !(variantName in VARIANTS));
 if (unknownVariant) throw new RangeError(`--variant ${unknownVariant} is not one of ${Object.keys(VARIANTS)}`);
@@ -50,6 +50,8 @@ async function resetApp(page, parameters) {
 
 async function runSteps(page, steps) {
   for (const runStep of steps) await runStep(page);
+  // A screen's content follows its header in a deferred render, which ends before the page is idle.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
 }
 
 async function captureVariant(openApp, variantName) {
