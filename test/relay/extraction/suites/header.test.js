@@ -64,6 +64,10 @@ const CASES_BY_FIELD_NAME = {
       '১৬/০১/২০২২?',
     ],
     ['is clear when the header has one day twice', { header: 'তারিখ: ৯/৯/০৯', summary: 'তারিখ: ০৯-০৯-২০০৯' }, '৯/৯/০৯'],
+    ['is not a deadline that is counted from today', { body: 'অদ্য হইতে ৩১/১২/২০২৪ ইং তারিখের মধ্যে টাকা দিবেন।' }, null],
+    ['is not that of an earlier agreement', { body: 'বায়নাপত্রের তারিখ: ০৫/০৩/২০২০' }, null],
+    ['is not that of a prior deed', { body: 'বায়া দলিলের তারিখ: ০৫/০৩/১৯৯০' }, null],
+    ['is not that of an earlier signing', { body: 'আমি ০৫/০৩/২০২০ তারিখে একটি চুক্তি সম্পাদন করিয়াছিলাম।' }, null],
     ['is not a deadline', AGREEMENT, null],
     [
       'is uncertain when only a signature is dated',
@@ -88,7 +92,14 @@ const CASES_BY_FIELD_NAME = {
       { title: '# বন্ধকী দলিল', summary: 'সম্পত্তির মূল্য: ৯,০০০/- টাকা\nঋণের পরিমাণ: ৫,০০০/- টাকা' },
       '৫,০০০/- টাকা',
     ],
-    ['is not the rate, the advance or the balance', AGREEMENT, '৮,০০,০০০/- টাকা'],
+    ['is not the price of one unit', { body: 'প্রতি শতক জমির মূল্য ৫০,০০০/- টাকা।' }, null],
+    ['is not that of an earlier purchase', { body: 'আমার পিতা ৫,০০০/- টাকা মূল্যে খরিদ করেন।' }, null],
+    [
+      'is uncertain when its label covers two sums',
+      { body: 'মূল্য বাবদ নগদ ১,০০০/- টাকা এবং চেকে ৩,০০০/- টাকা পাইলাম।' },
+      '৩,০০০/- টাকা?',
+    ],
+    ['is the total among an agreement’s sums', AGREEMENT, '৮,০০,০০০/- টাকা'],
     [
       'joins digits to words that have their own label',
       { summary: 'মূল্য: অংকে ৭,০০০/- টাকা। কথায়: সাত হাজার টাকা' },
@@ -116,7 +127,15 @@ const CASES_BY_FIELD_NAME = {
       '৭,০০০/- টাকা?',
     ],
   ],
-  advancePayment: [['is the sum paid as বায়না', AGREEMENT, '২,০০,০০০/- টাকা']],
+  advancePayment: [
+    ['is the sum paid as বায়না', AGREEMENT, '২,০০,০০০/- টাকা'],
+    ['is not the value of the agreement', { title: '# বায়নাপত্র', summary: 'বায়নাপত্রের মূল্য ৮,০০০/- টাকা' }, null],
+    [
+      'is not a deduction from the advance',
+      { title: '# বায়নাপত্র', body: 'বায়নার টাকা হইতে ৫,০০০/- টাকা কাটা যাইবে।' },
+      null,
+    ],
+  ],
   statedSheetCount: [
     ['precedes ফর্দ', { closing: 'সনদ নং ১১৭। অত্র দলিল ৩ (তিন) ফর্দে লিখিত।' }, '৩ (তিন) ফর্দে'],
     ['is not the writer’s licence number', { closing: 'সনদ নং ৩১ ফর্দ সংখ্যা ২।' }, '২'],

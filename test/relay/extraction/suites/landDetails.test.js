@@ -20,6 +20,19 @@ const CASES_BY_FIELD_NAME = {
     ['keeps both of two classes', '৯৫৬ দাগে বাড়ী ও বাগান ৮ শতক।', 'বাড়ী ও বাগান'],
     ['is uncertain when it is no known class', `শ্রেণী: বাস্ত, ${PLOT}`, 'বাস্ত?'],
   ],
+  transferredArea: [
+    ['is uncertain when only a fraction of it is sold', '৯৫৬ দাগে ৪০ শতক জমির ১/৪ অংশ বিক্রীত।', '৪০ শতক?'],
+    ['is uncertain when only half of it is sold', '৯৫৬ দাগে ৪০ শতক জমির অর্ধেক বিক্রীত।', '৪০ শতক?'],
+    ['is uncertain when it is excluded', '৯৫৬ দাগে ১০ শতক হইতে ১ শতক বাদে বাকি জমি।', '১ শতক?'],
+    ['is uncertain when it was sold earlier', '৯৫৬ দাগে ৪০ শতকের মধ্যে ইতিপূর্বে ১০ শতক বিক্রীত।', '১০ শতক?'],
+    ['is uncertain when it is that of each dag', '৯৫৬ ও ৯৫৭ দাগের প্রত্যেক দাগে ৫ শতক বিক্রীত।', '৫ শতক?'],
+    ['is uncertain when it is the last of a list', 'দাগ নং ৯৫৬ ও ৯৫৭, জমি যথাক্রমে ৫ ও ৩ শতক।', '৩ শতক?'],
+    ['is uncertain when a second part follows', '৯৫৬ দাগে ৪০ শতকের মধ্যে উত্তরাংশে ৫ শতক ও দক্ষিণাংশে ৩ শতক।', '৫ শতক?'],
+    ['is uncertain when it is a part of the area sold', 'দাগ ৯৫৬, বিক্রীত ১০ শতক, যাহার মধ্যে ২ শতক রাস্তা।', '২ শতক?'],
+    ['is uncertain when OCR has split its digits', 'দাগ ৯৫৬, জমি ১২. ৫০ শতক।', '৫০ শতক?'],
+    ['is uncertain when OCR has lost its part', 'দাগ ৯৫৬, ৪০ শতকের ঞৈঠ? বিক্রীত।', '৪০ শতকের?'],
+    ['is uncertain when OCR has lost a later figure', 'দাগ ৯৫৬, জমি ৪০ শতক, বিক্রীত ঞৈঠ? শতক।', '৪০ শতক?'],
+  ],
   dagArea: [
     ['is the whole of which a part is transferred', '৯৫৬ দাগে ৪০ শতক হইতে ৮ শতক।', '৪০ শতক'],
     ['is uncertain when it is the donor’s holding', '৯৫৬ দাগে আমার খরিদা ২০ শতক হইতে ৮ শতক।', '২০ শতক?'],
@@ -53,3 +66,12 @@ for (const [title, cellText, expected] of [
     assert.equal(formatField(summarizeDeed({ schedule }).transcript.lands[1].khatians[0].number), expected);
   });
 }
+
+test('marks a year in a list of khatians uncertain', () => {
+  const [land] = summarizeDeed({ schedule: `খতিয়ান ৩২৭ (২০১৮ সনের), ${PLOT}` }).transcript.lands;
+
+  assert.deepEqual(
+    land.khatians.map(({ number }) => formatField(number)),
+    ['৩২৭', '২০১৮?'],
+  );
+});

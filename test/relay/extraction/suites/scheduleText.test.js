@@ -115,6 +115,11 @@ const CASES = [
     expected: ['বকুলতলা | other 327 | 956 | 8'],
   },
   {
+    title: 'does not make a row of an adjacent dag',
+    schedule: 'মৌজা বকুলতলা, খতিয়ান ৩২৭, দাগ ৯৫৬, ৮ শতক, ৯৫৫ দাগের সংলগ্ন।',
+    expected: ['বকুলতলা | other 327 | 956 | 8'],
+  },
+  {
     title: 'divides a list between the khatian before it and the dag after it',
     schedule: 'মৌজা বকুলতলা, আর.এস খতিয়ান ৩২৭, সাবেক ৪১৯ দাগ, হাল ৯৫৬ দাগে ৮ শতক।',
     expected: ['বকুলতলা | RS 327 | 419, 956 | 8'],

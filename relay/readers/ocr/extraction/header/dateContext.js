@@ -1,15 +1,18 @@
-import { hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
+import { getDeedCategory } from '../../../../../src/models/deed/parsing/deedCategories.js';
+import { isPastPerfect } from '../tokens/isPastPerfect.js';
+import { filterByTag, hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
 import {
   findIndexBefore,
   listFollowing,
   listNeighbors,
   listPreceding,
   listTagIndexes,
+  skipTags,
   sliceBefore,
+  sliceRunBefore,
 } from '../tokens/tokenRanges.js';
 
 // Each count is how far from a date, in tokens, a word still describes it. Nearer words are stronger evidence.
-const POSTPOSITION_TOKEN_COUNT = 2;
 const LABEL_TOKEN_COUNT = 3;
 const QUALIFIER_TOKEN_COUNT = 4;
 const INTRODUCTION_TOKEN_COUNT = 6;
@@ -19,8 +22,15 @@ const SENTENCE_TOKEN_COUNT = 16;
 /** As many as in সম্পাদন করিয়া দিলাম. */
 const VERB_PHRASE_TOKEN_COUNT = 3;
 
+/** True for বায়া দলিলের, and for বায়নাপত্রের in a deed of another category. */
+function hasOtherDeedName(qualifiers, category) {
+  const typeWords = filterByTag(qualifiers, 'deedType');
+  const isOtherType = typeWords.length > 0 && typeWords.every((word) => getDeedCategory(word.text) !== category);
+  return isOtherType || includesTag(qualifiers, 'history');
+}
+
 /** Returns what the label before tokens[index] dates: 'execution', 'unspecified' or 'other'. Null means no label. */
-export function classifyDateLabel(tokens, index) {
+export function classifyDateLabel({ tokens, category }, index) {
   const labelIndex = findIndexBefore(tokens, index, 'sign', 'dateWord', 'conjunction');
   const label = tokens[labelIndex];
   if (hasTag(label, 'execution') && hasTag(tokens[labelIndex + 1], 'colon')) return 'execution';
@@ -29,7 +39,10 @@ export function classifyDateLabel(tokens, index) {
   const qualifiers = isContinuation(label) ? listPreceding(tokens, labelIndex, LABEL_TOKEN_COUNT) : [];
   const lastQualifier = qualifiers.at(-1);
   if (includesTag(qualifiers, 'otherMoney', 'copy')) return 'other';
-  if (includesTag(qualifiers, 'execution') || hasTag(lastQualifier, 'deed', 'deedType')) return 'execution';
+  if (includesTag(qualifiers, 'execution') || hasTag(lastQualifier, 'deed', 'deedType')) {
+    const phrase = sliceRunBefore(qualifiers, qualifiers.length, (token) => hasTag(token, 'word'));
+    return hasOtherDeedName(phrase, category) ? 'other' : 'execution';
+  }
   return hasTag(lastQualifier, 'registry') || lastQualifier?.key.endsWith('ের') ? 'other' : 'unspecified';
 }
 
@@ -44,7 +57,14 @@ export function isInExecutionSentence(tokens, index) {
   const hasSigningVerb = listTagIndexes(following, 'execution', 'signature').some((startIndex) =>
     includesTag(following.slice(startIndex, startIndex + VERB_PHRASE_TOKEN_COUNT), 'verb'),
   );
-  return hasSigningVerb && includesTag(listNeighbors(tokens, index, SENTENCE_TOKEN_COUNT), 'thisDeed', 'firstPerson');
+  if (!hasSigningVerb || following.some(isPastPerfect)) return false;
+  return includesTag(listNeighbors(tokens, index, SENTENCE_TOKEN_COUNT), 'thisDeed', 'firstPerson');
+}
+
+/** "৩১/১২/২০২৪ পর্যন্ত", or "৩১/১২/২০২৪ ইং তারিখের মধ্যে". */
+function isDeadline(tokens, index) {
+  const postposition = tokens[skipTags(tokens, index + 1, 'dateWord', 'dateLabel')];
+  return isContinuation(postposition) && (hasTag(postposition, 'future') || postposition.key === 'মধ্যে');
 }
 
 /** True for the date of a birth, a purchase, a deadline, a fee, a copy, the stamp's sale or the deed's presentation. */
@@ -56,6 +76,6 @@ export function isDateOfOtherEvent(tokens, index) {
     // A margin note that OCR has joined to the body has a paragraph break after each of its short lines.
     includesTag(sliceBefore(tokens, index, INTRODUCTION_TOKEN_COUNT), 'application') ||
     includesTag(listFollowing(tokens, index, CLAUSE_TOKEN_COUNT), 'presentation') ||
-    includesTag(listFollowing(tokens, index, POSTPOSITION_TOKEN_COUNT), 'future')
+    isDeadline(tokens, index)
   );
 }

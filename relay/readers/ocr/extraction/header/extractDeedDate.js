@@ -44,8 +44,8 @@ function findCandidates(deed) {
   const uncitedIndexes = listTagIndexes(tokens, 'date').filter((index) => !citedDates.has(tokens[index]));
   const indexes = uncitedIndexes.filter((index) => !isDateOfOtherEvent(tokens, index));
 
-  const hasExecutionLabel = (index) => classifyDateLabel(tokens, index) === 'execution';
-  const hasPlainLabel = (index) => classifyDateLabel(tokens, index) === 'unspecified';
+  const hasExecutionLabel = (index) => classifyDateLabel(deed, index) === 'execution';
+  const hasPlainLabel = (index) => classifyDateLabel(deed, index) === 'unspecified';
   const isInFrontMatter = (index) => frontMatter.includes(tokens[index]);
   const indexesByEvidence = [
     uncitedIndexes.filter(hasExecutionLabel),

@@ -1,14 +1,20 @@
 import { greatest } from 'd3-array';
 import { parseAmount } from '../parseAmount.js';
-import { hasTag } from '../tokens/token.js';
+import { isPastPerfect } from '../tokens/isPastPerfect.js';
+import { findByTag, hasTag } from '../tokens/token.js';
 import { listFollowing, listPreceding, listTagIndexes, sliceRun, sliceRunBefore } from '../tokens/tokenRanges.js';
+import { listWordKeys } from '../vocabulary/matchVocabulary.js';
 import { listPriorCitations } from './extractPriorDeeds.js';
 import { findPurposeTag, findSumPurpose } from './sumPurpose.js';
 
 /** The description of an earlier seller may stand between a cited deed and its price. */
 const CLAUSE_TOKEN_COUNT = 24;
 
-const PAST_PERFECT = /(?:যা|ে)ছিল/; // the key of করিয়াছিলাম
+/** As many as in "এবং অদ্য ব্যাংক চেকে" and the sum after it. */
+const JOINED_SUM_TOKEN_COUNT = 5;
+
+/** A deed narrates earlier purchases with these forms, and its own with করিলাম or করিলেন. */
+const NARRATIVE_VERB_KEYS = listWordKeys('করেন, করি');
 
 /** Returns the tokens around tokens[index] in its sentence, between one verb and the next. */
 function listClauseTokens(tokens, index) {
@@ -16,6 +22,30 @@ function listClauseTokens(tokens, index) {
   const following = listFollowing(tokens, index, CLAUSE_TOKEN_COUNT);
   const isInClause = (token) => !hasTag(token, 'verb');
   return [...sliceRunBefore(preceding, preceding.length, isInClause), ...sliceRun(following, 0, isInClause)];
+}
+
+/** "৫,০০০/- টাকা মূল্যে খরিদ করেন" */
+function isPriceOfEarlierPurchase(tokens, index) {
+  const following = listFollowing(tokens, index, CLAUSE_TOKEN_COUNT);
+  const verbIndex = following.findIndex((token) => hasTag(token, 'verb'));
+  return hasTag(following[verbIndex - 1], 'past') && NARRATIVE_VERB_KEYS.includes(following[verbIndex].key);
+}
+
+/** In "মূল্য বাবদ নগদ ১,০০০/- টাকা এবং চেকে ৩,০০০/- টাকা", the label covers both sums, so it is neither one's purpose. */
+function hasSharedLabel(tokens, index) {
+  const following = sliceRun(
+    listFollowing(tokens, index, JOINED_SUM_TOKEN_COUNT),
+    0,
+    (token) => !hasTag(token, 'verb'),
+  );
+  const nextSum = findByTag(following, 'money');
+  if (!nextSum || !hasTag(following[0], 'conjunction')) return false;
+  return findSumPurpose(tokens, tokens.indexOf(nextSum)) === null;
+}
+
+function findOwnPurpose(tokens, index) {
+  const purpose = findSumPurpose(tokens, index);
+  return ['price', 'advance'].includes(purpose) && hasSharedLabel(tokens, index) ? null : purpose;
 }
 
 /** Under a heading about the price, the largest sum is the price and the others are the parts that it was paid in. */
@@ -35,13 +65,14 @@ export function findLargestSum(sums) {
 /** Returns each sum of money that does not belong to an earlier deed, with its purpose. */
 export function listSums(deed) {
   const citedNumbers = new Set(listPriorCitations(deed).map((citation) => citation.number));
-  const isAboutEarlierDeed = (token) => citedNumbers.has(token) || PAST_PERFECT.test(token.key);
+  const isAboutEarlierDeed = (token) => citedNumbers.has(token) || isPastPerfect(token);
   return deed.sections.flatMap(({ kind, heading, tokens }) => {
     const sums = listTagIndexes(tokens, 'money')
       .filter((index) => !listClauseTokens(tokens, index).some(isAboutEarlierDeed))
+      .filter((index) => !isPriceOfEarlierPurchase(tokens, index))
       .map((index) => ({
         token: tokens[index],
-        purpose: findSumPurpose(tokens, index),
+        purpose: findOwnPurpose(tokens, index),
         isLabelled: deed.frontMatter.includes(tokens[index]),
       }));
     const isAboutPrice = kind === 'payment' && findPurposeTag(heading) === 'price';

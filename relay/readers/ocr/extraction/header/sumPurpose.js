@@ -1,4 +1,4 @@
-import { findByTag, hasTag, includesTag, isContinuation } from '../tokens/token.js';
+import { BREAK, findByTag, hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import {
   findRunStart,
   listFollowing,
@@ -24,12 +24,26 @@ export function findPurposeTag(tokens) {
   return PURPOSE_TAGS.find((tag) => includesTag(tokens, tag));
 }
 
+/** True for "প্রতি শতক জমির মূল্য", and false where মোট follows: "প্রতি শতক হিসাবে মোট মূল্য". */
+function isRateLabel(label) {
+  const phrase = sliceRunBefore(
+    label,
+    label.length,
+    (token) => !hasTag(token, 'total') && token.breakBefore !== BREAK.column,
+  );
+  return includesTag(phrase, 'each') && includesTag(phrase, 'areaUnit');
+}
+
 /** The label nearest to the sum decides, together with its qualifiers: অবশিষ্ট মূল্য is a balance, not the price. */
 function findPurposeBefore(tokens, index) {
   const preceding = listPreceding(tokens, index, PRECEDING_TOKEN_COUNT);
   const label = sliceRunBefore(preceding, preceding.length, (token) => !hasTag(token, 'money'));
   const labelIndex = label.findLastIndex((token) => hasTag(token, ...PURPOSE_TAGS));
   if (labelIndex === -1) return undefined;
+  // "বায়নার টাকা হইতে" introduces a deduction from the advance.
+  const isDeduction =
+    hasTag(label[labelIndex], 'advance') && hasTag(label.at(-2), 'moneyUnit') && hasTag(label.at(-1), 'connector');
+  if (isDeduction || isRateLabel(label)) return 'otherMoney';
 
   // "মূল্যের মধ্যে" and "মূল্য বাবদ পূর্বে" introduce a part of the price.
   const isPart = hasTag(label[labelIndex + 1], 'connector') || includesTag(label.slice(labelIndex), 'earlier');

@@ -1,17 +1,14 @@
 import { createField, isReadClearly } from '../createField.js';
 import { listPersonMentions } from '../names/nameMentions.js';
+import { isShareToken } from '../tokens/isShareToken.js';
 import { hasTag, includesTag } from '../tokens/token.js';
 import { listFollowing, listTagIndexes } from '../tokens/tokenRanges.js';
 
 /** A column's label may stand between a name and its share. */
 const MAX_SHARE_DISTANCE = 6;
 
-const FRACTION = /^(?:\d{1,2}\/\d{1,3}|[01]?\.\d+|[½¼¾])$/; // 2/5 or 0.250
-
 function findShareAfter(tokens, index) {
-  return listFollowing(tokens, index, MAX_SHARE_DISTANCE).find(
-    (token) => hasTag(token, 'shareAmount', 'area') || (hasTag(token, 'number') && FRACTION.test(token.key)),
-  );
+  return listFollowing(tokens, index, MAX_SHARE_DISTANCE).find((token) => isShareToken(token) || hasTag(token, 'area'));
 }
 
 /**

@@ -1,5 +1,6 @@
 import { BREAK, hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listFollowing, listPreceding, sliceRunBefore } from '../tokens/tokenRanges.js';
+import { isAreaIncomplete } from './isAreaIncomplete.js';
 
 /** Holds a column's label from two header rows, with its unit. */
 const LABEL_TOKEN_COUNT = 14;
@@ -81,6 +82,8 @@ export function describeArea(tokens, index) {
     isTransferred,
     isReceived,
     isWhole: hasPart || (hasWholeLabel && !isTransferred && !isReceived),
+    hasTransferLabel: includesTag(ownLabel, 'transferred'),
+    isIncomplete: isAreaIncomplete(tokens, index, label),
     isHolding: includesTag(ownLabel, ...HOLDING_TAGS),
     isTotal: includesTag(label, 'total'),
     isTotalRow: includesTag(label, 'totalRow'),

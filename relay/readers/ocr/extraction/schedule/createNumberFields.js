@@ -4,6 +4,7 @@ import { createField, isReadClearly } from '../createField.js';
 import { hasTag, joinText } from '../tokens/token.js';
 import { skipTags } from '../tokens/tokenRanges.js';
 
+const YEAR = /^(?:1[349]|20)\d\d$/; // 2018, or the Bangla year 1425
 const NUMBER_SEPARATOR = /[,.]/; // the dot of ৬৭.৬৮
 
 /** Returns the value of the words that repeat tokens[index], as in ২৬২ (দুইশত বাষট্টি), or null. */
@@ -22,7 +23,8 @@ function isNumberClear(tokens, index) {
   // After Latin digits, OCR reads the danda that ends a sentence as a 1.
   const isDandaPossible =
     number.text.endsWith('1') && !number.tableRow && !hasTag(tokens[index + 1], 'sign', 'numberSign', 'conjunction');
-  return isReadClearly([number]) && !number.text.includes('.') && !isDandaPossible;
+  const isYearPossible = hasTag(tokens[index + 1], 'dateWord') && YEAR.test(number.key);
+  return isReadClearly([number]) && !number.text.includes('.') && !isDandaPossible && !isYearPossible;
 }
 
 /** "১২,১৩" is two numbers, and so is "১২/১৩" where isPaired says that its label is "এস.এ/আর.এস". */

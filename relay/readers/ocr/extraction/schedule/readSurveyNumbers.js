@@ -84,6 +84,8 @@ function attachList(tokens, startIndex, endIndex, previousNounIndex) {
 
 /** The number of "১০৯ নং মৌজা" is the mouza's J.L. number. */
 function getFactKind(tokens, { nounIndex, endIndex }) {
+  // "৯৫৫ দাগের সংলগ্ন" names a neighbouring plot.
+  if (hasTag(tokens[nounIndex + 1], 'adjacent')) return undefined;
   if (hasTag(tokens[nounIndex], 'mouza')) return nounIndex === endIndex ? 'jlNo' : undefined;
   return FACT_KINDS.find((kind) => hasTag(tokens[nounIndex], kind));
 }
