@@ -8,8 +8,9 @@ import { parseAmount } from './parseAmount.js';
 export function selectAmount(tokens) {
   if (tokens.length === 0) return null;
   const amounts = tokens.map(parseAmount).filter((amount) => amount.value !== null);
-  const isRepeated = (amount) => amounts.some((other) => other !== amount && other.value === amount.value);
-  const reliableAmounts = amounts.filter((amount) => amount.isClear || isRepeated(amount));
+  // OCR misreads a font's digit alike on every occurrence, so only a clear reading confirms an uncertain one.
+  const clearValues = amounts.filter((amount) => amount.isClear).map((amount) => amount.value);
+  const reliableAmounts = amounts.filter((amount) => clearValues.includes(amount.value));
   if (reliableAmounts.length === 0) return createUncertainField([amounts[0]?.token ?? tokens[0]]);
 
   const agreeingAmounts = reliableAmounts.filter((amount) => amount.value === reliableAmounts[0].value);

@@ -104,3 +104,9 @@ test('does not apply a later clause’s negation to the price', () => {
 test('does not apply a distant negation to a participle', () => {
   assert.deepEqual(readClauses('সমুদয় টাকা বুঝিয়া পাইয়া উক্ত জমিতে আমার আর কোন প্রকার স্বত্ব রহিল না।'), []);
 });
+
+test('gives an attorney no mutation in their own name', () => {
+  const parts = { title: '# আমমোক্তারনামা', body: 'আপনি নামজারী ও জরিপে হাজির হইবেন।' };
+
+  assert.deepEqual(summarizeDeed(parts).transcript.clauses, []);
+});

@@ -13,6 +13,11 @@ const CASES_BY_FIELD_NAME = {
   deedType: [
     ['comes from the title', { title: '# হেবার ঘোষণাপত্র' }, 'হেবার ঘোষণাপত্র'],
     ['comes from the summary', { title: '', summary: '| দলিলের প্রকৃতি | মৌজা |\n| দানপত্র | বকুলতলা |' }, 'দানপত্র'],
+    [
+      'comes from a summary copied as running text',
+      { title: '', summary: 'দলিলের প্রকৃতি মৌজার নাম থানা সাফ কবলা বকুলতলা সাভার' },
+      'সাফ কবলা',
+    ],
     ['comes from the opening formula', { title: '', body: 'কস্য কট কবলা পত্রমিদং কার্য্যঞ্চাগে।' }, 'কট কবলা'],
     ['is uncertain when the title and the summary differ', { summary: 'দলিলের প্রকৃতি: বায়নাপত্র' }, 'বায়নাপত্র?'],
     ['keeps a long title whole', { title: '# বিক্রয়ের ক্ষমতা সম্বলিত আমমোক্তারনামা' }, 'বিক্রয়ের ক্ষমতা সম্বলিত আমমোক্তারনামা'],
@@ -26,6 +31,7 @@ const CASES_BY_FIELD_NAME = {
       '১১৪২',
     ],
     ['comes from an English note in the margin', { header: '> Book No. 1\n> Being No. 1142' }, '1142'],
+    ['is clear when uncertain readings in both scripts agree', { header: '> Being No. 1142?\nদলিল নং ১১৪২?' }, '১১৪২'],
     ['is absent when its line is blank', { header: 'দলিল নং .......... বহি নং ১' }, null],
     ['is absent when a list begins under its blank line', { header: 'দলিল নং:\n১। রেজিস্ট্রি অফিস: সাভার' }, null],
     ['is absent when only its year is filled in', { header: 'দলিল নং ......../২০২৩' }, null],

@@ -16,6 +16,7 @@ const CASES_BY_FIELD_NAME = {
     ['is uncertain when it may have lost a chandrabindu', `থানা সোনারগা, ${PLOT}`, 'সোনারগা?'],
     ['is uncertain when the deed also has it with a final া', `পটিয়া পৌরসভা, থানা পটিয়। ${PLOT}`, 'পটিয়?'],
   ],
+  mouza: [['is not a count of mouzas', `${PLOT}\nদুই মৌজায় মোট ১৩ শতক।`, null]],
   landClass: [
     ['keeps both of two classes', '৯৫৬ দাগে বাড়ী ও বাগান ৮ শতক।', 'বাড়ী ও বাগান'],
     ['is uncertain when it is no known class', `শ্রেণী: বাস্ত, ${PLOT}`, 'বাস্ত?'],
@@ -75,3 +76,14 @@ test('marks a year in a list of khatians uncertain', () => {
     ['৩২৭', '২০১৮?'],
   );
 });
+
+for (const [title, totalText, expected] of [
+  ['keeps the last row’s area when the total is stated twice', 'মোট ১৩ শতক। বিক্রীত জমি ১৩ শতক।', '৫ শতক'],
+  ['marks the last row’s area uncertain when it may be the total', 'বিক্রীত জমি ১৩ শতক।', '১৩ শতক?'],
+]) {
+  test(title, () => {
+    const schedule = `৯৫৬ দাগে ৪০ শতকের মধ্যে ৮ শতক। ৯৫৭ দাগে ২০ শতকের মধ্যে ৫ শতক।\n${totalText}`;
+
+    assert.equal(formatField(summarizeDeed({ schedule }).transcript.lands[1].transferredArea), expected);
+  });
+}

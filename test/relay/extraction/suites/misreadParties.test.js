@@ -79,6 +79,7 @@ test('reads a label whose reph OCR has dropped', () => {
 
 for (const [title, name] of [
   ['has a conjunct that OCR substitutes for another', 'মোস্তাজ উদ্দিন'],
+  ['has a conjunct that Bangla lacks', 'আহমদ ছ্ফা'],
   ['is a known word without its reph', 'নীলাচল প্রপাটিজ লিমিটেড'],
 ]) {
   test(`marks a rare name uncertain when it ${title}`, () => {

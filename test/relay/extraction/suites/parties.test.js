@@ -119,6 +119,12 @@ test('ends an address before an unlabelled phone number', () => {
   assert.equal(readDonors(`${DONOR}, ০১৭১২-৩৪৫৬৭৮।`)[0].address.text, 'সাং- শিমুলিয়া, জেলা- ঢাকা');
 });
 
+test('ends an address before the deed type of a role that follows', () => {
+  const parties = `${DONOR} ...... কবলা দাতা।\n${RECIPIENT} ...... কবলা গ্রহীতা।`;
+
+  assert.equal(summarizeDeed({ parties }).transcript.donors[0].address.text, 'সাং- শিমুলিয়া, জেলা- ঢাকা');
+});
+
 test('reads a company as the party, and not its officer', () => {
   const parties = `দাতা: ${DONOR}।\nগ্রহীতা: সবুজ হাউজিং লিমিটেড, পক্ষে ব্যবস্থাপনা পরিচালক ${RECIPIENT}।`;
 

@@ -102,6 +102,14 @@ const CASES = [
     expected: ['বকুলতলা | RS 327 | 956 | 8', 'বকুলতলা | RS 328 | 957 | 5.5'],
   },
   {
+    title: 'continues columns with no rules after a line of noise',
+    table: `আর.এস খতিয়ান | দাগ | শ্রেণি | বিক্রীত (শতক)
+      ৩২৭ | ৯৫৬ | নাল | ৮
+      ঞৈঠ? | |
+      ৩২৮ | ৯৫৭ | বাস্তু | ৫`,
+    expected: ['বকুলতলা | RS 327 | 956 | 8', 'বকুলতলা | RS 328 | 957 | 5'],
+  },
+  {
     title: 'splits two columns that were read as one',
     table: `| আর.এস খতিয়ান দাগ নং | বিক্রীত জমি |
       | ৩২৭ ৯৫৬ | ৮ শতক |`,

@@ -8,14 +8,16 @@ const RECIPIENT_LIABILITY = 'গ্রহীতা নিজ*, ক্রেত�
 /** "ব্যাংক ছাড়া কোথাও বন্ধক নাই" admits a mortgage. */
 const EXCEPTION = 'ছাড়া, ব্যতীত, ব্যতিরেকে, ভিন্ন, বাদে, তবে, কিন্তু';
 
+/** In these deeds no party is only a donor, so a duty of the donor is mutual. */
+const MUTUAL_CATEGORIES = ['partition', 'exchange'];
+
 const NO_CLAIM_MEANING = 'দাতা বা তাঁর ওয়ারিশরা পরে দাবি বা আপত্তি তুলতে পারবেন না বলে লেখা আছে।';
 
 /**
  * The common clauses of a deed. A sentence matches a rule when it has a phrase of each list in `subjects`, a phrase of
  * `predicate` after the last of them, and none of `excluded`. A * stands for any ending. `maxDistance` limits the words
  * from a subject to the predicate. The mood of the predicate's verb, as readMood gives it, selects one of `meanings`.
- * A rule with no meaning for that mood does not match. Nor does one with `isDonorDuty` in a partition or exchange,
- * where the parties owe that duty to each other.
+ * A rule with no meaning for that mood does not match. Nor does it in a deed of its `excludedCategories`.
  */
 export const CLAUSE_RULES = [
   {
@@ -84,7 +86,7 @@ export const CLAUSE_RULES = [
   },
   {
     topic: 'warranty',
-    isDonorDuty: true,
+    excludedCategories: MUTUAL_CATEGORIES,
     subjects: [DEFECT],
     predicate: COMPENSATION,
     excluded: `জমি ফেরত, ভূমি ফেরত, আপত্তি কর*, ${RECIPIENT_LIABILITY}`,
@@ -95,7 +97,7 @@ export const CLAUSE_RULES = [
   },
   {
     topic: 'liability',
-    isDonorDuty: true,
+    excludedCategories: MUTUAL_CATEGORIES,
     subjects: [DEFECT],
     predicate: 'দায়ী',
     excluded: `${COMPENSATION}, ${RECIPIENT_LIABILITY}`,
@@ -127,6 +129,7 @@ export const CLAUSE_RULES = [
   },
   {
     topic: 'mutation',
+    excludedCategories: ['power_of_attorney', 'sale_agreement', 'mortgage', 'lease'],
     subjects: ['নামে, নিজ নাম, আপন, আপনি, আপনারা, তুমি, গ্রহীতা*, ক্রেতা*'],
     predicate: 'নামজারি*, নাম জারি, নামপত্তন, নাম পত্তন, খারিজ, মিউটেশন',
     excluded: 'খতিয়ান, খতিয়ানে, দরখাস্ত*, পক্ষে, মামলা*',

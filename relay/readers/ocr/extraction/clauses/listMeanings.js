@@ -1,5 +1,4 @@
 import { range } from 'd3-array';
-import { hasAllottees } from '../../../../../src/models/deed/categoryRules.js';
 import { hasTag } from '../tokens/token.js';
 import { createWordKey } from '../vocabulary/matchVocabulary.js';
 import { CLAUSE_RULES } from './clauseRules.js';
@@ -59,7 +58,7 @@ function getRuleKey(word) {
 /** Returns the meaning, in everyday Bangla, of each common clause that a sentence's words state. */
 export function listMeanings(words, category) {
   const keys = words.map(getRuleKey);
-  const rules = hasAllottees(category) ? RULES.filter((rule) => !rule.isDonorDuty) : RULES;
+  const rules = RULES.filter((rule) => !rule.excludedCategories?.includes(category));
   const meanings = rules.map((rule) => findMeaning(rule, words, keys)).filter(Boolean);
   return [...new Set(meanings)];
 }

@@ -48,7 +48,9 @@ export function classifyDateLabel({ tokens, category }, index) {
 
 /** অদ্য ১২ ফেব্রুয়ারি ২০২৫, or ইতি, তাং- ০৫.১১.২০২৪ */
 export function isCalledToday(tokens, index) {
-  return includesTag(listPreceding(tokens, index, INTRODUCTION_TOKEN_COUNT), 'today');
+  // A month shows a Bangla date that OCR has misread, so that its words are separate tokens.
+  const clause = listPreceding(tokens, index, CLAUSE_TOKEN_COUNT);
+  return includesTag(includesTag(clause, 'month') ? clause : clause.slice(-INTRODUCTION_TOKEN_COUNT), 'today');
 }
 
 /** এই দলিল ... তারিখে সম্পাদিত হইল */

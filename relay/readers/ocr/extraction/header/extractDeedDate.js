@@ -8,7 +8,7 @@ import { listPriorCitations } from './extractPriorDeeds.js';
 const MAX_DATE_PAIR_TOKEN_COUNT = 9;
 
 const GREGORIAN_ENDING = /[./-]\d*(?:19|20)\d\d$/; // the end of 6/121/1981, a misread date
-const NUMERIC_DATE = /^0?(\d+)[./-]0?(\d+)[./-]\d*(\d\d)$/; // 09/02/2013, capturing 9, 2 and 13
+const DAY_MONTH_YEAR = /^0?(\d+)[./-]0?(\d+)[./-]\d*(\d\d)$/; // 09/02/2013, capturing 9, 2 and 13
 const FULL_YEAR = /\d{4}/; // 2019
 const BANGLA_YEAR = /(?:^|\D)1[2-4]\d\d(?:\D|$)/; // the 1385 of 17মাঘ1385
 
@@ -30,13 +30,13 @@ function findGregorianDate(tokens, index) {
 
 /** Only dates in digits are compared, because one day can be written in words in many ways. */
 function isDifferentDay(left, right) {
-  const days = [left, right].map(({ key }) => NUMERIC_DATE.exec(key)?.slice(1).join('/'));
+  const days = [left, right].map(({ key }) => DAY_MONTH_YEAR.exec(key)?.slice(1).join('/'));
   return !days.includes(undefined) && days[0] !== days[1];
 }
 
 /**
- * Returns the indexes of the dates that may be the deed's own. statedIndexes are those with the strongest evidence
- * that any has, and inferredIndex is the likeliest one without evidence.
+ * statedIndexes are the dates with the strongest evidence, among those present, of being the deed's own.
+ * inferredIndex is the likeliest date without such evidence.
  */
 function findCandidates(deed) {
   const { tokens, frontMatter } = deed;
@@ -56,7 +56,6 @@ function findCandidates(deed) {
   // A date with a misread separator is tagged as a number.
   const misreadIndex = listTagIndexes(tokens, 'number').find(hasExecutionLabel);
   return {
-    indexes,
     statedIndexes: indexesByEvidence.find((list) => list.length > 0) ?? [],
     inferredIndex: misreadIndex ?? indexes.find((index) => isInFrontMatter(index) || hasPlainLabel(index)),
   };
@@ -65,14 +64,14 @@ function findCandidates(deed) {
 /** Returns the date of execution: never a birth, an earlier deed, a deadline, the stamp's sale or a copy's issue. */
 export function extractDeedDate(deed) {
   const { tokens } = deed;
-  const { indexes, statedIndexes, inferredIndex } = findCandidates(deed);
+  const { statedIndexes, inferredIndex } = findCandidates(deed);
   if (statedIndexes.length === 0) {
     return inferredIndex === undefined ? null : createUncertainField([findGregorianDate(tokens, inferredIndex)]);
   }
 
   const [date, ...otherDates] = statedIndexes.map((index) => findGregorianDate(tokens, index));
   const isContradicted = otherDates.some((other) => isReadClearly([other]) && isDifferentDay(date, other));
-  const isRepeated = indexes.some((index) => tokens[index] !== date && tokens[index].key === date.key);
+  const hasClearReading = tokens.some((token) => token.key === date.key && isReadClearly([token]));
   const isInFuture = Number(FULL_YEAR.exec(date.key)?.[0]) > new Date().getFullYear();
-  return createField([date], !isContradicted && !isInFuture && (isReadClearly([date]) || isRepeated));
+  return createField([date], !isContradicted && !isInFuture && hasClearReading);
 }

@@ -40,13 +40,13 @@ function listOwnPassages(sections) {
 function listEndorsedNumbers(tokens) {
   const isNearRegister = (index) =>
     includesTag(tokens.slice(Math.max(0, index - MAX_REGISTER_DISTANCE), index + MAX_REGISTER_DISTANCE), 'register');
-  const banglaIndexes = listDeedNumberIndexes(tokens).filter(
-    (index) => isNearRegister(index) && !isCited(tokens, index),
-  );
-  const englishIndexes = listTagIndexes(tokens, 'registrationNumber').map((index) =>
-    skipTags(tokens, index + 1, 'sign'),
-  );
-  return [...banglaIndexes, ...englishIndexes].map((index) => tokens[index]).filter((token) => hasTag(token, 'number'));
+  const indexes = [
+    ...listDeedNumberIndexes(tokens).filter(isNearRegister),
+    ...listTagIndexes(tokens, 'registrationNumber').map((index) => skipTags(tokens, index + 1, 'sign')),
+  ];
+  return indexes
+    .filter((index) => hasTag(tokens[index], 'number') && !isCited(tokens, index))
+    .map((index) => tokens[index]);
 }
 
 /** Where the text after "দলিল নং" is uncertain, the number was filled in by hand or is partly misread. */
@@ -106,9 +106,11 @@ export function extractDeedNumber(deed) {
     (number) => isReadClearly([number]) && !isJoinedToItemNumber(number, deed.tokens),
   );
   const selected = clearNumbers[0] ?? numbers[0];
-  const isRepeated = numbers.some((number) => number !== selected && number.key === selected.key);
+
+  // A font's Bangla and Latin digits are not misread alike, so two uncertain readings confirm each other across scripts.
+  const isInBothScripts = numbers.some((number) => number.key === selected.key && number.text !== selected.text);
   const isContradicted = clearNumbers.some((number) => number.key !== selected.key);
   // ২৩৪৮/০৭ is deed ২৩৪৮ of the year 2007.
   const [text] = selected.text.split('/');
-  return createField([{ ...selected, text }], (clearNumbers.length > 0 || isRepeated) && !isContradicted);
+  return createField([{ ...selected, text }], (clearNumbers.length > 0 || isInBothScripts) && !isContradicted);
 }

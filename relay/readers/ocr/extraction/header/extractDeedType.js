@@ -12,6 +12,7 @@ import {
 import { PROSE_TAGS, ROLE_TAGS, VALUE_TAGS } from '../vocabulary/tagGroups.js';
 
 const TITLE_TAGS = ['deedType', 'titleWord', 'deed', 'land'];
+const SUMMARY_HEADER_TAGS = ['mouza', 'nameLabel', 'otherPlace', 'upazila', 'district'];
 const NON_TITLE_TAGS = [
   ...ROLE_TAGS,
   ...PROSE_TAGS,
@@ -48,10 +49,13 @@ export function listTitles(tokens) {
   return listStandaloneLines(tokens).filter(isTitle).map(trimToWords);
 }
 
-/** দলিলের প্রকৃতি: সাফ কবলা */
+/** দলিলের প্রকৃতি: সাফ কবলা. In a copied table the other headers stand between the two, and the mouza follows. */
 function listLabelledTypes(tokens) {
   return listTagIndexes(tokens, 'nature', 'classLabel').map((labelIndex) => {
-    const startIndex = skipTags(tokens, labelIndex + 1, 'sign');
+    const startIndex = skipTags(tokens, labelIndex + 1, 'sign', ...SUMMARY_HEADER_TAGS);
+    if (includesTag(tokens.slice(labelIndex, startIndex), ...SUMMARY_HEADER_TAGS)) {
+      return sliceValue(tokens, startIndex, (token) => hasTag(token, 'deedType', 'titleWord'));
+    }
     const isInValue = (token) =>
       isUnknownWord(token) || hasTag(token, 'deedType', 'titleWord', 'colon', 'openBracket', 'closeBracket');
     return trimToWords(sliceValue(tokens, startIndex, isInValue));

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { isReadClearly } from '../createField.js';
 import { hasTag } from '../tokens/token.js';
-import { NAME_WORDS, PLACE_NAME_WORDS } from '../vocabulary/nameWords.js';
+import { INITIALS, NAME_WORDS, PLACE_NAME_WORDS } from '../vocabulary/nameWords.js';
 import { isSystematicMisreading } from './isSystematicMisreading.js';
 
 /** Nothing confirms a rare word that the deed has only once. */
@@ -57,6 +57,7 @@ export function isNameWordClear(token, countByWord) {
   if (isCommonNameWord(token)) {
     return isReadClearly([token]) || text.length < MIN_FULL_WORD_LENGTH || !isSimilarToCommonWord(text);
   }
+  if (INITIALS.includes(text)) return isReadClearly([token]);
   if (!isReadClearly([token]) || text.length < MIN_FULL_WORD_LENGTH || isSimilarToCommonWord(text)) return false;
 
   if (isSystematicMisreading(token, countByWord)) return false;

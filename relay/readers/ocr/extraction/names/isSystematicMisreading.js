@@ -2,12 +2,13 @@ import { createWordKey, listWordKeys, REPH } from '../vocabulary/matchVocabulary
 import { NAME_WORDS } from '../vocabulary/nameWords.js';
 import { WORD_SPELLINGS } from '../vocabulary/wordSpellings.js';
 
-/** What OCR makes of ন্ত, স্ক and ব্ব: মোস্তাজ for মোন্তাজ. */
-const SUBSTITUTED_CONJUNCTS = ['স্ত', 'ঙ্ক', 'ম্ক', 'ন্ব'];
+/** What OCR makes of ন্ত, স্ক, ব্ব and আ: মোস্তাজ for মোন্তাজ. */
+const SUBSTITUTED_CONJUNCTS = ['স্ত', 'ঙ্ক', 'ম্ক', 'ন্ব', 'ত্যা'];
 
 /** Common parts of rare names, in which such a conjunct is correct. */
 const CONJUNCT_STEMS = ['তিস্তা', 'রাস্তা', 'বাস্তু', 'বস্তি', 'শঙ্কর'];
 
+const IMPOSSIBLE_CONJUNCT = /[খঘছঝঠঢথধফভ]্[^রযবলনম]/; // the ছ্ফ of ছ্ফা
 const VILLAGE_ENDING_WITHOUT_NASAL = /[^্]গাও?$/; // the end of সোনারগা, for সোনারগাঁ
 
 const KEYS_WITHOUT_REPH = new Set(
@@ -28,5 +29,5 @@ function hasSubstitutedConjunct(text) {
 
 /** True for a rare word with the form of an error that OCR makes with high confidence, so that voting misses it. */
 export function isSystematicMisreading(token, countByWord) {
-  return hasLostSign(token, countByWord) || hasSubstitutedConjunct(token.text);
+  return hasLostSign(token, countByWord) || hasSubstitutedConjunct(token.text) || IMPOSSIBLE_CONJUNCT.test(token.text);
 }

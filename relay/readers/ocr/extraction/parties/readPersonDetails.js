@@ -57,7 +57,9 @@ export function readAddress(tokens) {
   const endIndex = findRunEnd(tokens, startIndex, (token, index) => {
     const isConnected =
       index === startIndex || token.breakBefore < BREAK.column || hasTag(token, ...ADDRESS_TAGS, 'colon');
-    const isAddressPart = !hasTag(token, ...NON_ADDRESS_TAGS) && !isPersonalData(token);
+    // The details end at the next role, after the দান of দান গ্রহীতা.
+    const isRolePrefix = index === tokens.length - 1 && hasTag(token, 'deed', 'deedType');
+    const isAddressPart = !isRolePrefix && !hasTag(token, ...NON_ADDRESS_TAGS) && !isPersonalData(token);
     return isConnected && isAddressPart && index - startIndex < MAX_ADDRESS_TOKEN_COUNT;
   });
   const address = trimSigns(tokens.slice(startIndex, endIndex));

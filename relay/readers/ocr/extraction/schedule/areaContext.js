@@ -82,7 +82,8 @@ export function describeArea(tokens, index) {
     isTransferred,
     isReceived,
     isWhole: hasPart || (hasWholeLabel && !isTransferred && !isReceived),
-    hasTransferLabel: includesTag(ownLabel, 'transferred'),
+    // In "বিক্রীত জমি: X এর মধ্যে Y" the label is that of Y.
+    hasTransferLabel: includesTag(ownLabel, 'transferred') && !hasTag(tokens[index + 1], 'connector'),
     isIncomplete: isAreaIncomplete(tokens, index, label),
     isHolding: includesTag(ownLabel, ...HOLDING_TAGS),
     isTotal: includesTag(label, 'total'),

@@ -12,8 +12,8 @@ function markUncertainUnlessCorroborated(field) {
 }
 
 /**
- * Rows that add up to a total written elsewhere were read correctly, whatever OCR's confidence in each was. Where they
- * do not, any figure that its own words do not confirm may be the misread one. No value changes.
+ * Where the rows add up to a total written elsewhere, a clear total confirms the rows, and clear rows the total. Where
+ * they do not, any figure that its own words do not confirm may be the misread one. No value changes.
  */
 export function confirmAreas(lands, statedTotalArea, deedCategory) {
   const statedArea = parseAreaField(statedTotalArea);
@@ -27,6 +27,11 @@ export function confirmAreas(lands, statedTotalArea, deedCategory) {
   });
   const isSameStatement = lands.some((land) => land.transferredArea?.boundingBox === statedTotalArea?.boundingBox);
   if (totalArea === null || statedArea.amountDecimal === null || isSameStatement) return { lands, statedTotalArea };
+
+  // One misread digit can change a row and the total alike.
+  const isClear = (field) => field.extractionStatus === 'clear';
+  const hasClearSide = isClear(statedTotalArea) || lands.every((land) => isClear(land.transferredArea));
+  if (!totalArea.hasStatedTotalMismatch && !hasClearSide) return { lands, statedTotalArea };
 
   const updateStatus = totalArea.hasStatedTotalMismatch ? markUncertainUnlessCorroborated : markClear;
   return {

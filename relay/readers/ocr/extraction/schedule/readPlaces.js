@@ -73,7 +73,9 @@ function readLabelledPlaces(tokens, labelIndex, previousEndIndex) {
     return { places: pairLabelsWithNames(labels, names), endIndex };
   }
   const name = readNameBefore(tokens, labelIndex, previousEndIndex);
-  return { places: name.length > 0 ? [{ kind: kinds[0], name }] : [], endIndex: labelIndex + 1 };
+  // "দুই মৌজায়" counts mouzas.
+  const isName = name.some((token) => !hasTag(token, 'numberWord'));
+  return { places: isName ? [{ kind: kinds[0], name }] : [], endIndex: labelIndex + 1 };
 }
 
 /** The number of "১২৬ নং কামিনীডাঙ্গা মৌজা" is the mouza's J.L. number. */

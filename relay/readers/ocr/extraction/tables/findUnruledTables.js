@@ -27,13 +27,19 @@ function createRow(segments, columns) {
   }));
 }
 
+/** A seal or a signature over the table gives such words. */
+function isNoise({ words }) {
+  return words.every((word) => word.isUncertain);
+}
+
 /** Returns the line as a row, or null when it crosses the columns or has text under the first one alone. */
 function readRow(block, columns, pageMetrics) {
   if (block.kind !== 'line') return null;
-  const segments = listSegments(block, pageMetrics);
   const isInOneColumn = (segment) => columns.filter((column) => measureOverlap(segment, column) > 0).length <= 1;
+  const segments = listSegments(block, pageMetrics).filter((segment) => isInOneColumn(segment) || !isNoise(segment));
   const row = createRow(segments, columns);
-  return segments.every(isInOneColumn) && row.slice(1).some((cell) => cell.lines.length > 0) ? row : null;
+  if (segments.every(isInOneColumn) && row.slice(1).some((cell) => cell.lines.length > 0)) return row;
+  return isNoise(block) ? createRow([], columns) : null;
 }
 
 /** A line that fills fewer than half of the columns continues the cells above it. */

@@ -1,3 +1,4 @@
+import { NUMERIC_DATE } from './groupDates.js';
 import { BREAK, hasTag, isNominative } from './token.js';
 
 /** "খ তফসিল (…" or "তফসিল:" */
@@ -9,15 +10,21 @@ function isScheduleHeadingStart(tokens, index) {
   );
 }
 
+/** A unit or নং continues the number before it, and a date its label. */
+function isContinuedValue(tokens, index) {
+  const isLabelledDate = hasTag(tokens[index - 1], 'dateLabel') && NUMERIC_DATE.test(tokens[index].key);
+  return isLabelledDate || hasTag(tokens[index], 'unit', 'numberSign');
+}
+
 function getCorrectedBreak(tokens, index) {
   const token = tokens[index];
   if (token.tableRow) return token.breakBefore;
-  if (token.breakBefore === BREAK.paragraph && hasTag(token, 'unit', 'numberSign')) return BREAK.wrap;
+  if (token.breakBefore === BREAK.paragraph && isContinuedValue(tokens, index)) return BREAK.wrap;
   if (token.breakBefore === BREAK.wrap && isScheduleHeadingStart(tokens, index)) return BREAK.paragraph;
   return token.breakBefore;
 }
 
-/** Whatever the length of the line before it, a unit or নং continues a paragraph, and a schedule's heading begins one. */
+/** Breaks are measured from the lengths of lines. This corrects those that the words contradict. */
 export function correctLineBreaks(tokens) {
   return tokens.map((token, index) => {
     const breakBefore = getCorrectedBreak(tokens, index);

@@ -7,6 +7,7 @@ import {
   isNominative,
   isUncertainToken,
   isUnknownWord,
+  listWordsAsUncertain,
   mergeTokens,
   replaceGroups,
 } from './token.js';
@@ -76,7 +77,7 @@ function listUncertainPrefixWords(tokens, startIndex) {
   const isMisreadWord =
     hasTag(tokens[startIndex], 'numberWord') && isUnknownWord(previous) && isUncertainToken(previous);
   if (!isMisreadWord && !isDigitBeforeSum(tokens, startIndex - 1)) return [];
-  return previous.words.map((word) => ({ ...word, isUncertain: true }));
+  return listWordsAsUncertain(previous);
 }
 
 function readAmount(tokens, startIndex) {

@@ -4,7 +4,7 @@ import { findRunEnd } from './tokenRanges.js';
 
 const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'dot', 'numberWord'];
 
-const NUMERIC_DATE = /^\d{1,2}([./-])\d{1,2}\1(?:\d{2}|\d{4})$/; // 09/02/2013
+export const NUMERIC_DATE = /^\d{1,2}([./-])\d{1,2}\1(?:\d{2}|\d{4})$/; // 09/02/2013
 const WORDED_DATE = /^(?:\d{1,2} month \d{4}|\d{4} \d{1,2} month|\d{4} month \d{1,2})$/; // 17 month 1385
 const COUNTED_DATE = /^\d{1,2}দিবস\d{1,2}মাস\d{4}$/; // the key of ৭ দিবস ৬ মাস ২০০৮
 

@@ -2,10 +2,19 @@ import { createWordKey, findExactMatch, isNameKey, isVocabularyPrefix } from '..
 import { MAX_INITIAL_LENGTH, NAME_HOMONYMS } from '../vocabulary/nameWords.js';
 import { listAmountTags } from './listAmountTags.js';
 import { tagMisreadWord } from './tagMisreadWord.js';
-import { BREAK, hasTag, isContinuation, isUncertainToken, joinText, mergeTokens, replaceGroups } from './token.js';
+import {
+  BREAK,
+  hasTag,
+  isContinuation,
+  isLineStart,
+  isUncertainToken,
+  joinText,
+  mergeTokens,
+  replaceGroups,
+} from './token.js';
 
 const PARTY_WORD_KEY = createWordKey('পক্ষ');
-
+const SELLER_KEY = createWordKey('বায়া');
 const NEGATIVE_PREFIXES = ['নি', 'না'];
 
 const TWO_WORD_UNIT_START = /^(বর্গ|স্কযার|সাহি|সাই)$/; // the key of বর্গ in বর্গ ফুট
@@ -68,6 +77,12 @@ function isNegativePrefix(tokens, index) {
   );
 }
 
+/** বায়া is the seller where it labels a name, and otherwise describes an earlier deed: বায়া দলিল. */
+function isSellerLabel(tokens, index) {
+  const [token, sign, next] = tokens.slice(index, index + 3);
+  return token.key === SELLER_KEY && isLineStart(token) && hasTag(sign, 'colon') && next?.hasSpaceBefore;
+}
+
 function findTwoWordUnit(tokens, index) {
   if (!TWO_WORD_UNIT_START.test(tokens[index].key)) return null;
   const tags = listAmountTags(joinText(tokens.slice(index, index + 2)));
@@ -77,6 +92,7 @@ function findTwoWordUnit(tokens, index) {
 function tagSingleWord(tokens, index, match) {
   const token = tokens[index];
   if (match && (isPartOfName(tokens, index, match) || isNegativePrefix(tokens, index))) return token;
+  if (match && isSellerLabel(tokens, index)) return { ...token, tags: ['word', 'donor'] };
   const formTags = FINITE_VERB_ENDING.test(token.key) ? ['verb'] : listAmountTags(token.text);
   if (!match && formTags.length === 0) return tagMisreadWord(tokens, index);
   return { ...token, tags: ['word', ...formTags, ...(match?.tags ?? [])], caseEnding: match?.caseEnding ?? '' };

@@ -40,6 +40,10 @@ export function isUncertainToken({ words }) {
   return words.length > 0 && words[0].isUncertain;
 }
 
+export function listWordsAsUncertain({ words }) {
+  return words.map((word) => ({ ...word, isUncertain: true }));
+}
+
 /** True for a word that is not in the vocabulary. */
 export function isUnknownWord(token) {
   return hasTag(token, 'word') && token.tags.length === 1;

@@ -10,6 +10,7 @@ import { groupDates } from './groupDates.js';
 import { groupItemNumbers } from './groupItemNumbers.js';
 import { measurePage } from './measureBreaks.js';
 import { removeNonContentLines } from './removeNonContentLines.js';
+import { restoreColons } from './restoreColons.js';
 import { tokenizeLines, tokenizeRow } from './tokenizeLines.js';
 import { splitBefore } from './tokenRanges.js';
 
@@ -21,7 +22,7 @@ function isTableStart(row) {
 }
 
 function groupValues(wordTokens) {
-  let tokens = correctLineBreaks(wordTokens);
+  let tokens = correctLineBreaks(restoreColons(wordTokens));
   for (const applyStep of GROUPING_STEPS) tokens = applyStep(tokens);
   return tokens;
 }
