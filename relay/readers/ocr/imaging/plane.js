@@ -45,3 +45,14 @@ export function cropPlane(plane, box) {
   }
   return crop;
 }
+
+/** x and y must be less than the plane's last column and row, and not negative. */
+export function sampleBilinear({ data, width }, x, y) {
+  const left = x | 0;
+  const top = y | 0;
+  const upperOffset = top * width + left;
+  const lowerOffset = upperOffset + width;
+  const upperValue = data[upperOffset] + (x - left) * (data[upperOffset + 1] - data[upperOffset]);
+  const lowerValue = data[lowerOffset] + (x - left) * (data[lowerOffset + 1] - data[lowerOffset]);
+  return upperValue + (y - top) * (lowerValue - upperValue);
+}

@@ -1,5 +1,5 @@
 import { mapPoint } from './homography.js';
-import { clipBox, createPlane, MAX_PIXEL_VALUE } from './plane.js';
+import { clipBox, createPlane, MAX_PIXEL_VALUE, sampleBilinear } from './plane.js';
 
 const TILE_SIDE_PIXELS = 16;
 
@@ -24,16 +24,6 @@ function hasForeground({ data, width, height }, homography, tile) {
     }
   }
   return false;
-}
-
-function sampleBilinear({ data, width }, x, y) {
-  const left = x | 0;
-  const top = y | 0;
-  const upperOffset = top * width + left;
-  const lowerOffset = upperOffset + width;
-  const upperValue = data[upperOffset] + (x - left) * (data[upperOffset + 1] - data[upperOffset]);
-  const lowerValue = data[lowerOffset] + (x - left) * (data[lowerOffset + 1] - data[lowerOffset]);
-  return upperValue + (y - top) * (lowerValue - upperValue);
 }
 
 function sampleNearest({ data, width }, x, y) {

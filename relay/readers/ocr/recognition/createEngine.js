@@ -21,7 +21,7 @@ export async function createEngine({ language, directoryUrl, isCompressed, input
 
   /** Returns the words, as `{ text, confidence }`, of the part of segmentImage that holds glyphs. */
   async function recognizeWords(segmentImage, glyphs, scale) {
-    const image = await renderModelInput(segmentImage, glyphs, { inputHeight, scale });
+    const image = renderModelInput(segmentImage, glyphs, { inputHeight, scale });
     const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
     return data.blocks
       .flatMap((block) => block.paragraphs)
