@@ -9,7 +9,7 @@ export const ROUTES = {
   claimCheck: 'ClaimCheck', // { analysisId }
   glossary: 'Glossary',
   landCalculator: 'LandCalculator', // { recordId? } to start from a saved calculation
-  converter: 'Converter', // { recordId? }, or { amountDecimal, isUncertain } from a deed
+  converter: 'Converter', // { recordId? }, or { analysisId, amountDecimal, isUncertain } from a deed
   anaGanda: 'AnaGanda', // { recordId? }
   savedCalculation: 'SavedCalculation', // { recordId }
   history: 'History',

@@ -59,7 +59,7 @@ export function CalculatorLayout({ kind, calculation, report, sourceRecord, shou
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > PIN_SCROLL_OFFSET)}
       >
         <StableHeightView shouldKeepHeight={!report}>
-          {sourceRecord && <StandardsChangeNotice record={sourceRecord} unitStandards={unitStandards} />}
+          {sourceRecord && <StandardsChangeNotice kind={kind} sourceStandards={sourceRecord.unitStandards} />}
           {children}
           <ActionNote
             text={formatStandardsNote({ kind, unitStandards })}

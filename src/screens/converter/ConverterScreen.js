@@ -4,6 +4,7 @@ import { ChoiceField } from '../../components/calculator/ChoiceField.js';
 import { ConversionTables } from '../../components/calculator/ConversionTables.js';
 import { NumberField } from '../../components/calculator/NumberField.js';
 import { ReportNotes } from '../../components/calculator/ReportNotes.js';
+import { StandardsChangeNotice } from '../../components/calculator/StandardsChangeNotice.js';
 import { useCalculator } from '../../hooks/useCalculator.js';
 import { useRecord } from '../../hooks/useRecord.js';
 import { getAreaUnitLabel } from '../../i18n/calculations/createConversionReport.js';
@@ -15,6 +16,7 @@ import { createConversionForm, evaluateConversionForm } from '../../models/calcu
 export function ConverterScreen({ route }) {
   const { t } = useTranslation();
   const sourceRecord = useRecord(route.params?.recordId);
+  const sourceAnalysis = useRecord(route.params?.analysisId);
   const initialInputs = route.params?.amountDecimal ? createDeedConversionInputs(route.params) : sourceRecord?.inputs;
   const { form, errors, calculation, report, setField } = useCalculator(
     () => createConversionForm(initialInputs),
@@ -23,6 +25,7 @@ export function ConverterScreen({ route }) {
 
   return (
     <CalculatorLayout kind="convert" calculation={calculation} report={report} sourceRecord={sourceRecord}>
+      {sourceAnalysis && <StandardsChangeNotice kind="convert" sourceStandards={sourceAnalysis.unitStandards} />}
       <NumberField
         isLast
         name="amount"
