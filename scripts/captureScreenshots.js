@@ -25,6 +25,8 @@ const VARIANTS = {
   'large-text': { viewport: { width: 390, height: 844 }, fontScale: 2, colorSchemes: ['light'] },
 };
 const ANIMATION_DURATION_MS = 350;
+// Without a timeout, Chromium sometimes never runs an idle callback.
+const IDLE_TIMEOUT_MS = 3000;
 
 const { values: options } = parseArgs({
   options: {
@@ -51,7 +53,10 @@ async function resetApp(page, parameters) {
 async function runSteps(page, steps) {
   for (const runStep of steps) await runStep(page);
   // A screen's content follows its header in a deferred render, which ends before the page is idle.
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+  await page.evaluate(
+    (timeout) => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout })),
+    IDLE_TIMEOUT_MS,
+  );
 }
 
 async function captureVariant(openApp, variantName) {
