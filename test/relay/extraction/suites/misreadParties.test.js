@@ -88,3 +88,31 @@ for (const [title, name] of [
     assert.equal(summarizeDeed({ parties }).transcript.recipients[0].name.extractionStatus, 'uncertain');
   });
 }
+
+test('marks a later person’s relation uncertain on a person whose own has lost its label', () => {
+  const donors = '১। আব্দুল করিম, ঞৈঠ? রহিম উদ্দিন ২। সালমা খাতুন, স্বামী আব্দুল করিম।';
+
+  assert.equal(listDonorRelations(donors)[0], 'স্বামী আব্দুল করিম?');
+});
+
+for (const [title, parties, expected] of [
+  [
+    'a lettered heading is unreadable',
+    `## ক. বিক্রেতার পরিচয়\n${DONOR}।\n## খ. ঞৈঠ? পরিচয়\nসেলিম খান, পিতা- হাতেম খান।\n## গ. ক্রেতার পরিচয়\n${RECIPIENT}।`,
+    'আব্দুল করিম, সেলিম খান? > রফিক মিয়া',
+  ],
+  [
+    'the first of two roles with colons is unreadable',
+    `ঞৈঠ? ${DONOR}।\nগ্রহীতা: ${RECIPIENT}।\nদাতা জমি দিলেন।`,
+    'রফিক মিয়া? > ঞৈঠ আব্দুল করিম?',
+  ],
+  [
+    'the name before the first role is lost',
+    `মাতা- রহিমা বিবি ...... দাতা\n${RECIPIENT} ...... গ্রহীতা\n${DONOR}।`,
+    'রফিক মিয়া? > আব্দুল করিম?',
+  ],
+]) {
+  test(`marks a party uncertain when ${title}`, () => {
+    assert.equal(formatParties(summarizeDeed({ parties })), expected);
+  });
+}

@@ -29,6 +29,7 @@ test('marks a ৪ between a label and a number uncertain', () => {
 for (const [title, body, expected] of [
   ['reads a ৪ between a label and a date as a visarga', 'সম্পাদনের তাং ৪ ১৪/০৩/২০২৩', '১৪/০৩/২০২৩'],
   ['reads a ৪ before a month as the day', 'সম্পাদনের তাং ৪ মার্চ ২০২৩', '৪ মার্চ ২০২৩'],
+  ['does not join a year to the other calendar’s month', 'ইতি ঞৈঠ? জুলাই ২০১৬, ১২ই শ্রাবণ ১৪২৩।', '১২ই শ্রাবণ ১৪২৩'],
   ['reads a date on the line after its label', 'ইতি তাং\n০৪/১২/২০১৯ ইংরেজী।', '০৪/১২/২০১৯'],
   ['reads the Gregorian date after a misread Bangla one', 'ইতি সন ১৩৯৮ সালের ওরা ফাল্গুন মোং ইং ১৬/২/১৯৯২।', '১৬/২/১৯৯২'],
 ]) {
@@ -36,3 +37,31 @@ for (const [title, body, expected] of [
     assert.equal(formatField(summarizeDeed({ body }).transcript.deedDate), expected);
   });
 }
+
+for (const [title, schedule, expected] of [
+  [
+    'the total’s label is unreadable',
+    '৯৫৬ দাগে ৮ শতক, ৯৫৭ দাগে ২০ শতক মধ্যে ৫ শতক, ঞৈঠ? ১৩ শতক বিক্রীত।',
+    ['৮ শতক', '১৩ শতক?'],
+  ],
+  ['its row has no dag', '| দাগ | বিক্রীত |\n| ৯৫৬ | ৮ শতক |\n| ঞৈঠ? | ১৩ শতক |', ['৮ শতক', '১৩ শতক?']],
+  ['its own dag is unreadable', 'ঞৈঠ? দাগে ২১ শতক আন্দরে ৭ শতক।\n৯৫৭ দাগে ৩০ শতক আন্দরে ৫ শতক।', ['৭ শতক?']],
+]) {
+  test(`marks an area uncertain when ${title}`, () => {
+    const { lands } = summarizeDeed({ schedule }).transcript;
+
+    assert.deepEqual(
+      lands.map((land) => formatField(land.transferredArea)),
+      expected,
+    );
+  });
+}
+
+test('does not give a lettered plot the next one’s dag when its own is unreadable', () => {
+  const schedule = 'ক) ঞৈঠ? দাগে ২১ শতক আন্দরে ৭ শতক।\nখ) সাবেক ৩৯১ হাল ৯৫৭ দাগে ৩০ শতক আন্দরে ৫ শতক।';
+
+  assert.deepEqual(
+    summarizeDeed({ schedule }).lands.map((land) => land.dagNumbers),
+    [[], ['391', '957']],
+  );
+});

@@ -50,3 +50,9 @@ test('marks the allottee uncertain when one party receives every row', () => {
 
   assert.deepEqual(listAllotments('# বণ্টননামা', schedule), ['আব্দুল করিম?: ৯৫৬, ১৮ শতক', 'আব্দুল করিম?: ২০৪, ১২ শতক']);
 });
+
+test('does not give an allotment the previous dag when its own is unreadable', () => {
+  const schedule = '| প্রাপক | দাগ | জমি |\n| ১ম পক্ষ | ৯৫৬ | ১৮ শতক |\n| ২য় পক্ষ | ঞৈঠ? | ১২ শতক |';
+
+  assert.deepEqual(summarizeDeed({ title: '# বণ্টননামা', parties: PARTIES, schedule }).lands[1].dagNumbers, []);
+});

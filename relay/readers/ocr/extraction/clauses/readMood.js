@@ -51,15 +51,18 @@ function isPromise(phrase) {
   return hasInfinitive || hasTag(phrase.at(-1), 'remainder');
 }
 
+/** দলিলে and তফসিলে have the same ending. */
+function isConditionalParticiple(word) {
+  return CONDITIONAL_PARTICIPLE.test(word.key) && !hasTag(word, 'deed', 'schedule');
+}
+
 /** phrase holds the words from the predicate up to verb. */
 function readAffirmativeMood(phrase, verb) {
   if (FUTURE_VERB.test(verb.key) || isPromise(phrase)) {
     // In "দখল বুঝাইয়া দেওয়ায় আপনি ভোগ করিবেন", only the consequence is in the future.
     return phrase.some((word) => CAUSAL_PARTICIPLE.test(word.key)) ? null : 'future';
   }
-  return phrase.some((word) => CONDITIONAL_PARTICIPLE.test(word.key) && !hasTag(word, 'deed', 'schedule'))
-    ? null
-    : 'done';
+  return phrase.some(isConditionalParticiple) ? null : 'done';
 }
 
 /**
@@ -68,11 +71,8 @@ function readAffirmativeMood(phrase, verb) {
  * @returns {'done' | 'future' | 'denied' | 'forbidden' | null}
  */
 export function readMood(words, predicateIndex) {
-  const verbIndex = findRunEnd(
-    words,
-    predicateIndex,
-    (word, index) => !hasTag(word, 'verb') && !isNegation(words, index),
-  );
+  const isBeforeVerb = (word, index) => !hasTag(word, 'verb') && !isNegation(words, index);
+  const verbIndex = findRunEnd(words, predicateIndex, isBeforeVerb);
   if (verbIndex === words.length || isPredicateUnasserted(words, predicateIndex)) return null;
   const phrase = words.slice(predicateIndex, verbIndex);
   if (phrase.some((word) => WITHOUT_KEYS.includes(word.key))) return null;

@@ -2,12 +2,15 @@ import { extractDeedNumber } from '../header/extractDeedNumber.js';
 import { listTitles } from '../header/extractDeedType.js';
 import { findNameMention } from '../names/nameMentions.js';
 import { findPartyGroups } from '../parties/findPartyGroups.js';
-import { includesTag } from '../tokens/token.js';
+import { includesTag, isUnreadWord } from '../tokens/token.js';
 import { createWordKey } from '../vocabulary/matchVocabulary.js';
 
 /** Returns what tells one deed from another, from a page or any other part of a document that is parsed as a Deed. */
 export function readDeedIdentity(part) {
-  const hasTitle = listTitles(part.frontMatter).length > 0;
+  // With its last word unread, a heading such as "বন্ধকী সম্পত্তির তফসিল" resembles a title.
+  const hasTitle = listTitles(part.frontMatter).some(
+    (title) => !isUnreadWord(title.at(-1)) || !includesTag(title, 'land'),
+  );
   return {
     // An endorsement may stand on any page, so only a number in the header counts.
     deedNumber: extractDeedNumber({ ...part, sections: [], marginTokens: [] }),

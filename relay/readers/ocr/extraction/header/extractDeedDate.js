@@ -1,4 +1,5 @@
 import { createField, createUncertainField, isReadClearly } from '../createField.js';
+import { BANGLA_YEAR } from '../tokens/groupDates.js';
 import { hasTag } from '../tokens/token.js';
 import { listTagIndexes, splitSentences, trimSigns } from '../tokens/tokenRanges.js';
 import { classifyDateLabel, isCalledToday, isDateOfOtherEvent, isInExecutionSentence } from './dateContext.js';
@@ -10,9 +11,10 @@ const MAX_DATE_PAIR_TOKEN_COUNT = 9;
 const GREGORIAN_ENDING = /[./-]\d*(?:19|20)\d\d$/; // the end of 6/121/1981, a misread date
 const DAY_MONTH_YEAR = /^0?(\d+)[./-]0?(\d+)[./-]\d*(\d\d)$/; // 09/02/2013, capturing 9, 2 and 13
 const FULL_YEAR = /\d{4}/; // 2019
-const BANGLA_YEAR = /(?:^|\D)1[2-4]\d\d(?:\D|$)/; // the 1385 of 17মাঘ1385
 
-/** Returns the dates of earlier deeds: those beside a cited number, and the first under the heading of a cited power. */
+/**
+ * Returns the dates of earlier deeds: those beside a cited number, and the first under the heading of a cited power.
+ */
 function listCitedDates(deed) {
   const powerTokens = deed.sections
     .filter(({ kind }) => kind === 'citedDeed')

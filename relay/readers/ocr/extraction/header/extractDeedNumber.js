@@ -67,7 +67,9 @@ function readUncertainNumber(tokens) {
   return null;
 }
 
-/** A line that begins with "দলিল নং" after the parties is probably about this deed, unless the header has a blank one. */
+/**
+ * A line that begins with "দলিল নং" after the parties is probably about this deed, unless the header has a blank one.
+ */
 function inferNumberFromPosition({ sections, frontMatter }) {
   if (includesTag(frontMatter, 'numberSign')) return null;
   const tokens = listOwnPassages(sections).flat();
@@ -107,7 +109,8 @@ export function extractDeedNumber(deed) {
   );
   const selected = clearNumbers[0] ?? numbers[0];
 
-  // A font's Bangla and Latin digits are not misread alike, so two uncertain readings confirm each other across scripts.
+  // A font's Bangla and Latin digits are not misread alike, so two uncertain readings confirm each other
+  // across scripts.
   const isInBothScripts = numbers.some((number) => number.key === selected.key && number.text !== selected.text);
   const isContradicted = clearNumbers.some((number) => number.key !== selected.key);
   // ২৩৪৮/০৭ is deed ২৩৪৮ of the year 2007.

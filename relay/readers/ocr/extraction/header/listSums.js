@@ -33,14 +33,10 @@ function isPriceOfEarlierPurchase(tokens, index) {
 
 /** In "মূল্য বাবদ নগদ ১,০০০/- টাকা এবং চেকে ৩,০০০/- টাকা", the label covers both sums, so it is neither one's purpose. */
 function hasSharedLabel(tokens, index) {
-  const following = sliceRun(
-    listFollowing(tokens, index, JOINED_SUM_TOKEN_COUNT),
-    0,
-    (token) => !hasTag(token, 'verb'),
-  );
-  const nextSum = findByTag(following, 'money');
-  if (!nextSum || !hasTag(following[0], 'conjunction')) return false;
-  return findSumPurpose(tokens, tokens.indexOf(nextSum)) === null;
+  const following = listFollowing(tokens, index, JOINED_SUM_TOKEN_COUNT);
+  const next = findByTag(following, 'money', 'verb');
+  if (!hasTag(following[0], 'conjunction') || !hasTag(next, 'money')) return false;
+  return findSumPurpose(tokens, tokens.indexOf(next)) === null;
 }
 
 function findOwnPurpose(tokens, index) {

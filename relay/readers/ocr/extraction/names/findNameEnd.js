@@ -23,7 +23,10 @@ function isNameWord(token) {
   return hasTag(token, 'word') && !hasTag(token, ...NON_NAME_TAGS);
 }
 
-/** A sign belongs to a name where it closes an abbreviation, as in মোঃ, এ. কে. or "এস, এম,", or joins two words: আল-আমিন. */
+/**
+ * A sign belongs to a name where it closes an abbreviation, as in মোঃ, এ. কে. or "এস, এম,", or joins two words: আল-
+ * আমিন.
+ */
 function isNameSign(tokens, index) {
   const [previous, token, next] = tokens.slice(index - 1, index + 2);
   if (hasTag(previous, 'deceased') && hasTag(token, 'colon')) return true;

@@ -1,12 +1,4 @@
-import {
-  BREAK,
-  hasTag,
-  isContinuation,
-  isLineStart,
-  isNominative,
-  isUncertainToken,
-  isUnknownWord,
-} from '../tokens/token.js';
+import { BREAK, hasTag, isContinuation, isLineStart, isNominative, isUnreadWord } from '../tokens/token.js';
 import { findIndexBefore, isSentenceStart, skipBracket, skipTags } from '../tokens/tokenRanges.js';
 import { PERSON_DETAIL_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
@@ -58,7 +50,7 @@ function isBeforeChild(tokens, endIndex) {
 
 /** In a form, an unreadable label in the row above the father's or husband's is that of the name. */
 function hasMisreadNameLabel(tokens, label, endIndex) {
-  if (!isUnknownWord(label) || !isLineStart(label) || !isUncertainToken(label)) return false;
+  if (!isUnreadWord(label) || !isLineStart(label)) return false;
   return hasTag(tokens.slice(endIndex, endIndex + MAX_FORM_ROW_TOKEN_COUNT).find(isLineStart), ...RELATION_TAGS);
 }
 

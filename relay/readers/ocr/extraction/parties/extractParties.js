@@ -1,6 +1,6 @@
 import { createField, markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { BREAK, findLastByTag, includesTag } from '../tokens/token.js';
+import { BREAK, hasTag, includesTag, isUnreadWord } from '../tokens/token.js';
 import { isPrincipal } from './partyEntries.js';
 import { readAddress, readRelation } from './readPersonDetails.js';
 import { readShares } from './readShares.js';
@@ -20,15 +20,21 @@ function readOwnOrJointDetail(persons, index, readDetail) {
     .map((person) => readDetail(person.details))
     .filter(Boolean);
   const hasOnlyName = !includesTag(persons[index].details, 'word');
-  return laterDetails.find((detail) => detail.isJoint || hasOnlyName);
+  const laterDetail = laterDetails.find((detail) => detail.isJoint || hasOnlyName);
+  return laterDetail && { ...laterDetail, isInferred: !laterDetail.isJoint };
 }
 
-/** A later person with no list number or "এবং" may stand under a heading that OCR has lost. */
+/** A later person with no list number or "এবং", or with an unread word after it, may be under a lost heading. */
 function isListed({ precedingTokens, name }, firstPerson) {
+  const { tableRow } = name[0];
+  if (tableRow) {
+    const isRoleUnread = precedingTokens.some((token) => token.tableRow === tableRow && isUnreadWord(token));
+    return firstPerson.name[0].tableRow !== undefined && !isRoleUnread;
+  }
   const introduction = precedingTokens.slice(-MAX_LIST_MARK_DISTANCE);
-  if (name[0].tableRow) return firstPerson.name[0].tableRow !== undefined;
-  const itemNumber = findLastByTag(introduction, 'itemNumber', 'conjunction', 'numberSign');
-  return itemNumber !== undefined && !FIRST_ITEM_KEYS.includes(itemNumber.key);
+  const markIndex = introduction.findLastIndex((token) => hasTag(token, 'itemNumber', 'conjunction', 'numberSign'));
+  if (markIndex === -1 || FIRST_ITEM_KEYS.includes(introduction[markIndex].key)) return false;
+  return !introduction.slice(markIndex).some(isUnreadWord);
 }
 
 /** Under names in adjacent columns, the reading order does not show whose details are whose. */
@@ -49,7 +55,7 @@ function createParties(group, { deed, isRoleUncertain, shareByPerson }) {
     return {
       // A name of one word may have lost its others.
       name: isUncertain || person.name.length === 1 ? markUncertain(name) : name,
-      relation: isUncertain || hasMixedDetails ? markUncertain(relationField) : relationField,
+      relation: isUncertain || hasMixedDetails || relation?.isInferred ? markUncertain(relationField) : relationField,
       address: hasMixedDetails ? markUncertain(address) : address,
       share: shareByPerson.get(person),
     };

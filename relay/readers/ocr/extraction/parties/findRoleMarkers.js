@@ -39,7 +39,8 @@ function findMarkerEnd(tokens, startIndex) {
 
 /**
  * Finds each phrase that gives a role, such as "১ম পক্ষ / বায়না দাতা". role is null where it has only an ordinal.
- * @returns {{ role: 'donor' | 'recipient' | null, ordinal: object | undefined, startIndex: number, endIndex: number }[]}
+ * @returns {{ role: 'donor' | 'recipient' | null, ordinal: object | undefined, startIndex: number, endIndex: number
+ *   }[]}
  */
 export function findRoleMarkers(tokens) {
   const markers = [];
@@ -55,6 +56,7 @@ export function findRoleMarkers(tokens) {
       role: getExplicitRole(marker, tokens[startIndex - 1]) ?? ownerRole,
       ordinal: findByTag(marker, ...ORDINAL_TAGS),
       isHeading: isDetailLabel(tokens[endIndex]),
+      hasColon: hasTag(marker.at(-1), 'colon'),
       startIndex,
       endIndex,
     });

@@ -1,4 +1,6 @@
+import { findNameEnd } from '../names/findNameEnd.js';
 import { hasTag, includesTag, isLineStart, isUnknownWord } from '../tokens/token.js';
+import { listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS } from '../vocabulary/tagGroups.js';
 import { listPartyEntries, MAX_DETAIL_TOKEN_COUNT } from './partyEntries.js';
 
@@ -45,10 +47,20 @@ function isTrailingMarker({ isHeading, precedingTokens }) {
   return !isHeading && isNear && !includesTag(precedingTokens, 'register', 'nature', 'money');
 }
 
+/** True when a mother or a deceased parent is named before the marker, although no person was found there. */
+function isAfterUnreadPerson({ precedingTokens }, previousEntry) {
+  if (previousEntry?.name) return false;
+  const tokens = precedingTokens.slice(-MAX_DETAIL_TOKEN_COUNT);
+  return listTagIndexes(tokens, 'mother', 'deceased').some((labelIndex) => {
+    const nameIndex = skipTags(tokens, labelIndex + 1, 'sign', 'nameLabel');
+    return findNameEnd(tokens, nameIndex) > nameIndex;
+  });
+}
+
 /** A marker between two persons may label either, so its role is inferred when the later person is left without one. */
 function markAmbiguousRole(group, nextGroup) {
   const isNextUnmarked = nextGroup !== undefined && !hasMarker(nextGroup);
-  return { ...group, isRoleInferred: Boolean(group.isMarkerBeforePerson) && isNextUnmarked };
+  return { ...group, isRoleInferred: Boolean(group.isRoleInferred || (group.isMarkerBeforePerson && isNextUnmarked)) };
 }
 
 /**
@@ -70,13 +82,19 @@ export function groupParties(tokens) {
       continue;
     }
 
-    const { role, ordinal, isHeading } = entry;
+    const { role, ordinal, isHeading, hasColon } = entry;
     const isMarkerBeforePerson = isLeadingMarker(entries[index + 1]);
     if (currentGroup !== null && !hasMarker(currentGroup) && isTrailingMarker(entry)) {
-      Object.assign(currentGroup, { role, ordinal, isMarkerBeforePerson });
+      Object.assign(currentGroup, {
+        role,
+        ordinal,
+        isMarkerBeforePerson,
+        isRoleInferred: hasColon && isMarkerBeforePerson,
+      });
       currentGroup = null;
     } else if (isHeading || isMarkerBeforePerson) {
-      currentGroup = { role, ordinal, persons: [] };
+      const isRoleInferred = !isHeading && !hasColon && isAfterUnreadPerson(entry, entries[index - 1]);
+      currentGroup = { role, ordinal, isRoleInferred, persons: [] };
       groups.push(currentGroup);
     }
   }

@@ -36,6 +36,8 @@ function selectSpecificLabel(label) {
 export function readRelation(tokens) {
   for (const labelIndex of listTagIndexes(tokens, ...RELATION_TAGS)) {
     const nameIndex = skipTags(tokens, labelIndex, ...RELATION_TAGS, 'nameLabel', 'sign');
+    // "পিতার নামে রেকর্ড" is prose.
+    if (tokens[labelIndex + 1]?.key === 'নামে') continue;
     const name = trimSigns(tokens.slice(nameIndex, findNameEnd(tokens, nameIndex)));
     if (hasTag(tokens[nameIndex], 'ditto') || joinText(name) === MISREAD_DITTO) return { isDitto: true };
     if (name.length > 0) {

@@ -35,7 +35,9 @@ function readOwnShare({ details }) {
   return share ? createField([share]) : null;
 }
 
-/** Returns a Map from each person to the Field of their share, or null. A হারাহারি section overrides their own details. */
+/**
+ * Returns a Map from each person to the Field of their share, or null. A হারাহারি section overrides their own details.
+ */
 export function readShares(persons, { sections }) {
   const shareByPerson = new Map(persons.map((person) => [person, readOwnShare(person)]));
   for (const { tokens } of sections.filter((section) => section.kind === 'shares')) {

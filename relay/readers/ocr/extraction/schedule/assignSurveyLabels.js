@@ -32,7 +32,7 @@ function splitItems(list, isBeforeNoun) {
   return items.filter((item) => includesTag(item, 'number'));
 }
 
-/** An uncertain word where the survey's name would stand may be that name misread, or may cut it off. */
+/** An uncertain word where the survey's name would stand may be that name misread, or may separate it from its noun. */
 function isSurveyUncertain(tokens, index) {
   const isInLabel = (token, tokenIndex) =>
     isContinuation(tokens[tokenIndex + 1]) && !hasTag(token, 'number', 'comma', 'khatian', 'dag');
@@ -56,13 +56,14 @@ export function assignSurveyLabels(tokens, { nounIndex, startIndex, endIndex }) 
   const hasSlashedLabel = includesTag(label, 'slash');
 
   let surveys = isBeforeNoun ? [] : listNounSurveys(tokens, nounIndex);
-  const numbers = items.flatMap((item) => {
+  const numbers = [];
+  for (const item of items) {
     if (includesTag(item, ...SURVEY_TAGS)) surveys = listSurveys(item);
     const numberToken = findByTag(item, 'number');
     const tokenIndex = tokens.indexOf(numberToken, startIndex);
     const isPaired = hasSlashedLabel && items.length === 1 && surveys.length > 1;
-    return createNumberFields(tokens, tokenIndex, isPaired).map((field) => ({ tokenIndex, field, surveys }));
-  });
+    for (const field of createNumberFields(tokens, tokenIndex, isPaired)) numbers.push({ tokenIndex, field, surveys });
+  }
 
   // "এস.এ/আর.এস: ১৫৪/৩২৭" and "এস.এ ও আর.এস যথাক্রমে ১৫৪ ও ৩২৭" give each survey one number.
   const hasOneLabel = numbers.every((number) => number.surveys === surveys);

@@ -27,7 +27,9 @@ function createNominativeField(name, tokens, deed) {
   return hasStemElsewhere ? { ...field, text: field.text.replace(GENITIVE_ENDING, '') } : markUncertain(field);
 }
 
-/** Returns the Field for the name of a district, upazila or mouza. The list of districts decides whether one is clear. */
+/**
+ * Returns the Field for the name of a district, upazila or mouza. The list of districts decides whether one is clear.
+ */
 export function createPlaceField({ kind, name }, tokens, deed) {
   const field = createNominativeField(name, tokens, deed);
   if (kind !== 'district') return field;

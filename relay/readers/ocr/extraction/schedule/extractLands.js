@@ -47,6 +47,7 @@ export function extractLands(deed, partyGroups) {
   }
   const scheduleLands = selectAllotments(createLands(assignAllottees(rows, plotTokens)), deed.category);
   const lands = addBoundaries(fillFromSummary(scheduleLands, deed), boundarySets);
+  // A single row whose area OCR has lost probably transfers the stated total.
   if (lands.length === 1) lands[0].transferredArea ??= markUncertain(statedTotalArea);
   return { hasSchedule, ...confirmAreas(lands, statedTotalArea, deed.category) };
 }

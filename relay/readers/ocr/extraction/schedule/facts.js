@@ -1,3 +1,5 @@
+import { hasTag } from '../tokens/token.js';
+
 /**
  * One thing that a schedule states.
  * @typedef {object} Fact
@@ -16,4 +18,9 @@ export function listFacts(facts, kind) {
 
 export function hasFact(facts, kind) {
   return facts.some((fact) => fact.kind === kind);
+}
+
+/** True for "ক) … ২১ শতক আন্দরে ৭ শতক", which is a plot also where OCR has lost its dag. */
+export function isPlotItem(facts) {
+  return facts.some((fact) => fact.hasPart && hasTag(fact.sentence[0], 'itemNumber'));
 }

@@ -2,7 +2,9 @@ import { BREAK, hasTag, includesTag } from '../tokens/token.js';
 import { listPreceding, splitBefore } from '../tokens/tokenRanges.js';
 import { LOCATION_KINDS } from './facts.js';
 
-/** Headings that may stand inside a schedule: a plot's boundaries, its area or price, or the party it is allotted to. */
+/**
+ * Headings that may stand inside a schedule: a plot's boundaries, its area or price, or the party it is allotted to.
+ */
 const INNER_KINDS = ['boundaries', 'totalArea', 'payment', 'parties', 'shares'];
 
 const LAND_LINE_TAGS = [...LOCATION_KINDS, 'khatian', 'dag', 'classLabel', 'area'];
@@ -48,8 +50,8 @@ function splitParagraphs({ tokens }) {
 }
 
 /**
- * Without a heading, a schedule is a run of lines that list a dag and its area and hold no narrative, or else a paragraph
- * outside the history that describes land in full.
+ * Without a heading, a schedule is a run of lines that list a dag and its area and hold no narrative, or else a
+ * paragraph outside the history that describes land in full.
  */
 function findUnheadedTokens(sections) {
   const paragraphs = sections.flatMap(splitParagraphs);

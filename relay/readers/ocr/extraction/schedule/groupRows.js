@@ -1,6 +1,7 @@
+import { hasTag, includesTag } from '../tokens/token.js';
 import { splitBefore } from '../tokens/tokenRanges.js';
 import { assignAreas } from './assignAreas.js';
-import { hasFact, listFacts, LOCATION_KINDS } from './facts.js';
+import { hasFact, isPlotItem, listFacts, LOCATION_KINDS } from './facts.js';
 
 const IDENTIFYING_KINDS = [...LOCATION_KINDS, 'khatian', 'dag'];
 
@@ -16,6 +17,11 @@ function isNextTablePlot(fact, rowFacts, allFacts) {
   return dags.some((dag) => hasTableArea || surveyLabels.includes(dag.surveyLabel));
 }
 
+function isAfterPlotItem(fact, rowFacts) {
+  const isNextItem = hasTag(fact.sentence[0], 'itemNumber') && fact.sentence !== rowFacts.at(-1).sentence;
+  return isPlotItem(rowFacts) && isNextItem && includesTag(fact.sentence, 'area');
+}
+
 /** A row ends when it has a dag and an area, and the facts go on to identify other land. */
 function isNextPlot(fact, rowFacts) {
   const [hasDag, hasArea] = [hasFact(rowFacts, 'dag'), hasFact(rowFacts, 'area')];
@@ -26,7 +32,7 @@ function isNextPlot(fact, rowFacts) {
 
   const isIdentifying = IDENTIFYING_KINDS.includes(fact.kind);
   // A total before any dag is that of a whole khatian.
-  if (!hasDag) return isIdentifying && rowFacts.some((other) => other.isTotal);
+  if (!hasDag) return isIdentifying && (rowFacts.some((other) => other.isTotal) || isAfterPlotItem(fact, rowFacts));
   if (fact.token.tableRow !== previous.token.tableRow) return true;
   return isIdentifying && (isRepeatedKind || fact.sentence !== previous.sentence);
 }

@@ -23,7 +23,9 @@ function isSharedTransfer(row, previous) {
   return isSamePlotResurveyed(row, previous) || isOutOfSeveralDags(row);
 }
 
-/** Where a schedule gives only each dag's area, and no other figure than their sum, the dags may be transferred whole. */
+/**
+ * Where a schedule gives only each dag's area, and no other figure than their sum, the dags may be transferred whole.
+ */
 function inferWholePlotTransfers(rows) {
   const plotRows = rows.filter(({ facts }) => hasFact(facts, 'dag') && hasFact(facts, 'area'));
   if (!plotRows.every(({ transferred, whole }) => !transferred && whole && !whole.hasPart)) return rows;

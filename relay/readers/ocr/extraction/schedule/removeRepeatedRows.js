@@ -1,6 +1,6 @@
 import { parseAmount } from '../parseAmount.js';
 import { includesTag } from '../tokens/token.js';
-import { hasFact, listFacts, LOCATION_KINDS } from './facts.js';
+import { hasFact, isPlotItem, listFacts, LOCATION_KINDS } from './facts.js';
 import { isOtherSurvey } from './isOtherSurvey.js';
 
 /** Text that is not a row may state these for the rows around it. */
@@ -30,7 +30,7 @@ function isRepetition(row, earlierRows) {
 function classifyRow(row, plots, isLastRow) {
   const { facts, transferred } = row;
   const previous = plots.at(-1);
-  if (hasFact(facts, 'allottee')) return 'plot';
+  if (hasFact(facts, 'allottee') || (!hasFact(facts, 'dag') && !isLastRow && isPlotItem(facts))) return 'plot';
   if (previous && !hasFact(facts, 'area') && facts.every(({ sentence }) => includesTag(sentence, 'verb'))) {
     return 'prose';
   }

@@ -12,7 +12,9 @@ export function listSectionTokens(sections, ...kinds) {
   return sections.filter((section) => kinds.includes(section.kind)).flatMap((section) => section.tokens);
 }
 
-/** Counts the sections before the deed's text begins. A stamp vendor's note or the registrar's name may be among them. */
+/**
+ * Counts the sections before the deed's text begins. A stamp vendor's note or the registrar's name may be among them.
+ */
 export function countLeadingSections(sections) {
   return findRunEnd(sections, 0, ({ kind }, index) => {
     const isAfterParty = index > 0 && includesTag(sections[index - 1].tokens, ...RELATION_TAGS);

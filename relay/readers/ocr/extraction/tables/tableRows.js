@@ -34,7 +34,9 @@ function countRecords(row) {
   return stackedCells.length > 1 && stackedCells.includes(numberCells.at(-1)) ? lineCount : 1;
 }
 
-/** Splits a row that stacks several records with no rule between them. A cell with fewer lines holds for each record. */
+/**
+ * Splits a row that stacks several records with no rule between them. A cell with fewer lines holds for each record.
+ */
 export function splitStackedRow(row) {
   const recordCount = countRecords(row);
   if (recordCount === 1) return [row];

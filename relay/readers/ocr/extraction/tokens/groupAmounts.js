@@ -5,8 +5,7 @@ import {
   includesTag,
   isContinuation,
   isNominative,
-  isUncertainToken,
-  isUnknownWord,
+  isUnreadWord,
   listWordsAsUncertain,
   mergeTokens,
   replaceGroups,
@@ -74,8 +73,7 @@ function isDigitBeforeSum(tokens, index) {
 /** Returns, as uncertain, the recognized words before an amount that may be its misread beginning, such as সাড়ে. */
 function listUncertainPrefixWords(tokens, startIndex) {
   const previous = tokens[startIndex - 1];
-  const isMisreadWord =
-    hasTag(tokens[startIndex], 'numberWord') && isUnknownWord(previous) && isUncertainToken(previous);
+  const isMisreadWord = hasTag(tokens[startIndex], 'numberWord') && isUnreadWord(previous);
   if (!isMisreadWord && !isDigitBeforeSum(tokens, startIndex - 1)) return [];
   return listWordsAsUncertain(previous);
 }

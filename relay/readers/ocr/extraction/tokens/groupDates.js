@@ -6,6 +6,7 @@ const FILLER_TAGS = ['dateWord', 'dateLabel', 'comma', 'colon', 'slash', 'dot', 
 
 export const NUMERIC_DATE = /^\d{1,2}([./-])\d{1,2}\1(?:\d{2}|\d{4})$/; // 09/02/2013
 const WORDED_DATE = /^(?:\d{1,2} month \d{4}|\d{4} \d{1,2} month|\d{4} month \d{1,2})$/; // 17 month 1385
+export const BANGLA_YEAR = /(?:^|\D)1[2-4]\d\d(?:\D|$)/; // the 1385 of 17মাঘ1385
 const COUNTED_DATE = /^\d{1,2}দিবস\d{1,2}মাস\d{4}$/; // the key of ৭ দিবস ৬ মাস ২০০৮
 
 function isInSameLineOrCell(token) {
@@ -34,7 +35,9 @@ function readDate(tokens, startIndex) {
   const pattern = parts.map((part) => (hasTag(part, 'month') ? 'month' : part.key)).join(' ');
   const date = mergeTokens(tokens.slice(startIndex, lastIndex + 1), ['date']);
   const isSpacedDate = NUMERIC_DATE.test(normalizeText(date.text).replaceAll(' ', ''));
-  const isDate = isSpacedDate || WORDED_DATE.test(pattern) || COUNTED_DATE.test(date.key);
+  // With its day lost, a year must not join the day and month of the other calendar.
+  const isOneCalendar = includesTag(parts, 'banglaMonth') === BANGLA_YEAR.test(pattern);
+  const isDate = isSpacedDate || (WORDED_DATE.test(pattern) && isOneCalendar) || COUNTED_DATE.test(date.key);
   return isDate ? { token: date, endIndex: lastIndex + 1 } : null;
 }
 

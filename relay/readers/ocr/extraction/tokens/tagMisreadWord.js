@@ -11,7 +11,9 @@ const MAX_AMOUNT_TOKEN_COUNT = 10;
 const MAX_ABBREVIATION_LENGTH = 2;
 const LABEL_ENDING_KEYS = ['নং', 'নম্বর', 'নাম'];
 
-/** A word before a colon, নং or নাম is a label, unless it is an abbreviation or the part of a word after its visarga. */
+/**
+ * A word before a colon, নং or নাম is a label, unless it is an abbreviation or the part of a word after its visarga.
+ */
 function isInLabelPosition(tokens, index) {
   const [token, next, afterNext] = tokens.slice(index, index + 3);
   const isAfterVisarga = !token.hasSpaceBefore && hasTag(tokens[index - 1], 'colon');

@@ -49,6 +49,10 @@ export function isUnknownWord(token) {
   return hasTag(token, 'word') && token.tags.length === 1;
 }
 
+export function isUnreadWord(token) {
+  return isUnknownWord(token) && isUncertainToken(token);
+}
+
 /** True for দাগ, and false for দাগের and দাগে. */
 export function isNominative(token) {
   return token.caseEnding === '';

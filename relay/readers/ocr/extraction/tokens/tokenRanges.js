@@ -60,7 +60,11 @@ export function findIndexBefore(tokens, index, ...tags) {
 }
 
 export function listTagIndexes(tokens, ...tags) {
-  return [...tokens.keys()].filter((index) => hasTag(tokens[index], ...tags));
+  const indexes = [];
+  tokens.forEach((token, index) => {
+    if (hasTag(token, ...tags)) indexes.push(index);
+  });
+  return indexes;
 }
 
 /** Splits items before each one for which isStart(item, index, currentGroup) is true. */

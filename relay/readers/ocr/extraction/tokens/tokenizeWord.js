@@ -49,7 +49,10 @@ function readLexemes([text, number, letters, moneySign]) {
   return signTag ? [{ text, key: '', tags: ['sign', signTag] }] : [];
 }
 
-/** Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. Quotes and specks give none. */
+/**
+ * Splits a recognized word into numbers, runs of letters and signs: নং-১২৩, gives four tokens. Quotes and specks give
+ * none.
+ */
 export function tokenizeWord(recognizedWord, breakBefore) {
   const word = MIXED_SCRIPTS.test(recognizedWord.text) ? { ...recognizedWord, isUncertain: true } : recognizedWord;
   return [...restoreFinalVowel(word).matchAll(LEXEME)].flatMap(readLexemes).map(({ text, key, tags }, index) => ({

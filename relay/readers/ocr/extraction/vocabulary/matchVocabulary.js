@@ -1,4 +1,4 @@
-import { range, sort } from 'd3-array';
+import { range } from 'd3-array';
 import { createMatchKey } from '../../../../../src/models/deed/parsing/foldSpelling.js';
 import { LABEL_SPELLINGS } from './labelSpellings.js';
 import { NAME_WORDS } from './nameWords.js';
@@ -38,27 +38,30 @@ function listProperPrefixes(key) {
   return range(key.length).map((length) => key.slice(0, length));
 }
 
-/** Returns each nominative ending joined to each case ending, shortest first. */
-function listEndings() {
-  const endings = [];
+/** Maps the key of each nominative ending joined to each case ending to that case ending. */
+function indexCaseEndings() {
+  const caseEndingByKey = new Map();
   for (const nominativeEnding of NOMINATIVE_ENDINGS) {
     for (const caseEnding of CASE_ENDINGS) {
-      endings.push({ key: createWordKey(nominativeEnding + caseEnding), caseEnding });
+      caseEndingByKey.set(createWordKey(nominativeEnding + caseEnding), caseEnding);
     }
   }
-  return sort(endings, (ending) => ending.key.length);
+  return caseEndingByKey;
 }
 
 const TAGS_BY_KEY = indexTagsByKey({ ...LABEL_SPELLINGS, ...WORD_SPELLINGS });
 const NAME_KEYS = new Set(NAME_WORDS.map(createWordKey));
 const KEY_PREFIXES = new Set([...TAGS_BY_KEY.keys()].flatMap(listProperPrefixes));
-const ENDINGS = listEndings();
+const CASE_ENDING_BY_SUFFIX = indexCaseEndings();
 
 /** Returns each way to split key into a stem and an ending, longest stem first. */
 export function listStems(key) {
-  return ENDINGS.filter((ending) => key.endsWith(ending.key))
-    .map((ending) => ({ stem: key.slice(0, key.length - ending.key.length), caseEnding: ending.caseEnding }))
-    .filter(({ stem }) => stem === key || stem.length >= MIN_INFLECTED_STEM_LENGTH);
+  const stems = [{ stem: key, caseEnding: '' }];
+  for (let length = key.length - 1; length >= MIN_INFLECTED_STEM_LENGTH; length -= 1) {
+    const caseEnding = CASE_ENDING_BY_SUFFIX.get(key.slice(length));
+    if (caseEnding !== undefined) stems.push({ stem: key.slice(0, length), caseEnding });
+  }
+  return stems;
 }
 
 /** True when a longer entry of the vocabulary begins with key. */

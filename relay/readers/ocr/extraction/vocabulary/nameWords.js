@@ -1,4 +1,6 @@
-/** Common parts of Bangladeshi names: titles, surnames, men's, women's, and Hindu and Buddhist names. Model-compiled. */
+/**
+ * Common parts of Bangladeshi names: titles, surnames, men's, women's, and Hindu and Buddhist names. Model-compiled.
+ */
 export const NAME_WORDS = `
 অধ্যাপক আ আলহাজ্ব ইবনে এ এম এস ওরফে কারী কে গং জনাব জনাবা ড ডা প্রকৌশলী প্রয়াত বাবু বি বিন বিনতে মরহুম মরহুমা
 মাওলানা মাষ্টার মাস্টার মিসেস মু মুন্সি মুন্সী মুহম্মদ মুহা মুহাম্মদ মৃত মো মোছা মোছাম্মৎ মোসা মোসাম্মত মোসাম্মৎ মোহা

@@ -1,5 +1,7 @@
 import { DEED_TYPE_KEYWORDS } from '../../../../../src/models/deed/parsing/deedCategories.js';
 
+const BANGLA_MONTHS = 'বৈশাখ, জ্যৈষ্ঠ, জৈষ্ঠ, জৈষ্ঠ্য, আষাঢ়, শ্রাবণ, ভাদ্র, আশ্বিন, কার্তিক, অগ্রহায়ণ, পৌষ, মাঘ, ফাল্গুন, চৈত্র';
+
 /** Words that are not labels, by tag and separated by commas. No misread letter is tolerated in them. */
 export const WORD_SPELLINGS = {
   deedType: `${DEED_TYPE_KEYWORDS.flatMap(({ keywords }) => keywords).join()}, বন্ধকী, রেহানি, সংশোধনী, আমমোক্তারনামা,
@@ -77,8 +79,9 @@ export const WORD_SPELLINGS = {
   count: 'সংখ্যা',
   counter: 'টি, টা, খানা, কিতা, কিত্তা',
   month: `জানুয়ারি, ফেব্রুয়ারি, মার্চ, এপ্রিল, মে, জুন, জুলাই, আগস্ট, অগাস্ট, সেপ্টেম্বর, অক্টোবর, নভেম্বর, ডিসেম্বর,
-    বৈশাখ, জ্যৈষ্ঠ, জৈষ্ঠ, জৈষ্ঠ্য, আষাঢ়, শ্রাবণ, ভাদ্র, আশ্বিন, কার্তিক, অগ্রহায়ণ, পৌষ, মাঘ, ফাল্গুন, চৈত্র,
+    ${BANGLA_MONTHS},
     january, february, march, april, may, june, july, august, september, october, november, december`,
+  banglaMonth: BANGLA_MONTHS,
   dateWord: `ই, শে, লা, রা, ঠা, সন, সাল, মাস, মাহে, দিবস, ইং, ইংরেজি, ইংরাজি, খ্রিঃ, খ্রিস্টাব্দ, বাং, বাংলা, বঙ্গাব্দ,
     সনের, সনে, st, nd, rd, th`,
   replacement: 'স্থলে, পরিবর্তে, বদলে, জায়গায়, কাটিয়া, কেটে',
