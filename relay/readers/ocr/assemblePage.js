@@ -1,6 +1,7 @@
 import { mapBoxToSource } from './imaging/homography.js';
 import { assessLegibility } from './recognition/assessLegibility.js';
 import { discardNoise } from './recognition/discardNoise.js';
+import { flagWeakNumbers } from './recognition/flagWeakNumbers.js';
 import { unifyDigitScript } from './recognition/unifyDigitScript.js';
 
 /**
@@ -20,10 +21,10 @@ import { unifyDigitScript } from './recognition/unifyDigitScript.js';
 
 /** Inserts the words of each segment into a page's layout, and returns a RecognizedPage. */
 export function assemblePage(pageNumber, layout, rawWordsBySegment) {
-  const wordsBySegment = unifyDigitScript(discardNoise(rawWordsBySegment));
+  const wordsBySegment = unifyDigitScript(flagWeakNumbers(discardNoise(rawWordsBySegment)));
 
-  function assembleWord({ pageBox, ...word }) {
-    return { ...word, boundingBox: mapBoxToSource(pageBox, layout.sourceMapping) };
+  function assembleWord({ text, confidence, isUncertain, pageBox }) {
+    return { text, confidence, isUncertain, boundingBox: mapBoxToSource(pageBox, layout.sourceMapping) };
   }
 
   function assembleLines(lines) {
@@ -40,7 +41,7 @@ export function assemblePage(pageNumber, layout, rawWordsBySegment) {
 
   return {
     pageNumber,
-    ...assessLegibility(rawWordsBySegment.flat()),
+    ...assessLegibility(rawWordsBySegment),
     blocks: layout.blocks.flatMap((block) => (block.kind === 'table' ? assembleTable(block) : assembleLines([block]))),
     marginLines: assembleLines(layout.marginLines),
   };

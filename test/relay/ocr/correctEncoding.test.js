@@ -13,3 +13,19 @@ test('keeps the part of a dag number after its slash', () => {
 test('encodes the vowel of অ্যাটর্নি as Unicode specifies', () => {
   assert.equal(correctEncoding('আ্যাটর্নি'), 'অ্যাটর্নি');
 });
+
+for (const [modelOutput, expected] of [
+  ['(খণদাতা)', '(ঋণদাতা)'],
+  ['নৎ-৬৩', 'নং-৬৩'],
+  ['বাস্ত,', 'বাস্তু,'],
+]) {
+  test(`corrects the non-word ${modelOutput} to ${expected}`, () => {
+    assert.equal(correctEncoding(modelOutput), expected);
+  });
+}
+
+for (const word of ['খণ্ড', 'তাৎক্ষণিক', 'মৎস্য', 'বাস্তব']) {
+  test(`keeps the word ${word}`, () => {
+    assert.equal(correctEncoding(word), word);
+  });
+}

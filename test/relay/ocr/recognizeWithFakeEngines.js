@@ -1,4 +1,12 @@
+import { getBoundingBox } from '../../../relay/readers/ocr/imaging/box.js';
+import { createPlane, fillBox } from '../../../relay/readers/ocr/imaging/plane.js';
 import { recognizeSegment } from '../../../relay/readers/ocr/recognition/recognizeSegment.js';
+
+function drawSegmentImage(glyphs) {
+  const plane = createPlane(getBoundingBox(glyphs).right, 60);
+  for (const glyph of glyphs) fillBox(plane, glyph, 255);
+  return { plane, letterHeight: 20, glyphs };
+}
 
 /** The engine returns each of outputs in turn, and then repeats the last. */
 function createFakeEngine(outputs = ['@0']) {
@@ -18,16 +26,19 @@ function createFakeEngine(outputs = ['@0']) {
  * `words`, the `passCount` over all models, and the `text` with a question mark after each uncertain word.
  */
 export async function recognizeWithFakeEngines(glyphs, { fast, best, english }) {
-  const segmentImage = { glyphs, letterHeight: 20, plane: { width: glyphs.at(-1).right } };
   const engines = {
     fastBangla: createFakeEngine(fast),
     bestBangla: createFakeEngine(best),
     english: createFakeEngine(english),
   };
-  const words = await recognizeSegment(segmentImage, engines);
+  const words = await recognizeSegment(drawSegmentImage(glyphs), engines);
   return {
     words,
     passCount: engines.fastBangla.callCount + engines.bestBangla.callCount + engines.english.callCount,
     text: words.map((word) => (word.isUncertain ? `${word.text}?` : word.text)).join(' '),
   };
+}
+
+export async function recognizeText(glyphs, outputsByModel) {
+  return (await recognizeWithFakeEngines(glyphs, outputsByModel)).text;
 }

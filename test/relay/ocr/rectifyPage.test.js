@@ -9,7 +9,7 @@ import { loadPageImage } from '../../../relay/readers/ocr/imaging/loadPageImage.
 import { rectifyPage } from '../../../relay/readers/ocr/imaging/rectifyPage.js';
 import { findGlyphs } from '../../../relay/readers/ocr/layout/findGlyphs.js';
 import { createBox, createPage, createParagraph, createWord } from './syntheticPages.js';
-import { formatBoxesAsSvg, renderPhoto } from './syntheticPhotos.js';
+import { formatBoxesAsSvg, renderJpeg, renderPhoto } from './syntheticPhotos.js';
 
 const SIXTY_WORDS_SVG = formatBoxesAsSvg(createParagraph(80, 100, 10, 6));
 
@@ -50,6 +50,16 @@ for (const [rotationDegrees, expectedX, expectedY] of [
     assertClose(y, expectedY, 10);
   });
 }
+
+test('crops a patterned cloth of the same hue around a sheet that nearly fills the height', async () => {
+  const pattern = range(50, 800, 100).map((y) => createBox(40, y, 24, 10));
+  const svg = `<svg width="800" height="840"><rect width="800" height="840" fill="#b8ae8c"/>${formatBoxesAsSvg(pattern)}
+    <g transform="translate(100 20)"><rect width="600" height="800" fill="#e8dcb0"/>${SIXTY_WORDS_SVG}</g></svg>`;
+
+  const { sourceMapping } = rectifyPage(await loadPageImage({ sourceType: 'photos', file: await renderJpeg(svg) }));
+
+  assertClose(mapPoint(sourceMapping.homography, 0, 0)[0], 100, 10);
+});
 
 test('scales small print up to the standard letter height', async () => {
   const page = await rectifyPhoto(`<g transform="scale(0.7)">${SIXTY_WORDS_SVG}</g>`);

@@ -1,6 +1,6 @@
 import { greatest, group, sum } from 'd3-array';
 import { polygonHull } from 'd3-polygon';
-import { getCenterX, getCenterY, getHeight, getLongSide, getShortSide, getWidth, listCorners } from './box.js';
+import { getCenterX, getCenterY, getLongSide, getShortSide, listCorners } from './box.js';
 import { calculateMeanValue, findConnectedComponents } from './connectedComponents.js';
 import { BACKGROUND_CELL_PIXELS } from './estimateBackground.js';
 import { MIN_WORD_ASPECT_RATIO } from './findTextComponents.js';
@@ -17,7 +17,6 @@ const BRIGHTNESS_EXPONENT = 3;
 const MIN_WORD_DENSITY_RATIO = 0.05;
 const MIN_WORD_COUNT_RATIO = 0.05;
 const MIN_SHADOW_BRIGHTNESS_RATIO = 0.4;
-const MIN_ENCLOSING_SIZE_RATIO = 1.1;
 const MAX_CHROMATICITY_DISTANCE = 0.08;
 
 /** Returns a mask of the cells where the background has no edge. The outermost cells are zero. */
@@ -55,19 +54,21 @@ function measureRegion(region, background, words) {
   return { ...region, brightness, chromaticity, wordCount: countComponentsInside(words, region) };
 }
 
+/** The surface under a sheet extends past it on every side. */
+function isEnclosing(outer, inner) {
+  return outer.left < inner.left && outer.top < inner.top && outer.right > inner.right && outer.bottom > inner.bottom;
+}
+
 /** A fold or a sharp shadow divides a sheet into several regions of one chromaticity. */
 function isSamePaper(region, mainRegion) {
   const chromaticityDistance = sum(region.chromaticity, (value, index) =>
     Math.abs(value - mainRegion.chromaticity[index]),
   );
-  const isEnclosing =
-    getWidth(region) > MIN_ENCLOSING_SIZE_RATIO * getWidth(mainRegion) &&
-    getHeight(region) > MIN_ENCLOSING_SIZE_RATIO * getHeight(mainRegion);
   return (
     chromaticityDistance <= MAX_CHROMATICITY_DISTANCE &&
     region.brightness >= MIN_SHADOW_BRIGHTNESS_RATIO * mainRegion.brightness &&
     region.wordCount / region.area >= (MIN_WORD_DENSITY_RATIO * mainRegion.wordCount) / mainRegion.area &&
-    !isEnclosing
+    !isEnclosing(region, mainRegion)
   );
 }
 

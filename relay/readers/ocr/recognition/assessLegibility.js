@@ -1,9 +1,13 @@
 import { sum } from 'd3-array';
 import { getWidth } from '../imaging/box.js';
+import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
 import { isCertainWord } from './isCertainWord.js';
 
 const MIN_LEGIBLE_CONFIDENCE = 68;
 const MIN_CERTAIN_WORD_COUNT = 3;
+
+/** A narrower segment with no certain word is a speck or the pattern of a cloth, not a line of handwriting. */
+const MIN_TEXT_WIDTH_PIXELS = 4 * LETTER_HEIGHT_PIXELS;
 
 /** Weighted by width, so that the few printed words of a stamp paper do not outweigh a handwritten body. */
 function calculatePageConfidence(words) {
@@ -12,8 +16,13 @@ function calculatePageConfidence(words) {
   return Math.round(sum(words, (word) => word.confidence * getWidth(word.pageBox)) / textWidth);
 }
 
-/** Returns `{ isLegible, confidence }` for all the words of a page, noise included. */
-export function assessLegibility(words) {
+function isTextSegment(words) {
+  return words.some(isCertainWord) || sum(words, (word) => getWidth(word.pageBox)) >= MIN_TEXT_WIDTH_PIXELS;
+}
+
+/** Returns `{ isLegible, confidence }` for a page. Handwriting looks like noise, so wordsBySegment must include noise. */
+export function assessLegibility(wordsBySegment) {
+  const words = wordsBySegment.filter(isTextSegment).flat();
   const confidence = calculatePageConfidence(words);
   const certainWordCount = words.filter(isCertainWord).length;
   return { isLegible: confidence >= MIN_LEGIBLE_CONFIDENCE && certainWordCount >= MIN_CERTAIN_WORD_COUNT, confidence };

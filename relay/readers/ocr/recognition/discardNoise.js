@@ -1,11 +1,11 @@
 import { getBoundingBox, isWithinDistance } from '../imaging/box.js';
 import { LETTER_HEIGHT_PIXELS } from '../imaging/letterHeight.js';
+import { TWO_DIGITS } from './digitPatterns.js';
 import { isCertainWord } from './isCertainWord.js';
 
 /** An item number can be outdented this far from the text. */
 const MAX_OUTDENT_PIXELS = 5 * LETTER_HEIGHT_PIXELS;
 
-const TWO_DIGITS = /\p{Nd}.*\p{Nd}/u; // ৪১
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u; // ক
 
 function isContent(word, textBox) {

@@ -1,6 +1,7 @@
 import { getBoundingBox } from '../imaging/box.js';
 import { alignWordsToGlyphs } from './alignWordsToGlyphs.js';
 import { detachPunctuation } from './detachPunctuation.js';
+import { isAmbiguousText } from './isAmbiguousText.js';
 import { isHandwritten } from './isHandwritten.js';
 import { joinSplitNumbers } from './joinSplitNumbers.js';
 import { runFirstPass } from './runFirstPass.js';
@@ -15,15 +16,20 @@ async function recognizeWord(firstPassWord, segmentImage, engines) {
   const { glyphs } = word;
   if (glyphs.length === 0) return { text: prefix + suffix, confidence: firstPassWord.confidence, isUncertain: false };
 
-  const { text, confidence, isUncertain } = await verifyWord(word, segmentImage, engines);
+  const { text, confidence, isUncertain, digitAgreement } = await verifyWord(word, segmentImage, engines);
   const hasUnreliableGlyphs =
     word.hasAmbiguousGap ||
     glyphs.some((glyph) => glyph.isOccluded) ||
     isHandwritten({ text, confidence, glyphs }, segmentImage.letterHeight);
-  return { text: prefix + text + suffix, confidence, isUncertain: isUncertain || hasUnreliableGlyphs };
+  const punctuatedText = prefix + text + suffix;
+  if (hasUnreliableGlyphs) return { text: punctuatedText, confidence, isUncertain: true };
+  return { text: punctuatedText, confidence, isUncertain: isUncertain || isAmbiguousText(text), digitAgreement };
 }
 
-/** Returns the words of a SegmentImage, each as `{ text, confidence, isUncertain, pageBox }`. */
+/**
+ * Returns the words of a SegmentImage, each as `{ text, confidence, isUncertain, pageBox }`. A cleanly printed number
+ * also has its `digitAgreement`.
+ */
 export async function recognizeSegment(segmentImage, engines) {
   const { plane, letterHeight } = segmentImage;
   const { words, modelName, confidence } = await runFirstPass(segmentImage, engines);

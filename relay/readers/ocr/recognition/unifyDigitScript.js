@@ -1,4 +1,5 @@
 import { UNAMBIGUOUS_LATIN_DIGIT } from './digitPatterns.js';
+import { replaceLatinHomoglyphs } from './replaceLatinHomoglyphs.js';
 
 /** With this many Bangla numbers for each Latin one, a page's digits are taken to be Bangla. */
 const MIN_BANGLA_TO_LATIN_RATIO = 2;
@@ -6,14 +7,10 @@ const MIN_BANGLA_TO_LATIN_RATIO = 2;
 const LATIN_NUMBER = /^\P{L}*\d\P{L}*$/u; // 12.50,
 const BANGLA_DIGIT = /[০-৯]/; // ৭
 const BANGLA_HOMOGLYPH_NUMBER = /^\P{Nd}*([০৪৭]\P{Nd}*)+$/u; // ৪০,
-const LATIN_HOMOGLYPH = /[089]/g; // 8, which resembles ৪
 
-const BANGLA_DIGIT_BY_HOMOGLYPH = { 0: '০', 8: '৪', 9: '৭' };
-
-function convertLatinHomoglyphs(word) {
+function convertToBanglaDigits(word) {
   if (!LATIN_NUMBER.test(word.text) || UNAMBIGUOUS_LATIN_DIGIT.test(word.text)) return word;
-  const text = word.text.replace(LATIN_HOMOGLYPH, (digit) => BANGLA_DIGIT_BY_HOMOGLYPH[digit]);
-  return { ...word, text, isUncertain: true };
+  return { ...word, text: replaceLatinHomoglyphs(word.text), isUncertain: true };
 }
 
 function flagBanglaHomoglyphs(word) {
@@ -29,7 +26,7 @@ export function unifyDigitScript(wordsBySegment) {
   const latinCount = pageWords.filter((word) => UNAMBIGUOUS_LATIN_DIGIT.test(word.text)).length;
   const banglaCount = pageWords.filter((word) => BANGLA_DIGIT.test(word.text)).length;
   if (banglaCount >= MIN_BANGLA_TO_LATIN_RATIO * latinCount) {
-    return wordsBySegment.map((words) => words.map(convertLatinHomoglyphs));
+    return wordsBySegment.map((words) => words.map(convertToBanglaDigits));
   }
   if (latinCount > banglaCount) return wordsBySegment.map((words) => words.map(flagBanglaHomoglyphs));
   return wordsBySegment;

@@ -2,6 +2,7 @@ import { min } from 'd3-array';
 import { DIGIT } from './digitPatterns.js';
 import { isInLexicon } from './isInLexicon.js';
 import { isPlausibleText } from './isPlausibleText.js';
+import { measureDigitAgreement } from './measureDigitAgreement.js';
 import { selectBestHypothesis } from './selectBestHypothesis.js';
 import { selectVerificationPasses } from './selectVerificationPasses.js';
 
@@ -28,26 +29,26 @@ function selectThresholds(hypotheses) {
   return hypotheses.some((hypothesis) => DIGIT.test(hypothesis.text)) ? NUMBER_THRESHOLDS : WORD_THRESHOLDS;
 }
 
-function createHypothesis({ modelName, text, confidence }, word, letterHeight) {
+function createHypothesis({ modelName, text, confidence }, word, segmentImage) {
   const isLexiconWord = !DIGIT.test(text) && isInLexicon(text);
-  return { modelName, text, confidence, isLexiconWord, isPlausible: isPlausibleText(text, word, letterHeight) };
+  return { modelName, text, confidence, isLexiconWord, isPlausible: isPlausibleText(text, word, segmentImage) };
 }
 
 async function runVerificationPass({ modelName, scale }, word, segmentImage, engines) {
   const parts = await engines[modelName].recognizeWords(segmentImage, word.glyphs, scale);
   const text = parts.map((part) => part.text).join('');
   const confidence = min(parts, (part) => part.confidence) ?? 0;
-  return createHypothesis({ modelName, text, confidence }, word, segmentImage.letterHeight);
+  return createHypothesis({ modelName, text, confidence }, word, segmentImage);
 }
 
 /**
  * Recognises a first-pass word again, in isolation, until one text leads by stopMargin or no pass remains. Returns
- * `{ text, confidence, isUncertain }`.
+ * `{ text, confidence, isUncertain }`, and for a verified number its `digitAgreement`.
  */
 export async function verifyWord(word, segmentImage, engines) {
   if (SERIAL_NUMBER.test(word.text)) return { text: word.text, confidence: word.confidence, isUncertain: true };
 
-  const hypotheses = [createHypothesis(word, word, segmentImage.letterHeight)];
+  const hypotheses = [createHypothesis(word, word, segmentImage)];
   if (isLongLexiconMatch(hypotheses[0])) {
     return { text: word.text, confidence: LEXICON_MATCH_CONFIDENCE, isUncertain: false };
   }
@@ -57,5 +58,6 @@ export async function verifyWord(word, segmentImage, engines) {
     hypotheses.push(await runVerificationPass(pass, word, segmentImage, engines));
   }
   const { text, confidence, margin } = selectBestHypothesis(hypotheses);
-  return { text, confidence, isUncertain: margin < selectThresholds(hypotheses).certainMargin };
+  const isUncertain = margin < selectThresholds(hypotheses).certainMargin;
+  return { text, confidence, isUncertain, digitAgreement: measureDigitAgreement(text, hypotheses) };
 }

@@ -1,24 +1,22 @@
 import { median, pairs } from 'd3-array';
-import { getBoxArea, getCenterY, getHeight, getHorizontalGap, getWidth } from '../imaging/box.js';
+import { getCenterY, getHeight, getHorizontalGap, getWidth } from '../imaging/box.js';
+import { countMatches } from './countMatches.js';
+import { UNAMBIGUOUS_LATIN_DIGIT } from './digitPatterns.js';
 import { groupIntoColumns } from './groupIntoColumns.js';
 
 const MIN_DIGIT_HEIGHT_IN_LETTERS = 0.6;
 const MAX_POINT_SIZE_IN_LETTERS = 0.5;
 const MIN_SLASH_DEPTH_IN_LETTERS = 0.15;
 const MIN_SLASH_HEIGHT_IN_DIGITS = 1.3;
-const MIN_SPACE_WIDTH_IN_LETTERS = 0.55;
 const MIN_SIX_ASPECT_RATIO = 0.73;
-const MIN_DIACRITIC_AREA_IN_SQUARE_LETTERS = 0.02;
-const MIN_DIACRITIC_FILL_RATIO = 0.5;
 
-const NUMBER = /^\P{L}*\p{Nd}\P{L}*$/u; // (১২.৫)
+/** Latin digits are tabular, so the gap inside 11 is wider than any inside a Bangla number. */
+const MIN_SPACE_WIDTH_IN_LETTERS = { bangla: 0.45, latin: 0.55 };
+
 const INTEGER = /^\p{Nd}+$/u; // ১২৮২৬২
-const UPPER_ZONE_MARK = /ঁ|র্|['"“”A-Za-z]/; // the chandrabindu of চাঁন
 const POINT = /[.,](?=.*\p{Nd})/gu; // the point of ১২.৫
 const DESCENDING_CHARACTER = /[^\p{Nd}.-]/gu; // a slash, a bracket or a comma
 const TALL_CHARACTER = /[^.,-]/g; // a digit, a slash or a bracket
-
-const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 
 /** Returns a number's shape code, with one character per column: 0 for any digit, a slash, a point or a dash. */
 function createShapeCode(columns, letterHeight) {
@@ -45,8 +43,9 @@ function isMissingCharacter(text, columns, letterHeight) {
 
 /** A model can concatenate two adjacent numbers. */
 function isMissingSpace(text, columns, letterHeight) {
+  const script = UNAMBIGUOUS_LATIN_DIGIT.test(text) ? 'latin' : 'bangla';
   const gaps = pairs(columns, getHorizontalGap);
-  return INTEGER.test(text) && gaps.some((gap) => gap >= MIN_SPACE_WIDTH_IN_LETTERS * letterHeight);
+  return INTEGER.test(text) && gaps.some((gap) => gap >= MIN_SPACE_WIDTH_IN_LETTERS[script] * letterHeight);
 }
 
 /** Some fonts draw ১ like a narrow ৬. */
@@ -56,20 +55,8 @@ function hasNarrowSix(text, columns) {
   return columns.length === text.length && columns.some(isNarrowSix);
 }
 
-function isMissingDiacritic(text, glyphs, letterHeight) {
-  const isUpperZoneMark = (glyph) =>
-    glyph.bottom < letterHeight &&
-    glyph.area >= MIN_DIACRITIC_AREA_IN_SQUARE_LETTERS * letterHeight ** 2 &&
-    glyph.area >= MIN_DIACRITIC_FILL_RATIO * getBoxArea(glyph);
-  return glyphs.some(isUpperZoneMark) && !UPPER_ZONE_MARK.test(text);
-}
-
-/**
- * Tells whether a word's glyphs contradict text: they include a point, digit, slash, space or chandrabindu that text
- * lacks, or a digit of the wrong width. The models' errors of this kind are correlated, so a vote would confirm them.
- */
-export function hasGlyphMismatch(text, glyphs, letterHeight) {
-  if (!NUMBER.test(text)) return isMissingDiacritic(text, glyphs, letterHeight);
+/** Tells whether a number's glyphs have a point, digit, slash or space that text lacks, or a digit of the wrong width. */
+export function hasNumberMismatch(text, glyphs, { letterHeight }) {
   const columns = groupIntoColumns(glyphs);
   return (
     isMissingCharacter(text, columns, letterHeight) ||

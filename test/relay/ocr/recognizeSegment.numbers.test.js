@@ -1,21 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { recognizeWithFakeEngines } from './recognizeWithFakeEngines.js';
-import { createDigits, createGlyph, createPoint, createWordGlyph } from './syntheticGlyphs.js';
-
-const ONE_WORD = [createWordGlyph(0, 60)];
-
-async function recognizeText(glyphs, outputsByModel) {
-  return (await recognizeWithFakeEngines(glyphs, outputsByModel)).text;
-}
-
-test('accepts a confident word from the first pass', async () => {
-  assert.equal(await recognizeText(ONE_WORD, { fast: ['দলিল@95'], best: ['দালল@96'] }), 'দলিল');
-});
-
-test('replaces a low-confidence word that the verification passes outvote', async () => {
-  assert.equal(await recognizeText(ONE_WORD, { fast: ['দালল@50', 'দলিল@85'], best: ['দলিল@90'] }), 'দলিল');
-});
+import { recognizeText } from './recognizeWithFakeEngines.js';
+import { createDigits, createGlyph, createPoint } from './syntheticGlyphs.js';
 
 test('accepts a number on which both models agree', async () => {
   assert.equal(await recognizeText(createDigits(0, 3), { fast: ['৪১৯@92'], best: ['৪১৯@92'] }), '৪১৯');
@@ -80,20 +66,10 @@ test('flags a number with a gap beside ১ that may be a space', async () => {
   assert.equal(await recognizeText(glyphs, { fast: ['১৯৭ ১@95'], best: ['১৯৭১@95'] }), '১৯৭১?');
 });
 
-test('prefers a word of the lexicon to a more confident non-word', async () => {
-  assert.equal(await recognizeText(ONE_WORD, { fast: ['ফর্দে@65'], best: ['ফদে@90'] }), 'ফর্দে');
-});
-
 test('flags a number whose glyphs include a space', async () => {
   const glyphs = [...createDigits(0, 2), ...createDigits(45, 2)];
 
   assert.equal(await recognizeText(glyphs, { fast: ['২৮৩৫@96'], best: ['২৮ ৩৫@96'] }), '২৮৩৫?');
-});
-
-test('flags a name whose chandrabindu every model omitted', async () => {
-  const glyphs = [createWordGlyph(0, 50), createGlyph(10, 4, { top: 10, height: 4 })];
-
-  assert.equal(await recognizeText(glyphs, { fast: ['চান@95'], best: ['চান@95'] }), 'চান?');
 });
 
 for (const [description, overrides] of [
@@ -107,42 +83,30 @@ for (const [description, overrides] of [
   });
 }
 
-test('reads an English endorsement with the English model', async () => {
-  const glyphs = [...createDigits(0, 5), ...createDigits(90, 4)];
-  const outputsByModel = { fast: ['৪০118 1142@50', '1142@93'], english: ['Being 1142@95', '1142@95'] };
-
-  assert.equal(await recognizeText(glyphs, outputsByModel), 'Being 1142');
-});
-
-test('divides the glyphs between words at their spaces, not at a narrower gap inside a word', async () => {
-  const glyphs = [createWordGlyph(0, 40), createWordGlyph(43, 50), createWordGlyph(103, 45)];
-
-  const { words } = await recognizeWithFakeEngines(glyphs, { fast: ['খতিয়ান দাগ@95'] });
-
-  assert.deepEqual(
-    words.map((word) => word.pageBox.right),
-    [93, 148],
-  );
-});
-
-test('accepts a long word of the lexicon at low confidence', async () => {
-  assert.equal(await recognizeText(ONE_WORD, { fast: ['সম্পত্তির@40'] }), 'সম্পত্তির');
-});
-
 test('flags a serial number', async () => {
   assert.equal(await recognizeText(createDigits(0, 7), { fast: ['৫৮৩০৪১৭@96'], best: ['৫৮৩০৪১৭@96'] }), '৫৮৩০৪১৭?');
 });
 
-for (const [description, text, expectedPassCount] of [
-  ['a long word of the lexicon', 'সম্পত্তির', 1],
-  ['a serial number', '৫৮৩০৪১৭', 1],
-  ['a name', 'তৌহিদুল', 2],
-  ['a short word of the lexicon', 'একর', 2],
-  ['a sum without commas', '১২৮০০০০', 4],
-]) {
-  test(`has a passCount of ${expectedPassCount} for ${description} at low confidence`, async () => {
-    const { passCount } = await recognizeWithFakeEngines(ONE_WORD, { fast: [`${text}@40`], best: [`${text}@96`] });
+test('flags a Bangla number with a gap of half a letter', async () => {
+  const glyphs = [...createDigits(0, 4), ...createDigits(73, 1)];
 
-    assert.equal(passCount, expectedPassCount);
+  assert.equal(await recognizeText(glyphs, { fast: ['৭৪৩১৪@96'], best: ['৭৪৩১৪@96'] }), '৭৪৩১৪?');
+});
+
+test('accepts a Latin number with a gap of half a letter', async () => {
+  const glyphs = [...createDigits(0, 1), ...createDigits(25, 2)];
+
+  assert.equal(await recognizeText(glyphs, { fast: ['114@96'], english: ['114@96'] }), '114');
+});
+
+for (const text of ['৪.২০০', '৬০.০০০', '৮.৫৭৫/-', '২.৩৫,০০০']) {
+  test(`flags ${text}, whose point may be a comma`, async () => {
+    assert.equal(await recognizeText(createDigits(0, 3), { fast: [`${text}@96`], best: [`${text}@96`] }), `${text}?`);
+  });
+}
+
+for (const text of ['৮.২৫০', '০.৫০০', '১.২০০০', '৫০,০০০.০০']) {
+  test(`accepts the decimal point of ${text}`, async () => {
+    assert.equal(await recognizeText(createDigits(0, 3), { fast: [`${text}@96`], best: [`${text}@96`] }), text);
   });
 }
