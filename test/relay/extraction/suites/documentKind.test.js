@@ -28,6 +28,11 @@ for (const [title, pages, expectedKind] of [
     [DEED, `${'উক্ত জমি '.repeat(6)}কেনার প্রমাণ ২২৮৯ নং রেজিস্ট্রিকৃত সাফ কবলা দলিল।`],
     'deed',
   ],
+  [
+    'a deed whose first sheet comes last',
+    [`${LATER_SHEET}\nদাতার স্বাক্ষর`, writeDeedText({ scheduleHeading: '', schedule: '' })],
+    'deed',
+  ],
   ['a later sheet of a deed', [LATER_SHEET], 'deed'],
   ['deeds with different parties', [DEED, OTHER_DEED], 'multiple_deeds'],
   [

@@ -17,6 +17,7 @@ export function readDeedIdentity(part) {
     hasTitle,
     hasType: hasTitle || includesTag(part.frontMatter, 'nature') || includesTag(part.tokens, 'formulaEnd'),
     partyGroups: findPartyGroups(part),
+    sectionKinds: part.sections.map((section) => section.kind),
     tokens: part.tokens,
   };
 }
