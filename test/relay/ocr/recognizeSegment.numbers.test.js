@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { recognizeText } from './recognizeWithFakeEngines.js';
 import { createDigits, createGlyph, createPoint } from './syntheticGlyphs.js';
 
+const createEqualsSign = (left) => [25, 32].map((top) => createGlyph(left, 14, { top, height: 3 }));
+
 test('accepts a number on which both models agree', async () => {
   assert.equal(await recognizeText(createDigits(0, 3), { fast: ['৪১৯@92'], best: ['৪১৯@92'] }), '৪১৯');
 });
@@ -110,3 +112,15 @@ for (const text of ['৮.২৫০', '০.৫০০', '১.২০০০', '৫�
     assert.equal(await recognizeText(createDigits(0, 3), { fast: [`${text}@96`], best: [`${text}@96`] }), text);
   });
 }
+
+test('detects an equals sign by its shape, and recognises the text on each side separately', async () => {
+  const glyphs = [createGlyph(0, 40), ...createEqualsSign(48), ...createDigits(70, 2)];
+
+  assert.equal(await recognizeText(glyphs, { fast: ['দাগ@96', '৮৪@96'], best: ['৮৪@96'] }), 'দাগ = ৮৪');
+});
+
+test('keeps the equals sign that ends a sum in its word', async () => {
+  const glyphs = [...createDigits(0, 4), ...createEqualsSign(65)];
+
+  assert.equal(await recognizeText(glyphs, { fast: ['৫০০/-@96'], best: ['৫০০/-@96'] }), '৫০০/-');
+});

@@ -49,29 +49,37 @@ export function createLineProjection({ center, angleRadians, convergence }) {
   return (x, y) => projectOffset(x - center.x, y - center.y, cosine, sine, convergence);
 }
 
-/** Returns a function that scores a LineDirection by the squared gradient of the points' projection profile. */
-function createDirectionScorer(points, center, binPixels) {
-  const offsetsX = Float64Array.from(points, ({ x }) => x - center.x);
-  const offsetsY = Float64Array.from(points, ({ y }) => y - center.y);
-  const maxDistance = max(offsetsX, (x, index) => Math.hypot(x, offsetsY[index]));
+function centerPoints(points, center) {
+  const offsetsX = new Float64Array(points.map(({ x }) => x - center.x));
+  const offsetsY = new Float64Array(points.map(({ y }) => y - center.y));
+  return { offsetsX, offsetsY, maxDistance: max(offsetsX, (x, index) => Math.hypot(x, offsetsY[index])) };
+}
+
+function calculateProjectionProfile({ offsetsX, offsetsY, maxDistance }, { angleRadians, convergence }, binPixels) {
+  const cosine = Math.cos(angleRadians);
+  const sine = Math.sin(angleRadians);
   const radius = MAX_PROJECTION_GAIN * maxDistance + GRADIENT_SPAN_BINS * binPixels;
   const profile = new Int32Array(Math.ceil((2 * radius) / binPixels));
+  for (let index = 0; index < offsetsX.length; index += 1) {
+    const distance = projectOffset(offsetsX[index], offsetsY[index], cosine, sine, convergence);
+    profile[((distance + radius) / binPixels) | 0] += 1;
+  }
+  return profile;
+}
 
-  return function scoreDirection({ angleRadians, convergence }) {
-    const cosine = Math.cos(angleRadians);
-    const sine = Math.sin(angleRadians);
-    profile.fill(0);
-    for (let index = 0; index < offsetsX.length; index += 1) {
-      const distance = projectOffset(offsetsX[index], offsetsY[index], cosine, sine, convergence);
-      profile[((distance + radius) / binPixels) | 0] += 1;
-    }
-    let score = 0;
-    for (let index = GRADIENT_SPAN_BINS; index < profile.length; index += 1) {
-      const gradient = profile[index] - profile[index - GRADIENT_SPAN_BINS];
-      score += gradient * gradient;
-    }
-    return score;
-  };
+/** The sum peaks where lines and the gaps between them alternate most sharply. */
+function sumSquaredGradients(profile) {
+  let total = 0;
+  for (let index = GRADIENT_SPAN_BINS; index < profile.length; index += 1) {
+    const gradient = profile[index] - profile[index - GRADIENT_SPAN_BINS];
+    total += gradient * gradient;
+  }
+  return total;
+}
+
+function createDirectionScorer(points, center, binPixels) {
+  const centeredPoints = centerPoints(points, center);
+  return (direction) => sumSquaredGradients(calculateProjectionProfile(centeredPoints, direction, binPixels));
 }
 
 function listNearbyDirections({ center, angleRadians, convergence }, { stepCount, stepDegrees, convergenceStep }) {

@@ -1,15 +1,20 @@
-import { getBoundingBox } from '../imaging/box.js';
+import { getBoundingBox, getWidth } from '../imaging/box.js';
 import { alignWordsToGlyphs } from './alignWordsToGlyphs.js';
 import { detachPunctuation } from './detachPunctuation.js';
 import { isAmbiguousText } from './isAmbiguousText.js';
 import { isHandwritten } from './isHandwritten.js';
 import { joinSplitNumbers } from './joinSplitNumbers.js';
 import { runFirstPass } from './runFirstPass.js';
+import { splitAtEqualsSigns } from './splitAtEqualsSigns.js';
 import { verifyWord } from './verifyWord.js';
 
 /** A long segment below this confidence is handwriting or texture, which no verification pass can recognise. */
 const MIN_PRINT_CONFIDENCE = 40;
 const MIN_LONG_SEGMENT_WIDTH_IN_LETTERS = 15;
+
+const EQUALS_SIGN = { text: '=', confidence: 95, isUncertain: false };
+
+const getPageBox = (glyphs) => getBoundingBox(glyphs.map((glyph) => glyph.pageBox));
 
 async function recognizeWord(firstPassWord, segmentImage, engines) {
   const { prefix, suffix, word } = detachPunctuation(firstPassWord, segmentImage.letterHeight);
@@ -26,14 +31,10 @@ async function recognizeWord(firstPassWord, segmentImage, engines) {
   return { text: punctuatedText, confidence, isUncertain: isUncertain || isAmbiguousText(text), digitAgreement };
 }
 
-/**
- * Returns the words of a SegmentImage, each as `{ text, confidence, isUncertain, pageBox }`. A cleanly printed number
- * also has its `digitAgreement`.
- */
-export async function recognizeSegment(segmentImage, engines) {
-  const { plane, letterHeight } = segmentImage;
+async function recognizeText(segmentImage, engines) {
+  const { glyphs, letterHeight } = segmentImage;
   const { words, modelName, confidence } = await runFirstPass(segmentImage, engines);
-  const isLong = plane.width >= MIN_LONG_SEGMENT_WIDTH_IN_LETTERS * letterHeight;
+  const isLong = getWidth(getBoundingBox(glyphs)) >= MIN_LONG_SEGMENT_WIDTH_IN_LETTERS * letterHeight;
   const isIllegible = isLong && confidence < MIN_PRINT_CONFIDENCE;
 
   const recognizedWords = [];
@@ -41,7 +42,20 @@ export async function recognizeSegment(segmentImage, engines) {
     const result = isIllegible
       ? { text: word.text, confidence: word.confidence, isUncertain: true }
       : await recognizeWord({ ...word, modelName }, segmentImage, engines);
-    recognizedWords.push({ ...result, pageBox: getBoundingBox(word.glyphs.map((glyph) => glyph.pageBox)) });
+    recognizedWords.push({ ...result, pageBox: getPageBox(word.glyphs) });
   }
   return recognizedWords.filter((word) => word.text !== '');
+}
+
+/**
+ * Returns the words of a SegmentImage, each as `{ text, confidence, isUncertain, pageBox }`. A cleanly printed number
+ * also has its `digitAgreement`.
+ */
+export async function recognizeSegment(segmentImage, engines) {
+  const words = [];
+  for (const { glyphs, isEqualsSign } of splitAtEqualsSigns(segmentImage)) {
+    if (isEqualsSign) words.push({ ...EQUALS_SIGN, pageBox: getPageBox(glyphs) });
+    else words.push(...(await recognizeText({ ...segmentImage, glyphs }, engines)));
+  }
+  return words;
 }

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { getWidth } from '../imaging/box.js';
+import { getBoundingBox, getWidth } from '../imaging/box.js';
 
 /** Recognition time is proportional to x. */
 const FIRST_PASS_SCALE = { x: 0.41, y: 0.43 };
@@ -22,9 +22,9 @@ async function recognizeWithModel(modelName, segmentImage, engines) {
   return { modelName, words, confidence: calculateMeanConfidence(words) };
 }
 
-function hasBanglaHeadlines({ glyphs, plane }) {
+function hasBanglaHeadlines({ glyphs }) {
   const headlineGlyphs = glyphs.filter((glyph) => glyph.hasHeadline);
-  return sum(headlineGlyphs, getWidth) / plane.width > MAX_ENGLISH_HEADLINE_FRACTION;
+  return sum(headlineGlyphs, getWidth) / getWidth(getBoundingBox(glyphs)) > MAX_ENGLISH_HEADLINE_FRACTION;
 }
 
 /**
