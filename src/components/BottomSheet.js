@@ -28,7 +28,7 @@ export function BottomSheet({ title, badge, footer, anchorRef, onClose, children
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
         <View
           accessibilityViewIsModal
           onAccessibilityEscape={onClose}
@@ -52,8 +52,8 @@ export function BottomSheet({ title, badge, footer, anchorRef, onClose, children
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flex: 1, backgroundColor: colors.backdrop },
-  backdrop: { flexGrow: 1, minHeight: SPACING.xl },
+  container: { flex: 1 },
+  dismissArea: { flexGrow: 1, minHeight: SPACING.xl },
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',

@@ -3,6 +3,23 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { createStylesHook } from '../theme/themeHooks.js';
 import { RADIUS, SPACING, TEXT_STYLES } from '../theme/tokens.js';
+import { memoizeControl } from './memoizeControl.js';
+
+const OptionChip = memoizeControl('onPress', function OptionChip({ label, isSelected, onPress }) {
+  const styles = useStyles();
+  return (
+    <Chip
+      mode="outlined"
+      selected={isSelected}
+      showSelectedCheck={false}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+      textStyle={[styles.label, isSelected && styles.selectedLabel]}
+    >
+      {label}
+    </Chip>
+  );
+});
 
 /**
  * A single choice. The chips wrap, or with isScrollable run off the screen's edge in one row.
@@ -25,16 +42,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable = fals
         const isSelected = option.value === value;
         return (
           <View key={option.value} onLayout={isSelected && value === initialValue ? revealChip : undefined}>
-            <Chip
-              mode="outlined"
-              selected={isSelected}
-              showSelectedCheck={false}
-              onPress={() => onChange(option.value)}
-              style={[styles.chip, isSelected && styles.selectedChip]}
-              textStyle={[styles.label, isSelected && styles.selectedLabel]}
-            >
-              {option.label}
-            </Chip>
+            <OptionChip label={option.label} isSelected={isSelected} onPress={() => onChange(option.value)} />
           </View>
         );
       })}

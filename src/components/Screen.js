@@ -1,9 +1,10 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/themeHooks.js';
 import { BORDER_WIDTH, CARET_CLEARANCE, SPACING } from '../theme/tokens.js';
+import { DeferredContent } from './DeferredContent.js';
 
 /**
  * Owns the safe area, the keyboard and scrolling. header stays above the content, and footer stays above the keyboard.
@@ -13,8 +14,6 @@ export function Screen({ header, footer, isScrollable = true, onScroll, children
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The header and footer answer the tap that opens the screen, and the content follows in an interruptible render.
-  const isContentReady = useDeferredValue(true, false);
 
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -26,21 +25,23 @@ export function Screen({ header, footer, isScrollable = true, onScroll, children
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       {header}
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          onScroll={onScroll}
-          style={styles.body}
-          contentContainerStyle={styles.scrollContent}
-        >
-          {isContentReady && children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.body}>
-          {isContentReady && children}
-        </KeyboardAvoidingView>
-      )}
+      <DeferredContent placeholder={<View style={styles.body} />}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            onScroll={onScroll}
+            style={styles.body}
+            contentContainerStyle={styles.scrollContent}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <KeyboardAvoidingView behavior="padding" style={styles.body}>
+            {children}
+          </KeyboardAvoidingView>
+        )}
+      </DeferredContent>
       {footer && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TITLE_FONT_SCALE, SPACING } from '../theme/tokens.js';
@@ -6,7 +7,7 @@ import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 
 /** The back button, the title, and icon buttons (children). */
-export function ScreenHeader({ title, color = 'text', children }) {
+export const ScreenHeader = memo(function ScreenHeader({ title, color = 'text', children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -26,7 +27,7 @@ export function ScreenHeader({ title, color = 'text', children }) {
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },

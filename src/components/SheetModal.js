@@ -1,6 +1,8 @@
 import { createContext, useContext, useImperativeHandle, useRef } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { createStylesHook } from '../theme/themeHooks.js';
+import { DeferredContent } from './DeferredContent.js';
 
 const InnerSheetRefContext = createContext(null);
 
@@ -9,6 +11,7 @@ const InnerSheetRefContext = createContext(null);
  * Sheets that follow each other need this, because iOS may refuse to present a modal while it dismisses another.
  */
 export function SheetModal({ onClose, children }) {
+  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const outerRef = useContext(InnerSheetRefContext);
   const innerSheetRef = useRef(null);
@@ -28,7 +31,15 @@ export function SheetModal({ onClose, children }) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={requestClose}
     >
-      <InnerSheetRefContext value={innerSheetRef}>{children}</InnerSheetRefContext>
+      <View style={styles.backdrop}>
+        <InnerSheetRefContext value={innerSheetRef}>
+          <DeferredContent>{children}</DeferredContent>
+        </InnerSheetRefContext>
+      </View>
     </Modal>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+}));

@@ -9,8 +9,11 @@ export function useSheetStack() {
   return useContext(SheetStackContext);
 }
 
-/** Shows the top of a screen's stack of sheets. It is hidden while another screen is in front, and then returns. */
-export function SheetStackProvider({ children }) {
+/**
+ * Shows the top of a screen's stack of sheets. It is hidden while another screen is in front, and then returns.
+ * wrapSheet(element) adds the providers that only the sheet gets.
+ */
+export function SheetStackProvider({ wrapSheet, children }) {
   const isFocused = useIsFocused();
   const [sheets, setSheets] = useState([]);
   const actions = useMemo(
@@ -31,7 +34,7 @@ export function SheetStackProvider({ children }) {
       {children}
       {isFocused && topSheet && (
         <SheetModal onClose={closeTopSheet}>
-          <topSheet.Sheet {...topSheet.props} onClose={closeTopSheet} />
+          {wrapSheet(<topSheet.Sheet {...topSheet.props} onClose={closeTopSheet} />)}
         </SheetModal>
       )}
     </SheetStackContext>

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { RADIUS, SPACING } from '../theme/tokens.js';
+import { DeferredContent } from './DeferredContent.js';
 
 const FOOTER_CLEARANCE = 80;
 
@@ -27,17 +28,19 @@ export function SnackbarProvider({ children }) {
     <SnackbarContext value={showSnackbar}>
       {children}
       {message && (
-        <KeyboardStickyView style={[styles.overlay, { bottom: FOOTER_CLEARANCE * Math.max(fontScale, 1) }]}>
-          <Snackbar
-            key={message.key}
-            visible
-            duration={Snackbar.DURATION_SHORT}
-            onDismiss={() => setMessage(null)}
-            style={styles.snackbar}
-          >
-            {message.text}
-          </Snackbar>
-        </KeyboardStickyView>
+        <DeferredContent>
+          <KeyboardStickyView style={[styles.overlay, { bottom: FOOTER_CLEARANCE * Math.max(fontScale, 1) }]}>
+            <Snackbar
+              key={message.key}
+              visible
+              duration={Snackbar.DURATION_SHORT}
+              onDismiss={() => setMessage(null)}
+              style={styles.snackbar}
+            >
+              {message.text}
+            </Snackbar>
+          </KeyboardStickyView>
+        </DeferredContent>
       )}
     </SnackbarContext>
   );

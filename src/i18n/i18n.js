@@ -35,6 +35,8 @@ i18n.init({
   lng: 'bn',
   resources: { bn: { translation: TRANSLATIONS } },
   initAsync: false,
+  // Without an explicit separator, each lookup first tests whether its key is a sentence.
+  keySeparator: '.',
   interpolation: { escapeValue: false },
 });
 

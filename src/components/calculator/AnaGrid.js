@@ -9,19 +9,26 @@ const CELL_MARGIN = 1.5;
 // One spare point keeps pixel rounding from wrapping the fourth cell.
 const GRID_WIDTH = COLUMN_COUNT * (CELL_SIZE + 2 * CELL_MARGIN) + 1;
 
+const AnaCell = memo(function AnaCell({ coverage }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <View style={[styles.fill, { width: coverage * CELL_SIZE }]} />
+    </View>
+  );
+});
+
 /** Sixteen cells, one for each ana, filled as far as the share reaches. */
-export const AnaGrid = memo(function AnaGrid({ shareFraction }) {
+export function AnaGrid({ shareFraction }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.grid}>
       {listAnaCoverage(shareFraction).map((coverage, index) => (
-        <View key={index} style={styles.cell}>
-          <View style={[styles.fill, { width: coverage * CELL_SIZE }]} />
-        </View>
+        <AnaCell key={index} coverage={coverage} />
       ))}
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   grid: { width: GRID_WIDTH, flexDirection: 'row', flexWrap: 'wrap' },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useTextExport } from '../../hooks/useTextExport.js';
 import { createConversionRow, getAreaUnitLabel } from '../../i18n/calculations/createConversionReport.js';
@@ -17,17 +17,22 @@ function ConversionRow({ unit, calculation }) {
   const { decimals } = useSettings();
   const { copyText } = useTextExport();
 
-  if (!calculation) return <ReportRow label={getAreaUnitLabel(unit)} value={EMPTY_VALUE} />;
-  const { label, value, areaText } = createConversionRow(calculation, unit, decimals);
+  const label = getAreaUnitLabel(unit);
+  const row = calculation && createConversionRow(calculation, unit, decimals);
 
+  // An empty row has the same views, so that the first digit only changes their text.
   return (
     <Touchable
-      aria-label={t('converter.copy', { area: areaText })}
-      onPress={() => copyText(areaText)}
+      aria-label={row ? t('converter.copy', { area: row.areaText }) : `${label}: ${EMPTY_VALUE}`}
+      role={row ? 'button' : 'none'}
+      disabled={!row}
+      onPress={() => copyText(row.areaText)}
       style={styles.button}
     >
-      <ReportRow accessible={false} label={label} value={value} style={styles.row} />
-      <AppIcon name="content-copy" size="sm" color="secondaryText" />
+      <ReportRow accessible={false} label={label} value={row?.value ?? EMPTY_VALUE} style={styles.row} />
+      <View style={!row && styles.hidden}>
+        <AppIcon name="content-copy" size="sm" color="secondaryText" />
+      </View>
     </Touchable>
   );
 }
@@ -54,4 +59,5 @@ export function ConversionTables({ fromUnit, calculation }) {
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   row: { flex: 1 },
+  hidden: { opacity: 0 },
 });

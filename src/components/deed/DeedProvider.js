@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { DeedContext } from '../../hooks/useDeed.js';
 import { useHistoryEntries } from '../../hooks/useHistoryEntries.js';
 import { useRecord } from '../../hooks/useRecord.js';
@@ -9,7 +9,16 @@ import { describeDeed } from '../../models/deed/describeDeed.js';
 import { Screen } from '../Screen.js';
 import { SheetStackProvider } from '../SheetStackProvider.js';
 
-function createContextValue(analysis, entry, historyRepository) {
+/** Returns an analysis without its claim, so that saving a claim does not render the whole of Result again. */
+function useFinishedAnalysis(id) {
+  const { title, sourceType, filePaths, result, originalTranscript, unitStandards } = useRecord(id) ?? {};
+  return useMemo(
+    () => result && { id, title, sourceType, filePaths, result, originalTranscript, unitStandards },
+    [id, title, sourceType, filePaths, result, originalTranscript, unitStandards],
+  );
+}
+
+function createContextValue(analysis, title, historyRepository) {
   const { id, result, unitStandards } = analysis;
 
   function saveResult(transcript, standards) {
@@ -19,7 +28,7 @@ function createContextValue(analysis, entry, historyRepository) {
   return {
     analysis,
     deed: describeDeed(result.transcript, unitStandards),
-    title: formatAnalysisTitle(entry),
+    title,
     saveTranscript: (transcript) => saveResult(transcript, unitStandards),
     saveUnitStandards: (changes) => saveResult(result.transcript, { ...unitStandards, ...changes }),
   };
@@ -28,19 +37,24 @@ function createContextValue(analysis, entry, historyRepository) {
 /** Gives a screen a finished analysis through useDeed, and a stack of sheets. */
 export function DeedProvider({ analysisId, children }) {
   const { historyRepository } = useServices();
-  const analysis = useRecord(analysisId);
+  const analysis = useFinishedAnalysis(analysisId);
   const entry = useHistoryEntries().find(({ id }) => id === analysisId);
+  const title = analysis && formatAnalysisTitle(entry);
   const value = useMemo(
-    () => analysis && createContextValue(analysis, entry, historyRepository),
-    [analysis, entry, historyRepository],
+    () => analysis && createContextValue(analysis, title, historyRepository),
+    [analysis, title, historyRepository],
   );
+  // A sheet sees a correction at once. The long screen behind it follows in an interruptible render.
+  const deferredValue = useDeferredValue(value);
 
   // The screen of a deleted analysis stays mounted while it slides away.
   if (!value) return <Screen />;
 
   return (
-    <DeedContext value={value}>
-      <SheetStackProvider>{children}</SheetStackProvider>
+    <DeedContext value={deferredValue}>
+      <SheetStackProvider wrapSheet={(sheet) => <DeedContext value={value}>{sheet}</DeedContext>}>
+        {children}
+      </SheetStackProvider>
     </DeedContext>
   );
 }

@@ -1,22 +1,24 @@
 import { useState } from 'react';
 import { DeedProvider } from '../../components/deed/DeedProvider.js';
-import { useDeed } from '../../hooks/useDeed.js';
+import { useRecord } from '../../hooks/useRecord.js';
+import { EMPTY_CLAIM } from '../../models/claim/claimSchema.js';
 import { isClaimCheckable } from '../../models/claim/parseClaim.js';
 import { ClaimForm } from './ClaimForm.js';
 import { ClaimOutcome } from './ClaimOutcome.js';
 
-function ClaimCheck() {
-  const { claim } = useDeed().analysis;
+function ClaimCheck({ analysisId }) {
+  const { claim } = useRecord(analysisId);
   const [isEditing, setIsEditing] = useState(claim === null || !isClaimCheckable(claim));
 
-  if (isEditing) return <ClaimForm onSubmit={() => setIsEditing(false)} />;
-  return <ClaimOutcome onEdit={() => setIsEditing(true)} />;
+  if (isEditing) return <ClaimForm savedClaim={claim ?? EMPTY_CLAIM} onSubmit={() => setIsEditing(false)} />;
+  return <ClaimOutcome claim={claim} onEdit={() => setIsEditing(true)} />;
 }
 
 export function ClaimCheckScreen({ route }) {
+  const { analysisId } = route.params;
   return (
-    <DeedProvider analysisId={route.params.analysisId}>
-      <ClaimCheck />
+    <DeedProvider analysisId={analysisId}>
+      <ClaimCheck analysisId={analysisId} />
     </DeedProvider>
   );
 }

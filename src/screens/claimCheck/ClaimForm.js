@@ -13,7 +13,6 @@ import { TextField } from '../../components/TextField.js';
 import { useDeed } from '../../hooks/useDeed.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useStorageWrite } from '../../hooks/useStorageWrite.js';
-import { EMPTY_CLAIM } from '../../models/claim/claimSchema.js';
 import { isClaimCheckable, isClaimEmpty, validateClaim } from '../../models/claim/parseClaim.js';
 import { AreaUnitChips, SurveyChips } from './ClaimChips.js';
 
@@ -21,14 +20,13 @@ import { AreaUnitChips, SurveyChips } from './ClaimChips.js';
 const NUMBER_KEYBOARD_TYPE = 'numbers-and-punctuation';
 
 /** Saves the claim and calls onSubmit. Leaving the screen saves what was typed, complete or not. */
-export function ClaimForm({ onSubmit }) {
+export function ClaimForm({ savedClaim, onSubmit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { historyRepository } = useServices();
   const { analysis } = useDeed();
   const showSnackbar = useSnackbar();
   const { attemptWrite, writeErrorMessage } = useStorageWrite();
-  const savedClaim = analysis.claim ?? EMPTY_CLAIM;
   const [claim, setClaim] = useState(savedClaim);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 

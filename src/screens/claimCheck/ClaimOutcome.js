@@ -34,14 +34,15 @@ function FindingsNotice({ findings }) {
 }
 
 /** Compares the saved claim with the deed as it stands, so it follows each correction. */
-export function ClaimOutcome({ onEdit }) {
+export function ClaimOutcome({ claim, onEdit }) {
   const { t } = useTranslation();
   const { analysis, deed, title } = useDeed();
   const { decimals } = useSettings();
   const { shareText } = useTextExport();
 
-  const claimCheck = checkClaim(analysis.claim, analysis.result.transcript, analysis.unitStandards);
-  const { verdict, items } = describeClaimCheck(claimCheck, analysis, decimals);
+  const { result, unitStandards } = analysis;
+  const claimCheck = checkClaim(claim, result.transcript, unitStandards);
+  const { verdict, items } = describeClaimCheck(claimCheck, { claim, unitStandards }, decimals);
   const standardNames = claimCheck.items.flatMap((item) => item.standardNames ?? []);
   const isMatch = verdict.outcome === 'matches';
   const findingsNotice = deed.findings.length > 0 && <FindingsNotice findings={deed.findings} />;

@@ -29,9 +29,8 @@ export function GlossaryScreen() {
   const entries = useMemo(() => listEntries(listedFilter), [listedFilter]);
   const topicOptions = ['all', ...GLOSSARY_TOPICS].map((value) => ({ value, label: t(`glossary.topics.${value}`) }));
 
-  const header = (
-    <>
-      <ScreenHeader title={t('glossary.title')} />
+  return (
+    <Screen header={<ScreenHeader title={t('glossary.title')} />} isScrollable={false}>
       <View style={styles.controls}>
         <SearchField
           label={t('glossary.search')}
@@ -48,11 +47,6 @@ export function GlossaryScreen() {
           />
         )}
       </View>
-    </>
-  );
-
-  return (
-    <Screen header={header} isScrollable={false}>
       {entries.length > 0 ? (
         <GlossaryList entries={entries} onSelectTerm={setSelectedTerm} />
       ) : (

@@ -37,26 +37,19 @@ export function HistoryScreen() {
   if (entries.length === 0) return <EmptyHistory />;
 
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <>
-          <ScreenHeader title={t('history.title')} />
-          <View style={styles.controls}>
-            <SearchField label={t('history.search')} value={query} onChangeText={setQuery} />
-            {shouldShowFilters && (
-              <ChipGroup
-                isScrollable
-                label={t('history.filterLabel')}
-                options={filterOptions}
-                value={filter}
-                onChange={setFilter}
-              />
-            )}
-          </View>
-        </>
-      }
-    >
+    <Screen isScrollable={false} header={<ScreenHeader title={t('history.title')} />}>
+      <View style={styles.controls}>
+        <SearchField label={t('history.search')} value={query} onChangeText={setQuery} />
+        {shouldShowFilters && (
+          <ChipGroup
+            isScrollable
+            label={t('history.filterLabel')}
+            options={filterOptions}
+            value={filter}
+            onChange={setFilter}
+          />
+        )}
+      </View>
       {listedEntries.length > 0 ? (
         <HistoryList entries={listedEntries} onRequestDelete={setEntryToDelete} />
       ) : (

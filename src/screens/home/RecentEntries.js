@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon.js';
@@ -17,11 +18,11 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens.js';
 
 const RECENT_ENTRY_COUNT = 3;
 
-function RecentEntryList() {
+const RecentEntryList = memo(function RecentEntryList({ entries }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { historyRepository } = useServices();
-  const recentEntries = useHistoryEntries().slice(0, RECENT_ENTRY_COUNT);
+  const recentEntries = entries.slice(0, RECENT_ENTRY_COUNT);
 
   if (historyRepository.isNewerVersion) {
     return <Notice title={t('history.newerVersionTitle')} message={t('history.newerVersionMessage')} />;
@@ -52,12 +53,14 @@ function RecentEntryList() {
       ))}
     </Card>
   );
-}
+});
 
 export function RecentEntries() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  // Records change while another screen covers this one, so that screen renders first.
+  const entries = useDeferredValue(useHistoryEntries());
 
   return (
     <>
@@ -70,7 +73,7 @@ export function RecentEntries() {
           style={styles.historyButton}
         />
       </SectionHeader>
-      <RecentEntryList />
+      <RecentEntryList entries={entries} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { PlotCard } from '../../components/calculator/PlotCard.js';
 import { PlotWorking } from '../../components/calculator/PlotWorking.js';
 import { ReportNotes } from '../../components/calculator/ReportNotes.js';
 import { ReportTable } from '../../components/calculator/ReportTable.js';
+import { DeferredContent } from '../../components/DeferredContent.js';
 import { ErrorText } from '../../components/ErrorText.js';
 import { useCalculator } from '../../hooks/useCalculator.js';
 import { useRecord } from '../../hooks/useRecord.js';
@@ -52,8 +53,10 @@ export function LandCalculatorScreen({ route }) {
       {report && (
         <>
           <ReportNotes report={report} />
-          <ReportTable rows={report.extraRows} />
-          <PlotWorking calculation={calculation} />
+          <DeferredContent>
+            <ReportTable rows={report.extraRows} />
+            <PlotWorking calculation={calculation} />
+          </DeferredContent>
         </>
       )}
     </CalculatorLayout>

@@ -1,4 +1,5 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
+import { DeferredContent } from '../../components/DeferredContent.js';
 import { ClauseSection } from './sections/ClauseSection.js';
 import { ClosingSection } from './sections/ClosingSection.js';
 import { DeedHeaderCard } from './sections/DeedHeaderCard.js';
@@ -10,23 +11,6 @@ import { SummaryCard } from './sections/SummaryCard.js';
 import { TermSection } from './sections/TermSection.js';
 import { WarningList } from './sections/WarningList.js';
 
-/** The first screenful answers the tap that opens the deed, and these follow in an interruptible render. */
-function DeferredSections({ isEditing }) {
-  const isReady = useDeferredValue(true, false);
-
-  if (!isReady) return null;
-  return (
-    <>
-      <LandSection isEditing={isEditing} />
-      <MoneySection isEditing={isEditing} />
-      <ClauseSection />
-      <DetailSections isEditing={isEditing} />
-      <TermSection />
-      <ClosingSection />
-    </>
-  );
-}
-
 export const DeedSections = memo(function DeedSections({ isEditing }) {
   return (
     <>
@@ -34,7 +18,14 @@ export const DeedSections = memo(function DeedSections({ isEditing }) {
       <SummaryCard />
       <WarningList />
       <PartySection isEditing={isEditing} />
-      <DeferredSections isEditing={isEditing} />
+      <DeferredContent>
+        <LandSection isEditing={isEditing} />
+        <MoneySection isEditing={isEditing} />
+        <ClauseSection />
+        <DetailSections isEditing={isEditing} />
+        <TermSection />
+        <ClosingSection />
+      </DeferredContent>
     </>
   );
 });

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useSheetStack } from '../../components/SheetStackProvider.js';
-import { DeedContext, useDeed } from '../../hooks/useDeed.js';
+import { useDeed } from '../../hooks/useDeed.js';
 import { useTextExport } from '../../hooks/useTextExport.js';
 import { formatSummaryText } from '../../i18n/formatSummaryText.js';
 import { ROUTES } from '../../routes/routeNames.js';
@@ -59,8 +59,7 @@ export function DeedView() {
   const maxHeaderTitleLength = useMaxHeaderTitleLength();
   const [isEditing, setIsEditing] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
-  // A sheet or the footer answers the tap, and the long list of sections follows in an interruptible render.
-  const listedDeedContext = useDeferredValue(deedContext);
+  // The footer answers the tap, and the long list of sections follows in an interruptible render.
   const shouldShowEditControls = useDeferredValue(isEditing);
 
   const { analysis, title } = deedContext;
@@ -82,9 +81,7 @@ export function DeedView() {
       }
       onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)}
     >
-      <DeedContext value={listedDeedContext}>
-        <DeedSections isEditing={shouldShowEditControls} />
-      </DeedContext>
+      <DeedSections isEditing={shouldShowEditControls} />
     </Screen>
   );
 }

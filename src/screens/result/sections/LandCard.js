@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.js';
@@ -39,6 +39,7 @@ export function LandCard({ rowIndex, isInitiallyExpanded, isEditing }) {
   const { analysis, deed } = useDeed();
   const { openSheet } = useSheetStack();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const shouldShowValues = useDeferredValue(isExpanded);
 
   const land = deed.lands[rowIndex];
   const landPath = `lands.${rowIndex}`;
@@ -51,7 +52,7 @@ export function LandCard({ rowIndex, isInitiallyExpanded, isEditing }) {
   const overview = deed.lands.length > 1 && (
     <LandOverview land={land} label={label} isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} />
   );
-  if (overview && !isExpanded) return <Card isList>{overview}</Card>;
+  if (overview && !shouldShowValues) return <Card isList>{overview}</Card>;
 
   return (
     <Card isList>
