@@ -3,9 +3,8 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SAMPLE_CALCULATIONS } from '../../dev/samples/sampleCalculations.js';
 import { SAMPLE_TRANSCRIPTS } from '../../dev/samples/sampleTranscripts.js';
 import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage.js';
-import { createHistoryRepository } from '../../src/services/createHistoryRepository.js';
 import { fillField, pressButton, renderApp } from '../support/appActions.js';
-import { createTestAdapters } from '../support/createTestAdapters.js';
+import { createAdaptersWithRecords, createTestAdapters } from '../support/createTestAdapters.js';
 import { buildCalcRecord, buildDoneAnalysis, buildDraft } from '../support/recordBuilders.js';
 
 const SEARCH_LABEL = 'নাম, দাগ বা খতিয়ান খুঁজুন';
@@ -19,14 +18,7 @@ const RECORDS = [
   { ...SHARE, id: 'share', createdAt: '2026-01-01T19:00:00.000Z' },
 ];
 
-function createAdaptersWith(records) {
-  const adapters = createTestAdapters();
-  const { saveRecord } = createHistoryRepository({ store: adapters.historyStore, fileStore: adapters.fileStore });
-  records.forEach(saveRecord);
-  return adapters;
-}
-
-async function openHistory(adapters = createAdaptersWith(RECORDS)) {
+async function openHistory(adapters = createAdaptersWithRecords(RECORDS)) {
   await renderApp(adapters);
   await pressButton('ইতিহাস');
   return adapters;
@@ -39,7 +31,7 @@ beforeEach(() => jest.setSystemTime(new Date('2026-01-10T06:00:00.000Z')));
 
 describe('Home', () => {
   test('shows the last three records', async () => {
-    await renderApp(createAdaptersWith(RECORDS));
+    await renderApp(createAdaptersWithRecords(RECORDS));
 
     expect(listTitles()).toEqual(['বাবার দলিল', 'উত্তর ভিটা', 'বিলের জমি']);
   });
@@ -70,7 +62,7 @@ describe('the list', () => {
   test('renders only the first rows of a long history', async () => {
     const records = Array.from({ length: 200 }, (_, index) => buildCalcRecord({ id: `calculation-${index}` }));
 
-    await openHistory(createAdaptersWith(records));
+    await openHistory(createAdaptersWithRecords(records));
 
     expect(listTitles().length).toBeLessThan(20);
   });
@@ -106,7 +98,7 @@ describe('the list', () => {
   });
 
   test('retries a failed analysis', async () => {
-    const adapters = createAdaptersWith([buildDraft({ status: 'failed', errorCode: 'internal_error' })]);
+    const adapters = createAdaptersWithRecords([buildDraft({ status: 'failed', errorCode: 'internal_error' })]);
     await adapters.fileStore.importFile('analysis-1', 'page-1.jpg', 'sample-page');
     await openHistory(adapters);
 
@@ -118,7 +110,7 @@ describe('the list', () => {
 
 describe('deletion', () => {
   test('a swipe asks for confirmation', async () => {
-    await openHistory(createAdaptersWith([buildCalcRecord()]));
+    await openHistory(createAdaptersWithRecords([buildCalcRecord()]));
 
     // The gesture itself runs on the UI thread, and is covered by the browser test.
     act(() => screen.UNSAFE_getByType(Swipeable).props.onSwipeableOpen());
@@ -156,7 +148,7 @@ describe('deletion', () => {
 
 describe('unreadable data', () => {
   test('a corrupt record is listed next to the valid ones', async () => {
-    const adapters = createAdaptersWith(RECORDS);
+    const adapters = createAdaptersWithRecords(RECORDS);
     adapters.historyStore.setString('record:corrupt', '{');
 
     await openHistory(adapters);
@@ -166,7 +158,7 @@ describe('unreadable data', () => {
   });
 
   test('a store from a newer version asks for an update', async () => {
-    const adapters = createAdaptersWith(RECORDS);
+    const adapters = createAdaptersWithRecords(RECORDS);
     adapters.historyStore.setString('schemaVersion', '2');
 
     await openHistory(adapters);
@@ -178,7 +170,7 @@ describe('unreadable data', () => {
 describe('a record whose screen fails', () => {
   /** Opens a draft whose screen throws while it renders. */
   async function openFailingScreen() {
-    const adapters = createAdaptersWith([buildDraft({ title: 'বাবার দলিল' })]);
+    const adapters = createAdaptersWithRecords([buildDraft({ title: 'বাবার দলিল' })]);
     adapters.fileStore.getFileSize = () => {
       throw new Error('getFileSize failed');
     };

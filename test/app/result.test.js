@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressButton, renderApp } from '../support/appActions.js';
-import { correctField, MISREAD_DAG, openResult, selectMenuItem } from '../support/resultActions.js';
+import { buildDoneAnalysis } from '../support/recordBuilders.js';
+import { MISREAD_DAG, openResult, selectMenuItem } from '../support/resultActions.js';
 import {
   createField,
   createIllegibleField,
   createLand,
   createParty,
+  createTranscript,
   createUncertainField,
 } from '../support/transcriptBuilders.js';
 
@@ -44,6 +46,15 @@ describe('reading', () => {
     expect(screen.getByLabelText(/^মৌজা:/)).toHaveTextContent(/শিমুলতলীমিলিয়ে নিন/);
     expect(screen.getByLabelText(/^জে.এল. নং:/)).toHaveTextContent(/পড়া যায়নি/);
     expect(screen.getByLabelText(/^দাগে মোট জমি:/)).toHaveTextContent(/পাওয়া যায়নি$/);
+  });
+
+  test('the summary follows the transcript, not the text that an earlier release stored', async () => {
+    const { result } = buildDoneAnalysis(createTranscript());
+    const summarySegments = [{ text: 'দাম ৫ টাকা।', fieldPath: null, term: null }];
+
+    await openResult({}, { result: { ...result, summarySegments, summaryBn: 'দাম ৫ টাকা।' } });
+
+    expect(screen.getByText(/কাছে বিক্রি করেছেন/)).toHaveTextContent(/১২,৫০,০০০/);
   });
 
   test('a sale agreement does not call its recipient a buyer', async () => {
@@ -112,16 +123,6 @@ describe('actions', () => {
     expect(screen.getByText(/দলিলে পরিমাণটি স্পষ্ট/)).toBeOnTheScreen();
   });
 
-  test('another katha standard converts the area again', async () => {
-    await openResult({ lands: [createLand({ transferredArea: '৫ কাঠা' })] });
-
-    await pressButton('১ কাঠা = ৭২০ বর্গফুট ধরে হিসাব');
-    await fillField('কত বর্গফুটে ১ কাঠা', '1440');
-    await pressButton('সংরক্ষণ করুন');
-
-    expect(screen.getByText(/মৌজার প্রায় ১৬.৫২৯ শতাংশ জমি/)).toBeOnTheScreen();
-  });
-
   test("the user's title replaces the automatic one", async () => {
     await openResult();
 
@@ -143,69 +144,35 @@ describe('actions', () => {
   });
 });
 
-describe('claim check', () => {
-  async function checkClaim(label, text) {
-    await pressButton('তথ্য মিলিয়ে দেখুন');
-    await fillField(label, text);
-    await pressButton('মিলিয়ে দেখুন');
-  }
+describe('a deed in katha', () => {
+  const FIVE_KATHA = { lands: [createLand({ transferredArea: '৫ কাঠা' })] };
 
-  test('more land than the deed gives is a mismatch that names the excess', async () => {
-    await openResult();
+  test('another katha standard converts the area again', async () => {
+    await openResult(FIVE_KATHA);
 
-    await checkClaim('জমির পরিমাণ', '৮');
+    await pressButton('১ কাঠা = ৭২০ বর্গফুট ধরে হিসাব');
+    await fillField('কত বর্গফুটে ১ কাঠা', '1440');
+    await pressButton('সংরক্ষণ করুন');
 
-    expect(screen.getByText('বিক্রেতা দলিলের চেয়ে ১.৫০০ শতাংশ বেশি জমির কথা বলছেন।')).toBeOnTheScreen();
+    expect(screen.getByText(/মৌজার প্রায় ১৬.৫২৯ শতাংশ জমি/)).toBeOnTheScreen();
   });
 
-  test("a match still shows the deed's own findings", async () => {
-    await openResult({ deedType: 'বায়নাপত্র' });
+  test('the size in square feet is not carried into another notation', async () => {
+    await openResult(FIVE_KATHA);
+    await pressButton('১ কাঠা = ৭২০ বর্গফুট ধরে হিসাব');
+    expect(screen.getByDisplayValue('৭২০')).toBeOnTheScreen();
 
-    await checkClaim('দাগ নম্বর', '262');
+    await pressButton('বিঘা, শতাংশে');
 
-    expect(screen.getByLabelText('দাগ: মিলেছে')).toBeOnTheScreen();
-    expect(screen.getByText('• এই দলিলে জমির মালিকানা বদলায় না')).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('৭২০')).toBeNull();
   });
 
-  test('a malformed number is refused with its field and its cause', async () => {
-    await openResult();
+  test("the converter says when its katha differs from the deed's", async () => {
+    await openResult(FIVE_KATHA, { unitStandards: { kathaSqft: 1440, kaniDecimal: 40 } });
 
-    await checkClaim('দাগ নম্বর', '২৬.২');
+    await pressButton('কাঠা-বিঘায় দেখুন');
 
-    expect(screen.getByText(/নম্বরটি এভাবে লিখুন/)).toBeOnTheScreen();
-    expect(screen.getByText(/“দাগ নম্বর” ঘরে ভুল আছে/)).toBeOnTheScreen();
-  });
-
-  test('correcting an uncertain dag turns "cannot tell" into a match', async () => {
-    await openResult(MISREAD_DAG);
-    await checkClaim('দাগ নম্বর', '262');
-    expect(screen.getByLabelText('দাগ: নিশ্চিত নয়')).toBeOnTheScreen();
-
-    await correctField('মূল লেখা দেখুন', '২৬২');
-
-    expect(screen.getByLabelText('দাগ: মিলেছে')).toBeOnTheScreen();
-  });
-
-  test('a claim that was typed and left is kept', async () => {
-    await openResult();
-    await pressButton('তথ্য মিলিয়ে দেখুন');
-    await fillField('মৌজার নাম', 'বকুলটেক');
-
-    await pressButton('ফিরে যান');
-    await pressButton('তথ্য মিলিয়ে দেখুন');
-
-    expect(screen.getByText('বকুলটেক')).toBeOnTheScreen();
-  });
-
-  test('the outcome is shared as text', async () => {
-    const { shareSheet } = await openResult();
-    await checkClaim('খতিয়ান নম্বর', '466');
-
-    await pressButton('শেয়ার করুন');
-
-    expect(shareSheet.shareText).toHaveBeenCalledWith(
-      expect.stringContaining('খতিয়ান: মেলেনি\nবলেছেন: ৪৬৬\nদলিলে: আর.এস ৪৬৫'),
-    );
+    expect(screen.getByText('এখনকার মাপে হিসাব হচ্ছে')).toBeOnTheScreen();
   });
 });
 

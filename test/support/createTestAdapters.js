@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeAnalyzer } from '../../dev/standIns/createFakeAnalyzer.js';
 import { createMemoryStore } from '../../dev/standIns/createMemoryStore.js';
+import { createHistoryRepository } from '../../src/services/createHistoryRepository.js';
 import { createFakeDevice } from './createFakeDevice.js';
 
 /** Passing the same adapters to a second App, or to createServices again, restarts the app on the same phone. */
@@ -16,4 +17,11 @@ export function createTestAdapters(overrides = {}) {
     createId: () => randomUUID(),
     ...overrides,
   };
+}
+
+export function createAdaptersWithRecords(records) {
+  const adapters = createTestAdapters();
+  const { saveRecord } = createHistoryRepository({ store: adapters.historyStore, fileStore: adapters.fileStore });
+  records.forEach(saveRecord);
+  return adapters;
 }

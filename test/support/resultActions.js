@@ -1,8 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { createHistoryRepository } from '../../src/services/createHistoryRepository.js';
 import { advanceTime, fillField, pressButton, renderApp } from './appActions.js';
-import { createTestAdapters } from './createTestAdapters.js';
+import { createAdaptersWithRecords } from './createTestAdapters.js';
 import { buildDoneAnalysis } from './recordBuilders.js';
 import { createLand, createSurveyNumber, createTranscript, createUncertainField } from './transcriptBuilders.js';
 
@@ -15,11 +14,9 @@ export const MISREAD_DAG = {
 
 /** Stores createTranscript(transcriptOverrides) as a finished analysis, opens it from Home, and returns the adapters. */
 export async function openResult(transcriptOverrides, analysisOverrides) {
-  const adapters = createTestAdapters();
-  const { historyStore, fileStore } = adapters;
   const analysis = buildDoneAnalysis(createTranscript(transcriptOverrides), analysisOverrides);
-  await Promise.all(analysis.filePaths.map((filePath) => fileStore.importFile(analysis.id, filePath, 'sample')));
-  createHistoryRepository({ store: historyStore, fileStore }).saveRecord(analysis);
+  const adapters = createAdaptersWithRecords([analysis]);
+  for (const filePath of analysis.filePaths) await adapters.fileStore.importFile(analysis.id, filePath, 'sample');
 
   await renderApp(adapters);
   await pressButton(HOME_ROW);
