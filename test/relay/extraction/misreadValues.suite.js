@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, summarizeDeed } from '../readDeedText.js';
+import { formatField, summarizeDeed } from './readDeedText.js';
 
 for (const [fieldName, parts, expected] of [
   ['deedNumber', { header: 'দলিল নং ৪৭৩৬?', closing: 'বহি নং ১, দলিল নং ৪৭৩৬?' }, '৪৭৩৬?'],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatLands, summarizeDeed } from '../readDeedText.js';
+import { formatLands, summarizeDeed } from './readDeedText.js';
 
 const CASES = [
   {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, summarizeDeed } from '../readDeedText.js';
+import { formatField, summarizeDeed } from './readDeedText.js';
 
 const PLOT = 'দাগ ৯৫৬, জমি ৮ শতক।';
 const BOUNDARIES = 'উত্তরে খাল, দক্ষিণে বিল, পূর্বে মাঠ, পশ্চিমে নদী';

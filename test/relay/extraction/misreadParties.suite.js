@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, formatParties, summarizeDeed } from '../readDeedText.js';
+import { formatField, formatParties, summarizeDeed } from './readDeedText.js';
 
 const DONOR = 'আব্দুল করিম, পিতা- মৃত রহিম উদ্দিন, সাং- শিমুলিয়া';
 const RECIPIENT = 'রফিক মিয়া, পিতা- কাশেম আলী, সাং- বকুলতলা';

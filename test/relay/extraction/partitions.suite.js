@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, summarizeDeed } from '../readDeedText.js';
+import { formatField, summarizeDeed } from './readDeedText.js';
 
 const PARTIES = '১ম পক্ষ: আব্দুল করিম, পিতা রহিম উদ্দিন।\n২য় পক্ষ: আব্দুল জব্বার, পিতা রহিম উদ্দিন।';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatLands, listFindingCodes, summarizeDeed } from '../readDeedText.js';
+import { formatLands, listFindingCodes, summarizeDeed } from './readDeedText.js';
 
 for (const scheduleHeading of [
   '-ঃ তফসিল ঃ-',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, listFindingCodes, summarizeDeed } from '../readDeedText.js';
+import { formatField, listFindingCodes, summarizeDeed } from './readDeedText.js';
 
 const AGREEMENT = {
   title: '# বায়নানামা',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, summarizeDeed } from '../readDeedText.js';
+import { formatField, summarizeDeed } from './readDeedText.js';
 
 const PARTIES = `গ্রহীতা: রফিক মিয়া, পিতা কাশেম আলী।
   দাতা: ১। আব্দুল করিম ২। সালমা খাতুন, উভয়ের পিতা রহিম উদ্দিন।`;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, summarizeDeed } from '../readDeedText.js';
+import { formatField, summarizeDeed } from './readDeedText.js';
 
 for (const [title, citations, expected] of [
   [

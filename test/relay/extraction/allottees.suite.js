@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, summarizeDeed } from '../readDeedText.js';
+import { formatField, summarizeDeed } from './readDeedText.js';
 
 const PARTIES = `গ্রহীতা: ১। রফিকুল ইসলাম, পিতা আব্দুল করিম। ২। সালমা খাতুন, পিতা আব্দুল করিম।
   দাতা: আব্দুল করিম, পিতা মৃত রহিম উদ্দিন।`;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { extractFromText, writeDeedText } from '../readDeedText.js';
+import { extractFromText, writeDeedText } from './readDeedText.js';
 
 const DEED = writeDeedText();
 const OTHER_PARTIES = 'গ্রহীতা: সুমন দাস, পিতা- অমল দাস।\nদাতা: অমল দাস, পিতা- হরিপদ দাস।';

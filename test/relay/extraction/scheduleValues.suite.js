@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatField, listFindingCodes, summarizeDeed } from '../readDeedText.js';
+import { formatField, listFindingCodes, summarizeDeed } from './readDeedText.js';
 
 test('gives one name to both labels of "থানা ও জেলা"', () => {
   const [land] = summarizeDeed({ schedule: 'থানা ও জেলা কুমিল্লা, মৌজা বকুলতলা, দাগ ৯৫৬, ৮ শতক।' }).transcript.lands;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { transcriptSchema } from '../../../../src/models/deed/transcriptSchema.js';
-import { extractFromText, writeDeedText } from '../readDeedText.js';
+import { transcriptSchema } from '../../../src/models/deed/transcriptSchema.js';
+import { extractFromText, writeDeedText } from './readDeedText.js';
 
 const WORDS = `দাতা: গ্রহীতা: নাম পিতা মোঃ করিম গং আমমোক্তার তফসিল: কৈফিয়ত: স্থলে মৌজা খতিয়ান দাগ দাগে নং আর.এস
   সাবেক মোট বিক্রীত মধ্যে শতক একর (শতাংশ) টাকা মূল্য: কথায় পাঁচ তারিখ মাঘ ফর্দ দলিল উত্তরে দক্ষিণে পূর্বে ১২ ০.৫ ৭০/১ ১।

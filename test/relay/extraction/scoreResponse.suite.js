@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { scoreResponse } from '../../../../scripts/evaluation/scoreResponse.js';
-import { summarizeScores } from '../../../../scripts/evaluation/summarizeScores.js';
+import { scoreResponse } from '../../../scripts/evaluation/scoreResponse.js';
+import { summarizeScores } from '../../../scripts/evaluation/summarizeScores.js';
 
 /** Scores a response that holds only a deed number, where 4736 is expected. */
 function scoreDeedNumber(deedNumber, extractionStatus) {

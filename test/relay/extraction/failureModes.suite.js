@@ -2,8 +2,8 @@
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { extractTranscript } from '../../../../relay/readers/ocr/extraction/extractTranscript.js';
-import { createRecognizedPages } from '../createRecognizedPages.js';
+import { extractTranscript } from '../../../relay/readers/ocr/extraction/extractTranscript.js';
+import { createRecognizedPages } from './createRecognizedPages.js';
 import {
   formatField,
   formatLands,
@@ -11,7 +11,7 @@ import {
   listFindingCodes,
   summarizeDeed,
   writeDeedText,
-} from '../readDeedText.js';
+} from './readDeedText.js';
 
 const PARTIES = 'আব্দুল করিম > মোঃ রফিক মিয়া';
 const HISTORY = `৭। মালিকানার ধারাবাহিক বিবরণ: হাতেম আলী, পিতা- জমির আলী এর নিকট হইতে আমি ২২/০৩/২০০৪ তারিখের ২২৮৯ নং দলিলে ৯৫,০০০/- টাকা পণে খরিদ করি।`;

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { scoreResponse } from '../../../../scripts/evaluation/scoreResponse.js';
-import { DEFAULT_UNIT_STANDARDS } from '../../../../src/models/areaUnits.js';
-import { buildDeedSummary } from '../../../../src/models/deed/buildDeedSummary.js';
-import { extractFromText } from '../readDeedText.js';
+import { scoreResponse } from '../../../scripts/evaluation/scoreResponse.js';
+import { DEFAULT_UNIT_STANDARDS } from '../../../src/models/areaUnits.js';
+import { buildDeedSummary } from '../../../src/models/deed/buildDeedSummary.js';
+import { extractFromText } from './readDeedText.js';
 
-const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../../fixtures/deeds');
+const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../fixtures/deeds');
 
 /** A round joins this list only after its first score, which measures the reader on deeds that it has not seen. */
 const TUNED_ROUNDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map((roundNumber) => `round-${roundNumber}`);
