@@ -6,6 +6,7 @@ import { hasTag, includesTag, joinText } from '../tokens/token.js';
 import { splitBefore, splitSentences } from '../tokens/tokenRanges.js';
 import { createWordKey } from '../vocabulary/matchVocabulary.js';
 import { CORRECTING_TAGS } from '../vocabulary/tagGroups.js';
+import { listAmendedPaths } from './listAmendedPaths.js';
 import { listReplacements } from './listReplacements.js';
 
 const TAG_BY_FIELD_KIND = { identifier: 'number', area: 'area', money: 'money', date: 'date' };
@@ -37,11 +38,12 @@ export function applyCorrections(transcript, deed) {
     includesTag(sentence, ...CORRECTING_TAGS),
   );
   const noteText = ` ${joinText(correctingSentences.flat())} `;
+  const amendedPaths = listAmendedPaths(splitNotes(noteTokens), transcript);
 
   return mapFields(transcript, (field, fieldPath) => {
     if (field === null) return null;
     const replacement = replacements.find((candidate) => isReplacedBy(field, fieldPath, candidate));
     if (replacement) return createUncertainField([replacement.correctToken]);
-    return noteText.includes(` ${field.text} `) ? markUncertain(field) : field;
+    return amendedPaths.includes(fieldPath) || noteText.includes(` ${field.text} `) ? markUncertain(field) : field;
   });
 }

@@ -1,6 +1,6 @@
 import { getDeedCategory } from '../../../../../src/models/deed/parsing/deedCategories.js';
 import { isPastPerfect } from '../tokens/isPastPerfect.js';
-import { filterByTag, hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
+import { filterByTag, findLastByTag, hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
 import {
   findIndexBefore,
   listFollowing,
@@ -22,11 +22,20 @@ const SENTENCE_TOKEN_COUNT = 16;
 /** As many as in সম্পাদন করিয়া দিলাম. */
 const VERB_PHRASE_TOKEN_COUNT = 3;
 
+const OTHER_PAPER_TAGS = ['paymentInstrument', 'mutation', 'otherPaper'];
+
 /** True for বায়া দলিলের, and for বায়নাপত্রের in a deed of another category. */
 function hasOtherDeedName(qualifiers, category) {
   const typeWords = filterByTag(qualifiers, 'deedType');
   const isOtherType = typeWords.length > 0 && typeWords.every((word) => getDeedCategory(word.text) !== category);
   return isOtherType || includesTag(qualifiers, 'history');
+}
+
+/** True for the তারিখ of "পে-অর্ডার নং ৪৪৫, সোনালী ব্যাংক, তারিখ" and of "নামজারি কেস নং ১৪৫৬, তারিখ". */
+function isLabelOfOtherPaper(tokens, labelIndex) {
+  const preceding = listPreceding(tokens, labelIndex, CLAUSE_TOKEN_COUNT);
+  const paper = findLastByTag(preceding, 'deed', ...OTHER_PAPER_TAGS);
+  return isContinuation(tokens[labelIndex]) && hasTag(paper, ...OTHER_PAPER_TAGS);
 }
 
 /** Returns what the label before tokens[index] dates: 'execution', 'unspecified' or 'other'. Null means no label. */
@@ -43,6 +52,7 @@ export function classifyDateLabel({ tokens, category }, index) {
     const phrase = sliceRunBefore(qualifiers, qualifiers.length, (token) => hasTag(token, 'word'));
     return hasOtherDeedName(phrase, category) ? 'other' : 'execution';
   }
+  if (isLabelOfOtherPaper(tokens, labelIndex)) return 'other';
   return hasTag(lastQualifier, 'registry') || lastQualifier?.key.endsWith('ের') ? 'other' : 'unspecified';
 }
 

@@ -1,8 +1,10 @@
 import { hasAllottees, hasConsideration } from '../../../../../src/models/deed/categoryRules.js';
+import { parseMoney } from '../../../../../src/models/deed/parsing/parseMoney.js';
 import { createUncertainField, markUncertain } from '../createField.js';
 import { parseAmount } from '../parseAmount.js';
 import { selectAmount } from '../selectAmount.js';
 import { findLargestSum, listSums } from './listSums.js';
+import { isPossiblePrice, selectItemizedTotal } from './selectItemizedTotal.js';
 
 /** Prose also mentions other sums, so beside a labelled sum it counts only where it repeats the digits or the words. */
 function selectSum(sums, purpose) {
@@ -22,11 +24,36 @@ function inferPrice(sums) {
   return largest ? createUncertainField([largest.token]) : null;
 }
 
+/** A sum may be only the land's price beside a building's, and in prose an earlier price beside a larger sum. */
+function hasCompetingSum(priceField, sums) {
+  const priceTaka = parseMoney(priceField.text).amountTaka;
+  const amounts = sums.filter(isPossiblePrice).map((sum) => ({ ...sum, ...parseAmount(sum.token) }));
+  const statements = amounts.filter(({ value }) => value === priceTaka);
+  const otherAmounts = amounts.filter(({ value, isClear }) => value !== priceTaka && isClear);
+  if (otherAmounts.length === 0) return false;
+
+  const isItemized = amounts.some((amount) => amount.isBuildingPrice) && !statements.some((amount) => amount.isTotal);
+  const isExceeded = otherAmounts.some(({ value }) => value > priceTaka);
+  return isItemized || (isExceeded && !statements.some((amount) => amount.isLabelled));
+}
+
+/** True for "মূল্য বাবদ অদ্য ৬,০০,০০০/- টাকা" beside an advance, where it may be only the balance. */
+function isBalancePossible(sums) {
+  const prices = sums.filter((sum) => sum.purpose === 'price');
+  return prices.every((sum) => sum.isPaidToday) && sums.some((sum) => sum.purpose === 'advance');
+}
+
+function selectSalePrice(sums) {
+  const priceField = selectSum(sums, 'price');
+  if (priceField === null) return inferPrice(sums);
+  return hasCompetingSum(priceField, sums) || isBalancePossible(sums) ? markUncertain(priceField) : priceField;
+}
+
 function selectConsideration(sums, category) {
   if (category === 'mortgage') {
     return selectSum(sums, 'loan') ?? markUncertain(selectSum(sums, 'price')) ?? inferPrice(sums);
   }
-  if (category === 'sale' || category === 'sale_agreement') return selectSum(sums, 'price') ?? inferPrice(sums);
+  if (category === 'sale' || category === 'sale_agreement') return selectSalePrice(selectItemizedTotal(sums));
   if (category === 'lease' || category === 'other') return selectSum(sums, 'price');
   // In a power of attorney, release or correction, a price may be a valuation or that of an earlier deed.
   const labelledSums = sums.filter((sum) => sum.isLabelled);

@@ -1,7 +1,7 @@
 import { greatest } from 'd3-array';
 import { parseAmount } from '../parseAmount.js';
 import { isPastPerfect } from '../tokens/isPastPerfect.js';
-import { findByTag, hasTag } from '../tokens/token.js';
+import { findByTag, hasTag, includesTag } from '../tokens/token.js';
 import { listFollowing, listPreceding, listTagIndexes, sliceRun, sliceRunBefore } from '../tokens/tokenRanges.js';
 import { listWordKeys } from '../vocabulary/matchVocabulary.js';
 import { listPriorCitations } from './extractPriorDeeds.js';
@@ -12,6 +12,9 @@ const CLAUSE_TOKEN_COUNT = 24;
 
 /** As many as in "এবং অদ্য ব্যাংক চেকে" and the sum after it. */
 const JOINED_SUM_TOKEN_COUNT = 5;
+
+/** As many as in "সর্বমোট বিক্রয় মূল্য: মং". */
+const LABEL_TOKEN_COUNT = 5;
 
 /** A deed narrates earlier purchases with these forms, and its own with করিলাম or করিলেন. */
 const NARRATIVE_VERB_KEYS = listWordKeys('করেন, করি');
@@ -24,11 +27,16 @@ function listClauseTokens(tokens, index) {
   return [...sliceRunBefore(preceding, preceding.length, isInClause), ...sliceRun(following, 0, isInClause)];
 }
 
-/** "৫,০০০/- টাকা মূল্যে খরিদ করেন" */
+/** "৫,০০০/- টাকা মূল্যে খরিদ করেন" or "… বিক্রয় করেন" */
 function isPriceOfEarlierPurchase(tokens, index) {
   const following = listFollowing(tokens, index, CLAUSE_TOKEN_COUNT);
   const verbIndex = following.findIndex((token) => hasTag(token, 'verb'));
-  return hasTag(following[verbIndex - 1], 'past') && NARRATIVE_VERB_KEYS.includes(following[verbIndex].key);
+  const isOwnSale = includesTag(listClauseTokens(tokens, index), 'today', 'thisDeed', 'recipient');
+  const isEarlierSale = hasTag(following[verbIndex - 1], 'deedType') && !isOwnSale;
+  return (
+    (isEarlierSale || hasTag(following[verbIndex - 1], 'past')) &&
+    NARRATIVE_VERB_KEYS.includes(following[verbIndex].key)
+  );
 }
 
 /** In "মূল্য বাবদ নগদ ১,০০০/- টাকা এবং চেকে ৩,০০০/- টাকা", the label covers both sums, so it is neither one's purpose. */
@@ -37,6 +45,16 @@ function hasSharedLabel(tokens, index) {
   const next = findByTag(following, 'money', 'verb');
   if (!hasTag(following[0], 'conjunction') || !hasTag(next, 'money')) return false;
   return findSumPurpose(tokens, tokens.indexOf(next)) === null;
+}
+
+function listLabelTokens(tokens, index) {
+  const preceding = listPreceding(tokens, index, LABEL_TOKEN_COUNT);
+  return sliceRunBefore(preceding, preceding.length, (token) => !hasTag(token, 'money'));
+}
+
+/** True for "স্থাপনার মূল্য", and false for "জমি ও স্থাপনার মূল্য". */
+function isBuildingLabel(label) {
+  return includesTag(label, 'building') && !includesTag(label, 'land');
 }
 
 function findOwnPurpose(tokens, index) {
@@ -69,6 +87,9 @@ export function listSums(deed) {
       .map((index) => ({
         token: tokens[index],
         purpose: findOwnPurpose(tokens, index),
+        isTotal: includesTag(listLabelTokens(tokens, index), 'total'),
+        isPaidToday: includesTag(listLabelTokens(tokens, index), 'today'),
+        isBuildingPrice: isBuildingLabel(listLabelTokens(tokens, index)),
         isLabelled: deed.frontMatter.includes(tokens[index]),
       }));
     const isAboutPrice = kind === 'payment' && findPurposeTag(heading) === 'price';

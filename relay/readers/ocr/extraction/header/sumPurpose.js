@@ -34,6 +34,12 @@ function isRateLabel(label) {
   return includesTag(phrase, 'each') && includesTag(phrase, 'areaUnit');
 }
 
+/** True for "৮০,০০০/- টাকা প্রতি শতক দরে", and false where another sum follows as the rate. */
+function isFollowedByRateLabel(tokens, index) {
+  const following = listFollowing(tokens, index, FOLLOWING_TOKEN_COUNT);
+  return hasTag(following[0], 'each') && hasTag(following[1], 'areaUnit') && !includesTag(following, 'money');
+}
+
 /** The label nearest to the sum decides, together with its qualifiers: অবশিষ্ট মূল্য is a balance, not the price. */
 function findPurposeBefore(tokens, index) {
   const preceding = listPreceding(tokens, index, PRECEDING_TOKEN_COUNT);
@@ -74,5 +80,6 @@ function findPurposeAfter(tokens, index) {
 export function findSumPurpose(tokens, index) {
   // A sum with no words around it may be the face value of the stamp paper.
   if (!includesTag(listNeighbors(tokens, index, FOLLOWING_TOKEN_COUNT), 'word')) return 'isolated';
+  if (isFollowedByRateLabel(tokens, index)) return 'otherMoney';
   return findPurposeBefore(tokens, index) ?? findPurposeAfter(tokens, index) ?? null;
 }

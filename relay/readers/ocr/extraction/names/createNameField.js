@@ -2,6 +2,7 @@ import { createField, isReadClearly } from '../createField.js';
 import { BREAK, hasTag, isUncertainToken, isUnknownWord, removeCaseEndings } from '../tokens/token.js';
 import { findRunEnd, findRunStart } from '../tokens/tokenRanges.js';
 import { LABEL_SPELLINGS } from '../vocabulary/labelSpellings.js';
+import { isNameKey } from '../vocabulary/matchVocabulary.js';
 import { RELATION_TAGS } from '../vocabulary/tagGroups.js';
 import { isCommonNameWord, isNameWordClear } from './isNameWordClear.js';
 
@@ -39,11 +40,19 @@ function isWrapped(name, deedTokens) {
   );
 }
 
+/** True for "রাসেল মিয়ার পক্ষে", where the last word probably has a case ending. */
+function isInflected(name, deedTokens) {
+  const lastWord = name.at(-1);
+  if (!lastWord.key.endsWith('র') || hasTag(lastWord, 'organization') || isNameKey(lastWord.key)) return false;
+  return hasTag(deedTokens[deedTokens.indexOf(lastWord) + 1], 'representative', 'toward');
+}
+
 /** Returns the Field for the name of a person or place, after its label if one is given. */
 export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
   const hasClearEnds = !hasUnknownPrefix(words) && !isTruncated(name, deed.tokens) && !isWrapped(name, deed.tokens);
-  const hasClearWords = words.every((word) => isNameWordClear(word, deed.countByWord));
+  const hasClearWords =
+    words.every((word) => isNameWordClear(word, deed.countByWord)) && !isInflected(name, deed.tokens);
   // The party of "জামে মসজিদের পক্ষে" is জামে মসজিদ.
   return createField([...label, ...removeCaseEndings(name, 'organization')], hasClearEnds && hasClearWords);
 }

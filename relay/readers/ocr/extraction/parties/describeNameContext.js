@@ -68,6 +68,8 @@ export function describeNameContext(tokens, startIndex, endIndex) {
     hasDetails: hasTag(nextLabel, ...PERSON_DETAIL_TAGS),
     isEntryStart: isEntryStart(tokens, startIndex) || hasMisreadNameLabel(tokens, label, endIndex),
     isClauseStart: hasTag(label, 'verb') || isSentenceStart(tokens, startIndex),
+    // "এবং তাহার স্ত্রী"
+    isAfterConjunction: hasTag(tokens[findIndexBefore(tokens, startIndex, 'kinship', 'functionWord')], 'conjunction'),
     isIntroducedAsKin: hasTag(label, 'kinship') && hasTag(tokens[startIndex - 2], 'word'),
   };
 }

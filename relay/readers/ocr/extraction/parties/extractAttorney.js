@@ -1,8 +1,10 @@
+import { markUncertain } from '../createField.js';
 import { listDeedNumberIndexes } from '../header/listDeedNumberIndexes.js';
 import { createNameField } from '../names/createNameField.js';
 import { includesTag } from '../tokens/token.js';
 import { listPreceding } from '../tokens/tokenRanges.js';
 import { findPersons } from './findPersons.js';
+import { isRepresentativeFirst } from './isRepresentativeFirst.js';
 
 /** As many as in "দাতার পক্ষে নিযুক্ত আমমোক্তারের নাম:". */
 const INTRODUCTION_TOKEN_COUNT = 6;
@@ -43,5 +45,10 @@ export function extractAttorney(deed, partyGroups) {
     ...deed.sections.filter(({ kind }) => !['history', 'attorney'].includes(kind)).map(findSigningAttorney),
   ];
   const attorney = candidates.find(Boolean);
-  return attorney ? createNameField(attorney.name, deed) : null;
+  if (!attorney) return null;
+  const field = createNameField(attorney.name, deed);
+  const isPossiblePrincipal = partyGroups.some(
+    ({ persons }) => persons.includes(attorney) && isRepresentativeFirst(persons),
+  );
+  return isPossiblePrincipal ? markUncertain(field) : field;
 }

@@ -1,13 +1,17 @@
 import { createField, markUncertain } from '../createField.js';
 import { createNameField } from '../names/createNameField.js';
-import { BREAK, hasTag, includesTag, isUnreadWord } from '../tokens/token.js';
-import { isPrincipal } from './partyEntries.js';
+import { BREAK, filterByTag, hasTag, includesTag, isContinuation, isUnreadWord } from '../tokens/token.js';
+import { listWordKeys } from '../vocabulary/matchVocabulary.js';
+import { isRepresentativeFirst } from './isRepresentativeFirst.js';
+import { hasSkippedListNumber, isFromOtherList, parseItemNumber } from './listNumbers.js';
+import { isPrincipal, listDescription } from './partyEntries.js';
 import { readAddress, readRelation } from './readPersonDetails.js';
 import { readShares } from './readShares.js';
 
 /** A name label and its signs may stand between the list number and the name. */
 const MAX_LIST_MARK_DISTANCE = 5;
-const FIRST_ITEM_KEYS = ['1', '01', 'ক'];
+
+const OTHER_PERSONS_KEYS = listWordKeys('আরও, আরো, অন্যান্য, প্রমুখ');
 
 /** "উভয়ের পিতা" or "সর্ব সাং" after the last person of a list also describes those before, and "পিতা ঐ" repeats. */
 function readOwnOrJointDetail(persons, index, readDetail) {
@@ -33,8 +37,14 @@ function isListed({ precedingTokens, name }, firstPerson) {
   }
   const introduction = precedingTokens.slice(-MAX_LIST_MARK_DISTANCE);
   const markIndex = introduction.findLastIndex((token) => hasTag(token, 'itemNumber', 'conjunction', 'numberSign'));
-  if (markIndex === -1 || FIRST_ITEM_KEYS.includes(introduction[markIndex].key)) return false;
+  if (markIndex === -1 || parseItemNumber(introduction[markIndex]) === 1) return false;
   return !introduction.slice(markIndex).some(isUnreadWord);
+}
+
+function isListContinued(persons, index) {
+  const person = persons[index];
+  const isAfterProse = includesTag(person.precedingTokens, 'verb');
+  return isListed(person, persons[0]) && !isAfterProse && !isFromOtherList(person, persons[index - 1]);
 }
 
 /** Under names in adjacent columns, the reading order does not show whose details are whose. */
@@ -43,18 +53,31 @@ function isBesidePreviousName({ precedingTokens, name }) {
   return hasColumnGap && !includesTag(precedingTokens, 'word');
 }
 
+/** The গং of "X, পিং Y গং" belongs to X. A name is uncertain when it stands for others in other words: সহ আরও ৩ জন. */
+function createPartyNameField({ name, details }, deed) {
+  const description = listDescription(details);
+  const field = createNameField(
+    [...name, ...filterByTag(readRelation(description)?.name ?? [], 'unnamedOthers')],
+    deed,
+  );
+  const hasOtherPersons = description.some((token) => OTHER_PERSONS_KEYS.includes(token.key) && isContinuation(token));
+  // A name of one word may have lost its others.
+  return hasOtherPersons || name.length === 1 ? markUncertain(field) : field;
+}
+
 function createParties(group, { deed, isRoleUncertain, shareByPerson }) {
   const persons = group.persons.filter(isPrincipal);
   const hasMixedDetails = persons.slice(1).some(isBesidePreviousName);
+  const isListUncertain =
+    isRoleUncertain || hasSkippedListNumber(group.persons) || isRepresentativeFirst(group.persons);
   return persons.map((person, index) => {
-    const isUncertain = isRoleUncertain || (index > 0 && !isListed(person, persons[0]));
-    const name = createNameField(person.name, deed);
+    const isUncertain = isListUncertain || (index > 0 && !isListContinued(persons, index));
+    const name = createPartyNameField(person, deed);
     const relation = readOwnOrJointDetail(persons, index, readRelation);
     const relationField = relation?.name ? createNameField(relation.name, deed, relation.label) : null;
     const address = createField(readOwnOrJointDetail(persons, index, readAddress)?.tokens ?? []);
     return {
-      // A name of one word may have lost its others.
-      name: isUncertain || person.name.length === 1 ? markUncertain(name) : name,
+      name: isUncertain ? markUncertain(name) : name,
       relation: isUncertain || hasMixedDetails || relation?.isInferred ? markUncertain(relationField) : relationField,
       address: hasMixedDetails ? markUncertain(address) : address,
       share: shareByPerson.get(person),

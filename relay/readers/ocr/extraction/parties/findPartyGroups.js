@@ -1,9 +1,10 @@
 import { countLeadingSections } from '../sections/selectSections.js';
-import { hasTag } from '../tokens/token.js';
+import { findByTag, findLastByTag, hasTag } from '../tokens/token.js';
 import { splitBefore } from '../tokens/tokenRanges.js';
 import { assignRoles } from './assignRoles.js';
 import { fillMissingRoles } from './fillMissingRoles.js';
 import { groupParties, hasMarker } from './groupParties.js';
+import { parseItemNumber } from './listNumbers.js';
 import { selectIntroductions } from './selectIntroductions.js';
 
 /** Witnesses, writers, neighbours and earlier owners are named in the other sections. */
@@ -14,10 +15,20 @@ function splitCoOwners(persons) {
   return persons.map((person, index) => ({ role: index === 0 ? 'donor' : 'recipient', persons: [person] }));
 }
 
+/** True for "১ নং দাতার পক্ষে আমমোক্তার:" inside a list of parties, whose next number follows the attorney. */
+function isInsidePartyList({ kind, isNumbered, body }, previousSection) {
+  if (kind !== 'attorney' || isNumbered || previousSection.kind !== 'parties') return false;
+  const previousNumber = parseItemNumber(findLastByTag(previousSection.body, 'itemNumber'));
+  return previousNumber !== null && parseItemNumber(findByTag(body, 'itemNumber')) === previousNumber + 1;
+}
+
 /** Returns the tokens of each run of sections in which parties may be introduced. */
 function listPartyPassages(sections) {
   const leadingSections = sections.slice(0, countLeadingSections(sections));
-  const isPartySection = (section) => PARTY_SECTION_KINDS.includes(section.kind) || leadingSections.includes(section);
+  const isPartySection = (section) =>
+    PARTY_SECTION_KINDS.includes(section.kind) ||
+    leadingSections.includes(section) ||
+    isInsidePartyList(section, sections[sections.indexOf(section) - 1]);
   const runs = splitBefore(sections, (section) => !isPartySection(section) || section.kind === 'unknownPersons');
   return runs.map((run) => run.filter(isPartySection).flatMap((section) => section.tokens));
 }

@@ -1,10 +1,11 @@
 import { findNameEnd } from '../names/findNameEnd.js';
-import { BREAK, filterByTag, hasTag, includesTag } from '../tokens/token.js';
+import { BREAK, filterByTag, hasTag, includesTag, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, trimSigns } from '../tokens/tokenRanges.js';
-import { isNameKey } from '../vocabulary/matchVocabulary.js';
+import { createWordKey, isNameKey } from '../vocabulary/matchVocabulary.js';
 import { MAX_INITIAL_LENGTH } from '../vocabulary/nameWords.js';
 import { ADDRESS_TAGS } from '../vocabulary/tagGroups.js';
 import { describeNameContext, findLabel } from './describeNameContext.js';
+import { parseItemNumber } from './listNumbers.js';
 
 /** An organization's name can be this long. */
 const MAX_NAME_WORD_COUNT = 10;
@@ -12,6 +13,8 @@ const MAX_NAME_WORD_COUNT = 10;
 /** More words, none of them a common name, are prose. */
 const MAX_UNKNOWN_NAME_WORD_COUNT = 3;
 const MIN_KNOWN_WORD_RATIO = 1 / 3;
+
+const ALIAS_KEY = createWordKey('ওরফে');
 
 function isKnownNameWord(token) {
   return isNameKey(token.key) && token.key.length > 1;
@@ -24,7 +27,7 @@ function isLivingPersonName(words) {
 
 /** The weaker the evidence around the words, the more of them must be known names. */
 function isPerson(words, context, isAfterPerson) {
-  if (context.isDetailOfOtherPerson || !isLivingPersonName(words)) return false;
+  if (context.isDetailOfOtherPerson || !isLivingPersonName(words) || words[0].key === ALIAS_KEY) return false;
 
   const knownWordCount = words.filter(isKnownNameWord).length;
   if (context.hasRelation) {
@@ -38,7 +41,10 @@ function isPerson(words, context, isAfterPerson) {
   if (context.hasNameLabel) return context.hasDetails || knownWordCount > 0;
 
   const isNextInList = isAfterPerson && hasTag(context.label, 'comma', 'conjunction') && words.length > 1;
-  const isIntroduced = isNextInList || context.isEntryStart || (context.isIntroducedAsKin && context.hasDetails);
+  const isIntroduced =
+    isNextInList ||
+    context.isEntryStart ||
+    (context.isIntroducedAsKin && (context.hasDetails || context.isAfterConjunction));
   return isIntroduced && knownWordCount > words.length * MIN_KNOWN_WORD_RATIO;
 }
 
@@ -51,6 +57,15 @@ function findCandidateEnd(tokens, startIndex) {
   const isPlace = hasTag(findLabel(tokens, startIndex), ...ADDRESS_TAGS, 'office', 'mouza');
   const isEndOfDate = tokens.slice(startIndex, lineEnd).every((token) => hasTag(token, 'dateWord', 'only'));
   return isPlace || isEndOfDate ? lineEnd : endIndex;
+}
+
+/** True for the one unknown word of "(১) আব্দুল করিম, … এবং (২) টুক্কু,", which only its list number identifies. */
+function isNextListedName(tokens, { name, startIndex, endIndex }, previousPerson) {
+  if (!previousPerson || name.length !== 1 || !isUnknownWord(name[0]) || !hasTag(tokens[endIndex], 'comma', 'fullStop'))
+    return false;
+  const previousNumber = parseItemNumber(tokens[previousPerson.startIndex - 1]);
+  const isSameSentence = !includesTag(tokens.slice(previousPerson.endIndex, startIndex), 'fullStop', 'verb');
+  return isSameSentence && previousNumber !== null && parseItemNumber(tokens[startIndex - 1]) === previousNumber + 1;
 }
 
 /**
@@ -66,9 +81,10 @@ export function findPersons(tokens) {
     const name = trimSigns(tokens.slice(startIndex, endIndex));
     const words = filterByTag(name, 'word');
     const isAfterPerson = persons.at(-1)?.endIndex === startIndex - 1;
-    if (words.length > 0 && isPerson(words, describeNameContext(tokens, startIndex, endIndex), isAfterPerson)) {
-      persons.push({ name, startIndex, endIndex });
-    }
+    const candidate = { name, startIndex, endIndex };
+    const isIntroduced =
+      words.length > 0 && isPerson(words, describeNameContext(tokens, startIndex, endIndex), isAfterPerson);
+    if (isIntroduced || isNextListedName(tokens, candidate, persons.at(-1))) persons.push(candidate);
     startIndex = Math.max(endIndex, startIndex + 1);
   }
   return persons;

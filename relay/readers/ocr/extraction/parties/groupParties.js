@@ -1,13 +1,17 @@
 import { findNameEnd } from '../names/findNameEnd.js';
-import { hasTag, includesTag, isLineStart, isUnknownWord } from '../tokens/token.js';
+import { filterByTag, hasTag, includesTag, isLineStart, isUnknownWord } from '../tokens/token.js';
 import { listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
 import { PROSE_TAGS } from '../vocabulary/tagGroups.js';
-import { listPartyEntries, MAX_DETAIL_TOKEN_COUNT } from './partyEntries.js';
+import { readListNumber } from './listNumbers.js';
+import { isPrincipal, listPartyEntries, MAX_DETAIL_TOKEN_COUNT } from './partyEntries.js';
 
 const MAX_LABEL_TOKEN_COUNT = 5;
 
 /** A greeting or a misread label may stand between a marker and its first person. */
 const MAX_INTERVENING_WORD_COUNT = 3;
+
+/** Text with more verbs is the deed's own, and not a remark on a person. */
+const MAX_REMARK_VERB_COUNT = 2;
 
 export function hasMarker({ role, ordinal }) {
   return role !== null || ordinal !== undefined;
@@ -27,8 +31,18 @@ function hasUnknownLabel({ precedingTokens, representation }) {
   return isLabel && representation === null && !includesTag(label, 'nameLabel', 'itemNumber', 'numberSign');
 }
 
+/** The next list number continues a list after a remark, such as "বর্তমানে বিদেশে আছেন". */
+function isListResumed({ persons }, person) {
+  const { precedingTokens } = person;
+  const isRemark =
+    precedingTokens.length <= MAX_DETAIL_TOKEN_COUNT &&
+    filterByTag(precedingTokens, 'verb').length <= MAX_REMARK_VERB_COUNT;
+  return isRemark && persons.length > 0 && readListNumber(person) === persons.filter(isPrincipal).length + 1;
+}
+
 function isNextPersonOf(group, person) {
-  if (group === null || isListInterrupted(person)) return false;
+  if (group === null) return false;
+  if (isListInterrupted(person)) return isListResumed(group, person);
   return group.persons.length === 0 || !hasUnknownLabel(person);
 }
 

@@ -1,7 +1,14 @@
 import { findNameEnd } from '../names/findNameEnd.js';
 import { isPersonalData } from '../tokens/isPersonalData.js';
 import { BREAK, hasTag, includesTag, joinText } from '../tokens/token.js';
-import { findRunEnd, listTagIndexes, skipTags, sliceBefore, trimSigns } from '../tokens/tokenRanges.js';
+import {
+  findIndexBefore,
+  findRunEnd,
+  listTagIndexes,
+  skipTags,
+  sliceBefore,
+  trimSigns,
+} from '../tokens/tokenRanges.js';
 import { ADDRESS_TAGS, PROSE_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 /** OCR also reads ঐ as this. */
@@ -32,9 +39,16 @@ function selectSpecificLabel(label) {
   );
 }
 
+/** True for the স্বামী of "পক্ষে মাতা হালিমা খাতুন, স্বামী …", who is the guardian's husband. */
+function isGuardianRelation(tokens, labelIndex) {
+  const representativeIndex = tokens.findIndex((token) => hasTag(token, 'representative'));
+  return representativeIndex !== -1 && includesTag(tokens.slice(representativeIndex, labelIndex), 'mother');
+}
+
 /** Returns the father or husband who is named first, with the label. isJoint means that earlier persons share them. */
 export function readRelation(tokens) {
   for (const labelIndex of listTagIndexes(tokens, ...RELATION_TAGS)) {
+    if (isGuardianRelation(tokens, labelIndex)) return null;
     const nameIndex = skipTags(tokens, labelIndex, ...RELATION_TAGS, 'nameLabel', 'sign');
     // "পিতার নামে রেকর্ড" is prose.
     if (tokens[labelIndex + 1]?.key === 'নামে') continue;
@@ -45,6 +59,8 @@ export function readRelation(tokens) {
         label: selectSpecificLabel(tokens.slice(labelIndex, nameIndex)),
         name,
         isJoint: isJointLabel(tokens, labelIndex),
+        // After "মাতা ও পিতার নাম" the first name may be the mother's.
+        isInferred: hasTag(tokens[findIndexBefore(tokens, labelIndex, 'conjunction', 'slash')], 'mother'),
       };
     }
   }

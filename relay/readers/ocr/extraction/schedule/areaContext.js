@@ -1,6 +1,7 @@
 import { BREAK, hasTag, includesTag, isContinuation } from '../tokens/token.js';
 import { findRunEnd, findRunStart, listFollowing, listPreceding, sliceRunBefore } from '../tokens/tokenRanges.js';
-import { isAreaIncomplete } from './isAreaIncomplete.js';
+import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
+import { isAreaIncomplete, isFollowedByShare, isSetApart } from './isAreaIncomplete.js';
 
 /** Holds a column's label from two header rows, with its unit. */
 const LABEL_TOKEN_COUNT = 14;
@@ -66,6 +67,14 @@ function isRestatement(label, tokenBeforeLabel) {
   return isEquivalence && hasTag(tokenBeforeLabel, 'area');
 }
 
+/** True for the second area of "৫ শতক এবং … ৫ শতক", and for "২ নং দাতার ৫ শতক". Neither repeats an equal area. */
+function isPortionLabel(label) {
+  const hasNumberedDonor = label.some(
+    (token, index) => hasTag(token, 'donor') && hasTag(label[index - 1], 'numberSign'),
+  );
+  return hasNumberedDonor || (hasTag(label[0], 'conjunction') && !includesTag(label, ...SURVEY_TAGS));
+}
+
 /** Returns the Fact for the area at tokens[index]. hasPart means that a part of it follows: the X of "X এর মধ্যে Y". */
 export function describeArea(tokens, index) {
   const label = listLabelTokens(tokens, index);
@@ -85,6 +94,11 @@ export function describeArea(tokens, index) {
     // In "বিক্রীত জমি: X এর মধ্যে Y" the label is that of Y.
     hasTransferLabel: includesTag(ownLabel, 'transferred') && !hasTag(tokens[index + 1], 'connector'),
     isIncomplete: isAreaIncomplete(tokens, index, label),
+    isSetApart: !isTransferred && isSetApart(tokens, index, ownLabel),
+    hasShareAfter: isFollowedByShare(tokens, index),
+    isAfterConnector: includesTag(label, 'connector'),
+    isPortion: isPortionLabel(label),
+    hasSquareUnit: SQUARE_UNIT.test(tokens[index].key),
     isHolding: includesTag(ownLabel, ...HOLDING_TAGS),
     isTotal: includesTag(label, 'total'),
     isTotalRow: includesTag(label, 'totalRow'),

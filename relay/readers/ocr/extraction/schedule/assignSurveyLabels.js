@@ -9,6 +9,8 @@ import { listNounSurveys, listSurveys } from './listNounSurveys.js';
 /** Holds a survey's initials and dots when OCR has not read them as one phrase. */
 const MAX_LABEL_TOKEN_COUNT = 5;
 
+const RANGE_OR_SLASHED_LIST = /-|\/.+\//; // 956-958 or 956/957/958
+
 /** বি.এস নামজারি খতিয়ান is a mutation khatian, which is numbered apart from the survey's own. */
 function formatSurveyLabel(surveys) {
   const mutations = filterByTag(surveys, 'mutation');
@@ -23,12 +25,19 @@ function isItemStart(list, index, isBeforeNoun) {
   return !isBeforeNoun || includesTag(list.slice(index), 'number');
 }
 
+/** True for "৪৪ সি.এস, ৩২৭ আর.এস". */
+function hasSurveysAfterNumbers(list) {
+  const parts = list.filter((token) => hasTag(token, 'number', 'survey', 'comma', 'conjunction'));
+  const [first, survey, separator, second] = parts;
+  const isSeparated = hasTag(separator, 'comma', 'conjunction');
+  return hasTag(first, 'number') && hasTag(survey, 'survey') && isSeparated && hasTag(second, 'number');
+}
+
 /** Splits a list into items of one number. */
 function splitItems(list, isBeforeNoun) {
-  const items = splitBefore(
-    list,
-    (_, index, item) => includesTag(item, 'number') && isItemStart(list, index, isBeforeNoun),
-  );
+  const isNumberFirst = hasSurveysAfterNumbers(list);
+  const isStart = (token, index) => (isNumberFirst ? hasTag(token, 'number') : isItemStart(list, index, isBeforeNoun));
+  const items = splitBefore(list, (token, index, item) => includesTag(item, 'number') && isStart(token, index));
   return items.filter((item) => includesTag(item, 'number'));
 }
 
@@ -45,6 +54,13 @@ function isSurveyUncertain(tokens, index) {
 function isDetached(tokens, index) {
   const isNextLineOfCell = tokens[index].tableRow && tokens[index].breakBefore === BREAK.wrap;
   return hasTag(tokens[index - 1], 'number') && !isNextLineOfCell;
+}
+
+/** "৯৫৬-৯৫৮", "৯৫৬/৯৫৭/৯৫৮" and "৯৫৬ / ১২৩৪" may each be one dag or several. */
+function isDagCountUnknown(tokens, index) {
+  const isSlashedTo = (offset) =>
+    hasTag(tokens[index + offset], 'slash') && hasTag(tokens[index + 2 * offset], 'number');
+  return RANGE_OR_SLASHED_LIST.test(tokens[index].key) || isSlashedTo(1) || isSlashedTo(-1);
 }
 
 /** Gives each number in tokens[startIndex, endIndex) its survey: its own, or else the latest one before it. */
@@ -72,7 +88,10 @@ export function assignSurveyLabels(tokens, { nounIndex, startIndex, endIndex }) 
   const isLabelUncertain =
     hasTag(tokens[nounIndex], 'khatian') && isSurveyUncertain(tokens, Math.min(startIndex, nounIndex));
   return numbers.map((number, index) => {
-    const isUncertain = (number.surveys.length === 0 && isLabelUncertain) || isDetached(tokens, number.tokenIndex);
+    const isCountUnknown =
+      hasTag(tokens[nounIndex], 'dag') && !isInOrder && isDagCountUnknown(tokens, number.tokenIndex);
+    const isUncertain =
+      isCountUnknown || (number.surveys.length === 0 && isLabelUncertain) || isDetached(tokens, number.tokenIndex);
     return {
       token: tokens[number.tokenIndex],
       surveyLabel: formatSurveyLabel(isInOrder ? [surveys[index]] : number.surveys),

@@ -1,7 +1,12 @@
 import { DEFAULT_UNIT_STANDARDS } from '../../../../../src/models/areaUnits.js';
+import { sumAreas } from '../../../../../src/models/deed/parsing/areaStatements.js';
 import { parseArea } from '../../../../../src/models/deed/parsing/parseArea.js';
 import { calculateTotalArea } from '../../../../../src/models/deed/totalArea.js';
 import { markClear, markUncertain } from '../createField.js';
+import { markPlotUncertain } from './markPlotUncertain.js';
+
+/** A row that exceeds the stated total by less is more likely a writer's error than other land. */
+const MAX_ROW_TO_TOTAL_RATIO = 2;
 
 function parseAreaField(field) {
   return parseArea(field?.text ?? '', DEFAULT_UNIT_STANDARDS);
@@ -9,6 +14,15 @@ function parseAreaField(field) {
 
 function markUncertainUnlessCorroborated(field) {
   return parseAreaField(field).isCorroborated ? field : markUncertain(field);
+}
+
+/** A row for which the stated total has no room may come from the ownership history or from a repeated schedule. */
+function markSurplusPlots(lands, statedDecimal) {
+  const rowDecimals = lands.map((land) => parseAreaField(land.transferredArea).amountDecimal);
+  return lands.map((land, index) => {
+    const isAfterTotal = sumAreas(rowDecimals.slice(0, index)) === statedDecimal;
+    return isAfterTotal || rowDecimals[index] > statedDecimal * MAX_ROW_TO_TOTAL_RATIO ? markPlotUncertain(land) : land;
+  });
 }
 
 /**
@@ -30,12 +44,15 @@ export function confirmAreas(lands, statedTotalArea, deedCategory) {
 
   // One misread digit can change a row and the total alike.
   const isClear = (field) => field.extractionStatus === 'clear';
-  const hasClearSide = isClear(statedTotalArea) || lands.every((land) => isClear(land.transferredArea));
+  const hasClearRows = lands.every((land) => isClear(land.transferredArea));
+  const hasClearSide = isClear(statedTotalArea) || hasClearRows;
   if (!totalArea.hasStatedTotalMismatch && !hasClearSide) return { lands, statedTotalArea };
 
   const updateStatus = totalArea.hasStatedTotalMismatch ? markUncertainUnlessCorroborated : markClear;
+  const markedLands =
+    hasClearRows && isClear(statedTotalArea) ? markSurplusPlots(lands, statedArea.amountDecimal) : lands;
   return {
-    lands: lands.map((land) => ({ ...land, transferredArea: updateStatus(land.transferredArea) })),
+    lands: markedLands.map((land) => ({ ...land, transferredArea: updateStatus(land.transferredArea) })),
     statedTotalArea: updateStatus(statedTotalArea),
   };
 }

@@ -3,6 +3,7 @@ import { createField } from '../createField.js';
 import { parseAmount } from '../parseAmount.js';
 import { listFacts, LOCATION_KINDS } from './facts.js';
 import { inheritFields } from './inheritFields.js';
+import { markPlotUncertain } from './markPlotUncertain.js';
 
 /** A number that recurs in the same survey, or with no survey, is listed once. */
 function listSurveyNumbers(facts, kind) {
@@ -18,7 +19,7 @@ function createAreaField(area, isUncertain = false) {
   return area ? createField([area.token], parseAmount(area.token).isClear && !isUncertain) : null;
 }
 
-function createLand({ facts, whole, transferred, isTransferUncertain, allottee }) {
+function createLand({ facts, whole, transferred, isTransferUncertain, isPlotUncertain, allottee }) {
   const land = {
     ...createEmptyLand(),
     allottee,
@@ -29,7 +30,7 @@ function createLand({ facts, whole, transferred, isTransferUncertain, allottee }
     khatians: listSurveyNumbers(facts, 'khatian'),
   };
   for (const kind of LOCATION_KINDS) land[kind] = listFacts(facts, kind).at(-1)?.field ?? null;
-  return land;
+  return isPlotUncertain ? markPlotUncertain(land) : land;
 }
 
 /** Turns rows into the transcript's lands. */

@@ -17,6 +17,7 @@ function readRepetition(tokens, index) {
 
 function isNumberClear(tokens, index) {
   const number = tokens[index];
+  if (hasTag(number, 'compoundNumber')) return false;
   const repetition = readRepetition(tokens, index);
   if (repetition !== null) return repetition === Number(number.key);
 

@@ -21,14 +21,19 @@ function isInnerSection({ kind, isNumbered }, scheduleTokens) {
   return INNER_KINDS.includes(kind) && !isLaterFormItem;
 }
 
+/** True for the wrong schedule, which a deed of correction gives first, and for that of the land the donor retains. */
+function isOtherLandHeading(heading) {
+  const isSuperseded = includesTag(heading, 'erroneous', 'past') && !includesTag(heading, 'corrected');
+  return isSuperseded || (includesTag(heading, 'donor') && includesTag(heading, 'remainder'));
+}
+
 function listHeadedTokens(sections) {
   const tokens = [];
   let isInSchedule = false;
   for (const section of sections) {
-    // A deed of correction gives the wrong schedule before the right one.
-    const isSuperseded =
-      includesTag(section.heading, 'erroneous', 'past') && !includesTag(section.heading, 'corrected');
-    isInSchedule = (section.kind === 'schedule' && !isSuperseded) || (isInSchedule && isInnerSection(section, tokens));
+    isInSchedule =
+      (section.kind === 'schedule' && !isOtherLandHeading(section.heading)) ||
+      (isInSchedule && isInnerSection(section, tokens));
     if (isInSchedule) tokens.push(...section.tokens);
   }
   return tokens;

@@ -32,8 +32,8 @@ function isPossibleSum(transferred, facts, candidates) {
 /** True when a row's text leaves open whether transferred is its area. candidates are all that it could have been. */
 export function isTransferAmbiguous(transferred, { facts, candidates, isTransferStated, isAfterOtherRows }) {
   const areas = listFacts(facts, 'area');
-  if (transferred.isIncomplete) return true;
+  if (transferred.isIncomplete || transferred.isSetApart) return true;
   if (hasCompetingArea(transferred, areas) || hasLaterTransfer(transferred, areas)) return true;
   if (isAfterOtherRows && isPossibleSum(transferred, facts, candidates)) return true;
-  return !isTransferStated && (candidates.length > 1 || isBeforeUnreadArea(transferred));
+  return !isTransferStated && (candidates.length > 1 || transferred.hasShareAfter || isBeforeUnreadArea(transferred));
 }

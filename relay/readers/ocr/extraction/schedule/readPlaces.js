@@ -1,4 +1,4 @@
-import { createField } from '../createField.js';
+import { createField, markUncertain } from '../createField.js';
 import { hasTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
 import { findRunEnd, listTagIndexes, skipTags, sliceRunBefore } from '../tokens/tokenRanges.js';
 import { createPlaceField } from './createPlaceField.js';
@@ -8,7 +8,16 @@ const PLACE_LABEL_TAGS = [...PLACE_KINDS, 'otherPlace', 'registry'];
 const LABEL_JOINING_TAGS = ['conjunction', 'slash', 'comma', 'nameLabel', 'office', 'dot', 'jlNo', 'numberSign'];
 
 /** Vocabulary words that also occur in the names of places: উত্তর কমলাটিলা, পাঁচ বাড়ী. */
-const PLACE_WORD_TAGS = ['direction', 'landClass', 'numberWord', 'honorific', 'month', 'organization', 'unit'];
+const PLACE_WORD_TAGS = [
+  'direction',
+  'landClass',
+  'numberWord',
+  'honorific',
+  'month',
+  'organization',
+  'unit',
+  'reservation',
+];
 
 function isPlaceWord(token) {
   return (isUnknownWord(token) && token.key.length > 1) || hasTag(token, ...PLACE_WORD_TAGS);
@@ -87,6 +96,24 @@ function readMouzaNumber(tokens, { kind, token }) {
   return [{ kind: 'jlNo', token: number, field: createField([number]) }];
 }
 
+/** True for the name that is read from "মৌজা: X ও Y" or "X ও Y মৌজার", which does not say where each dag lies. */
+function isOneOfSeveralNames(tokens, name) {
+  const startIndex = tokens.indexOf(name[0]);
+  const [next, nextName, afterNextName] = tokens.slice(startIndex + name.length);
+  const isSeparator = hasTag(next, 'conjunction') || (hasTag(next, 'comma') && next.tableRow !== undefined);
+  const hasOwnLabel = hasTag(afterNextName, ...PLACE_LABEL_TAGS) && isContinuation(afterNextName);
+  if (isSeparator) return isUnknownWord(nextName) && !hasOwnLabel;
+  return (
+    hasTag(next, 'mouza') && hasTag(tokens[startIndex - 1], 'conjunction') && isUnknownWord(tokens[startIndex - 2])
+  );
+}
+
+function createPlaceFact({ kind, name }, tokens, deed) {
+  const field = createPlaceField({ kind, name }, tokens, deed);
+  const isAmbiguous = kind === 'mouza' && isOneOfSeveralNames(tokens, name);
+  return { kind, token: name[0], field: isAmbiguous ? markUncertain(field) : field };
+}
+
 /** Finds each district, upazila and mouza, as { kind, token, field }. */
 export function readPlaces(tokens, deed) {
   const places = [];
@@ -99,10 +126,6 @@ export function readPlaces(tokens, deed) {
   }
   const placeFacts = places
     .filter(({ kind }) => PLACE_KINDS.includes(kind))
-    .map(({ kind, name }) => ({
-      kind,
-      token: name[0],
-      field: createPlaceField({ kind, name }, tokens, deed),
-    }));
+    .map((place) => createPlaceFact(place, tokens, deed));
   return placeFacts.flatMap((fact) => [...readMouzaNumber(tokens, fact), fact]);
 }

@@ -1,7 +1,17 @@
-import { BREAK, hasTag, includesTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
-import { findRunEnd, listTagIndexes, skipTags } from '../tokens/tokenRanges.js';
+import { markUncertain } from '../createField.js';
+import { hasTag, includesTag, isContinuation, isNominative, isUnknownWord } from '../tokens/token.js';
+import {
+  findIndexBefore,
+  findRunEnd,
+  listFollowing,
+  listPreceding,
+  listTagIndexes,
+  skipTags,
+} from '../tokens/tokenRanges.js';
+import { listWordKeys } from '../vocabulary/matchVocabulary.js';
 import { SURVEY_TAGS } from '../vocabulary/tagGroups.js';
 import { assignSurveyLabels } from './assignSurveyLabels.js';
+import { splitNumberList } from './splitNumberList.js';
 
 const FACT_KINDS = ['dag', 'khatian', 'jlNo'];
 const NOUN_TAGS = [...FACT_KINDS, 'mouza', 'otherNumbered', 'deed', 'register'];
@@ -13,6 +23,11 @@ const LIST_TAGS = [
 /** A larger number before দাগে is a dag's own number. */
 const MAX_PLOT_COUNT = 12;
 
+/** As many as in "ভুলক্রমে দাগ". */
+const LABEL_TOKEN_COUNT = 2;
+
+const LENGTH_UNIT_KEYS = listWordKeys('ফুট, ফিট, হাত, গজ, মিটার, লিংক');
+
 function isMisreadNumberWord(tokens, index) {
   if (!isUnknownWord(tokens[index])) return false;
   return (
@@ -20,12 +35,24 @@ function isMisreadNumberWord(tokens, index) {
   );
 }
 
+/** True for the word between two numbers of "৯৫৬ নাল, ৯৫৮ ভিটি" or "৯৫৬ (অংশ) ও ৯৫৮". */
+function isRemarkInList(tokens, index) {
+  if (!hasTag(tokens[index], 'landClass', 'share', 'wholePlot', 'partial')) return false;
+  const separatorIndex = skipTags(tokens, index + 1, 'closeBracket');
+  return (
+    hasTag(tokens[findIndexBefore(tokens, index, 'openBracket')], 'number') &&
+    hasTag(tokens[separatorIndex], 'comma', 'conjunction') &&
+    hasTag(tokens[separatorIndex + 1], 'number')
+  );
+}
+
 /** A list is the numbers, surveys and signs between two other words, in one cell: "সি. এস. ৪৮নং এস. এ. ৭৬নং". */
 function findListEnd(tokens, startIndex) {
   return findRunEnd(tokens, startIndex, (token, index) => {
     const isNextCell = index > startIndex && token.tableRow && !isContinuation(token);
-    if (isNextCell || hasTag(token, 'fullStop')) return false;
-    return hasTag(token, ...LIST_TAGS) || isMisreadNumberWord(tokens, index);
+    const isLength = LENGTH_UNIT_KEYS.includes(tokens[index + 1]?.key);
+    if (isNextCell || isLength || hasTag(token, 'fullStop')) return false;
+    return hasTag(token, ...LIST_TAGS) || isMisreadNumberWord(tokens, index) || isRemarkInList(tokens, index);
   });
 }
 
@@ -45,24 +72,10 @@ function isNounOfPrecedingList(tokens, nounIndex, list, hasNounBefore) {
   return hasUnassignedSurvey || !hasOwnNumber;
 }
 
-/** Returns where a list between two nouns passes from the first to the second: জে.এল নং ৪৫, এস.এ ১২ নং খতিয়ানে. */
-function findSplitIndex(list, firstNoun) {
-  const numberIndexes = listTagIndexes(list, 'number');
-  const afterFirstNumber = numberIndexes[0] + 1;
-  const hasSurveyFirst = includesTag(list.slice(0, afterFirstNumber), ...SURVEY_TAGS);
-  if (!hasTag(firstNoun, ...FACT_KINDS)) return hasSurveyFirst || hasTag(firstNoun, 'mouza') ? 0 : afterFirstNumber;
-  if (numberIndexes.length === 1 || (hasTag(firstNoun, 'jlNo') && !hasSurveyFirst)) return afterFirstNumber;
-
-  const isSeparator = (token) =>
-    token.text === ';' || token.breakBefore === BREAK.paragraph || hasTag(token, 'relativeSurvey');
-  const offset = list.slice(afterFirstNumber, numberIndexes.at(-1) + 1).findIndex(isSeparator);
-  return offset === -1 ? numberIndexes.at(-2) + 1 : afterFirstNumber + offset;
-}
-
-/** "মোট ২ দাগে" and "২ (দুই) দাগে মোট" count plots. */
+/** "মোট ২ দাগে", "১ টি খতিয়ানে ২ দাগে" and "২ (দুই) দাগে মোট" count plots. */
 function isPlotCount(list, neighbors) {
   const isSmallNumber = list.every((token) => !hasTag(token, 'number') || Number(token.key) <= MAX_PLOT_COUNT);
-  const hasCountContext = includesTag(neighbors, 'total') || includesTag(list, 'numberWord');
+  const hasCountContext = includesTag(neighbors, 'total', 'counter') || includesTag(list, 'numberWord');
   return isSmallNumber && hasCountContext && !includesTag(list, 'numberSign', ...SURVEY_TAGS);
 }
 
@@ -75,17 +88,29 @@ function attachList(tokens, startIndex, endIndex, previousNounIndex) {
   const leadingPart = { nounIndex: startIndex - 1, startIndex, endIndex };
   if (!isNounOfPrecedingList(tokens, endIndex, list, hasNounBefore)) return hasNounBefore ? [leadingPart] : [];
 
-  const splitIndex = startIndex + (hasNounBefore ? findSplitIndex(list, before) : 0);
-  const parts = hasNounBefore ? [{ ...leadingPart, endIndex: splitIndex }] : [];
+  const split = hasNounBefore ? splitNumberList(list, before) : { splitOffset: 0 };
+  const splitIndex = startIndex + split.splitOffset;
+  const isSameNoun = FACT_KINDS.some((kind) => hasTag(before, kind) && hasTag(tokens[endIndex], kind));
+  const ambiguousNumbers = isSameNoun ? [] : split.ambiguousNumbers;
+  const parts = hasNounBefore ? [{ ...leadingPart, endIndex: splitIndex, ambiguousNumbers }] : [];
   const remainder = tokens.slice(splitIndex, endIndex);
-  if (!includesTag(remainder, 'number') || isPlotCount(remainder, [before, tokens[endIndex + 1]])) return parts;
-  return [...parts, { nounIndex: endIndex, startIndex: splitIndex, endIndex }];
+  const neighbors = [hasTag(before, 'khatian') ? tokens[startIndex - 2] : before, tokens[endIndex + 1]];
+  if (!includesTag(remainder, 'number') || isPlotCount(remainder, neighbors)) return parts;
+  return [...parts, { nounIndex: endIndex, startIndex: splitIndex, endIndex, ambiguousNumbers }];
+}
+
+/** "৯৫৫ দাগের সংলগ্ন", or "১০ শতক, যাহা ৯৫৫ দাগের উত্তরে". "৯৫৬ দাগের উত্তরে ১০ শতক" lies in that dag. */
+function isNeighboringPlot(tokens, nounIndex) {
+  const next = tokens[nounIndex + 1];
+  if (hasTag(next, 'adjacent')) return true;
+  const isLandmark = hasTag(next, 'direction', 'side') && !isNominative(tokens[nounIndex]);
+  if (!isLandmark || includesTag(listFollowing(tokens, nounIndex), 'area')) return false;
+  return includesTag(tokens.slice(0, nounIndex), 'dag');
 }
 
 /** The number of "১০৯ নং মৌজা" is the mouza's J.L. number. */
 function getFactKind(tokens, { nounIndex, endIndex }) {
-  // "৯৫৫ দাগের সংলগ্ন" names a neighbouring plot.
-  if (hasTag(tokens[nounIndex + 1], 'adjacent')) return undefined;
+  if (isNeighboringPlot(tokens, nounIndex)) return undefined;
   if (hasTag(tokens[nounIndex], 'mouza')) return nounIndex === endIndex ? 'jlNo' : undefined;
   return FACT_KINDS.find((kind) => hasTag(tokens[nounIndex], kind));
 }
@@ -107,6 +132,12 @@ export function readSurveyNumbers(tokens) {
   }
   return lists.flatMap((list) => {
     const kind = getFactKind(tokens, list);
-    return kind ? assignSurveyLabels(tokens, list).map((fact) => ({ kind, ...fact })) : [];
+    if (!kind) return [];
+    const isCalledWrong = includesTag(listPreceding(tokens, list.startIndex, LABEL_TOKEN_COUNT), 'erroneous');
+    return assignSurveyLabels(tokens, list).map((fact) => ({
+      ...fact,
+      kind,
+      field: isCalledWrong || list.ambiguousNumbers?.includes(fact.token) ? markUncertain(fact.field) : fact.field,
+    }));
   });
 }

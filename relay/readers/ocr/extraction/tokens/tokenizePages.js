@@ -6,6 +6,7 @@ import { isHeaderRow, listNameCells } from '../tables/tableLabels.js';
 import { applyLabelUnits } from './applyLabelUnits.js';
 import { correctLineBreaks } from './correctLineBreaks.js';
 import { groupAmounts } from './groupAmounts.js';
+import { groupCompoundNumbers } from './groupCompoundNumbers.js';
 import { groupDates } from './groupDates.js';
 import { groupItemNumbers } from './groupItemNumbers.js';
 import { measurePage } from './measureBreaks.js';
@@ -15,7 +16,14 @@ import { tokenizeLines, tokenizeRow } from './tokenizeLines.js';
 import { splitBefore } from './tokenRanges.js';
 
 /** In order: an amount must not take an item's number or a date, and a copied table's values are amounts. */
-const GROUPING_STEPS = [groupItemNumbers, groupDates, applyLabelUnits, groupAmounts, restoreCopiedTables];
+const GROUPING_STEPS = [
+  groupItemNumbers,
+  groupDates,
+  applyLabelUnits,
+  groupAmounts,
+  groupCompoundNumbers,
+  restoreCopiedTables,
+];
 
 function isTableStart(row) {
   return isHeaderRow(row) || listNameCells(row).length > 0;
