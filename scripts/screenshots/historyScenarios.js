@@ -1,6 +1,6 @@
 import { dragRowLeft } from '../preview/pageActions.js';
 import { createKeyboardScenario, createScenario } from './createScenario.js';
-import { createFillStep, createPressStep, createScrollStep, createWaitStep } from './scenarioSteps.js';
+import { createFillStep, createPressStep, createWaitStep } from './scenarioSteps.js';
 
 const SAMPLE_HISTORY = { history: 'sample' };
 const UNREADABLE_HISTORY = { history: 'unreadable' };
@@ -8,6 +8,8 @@ const UNREADABLE_HISTORY = { history: 'unreadable' };
 const NEWER_FORMAT_VALUES = { 'history/schemaVersion': '2' };
 // The index entry lacks the inputs that its row needs, so Home throws while it renders.
 const CRASHING_VALUES = { 'history/record:a': '{}', 'history/index2:a': '{"id":"a","kind":"area","overview":{}}' };
+
+const MAX_SCROLL_COUNT = 100;
 
 const OPEN_HISTORY = createPressStep('ইতিহাস');
 const REQUEST_DELETION = createPressStep('ইতিহাস', 'মুছুন: উত্তর ভিটা');
@@ -19,6 +21,19 @@ function createRestartStep(storedValueByKey) {
     await page.evaluate((valueByKey) => Object.assign(localStorage, valueByKey), storedValueByKey);
     await page.reload();
   };
+}
+
+/** The list renders a row only when it is near the viewport. */
+async function scrollToUndatedEntry(page) {
+  const undatedHeading = page.getByText('তারিখ জানা নেই');
+  for (
+    let attemptCount = 0;
+    attemptCount < MAX_SCROLL_COUNT && !(await undatedHeading.isVisible());
+    attemptCount += 1
+  ) {
+    await page.getByRole('button', { name: 'মুছুন:' }).last().scrollIntoViewIfNeeded();
+  }
+  await undatedHeading.evaluate((element) => element.scrollIntoView());
 }
 
 export const HISTORY_SCENARIOS = [
@@ -43,7 +58,7 @@ export const HISTORY_SCENARIOS = [
     ...SAMPLE_HISTORY,
     storage: 'full',
   }),
-  createScenario('history-unreadable', [OPEN_HISTORY, createScrollStep('তারিখ জানা নেই')], UNREADABLE_HISTORY),
+  createScenario('history-unreadable', [OPEN_HISTORY, scrollToUndatedEntry], UNREADABLE_HISTORY),
   createScenario('history-newer-version', [createRestartStep(NEWER_FORMAT_VALUES), OPEN_HISTORY]),
 
   createKeyboardScenario('history-search', [OPEN_HISTORY, createSearchStep('জমি')], SAMPLE_HISTORY),

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/themeHooks.js';
 import { MAX_TITLE_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { IconButton } from './IconButton.js';
 import { SheetModal } from './SheetModal.js';
 import { SheetScrollView } from './SheetScrollView.js';
@@ -47,6 +48,7 @@ export function BottomSheet({ title, badge, footer, anchorRef, onClose, children
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </SheetModal>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/themeHooks.js';
 import { BORDER_WIDTH, CARET_CLEARANCE, SPACING } from '../theme/tokens.js';
 import { DeferredContent } from './DeferredContent.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 
 /**
  * Owns the safe area, the keyboard and scrolling. header stays above the content, and footer stays above the keyboard.
@@ -50,6 +51,7 @@ export function Screen({ header, footer, isScrollable = true, onScroll, children
           <View style={styles.footerContent} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </View>
+          <DoubleTapGuard />
         </KeyboardStickyView>
       )}
     </View>

@@ -4,6 +4,14 @@ import { SheetModal } from './SheetModal.js';
 
 const SheetStackContext = createContext(null);
 
+let lastSheetKey = 0;
+
+/** Each entry has its own key, so that a sheet never inherits the typed text of another of its kind. */
+function createStackEntry(Sheet, props) {
+  lastSheetKey += 1;
+  return { key: lastSheetKey, Sheet, props };
+}
+
 /** Returns openSheet(Sheet, props) and replaceSheet(Sheet, props). Each Sheet also receives onClose. */
 export function useSheetStack() {
   return useContext(SheetStackContext);
@@ -18,10 +26,15 @@ export function SheetStackProvider({ wrapSheet, children }) {
   const [sheets, setSheets] = useState([]);
   const actions = useMemo(
     () => ({
-      openSheet: (Sheet, props) =>
+      openSheet(Sheet, props) {
+        const newSheet = createStackEntry(Sheet, props);
         // A double tap must not stack the same sheet twice.
-        setSheets((stack) => [...stack.filter((sheet) => sheet.Sheet !== Sheet), { Sheet, props }]),
-      replaceSheet: (Sheet, props) => setSheets((stack) => [...stack.slice(0, -1), { Sheet, props }]),
+        setSheets((stack) => [...stack.filter((sheet) => sheet.Sheet !== Sheet), newSheet]);
+      },
+      replaceSheet(Sheet, props) {
+        const newSheet = createStackEntry(Sheet, props);
+        setSheets((stack) => [...stack.slice(0, -1), newSheet]);
+      },
     }),
     [],
   );
@@ -34,7 +47,7 @@ export function SheetStackProvider({ wrapSheet, children }) {
       {children}
       {isFocused && topSheet && (
         <SheetModal onClose={closeTopSheet}>
-          {wrapSheet(<topSheet.Sheet {...topSheet.props} onClose={closeTopSheet} />)}
+          {wrapSheet(<topSheet.Sheet key={topSheet.key} {...topSheet.props} onClose={closeTopSheet} />)}
         </SheetModal>
       )}
     </SheetStackContext>

@@ -40,6 +40,16 @@ describe('the source of a value', () => {
     expect(screen.getByText(/কাগজের দলিলের ১ নম্বর পাতা দেখে/)).toBeOnTheScreen();
   });
 
+  test('a second value that is pressed while a sheet opens gets its own text', async () => {
+    await openResult();
+    const mouzaButton = screen.getByRole('button', { name: MOUZA });
+    await pressButton(RS_DAG);
+
+    fireEvent.press(mouzaButton);
+
+    expect(screen.getByDisplayValue('শিমুলতলী')).toBeOnTheScreen();
+  });
+
   test('typed text survives a visit to the whole page', async () => {
     await openResult();
     await pressButton(MOUZA);

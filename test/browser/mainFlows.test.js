@@ -41,6 +41,15 @@ describe('the app in Chromium', () => {
     return page.getByRole('radio').getByText(sign, { exact: true }).click();
   }
 
+  /** Presses a button, and then the position of one that it reveals, with no time between the two. */
+  async function tapTwice(buttonName, revealedButtonName) {
+    await page.getByRole('button', { name: buttonName, exact: true }).click({ trial: true });
+    await page.clock.pauseAt(Date.now() + STEP_TIMEOUT_MS);
+    await pressButton(page, buttonName);
+    await page.getByRole('button', { name: revealedButtonName }).click({ force: true });
+    await page.clock.resume();
+  }
+
   before(async () => {
     stack = await startPreviewStack();
   });
@@ -152,6 +161,15 @@ describe('the app in Chromium', () => {
     await pressButtons(page, 'ইতিহাস', /৩৩ শতাংশ = /);
 
     await assertVisible('১৯.৯৬৫', '০.৯৯৮', '০.৩৩০');
+  });
+
+  test('a double tap on Delete does not confirm the deletion', async () => {
+    await openApp('deed=complete');
+    await pressButtons(page, /বকুলটেক/, 'আরও কাজ');
+
+    await tapTwice('মুছুন', 'হ্যাঁ, মুছুন');
+
+    await assertButtons('হ্যাঁ, মুছুন');
   });
 
   test('a swiped record is deleted after confirmation', async () => {

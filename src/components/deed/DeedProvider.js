@@ -8,6 +8,7 @@ import { buildDeedSummary } from '../../models/deed/buildDeedSummary.js';
 import { describeDeed } from '../../models/deed/describeDeed.js';
 import { Screen } from '../Screen.js';
 import { SheetStackProvider } from '../SheetStackProvider.js';
+import { TouchBlocker } from '../TouchBlocker.js';
 
 /** Returns an analysis without its claim, so that saving a claim does not render the whole of Result again. */
 function useFinishedAnalysis(id) {
@@ -46,6 +47,8 @@ export function DeedProvider({ analysisId, children }) {
   );
   // A sheet sees a correction at once. The long screen behind it follows in an interruptible render.
   const deferredValue = useDeferredValue(value);
+  // Until then, its buttons would share or save the earlier transcript.
+  const isScreenStale = deferredValue !== value;
 
   // The screen of a deleted analysis stays mounted while it slides away.
   if (!value) return <Screen />;
@@ -54,6 +57,7 @@ export function DeedProvider({ analysisId, children }) {
     <DeedContext value={deferredValue}>
       <SheetStackProvider wrapSheet={(sheet) => <DeedContext value={value}>{sheet}</DeedContext>}>
         {children}
+        {isScreenStale && <TouchBlocker />}
       </SheetStackProvider>
     </DeedContext>
   );
