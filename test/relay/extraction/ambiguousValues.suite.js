@@ -14,6 +14,7 @@ for (const [title, areaText, expected] of [
   ['the donor retains it', '১২ শতকের মধ্যে ২ শতক নিজের জন্য রাখিয়া বাকী জমি।', ['২ শতক?']],
   ['an equal area is added to it', '৩২ শতকের কাতে ১ নং দাতার ৫ শতক ও ২ নং দাতার ৫ শতক।', ['৫ শতক?']],
   ['an unstated share of it is sold', '৩২ শতক জমিতে আমার প্রাপ্য অংশ বিক্রীত।', ['৩২ শতক?']],
+  ['a fraction in words follows', '৩০ শতক জমির তিন ভাগের এক ভাগ।', ['৩০ শতক?']],
   ['it applies to each dag', '৫ শতক করিয়া বিক্রীত।', ['৫ শতক?']],
   ['it shares its unit with another figure', 'জমি ৬ ও ৪ শতক।', ['৪ শতক?']],
   ['a later sentence transfers another', '৩২ শতক।\nঅত্র দলিলে ৯৫৬ দাগে ১০ শতক বিক্রয় করিলাম।', ['৩২ শতক?']],
@@ -65,6 +66,11 @@ for (const [title, body, expected] of [
     'সর্বনিম্ন মূল্য ৬,০০০/- টাকা। নগদ ৮,০০০/- টাকা পাইলাম।',
     '৬,০০০/- টাকা?',
   ],
+  [
+    'marks equal prices of two shares uncertain',
+    'করিমের অংশের মূল্য ৪,০০০/- টাকা। মজিদের অংশের মূল্য ৪,০০০/- টাকা।',
+    '৪,০০০/- টাকা?',
+  ],
   ['does not add costs to the price', 'মূল্য ৮,০০০/- টাকা, খরচ ৬০০/- টাকা, মোট ৮,৬০০/- টাকা।', '৮,০০০/- টাকা?'],
   [
     'marks a sum paid today uncertain beside an advance',
@@ -83,6 +89,39 @@ test('does not present a pay order’s date as certain', () => {
   const summary = 'পে-অর্ডার নং ৪৪৫৬৭৮১, সোনালী ব্যাংক, তারিখ: ১৩/০৩/২০২৩';
 
   assert.equal(formatField(summarizeDeed({ summary }).transcript.deedDate), '১৩/০৩/২০২৩?');
+});
+
+test('does not present a date of death as certain', () => {
+  assert.equal(formatField(summarizeDeed({ summary: 'মৃত্যুর তারিখ: ২০/০৩/২০১৯' }).transcript.deedDate), '২০/০৩/২০১৯?');
+});
+
+for (const [header, expected] of [
+  ['দলিল নং ২০২৩/৫০৮৭', '২০২৩?'],
+  ['দলিল নং ৫০৮৭-২৩', '৫০৮৭-২৩?'],
+  ['ভায়া দলিল নং ৩৩০৯', null],
+  ['বায়না দলিল নং ২১৫', null],
+]) {
+  test(`gives a sale no certain number from ${header}`, () => {
+    assert.equal(formatField(summarizeDeed({ header }).transcript.deedNumber), expected);
+  });
+}
+
+test('does not take the first of two payments for the advance', () => {
+  const parts = { title: '# বায়নাপত্র', body: 'বায়না বাবদ নগদ ১,০০০/- টাকা, চেকে ২,০০০/- টাকা পাইলাম।' };
+
+  assert.equal(summarizeDeed(parts).transcript.advancePayment, null);
+});
+
+test('marks a stated total uncertain when the summary lists several areas', () => {
+  const parts = { summary: 'জমির পরিমাণ: নাল ৬ শতক, ভিটি ৪ শতক', scheduleHeading: '', schedule: '' };
+
+  assert.equal(formatField(summarizeDeed(parts).transcript.statedTotalArea), '৬ শতক?');
+});
+
+test('marks a title uncertain that names one type as the means of another', () => {
+  const { deedType } = summarizeDeed({ title: '# আমমোক্তার দ্বারা সাফ কবলা দলিল' }).transcript;
+
+  assert.equal(deedType.extractionStatus, 'uncertain');
 });
 
 test('reports a condition to return the land on repayment', () => {

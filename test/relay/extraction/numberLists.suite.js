@@ -19,6 +19,8 @@ for (const [title, dagText, expected] of [
   ['reads dags that alternate with classes', '৯৫৬ নাল, ৯৫৮ ভিটি', '৯৫৬, ৯৫৮'],
   ['reads the dag after a bracketed remark', '৯৫৬ (অংশ) ও ৯৫৮', '৯৫৬, ৯৫৮'],
   ['marks a dag uncertain that is called wrong', '৯৫৬ (বায়া দলিলে ভুলবশত ৯৬৫ দাগ)', '৯৫৬, ৯৬৫?'],
+  ['marks a number uncertain that may count storeys', '৯৫৬, ৩ তলা দালান', '৯৫৬, ৩?'],
+  ['does not read the count after মোট দাগ as a dag', '৯৫৬, ৯৫৮। মোট দাগ ২', '৯৫৬, ৯৫৮'],
   ['does not read a length as a dag', '৯৫৬, ১২ ফুট রাস্তার পাশে', '৯৫৬'],
 ]) {
   test(title, () => {
@@ -51,6 +53,12 @@ for (const [title, ending] of [
   });
 }
 
+test('reads the plurals খতিয়ানাদি and দাগাদি', () => {
+  const schedule = '৩২৭, ৩২৮ নং খতিয়ানাদির ৯৫৬, ৯৫৮ দাগাদির আন্দর ৮ শতক।';
+
+  assert.deepEqual(formatNumbers({ schedule }), ['৩২৭, ৩২৮ | ৯৫৬, ৯৫৮']);
+});
+
 test('reads surveys that follow their numbers', () => {
   const schedule = 'মৌজা বকুলতলা, খতিয়ান নং ৪৪ সি.এস, ৩২৭ আর.এস, দাগ নং ৯৫৬, জমি ৮ শতক।';
 
@@ -77,6 +85,7 @@ test('keeps equal areas of one dag in two khatians as two rows', () => {
 
 for (const [title, sentence] of [
   ['gives a right of way', '৯৫৭ দাগের ২ শতক রাস্তা গ্রহীতা ব্যবহার করিতে পারিবেন।'],
+  ['gives it no area', 'পার্শ্ববর্তী দাগ নং ৯৫৭।'],
   ['excludes it', '৯৫৭ দাগের ৫ শতক অত্র দলিলের অন্তর্ভুক্ত নহে।'],
 ]) {
   test(`marks a dag uncertain when its sentence ${title}`, () => {

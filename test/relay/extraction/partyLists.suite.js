@@ -40,6 +40,7 @@ for (const [title, donorText, expected] of [
     'আব্দুল করিম, আব্দুল মজিদ',
   ],
   ['এবং তাহার স্ত্রী', `${KARIM} এবং তাহার স্ত্রী সালমা বেগম`, 'আব্দুল করিম, সালমা বেগম'],
+  ['ও তাহার মাতা', `${KARIM} ও তাহার মাতা আমেনা বেগম, স্বামী- রহিম উদ্দিন`, 'আব্দুল করিম, আমেনা বেগম'],
   ['the occupation প্রতিনিধি', `${KARIM}, পেশা- বিক্রয় প্রতিনিধি এবং ${MAJID}`, 'আব্দুল করিম, আব্দুল মজিদ'],
 ]) {
   test(`reads a second donor after ${title}`, () => {
@@ -49,6 +50,7 @@ for (const [title, donorText, expected] of [
 
 for (const [title, donorText] of [
   ['an alias', 'আব্দুল করিম (ওরফে কালু মিয়া), পিতা- রহিম উদ্দিন'],
+  ['an earlier seller', `${KARIM}।\nপূর্ববর্তী বিক্রেতা: ${SELIM}`],
   ['numbered attorneys', `${KARIM}, পক্ষে আমমোক্তারদ্বয় (১) ${SELIM} (২) ${MAJID}`],
   ['a second officer', `কাজলা জামে মসজিদ, পক্ষে সভাপতি ${SELIM} ও সম্পাদক ${MAJID}`],
 ]) {

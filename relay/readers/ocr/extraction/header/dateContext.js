@@ -53,7 +53,7 @@ export function classifyDateLabel({ tokens, category }, index) {
     return hasOtherDeedName(phrase, category) ? 'other' : 'execution';
   }
   if (isLabelOfOtherPaper(tokens, labelIndex)) return 'other';
-  return hasTag(lastQualifier, 'registry') || lastQualifier?.key.endsWith('ের') ? 'other' : 'unspecified';
+  return hasTag(lastQualifier, 'registry', 'death') || lastQualifier?.key.endsWith('ের') ? 'other' : 'unspecified';
 }
 
 /** অদ্য ১২ ফেব্রুয়ারি ২০২৫, or ইতি, তাং- ০৫.১১.২০২৪ */

@@ -21,6 +21,8 @@ const LABEL_TOKEN_COUNT = 4;
 /** An endorsement lists the book, volume, pages and year between the word for its register and the deed's number. */
 const MAX_REGISTER_DISTANCE = 16;
 
+const YEAR = /^(?:19|20)?\d\d$/; // 2023 or 23
+
 function isCited(tokens, index) {
   const sentence = listNeighbors(tokens, index, MAX_REGISTER_DISTANCE);
   const isNarrative = includesTag(sentence, 'verb') && !includesTag(sentence, 'register', 'thisDeed');
@@ -82,8 +84,9 @@ function inferNumberFromPosition({ sections, frontMatter }) {
 /** Returns the tokens that state this deed's own number, in the header or the office's endorsement. */
 export function listOwnDeedNumbers({ sections, frontMatter, marginTokens, category }) {
   const isCitedPower = (index) => category !== 'power_of_attorney' && hasQualifier(frontMatter, index, 'powerDeed');
+  const isCitedAgreement = (index) => category === 'sale' && hasQualifier(frontMatter, index, 'advance');
   const headerNumbers = listDeedNumberIndexes(frontMatter)
-    .filter((index) => !isCited(frontMatter, index) && !isCitedPower(index))
+    .filter((index) => !isCited(frontMatter, index) && !isCitedPower(index) && !isCitedAgreement(index))
     .map((index) => frontMatter[index]);
   const endorsedNumbers = [...listOwnPassages(sections), marginTokens].flatMap(listEndorsedNumbers);
   const marginNumbers = listDeedNumberIndexes(marginTokens).map((index) => marginTokens[index]);
@@ -98,6 +101,12 @@ function isJoinedToItemNumber(number, tokens) {
   const nextItemNumber = Number(findByTag(tokens.slice(index), 'itemNumber')?.key);
   const isItemMissing = nextItemNumber > expectedItemNumber;
   return isItemMissing && isContinuation(tokens[index + 2]) && number.key.endsWith(String(expectedItemNumber));
+}
+
+/** True for ২০২৩/৫০৮৭, which may begin with the year, and for ৫০৮৭-২৩, which may end with it. */
+function isYearAmbiguous({ key }) {
+  const [first, second] = key.split('/');
+  return key.includes('-') || (YEAR.test(first) && second !== undefined && !YEAR.test(second));
 }
 
 export function extractDeedNumber(deed) {
@@ -115,5 +124,8 @@ export function extractDeedNumber(deed) {
   const isContradicted = clearNumbers.some((number) => number.key !== selected.key);
   // ২৩৪৮/০৭ is deed ২৩৪৮ of the year 2007.
   const [text] = selected.text.split('/');
-  return createField([{ ...selected, text }], (clearNumbers.length > 0 || isInBothScripts) && !isContradicted);
+  return createField(
+    [{ ...selected, text }],
+    (clearNumbers.length > 0 || isInBothScripts) && !isContradicted && !isYearAmbiguous(selected),
+  );
 }

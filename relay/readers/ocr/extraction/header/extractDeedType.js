@@ -78,6 +78,12 @@ function listTitleRuns(tokens) {
     .filter(({ run }) => includesTag(run, 'deedType'));
 }
 
+/** In "আমমোক্তার দ্বারা সাফ কবলা" the type before the postposition may be only the means of this deed. */
+function endsWithOtherType(title) {
+  const ending = title.slice(title.findLastIndex((token) => hasTag(token, 'functionWord')) + 1);
+  return includesTag(ending, 'deedType') && getDeedCategory(joinText(ending)) !== getDeedCategory(joinText(title));
+}
+
 /** The type comes only from where the deed names itself. A heba mentions many sales, and a sale denies any mortgage. */
 export function extractDeedType({ tokens, frontMatter }) {
   const runs = listTitleRuns(tokens);
@@ -99,5 +105,6 @@ export function extractDeedType({ tokens, frontMatter }) {
   const isRepeated = agreeingCandidates.some((candidate) => !candidate.some((token) => selected.includes(token)));
   const isStatedClearly =
     statements.length > 0 && isReadClearly(selected.filter((token) => !hasTag(token, ...TITLE_TAGS)));
-  return createField(selected, statements.every(hasCategory) && (isStatedClearly || isRepeated));
+  const isUnambiguous = statements.every(hasCategory) && !endsWithOtherType(selected);
+  return createField(selected, isUnambiguous && (isStatedClearly || isRepeated));
 }

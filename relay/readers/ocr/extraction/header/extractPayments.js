@@ -43,10 +43,17 @@ function isBalancePossible(sums) {
   return prices.every((sum) => sum.isPaidToday) && sums.some((sum) => sum.purpose === 'advance');
 }
 
+/** Equal prices for several plots or shares are parts of the price, and do not confirm each other. */
+function isPricedInParts(sums) {
+  const prices = sums.filter((sum) => sum.purpose === 'price');
+  return prices.length > 1 && prices.every((sum) => sum.isPartPossible && !sum.isTotal);
+}
+
 function selectSalePrice(sums) {
   const priceField = selectSum(sums, 'price');
   if (priceField === null) return inferPrice(sums);
-  return hasCompetingSum(priceField, sums) || isBalancePossible(sums) ? markUncertain(priceField) : priceField;
+  const isAmbiguous = hasCompetingSum(priceField, sums) || isBalancePossible(sums) || isPricedInParts(sums);
+  return isAmbiguous ? markUncertain(priceField) : priceField;
 }
 
 function selectConsideration(sums, category) {

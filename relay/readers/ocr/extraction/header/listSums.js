@@ -40,10 +40,10 @@ function isPriceOfEarlierPurchase(tokens, index) {
 }
 
 /** In "মূল্য বাবদ নগদ ১,০০০/- টাকা এবং চেকে ৩,০০০/- টাকা", the label covers both sums, so it is neither one's purpose. */
-function hasSharedLabel(tokens, index) {
+function hasSharedLabel(tokens, index, separatorTags) {
   const following = listFollowing(tokens, index, JOINED_SUM_TOKEN_COUNT);
   const next = findByTag(following, 'money', 'verb');
-  if (!hasTag(following[0], 'conjunction') || !hasTag(next, 'money')) return false;
+  if (!hasTag(following[0], ...separatorTags) || !hasTag(next, 'money')) return false;
   return findSumPurpose(tokens, tokens.indexOf(next)) === null;
 }
 
@@ -59,7 +59,9 @@ function isBuildingLabel(label) {
 
 function findOwnPurpose(tokens, index) {
   const purpose = findSumPurpose(tokens, index);
-  return ['price', 'advance'].includes(purpose) && hasSharedLabel(tokens, index) ? null : purpose;
+  // After a price, a comma more often introduces the parts that it was paid in.
+  const separatorTags = purpose === 'advance' ? ['conjunction', 'comma'] : ['conjunction'];
+  return ['price', 'advance'].includes(purpose) && hasSharedLabel(tokens, index, separatorTags) ? null : purpose;
 }
 
 /** Under a heading about the price, the largest sum is the price and the others are the parts that it was paid in. */
@@ -88,6 +90,7 @@ export function listSums(deed) {
         token: tokens[index],
         purpose: findOwnPurpose(tokens, index),
         isTotal: includesTag(listLabelTokens(tokens, index), 'total'),
+        isPartPossible: kind === 'schedule' || includesTag(listLabelTokens(tokens, index), 'share'),
         isPaidToday: includesTag(listLabelTokens(tokens, index), 'today'),
         isBuildingPrice: isBuildingLabel(listLabelTokens(tokens, index)),
         isLabelled: deed.frontMatter.includes(tokens[index]),

@@ -1,5 +1,5 @@
 import { BREAK, hasTag, isContinuation, isLineStart, isNominative, isUnreadWord } from '../tokens/token.js';
-import { findIndexBefore, isSentenceStart, skipBracket, skipTags } from '../tokens/tokenRanges.js';
+import { findIndexBefore, isSentenceStart, skipBracket, skipTags, sliceBefore } from '../tokens/tokenRanges.js';
 import { PERSON_DETAIL_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 const VALUE_LABEL_TAGS = [...PERSON_DETAIL_TAGS, 'office', 'mouza', 'nonParty'];
@@ -54,12 +54,22 @@ function hasMisreadNameLabel(tokens, label, endIndex) {
   return hasTag(tokens.slice(endIndex, endIndex + MAX_FORM_ROW_TOKEN_COUNT).find(isLineStart), ...RELATION_TAGS);
 }
 
+/** True after "ও তাহার মাতা", which introduces the mother as a further person. */
+function isJoinedMother(tokens, index) {
+  const [conjunction, pronoun, label] = sliceBefore(tokens, index, 3);
+  const isPossessive = hasTag(pronoun, 'functionWord') && !hasTag(pronoun, 'jointly');
+  return hasTag(conjunction, 'conjunction') && isPossessive && hasTag(label, 'mother');
+}
+
 /** Returns what the tokens around a possible name, tokens[startIndex, endIndex), say about it. */
 export function describeNameContext(tokens, startIndex, endIndex) {
   const label = findLabel(tokens, startIndex);
   const nextLabel = findNextLabel(tokens, endIndex);
   const isRelativeValue = hasTag(label, 'kinship') && hasTag(tokens[startIndex - 1], 'colon', 'nameLabel');
-  const isDetailValue = hasTag(label, ...VALUE_LABEL_TAGS) && !isAfterNameAndAddress(tokens, startIndex);
+  const isDetailValue =
+    hasTag(label, ...VALUE_LABEL_TAGS) &&
+    !isAfterNameAndAddress(tokens, startIndex) &&
+    !isJoinedMother(tokens, startIndex);
   return {
     label,
     isDetailOfOtherPerson: isRelativeValue || isDetailValue || isBeforeChild(tokens, endIndex),

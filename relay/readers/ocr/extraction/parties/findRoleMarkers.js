@@ -1,9 +1,11 @@
 import { findByTag, findLastByTag, hasTag, includesTag, isContinuation, isNominative } from '../tokens/token.js';
 import { findRunEnd, listTagIndexes } from '../tokens/tokenRanges.js';
+import { listWordKeys } from '../vocabulary/matchVocabulary.js';
 import { ORDINAL_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 import { OPPOSITE_ROLES } from './assignRoles.js';
 
 const MARKER_TAGS = [...ROLE_TAGS, 'addressee'];
+const EARLIER_KEYS = listWordKeys('পূর্ববর্তী, পূর্বের, আগের, সাবেক');
 const DETAIL_TAGS = ['nameLabel', 'address', 'description'];
 const CONNECTING_TAGS = [
   ...['slash', 'colon', 'comma', 'openBracket', 'closeBracket', 'restatement', 'conjunction'],
@@ -30,6 +32,11 @@ function isIntroduction(marker, next) {
   return isNominative(lastRole) || isDetailLabel(next);
 }
 
+/** পূর্ববর্তী বিক্রেতা */
+function isEarlierParty(tokens, startIndex) {
+  return isContinuation(tokens[startIndex]) && EARLIER_KEYS.includes(tokens[startIndex - 1]?.key);
+}
+
 function findMarkerEnd(tokens, startIndex) {
   if (hasTag(tokens[startIndex], 'addressee')) return startIndex + 1;
   const isInMarker = (token) =>
@@ -49,7 +56,7 @@ export function findRoleMarkers(tokens) {
     if (startIndex < endIndex) continue;
     endIndex = findMarkerEnd(tokens, startIndex);
     const marker = tokens.slice(startIndex, endIndex);
-    if (!isIntroduction(marker, tokens[endIndex])) continue;
+    if (!isIntroduction(marker, tokens[endIndex]) || isEarlierParty(tokens, startIndex)) continue;
 
     const ownerRole = includesTag(marker, 'owner') ? 'donor' : null;
     markers.push({

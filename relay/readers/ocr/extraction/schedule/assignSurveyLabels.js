@@ -9,6 +9,9 @@ import { listNounSurveys, listSurveys } from './listNounSurveys.js';
 /** Holds a survey's initials and dots when OCR has not read them as one phrase. */
 const MAX_LABEL_TOKEN_COUNT = 5;
 
+/** Storeys, rooms and trees are counted in no more digits. */
+const MAX_COUNT_LENGTH = 2;
+
 const RANGE_OR_SLASHED_LIST = /-|\/.+\//; // 956-958 or 956/957/958
 
 /** বি.এস নামজারি খতিয়ান is a mutation khatian, which is numbered apart from the survey's own. */
@@ -56,6 +59,13 @@ function isDetached(tokens, index) {
   return hasTag(tokens[index - 1], 'number') && !isNextLineOfCell;
 }
 
+/** True for the ৩ of "দাগ ৯৫৬, ৩ তলা দালান". */
+function isPossibleCount(tokens, index) {
+  const next = tokens[index + 1];
+  const isBeforeWord = isUnknownWord(next) && isContinuation(next);
+  return hasTag(tokens[index - 1], 'comma') && tokens[index].key.length <= MAX_COUNT_LENGTH && isBeforeWord;
+}
+
 /** "৯৫৬-৯৫৮", "৯৫৬/৯৫৭/৯৫৮" and "৯৫৬ / ১২৩৪" may each be one dag or several. */
 function isDagCountUnknown(tokens, index) {
   const isSlashedTo = (offset) =>
@@ -91,7 +101,10 @@ export function assignSurveyLabels(tokens, { nounIndex, startIndex, endIndex }) 
     const isCountUnknown =
       hasTag(tokens[nounIndex], 'dag') && !isInOrder && isDagCountUnknown(tokens, number.tokenIndex);
     const isUncertain =
-      isCountUnknown || (number.surveys.length === 0 && isLabelUncertain) || isDetached(tokens, number.tokenIndex);
+      isCountUnknown ||
+      (number.surveys.length === 0 && isLabelUncertain) ||
+      isDetached(tokens, number.tokenIndex) ||
+      isPossibleCount(tokens, number.tokenIndex);
     return {
       token: tokens[number.tokenIndex],
       surveyLabel: formatSurveyLabel(isInOrder ? [surveys[index]] : number.surveys),

@@ -21,7 +21,18 @@ function hasModifierAfter(tokens, index) {
   const phrase = sliceRun(following, 0, (token) => isContinuation(token) && !hasTag(token, 'sign', 'area', 'share'));
   const isGenitive = tokens[index].key.endsWith('ের') && !tokens[index].tableRow;
   const isDistributive = DISTRIBUTIVE_KEYS.includes(phrase.find((token) => !hasTag(token, 'land'))?.key);
-  return isGenitive || isDistributive || phrase.some(isShareToken) || includesTag(phrase, 'fractionWord', 'exclusion');
+  // "জমির তিন ভাগের এক ভাগ" or "জমির ৫০%"
+  const hasQuantityAfter =
+    hasTag(phrase[0], 'land') &&
+    phrase[0].caseEnding === 'র' &&
+    hasTag(following[1], 'number', 'numberWord', 'shareAmount');
+  return (
+    isGenitive ||
+    isDistributive ||
+    hasQuantityAfter ||
+    phrase.some(isShareToken) ||
+    includesTag(phrase, 'fractionWord', 'exclusion')
+  );
 }
 
 /** True for "জমি ১২. ৫০ শতক", where OCR has split the figure, and for "জমি ৬ ও ৪ শতক". */

@@ -67,10 +67,11 @@ function isResurveyPossible(rows, index) {
   return [rows[index - 1], rows[index + 1]].some((other) => other?.transferred && isOtherSurvey(rows[index], other));
 }
 
-/** True for a dag in a sentence that transfers nothing, such as a right of way, an exclusion or an earlier holding. */
+/** True for a dag of which nothing is transferred: a neighbour, a right of way, an exclusion or an earlier holding. */
 function isMentionOnly({ facts }) {
-  return listFacts(facts, 'dag').some(({ sentence }) => {
-    if (includesTag(sentence, 'negation')) return true;
+  return listFacts(facts, 'dag').some(({ sentence, token }) => {
+    const hasNoArea = !token.tableRow && !hasFact(facts, 'area') && !includesTag(sentence, 'areaUnit');
+    if (hasNoArea || includesTag(sentence, 'negation')) return true;
     return includesTag(sentence, 'verb') && !includesTag(sentence, 'transferred', 'deedType', 'received', 'connector');
   });
 }

@@ -72,7 +72,7 @@ function isNounOfPrecedingList(tokens, nounIndex, list, hasNounBefore) {
   return hasUnassignedSurvey || !hasOwnNumber;
 }
 
-/** "মোট ২ দাগে", "১ টি খতিয়ানে ২ দাগে" and "২ (দুই) দাগে মোট" count plots. */
+/** "মোট ২ দাগে", "মোট দাগ ২", "১ টি খতিয়ানে ২ দাগে" and "২ (দুই) দাগে মোট" count plots. */
 function isPlotCount(list, neighbors) {
   const isSmallNumber = list.every((token) => !hasTag(token, 'number') || Number(token.key) <= MAX_PLOT_COUNT);
   const hasCountContext = includesTag(neighbors, 'total', 'counter') || includesTag(list, 'numberWord');
@@ -84,7 +84,9 @@ function attachList(tokens, startIndex, endIndex, previousNounIndex) {
   const list = tokens.slice(startIndex, endIndex);
   const before = tokens[startIndex - 1];
   const isUnassignedNoun = hasTag(before, ...NOUN_TAGS) && startIndex - 1 !== previousNounIndex;
-  const hasNounBefore = isUnassignedNoun && (isNominative(before) || hasTag(list[0], 'numberSign'));
+  const isCountedNoun =
+    hasTag(before, 'dag') && hasTag(tokens[startIndex - 2], 'total') && isPlotCount(list, [tokens[startIndex - 2]]);
+  const hasNounBefore = isUnassignedNoun && !isCountedNoun && (isNominative(before) || hasTag(list[0], 'numberSign'));
   const leadingPart = { nounIndex: startIndex - 1, startIndex, endIndex };
   if (!isNounOfPrecedingList(tokens, endIndex, list, hasNounBefore)) return hasNounBefore ? [leadingPart] : [];
 

@@ -55,11 +55,12 @@ export const WORD_SPELLINGS = {
   written: 'লেখা, লিখা, লিপি, লিপিবদ্ধ, টাইপ',
   officer:
     'ব্যবস্থাপনা পরিচালক, পরিচালক, ব্যবস্থাপক, ম্যানেজার, চেয়ারম্যান, সভাপতি, সাধারণ সম্পাদক, সম্পাদক, মোতাওয়াল্লি, প্রধান শিক্ষক',
-  earlier: 'পূর্ব, ইতিপূর্বে, আগের, মূল',
+  earlier: 'পূর্ব, ইতিপূর্বে, আগের, মূল, ভায়া, পিট, পিঠ',
   exchangedFor: 'বিনিময়ে',
   subject: 'বিষয়',
   rent: 'ভাড়া',
   paymentInstrument: 'পে-অর্ডার, চেক, ব্যাংক ড্রাফট',
+  death: 'মৃত্যু',
   stampVendor: 'ভেন্ডার, স্ট্যাম্প বিক্রেতা, স্ট্যাম্প ক্রেতা',
   presentation: 'দাখিল, ঘটিকা',
   side: 'পার্শ্ব, পাশ, দিক, সীমানা, ধার',
@@ -97,7 +98,7 @@ export const WORD_SPELLINGS = {
 export const UNINFLECTED_TAGS = ['verb', 'negation', 'firstPerson', 'secondPerson', 'today', 'thisDeed'];
 
 /** Endings that leave a word in the nominative: plurals, articles, and the -নামা of a deed's name. */
-export const NOMINATIVE_ENDINGS = ['', 'গণ', 'দ্বয়', 'বৃন্দ', 'সমূহ', 'টি', 'নামা', 'পত্র'];
+export const NOMINATIVE_ENDINGS = ['', 'গণ', 'দ্বয়', 'বৃন্দ', 'সমূহ', 'াদি', 'টি', 'নামা', 'পত্র'];
 
 export const CASE_ENDINGS = ['', 'ের', 'র', 'ে', 'য়', 'তে', 'কে', 'ভুক্ত', 'স্থিত', 'স্থ', 'ধীন'];
 
