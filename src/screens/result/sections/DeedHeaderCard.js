@@ -22,7 +22,7 @@ function HeaderFact({ label, value, pageNumber, isUncertain }) {
 
   return (
     <View style={isSideBySide ? styles.fact : styles.factRow}>
-      <View style={styles.factTexts}>
+      <View style={[styles.factTexts, !isSideBySide && styles.rowTexts]}>
         <AppText variant="caption" color="onResultCardSecondary">
           {label}
         </AppText>
@@ -115,6 +115,7 @@ const useStyles = createStylesHook((colors) => ({
   fact: { maxWidth: '100%' },
   factRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   factTexts: { flexShrink: 1, alignItems: 'flex-start' },
+  rowTexts: { flex: 1 },
   factValue: { flexShrink: 1 },
   valueRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   factBadge: { alignSelf: 'flex-start', marginBottom: SPACING.xs },
