@@ -10,7 +10,7 @@ import { extractFromText } from './readDeedText.js';
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../fixtures/deeds');
 
 /** A round joins this list only after its first score, which measures the reader on deeds that it has not seen. */
-const TUNED_ROUNDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map((roundNumber) => `round-${roundNumber}`);
+const TUNED_ROUNDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11].map((roundNumber) => `round-${roundNumber}`);
 
 function listDifferences(expected, transcript) {
   const response =

@@ -51,6 +51,11 @@ const CASES_BY_FIELD_NAME = {
       { body: 'সম্পাদনের তারিখ: ২৯ জ্যৈষ্ঠ ১৪৩০ বাংলা মোতাবেক ১২/০৬/২০২৩ ইং।' },
       '১২/০৬/২০২৩',
     ],
+    [
+      'follows a Bangla date whose year is in words',
+      { body: 'ইতি বাংলা তেরশত পঁচাশি সনের ১৭ই মাঘ, ইংরাজী ৩১শে জানুয়ারি ১৯৭৯।' },
+      '৩১শে জানুয়ারি ১৯৭৯',
+    ],
     ['may be in the Bangla calendar alone', { body: 'ইতি সন ১৩৮৫ সালের ১৭ই মাঘ।' }, '১৩৮৫ সালের ১৭ই মাঘ'],
     ['comes from a sentence on the signing', { body: 'এই দলিল ৫ই মার্চ, ২০১৮ তারিখে সম্পাদিত হইল।' }, '৫ই মার্চ, ২০১৮'],
     ['is not the day of registration', { summary: 'রেজিস্ট্রির তারিখ: ১৪/০৬/২০২৩\nতারিখ: ১২/০৬/২০২৩' }, '১২/০৬/২০২৩'],

@@ -80,6 +80,7 @@ test('reads a label whose reph OCR has dropped', () => {
 for (const [title, name] of [
   ['has a conjunct that OCR substitutes for another', 'মোস্তাজ উদ্দিন'],
   ['has a conjunct that Bangla lacks', 'আহমদ ছ্ফা'],
+  ['has a chandrabindu and ে that may be one ৈ', 'অনিল বাঁড়ে'],
   ['is a known word without its reph', 'নীলাচল প্রপাটিজ লিমিটেড'],
 ]) {
   test(`marks a rare name uncertain when it ${title}`, () => {
@@ -88,6 +89,30 @@ for (const [title, name] of [
     assert.equal(summarizeDeed({ parties }).transcript.recipients[0].name.extractionStatus, 'uncertain');
   });
 }
+
+test('marks a clearly read rare word uncertain when OCR doubts its other occurrence', () => {
+  const parties = `গ্রহীতা: রফিক তপাদার, পিতা- কাশেম তপাদার?\nদাতা: ${DONOR}।`;
+
+  assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম > রফিক তপাদার?');
+});
+
+test('accepts a rare word that OCR reads clearly in most of its occurrences', () => {
+  const parties = `গ্রহীতা: রফিক তপাদার, পিতা- কাশেম তপাদার, মাতা- সালমা তপাদার?\nদাতা: ${DONOR}।`;
+
+  assert.equal(formatParties(summarizeDeed({ parties })), 'আব্দুল করিম > রফিক তপাদার');
+});
+
+test('does not read the presenter in a registrar’s endorsement as a party', () => {
+  const header = 'অন্যতম সম্পাদনকারী সেলিম খান কর্তৃক নিবন্ধনার্থে উপস্থাপিত।';
+
+  assert.equal(formatParties(summarizeDeed({ header, parties: HEADED_PARTIES })), 'আব্দুল করিম > রফিক মিয়া');
+});
+
+test('marks a bare name uncertain when its role also introduces a described person', () => {
+  const header = 'সম্পাদনকারী সেলিম খান কর্তৃক স্বীকৃত।';
+
+  assert.equal(formatParties(summarizeDeed({ header, parties: HEADED_PARTIES })), 'সেলিম খান?, আব্দুল করিম > রফিক মিয়া');
+});
 
 test('marks a later person’s relation uncertain on a person whose own has lost its label', () => {
   const donors = '১। আব্দুল করিম, ঞৈঠ? রহিম উদ্দিন ২। সালমা খাতুন, স্বামী আব্দুল করিম।';

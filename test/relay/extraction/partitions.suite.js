@@ -21,6 +21,23 @@ test('lists a partition’s allotments and not the whole estate before them', ()
   assert.deepEqual(listAllotments('# বণ্টননামা', schedule), ['আব্দুল করিম: ৯৫৬, ১৮ শতক', 'আব্দুল জব্বার: ৯৫৬, ১২ শতক']);
 });
 
+test('does not read a party’s subtotal as another allotment', () => {
+  const schedule = `১ম পক্ষ পাইলেন দাগ ৯৫৬, ১৮ শতক। দাগ ৯৫৭, ২ শতক।\n১ম পক্ষের মোট ২০ শতক।
+    ২য় পক্ষ পাইলেন দাগ ২০৪, ১২ শতক।\n২য় পক্ষের মোট ১২ শতক।`;
+
+  assert.deepEqual(listAllotments('# বণ্টননামা', schedule), [
+    'আব্দুল করিম: ৯৫৬, ১৮ শতক',
+    'আব্দুল করিম: ৯৫৭, ২ শতক',
+    'আব্দুল জব্বার: ২০৪, ১২ শতক',
+  ]);
+});
+
+test('reads a party’s total as the allotment when the party has no other', () => {
+  const schedule = 'দাগ ৯৫৬, জমি ৩০ শতক।\n১ম পক্ষ পাইলেন মোট ১৮ শতক।\n২য় পক্ষ পাইলেন মোট ১২ শতক।';
+
+  assert.deepEqual(listAllotments('# বণ্টননামা', schedule), ['আব্দুল করিম: ৯৫৬, ১৮ শতক', 'আব্দুল জব্বার: ৯৫৬, ১২ শতক']);
+});
+
 test('reads allottees from a column of names', () => {
   const schedule = `| খতিয়ান | দাগ | জমি | প্রাপকের নাম |
     | ৩২৭ | ৯৫৬ | ১৮ শতক | আব্দুল জব্বার |

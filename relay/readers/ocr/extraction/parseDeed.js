@@ -1,4 +1,4 @@
-import { rollup } from 'd3-array';
+import { group } from 'd3-array';
 import { getDeedCategory } from '../../../../src/models/deed/parsing/deedCategories.js';
 import { extractDeedType } from './header/extractDeedType.js';
 import { listFrontMatterTokens } from './sections/selectSections.js';
@@ -11,7 +11,7 @@ import { splitSections } from './sections/splitSections.js';
  * @property {object[]} marginTokens The endorsements in the margins.
  * @property {object[]} sections As splitSections returns them.
  * @property {object[]} frontMatter The tokens before the first party, and those of the summary.
- * @property {Map<string, number>} countByWord How often each token's text occurs.
+ * @property {Map<string, object[]>} tokensByText The occurrences of each token's text.
  * @property {object | null} deedType The Field of the deed's type.
  * @property {string} category The deedCategory of that type.
  */
@@ -27,11 +27,7 @@ export function parseDeed(pages) {
     marginTokens: pages.flatMap((page) => page.marginTokens),
     sections,
     frontMatter,
-    countByWord: rollup(
-      tokens,
-      (occurrences) => occurrences.length,
-      (token) => token.text,
-    ),
+    tokensByText: group(tokens, (token) => token.text),
     deedType,
     category: getDeedCategory(deedType?.text ?? ''),
   };

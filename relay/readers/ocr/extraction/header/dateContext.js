@@ -58,9 +58,10 @@ export function classifyDateLabel({ tokens, category }, index) {
 
 /** অদ্য ১২ ফেব্রুয়ারি ২০২৫, or ইতি, তাং- ০৫.১১.২০২৪ */
 export function isCalledToday(tokens, index) {
-  // A month shows a Bangla date that OCR has misread, so that its words are separate tokens.
-  const clause = listPreceding(tokens, index, CLAUSE_TOKEN_COUNT);
-  return includesTag(includesTag(clause, 'month') ? clause : clause.slice(-INTRODUCTION_TOKEN_COUNT), 'today');
+  // A month shows a Bangla date that is misread or has its year in words, so that its words are separate tokens.
+  const isAfterBanglaDate = includesTag(listPreceding(tokens, index, CLAUSE_TOKEN_COUNT), 'month');
+  const tokenCount = isAfterBanglaDate ? SENTENCE_TOKEN_COUNT : INTRODUCTION_TOKEN_COUNT;
+  return includesTag(listPreceding(tokens, index, tokenCount), 'today');
 }
 
 /** এই দলিল ... তারিখে সম্পাদিত হইল */

@@ -52,7 +52,7 @@ export function createNameField(name, deed, label = []) {
   const words = name.filter((token) => hasTag(token, 'word') && !hasTag(token, 'deceased'));
   const hasClearEnds = !hasUnknownPrefix(words) && !isTruncated(name, deed.tokens) && !isWrapped(name, deed.tokens);
   const hasClearWords =
-    words.every((word) => isNameWordClear(word, deed.countByWord)) && !isInflected(name, deed.tokens);
+    words.every((word) => isNameWordClear(word, deed.tokensByText)) && !isInflected(name, deed.tokens);
   // The party of "জামে মসজিদের পক্ষে" is জামে মসজিদ.
   return createField([...label, ...removeCaseEndings(name, 'organization')], hasClearEnds && hasClearWords);
 }

@@ -43,15 +43,21 @@ function isNearDuplicate(text, other) {
   return distance(text, other) <= maxEditCount && !other.startsWith(text) && !text.startsWith(other);
 }
 
+/** OCR misreads a word alike each time, so a clear reading among uncertain ones has passed the vote by chance. */
+function isMostlyUncertain(occurrences) {
+  const uncertainCount = occurrences.filter((token) => !isReadClearly([token])).length;
+  return uncertainCount >= occurrences.length / 2;
+}
+
 export function isCommonNameWord(token) {
   return COMMON_WORDS.has(token.text) || hasTag(token, 'organization');
 }
 
 /**
  * OCR does not produce a common name by accident, unless another resembles it. A rare word is uncertain when it
- * resembles a common name, or when the deed has a near duplicate of it.
+ * resembles a common name, when the deed has a near duplicate of it, or when OCR doubts half of its occurrences.
  */
-export function isNameWordClear(token, countByWord) {
+export function isNameWordClear(token, tokensByText) {
   const { text, words } = token;
   if (hasLongerSpelling(text)) return false;
   if (isCommonNameWord(token)) {
@@ -60,7 +66,9 @@ export function isNameWordClear(token, countByWord) {
   if (INITIALS.includes(text)) return isReadClearly([token]);
   if (!isReadClearly([token]) || text.length < MIN_FULL_WORD_LENGTH || isSimilarToCommonWord(text)) return false;
 
-  if (isSystematicMisreading(token, countByWord)) return false;
-  if ([...countByWord.keys()].some((other) => isNearDuplicate(text, other))) return false;
-  return countByWord.get(text) > 1 || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE;
+  if (isSystematicMisreading(token, tokensByText)) return false;
+  if ([...tokensByText.keys()].some((other) => isNearDuplicate(text, other))) return false;
+  const occurrences = tokensByText.get(text) ?? [token];
+  if (isMostlyUncertain(occurrences)) return false;
+  return occurrences.length > 1 || words[0].confidence >= MIN_UNREPEATED_WORD_CONFIDENCE;
 }

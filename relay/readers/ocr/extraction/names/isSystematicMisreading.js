@@ -9,6 +9,7 @@ const SUBSTITUTED_CONJUNCTS = ['স্ত', 'ঙ্ক', 'ম্ক', 'ন্ব
 const CONJUNCT_STEMS = ['তিস্তা', 'রাস্তা', 'বাস্তু', 'বস্তি', 'শঙ্কর'];
 
 const IMPOSSIBLE_CONJUNCT = /[খঘছঝঠঢথধফভ]্[^রযবলনম]/; // the ছ্ফ of ছ্ফা
+const SPLIT_DIPHTHONG_SIGN = /ঁ[ক-হ]\u09bc?[েো]$/; // the end of বাঁড়ে, for বাড়ৈ
 const VILLAGE_ENDING_WITHOUT_NASAL = /[^্]গাও?$/; // the end of সোনারগা, for সোনারগাঁ
 
 const KEYS_WITHOUT_REPH = new Set(
@@ -18,8 +19,8 @@ const KEYS_WITHOUT_REPH = new Set(
 );
 
 /** OCR drops a reph or a chandrabindu, and reads a final া as a danda: প্রপাটিজ, সোনারগা, পটিয়। */
-function hasLostSign({ text, key }, countByWord) {
-  return KEYS_WITHOUT_REPH.has(key) || VILLAGE_ENDING_WITHOUT_NASAL.test(text) || countByWord.has(`${text}া`);
+function hasLostSign({ text, key }, tokensByText) {
+  return KEYS_WITHOUT_REPH.has(key) || VILLAGE_ENDING_WITHOUT_NASAL.test(text) || tokensByText.has(`${text}া`);
 }
 
 function hasSubstitutedConjunct(text) {
@@ -28,6 +29,7 @@ function hasSubstitutedConjunct(text) {
 }
 
 /** True for a rare word with the form of an error that OCR makes with high confidence, so that voting misses it. */
-export function isSystematicMisreading(token, countByWord) {
-  return hasLostSign(token, countByWord) || hasSubstitutedConjunct(token.text) || IMPOSSIBLE_CONJUNCT.test(token.text);
+export function isSystematicMisreading(token, tokensByText) {
+  const isMalformed = IMPOSSIBLE_CONJUNCT.test(token.text) || SPLIT_DIPHTHONG_SIGN.test(token.text);
+  return isMalformed || hasLostSign(token, tokensByText) || hasSubstitutedConjunct(token.text);
 }

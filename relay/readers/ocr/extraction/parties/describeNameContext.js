@@ -1,5 +1,20 @@
-import { BREAK, hasTag, isContinuation, isLineStart, isNominative, isUnreadWord } from '../tokens/token.js';
-import { findIndexBefore, isSentenceStart, skipBracket, skipTags, sliceBefore } from '../tokens/tokenRanges.js';
+import {
+  BREAK,
+  hasTag,
+  includesTag,
+  isContinuation,
+  isLineStart,
+  isNominative,
+  isUnreadWord,
+} from '../tokens/token.js';
+import {
+  findIndexBefore,
+  isSentenceStart,
+  listFollowing,
+  skipBracket,
+  skipTags,
+  sliceBefore,
+} from '../tokens/tokenRanges.js';
 import { PERSON_DETAIL_TAGS, RELATION_TAGS, ROLE_TAGS } from '../vocabulary/tagGroups.js';
 
 const VALUE_LABEL_TAGS = [...PERSON_DETAIL_TAGS, 'office', 'mouza', 'nonParty'];
@@ -9,6 +24,9 @@ const MAX_BRACKET_TOKEN_COUNT = 8;
 
 /** A form's row may hold a second label and value after the name. */
 const MAX_FORM_ROW_TOKEN_COUNT = 8;
+
+/** As many as in "কর্তৃক অত্র অফিসে নিবন্ধনের জন্য উপস্থাপিত". */
+const ENDORSEMENT_TOKEN_COUNT = 6;
 
 /** Returns the token that labels tokens[index]: পিতার for "পিতার নাম :", and নাম for a name label of its own. */
 export function findLabel(tokens, index) {
@@ -61,6 +79,13 @@ function isJoinedMother(tokens, index) {
   return hasTag(conjunction, 'conjunction') && isPossessive && hasTag(label, 'mother');
 }
 
+/** The registrar's endorsement names whoever presented the deed: সম্পাদনকারী আব্দুল করিম কর্তৃক উপস্থাপিত. */
+function isPresenter(tokens, startIndex, endIndex) {
+  const predicate = listFollowing(tokens, endIndex - 1, ENDORSEMENT_TOKEN_COUNT);
+  const isEndorsement = includesTag(predicate, 'presentation') && !includesTag(predicate, ...RELATION_TAGS);
+  return isEndorsement && hasTag(tokens[startIndex - 1], ...ROLE_TAGS);
+}
+
 /** Returns what the tokens around a possible name, tokens[startIndex, endIndex), say about it. */
 export function describeNameContext(tokens, startIndex, endIndex) {
   const label = findLabel(tokens, startIndex);
@@ -73,6 +98,7 @@ export function describeNameContext(tokens, startIndex, endIndex) {
   return {
     label,
     isDetailOfOtherPerson: isRelativeValue || isDetailValue || isBeforeChild(tokens, endIndex),
+    isPresenter: isPresenter(tokens, startIndex, endIndex),
     hasNameLabel: hasTag(label, 'nameLabel') && isNominative(label),
     hasRelation: hasTag(nextLabel, ...RELATION_TAGS) && ['', 'র'].includes(nextLabel.caseEnding),
     hasDetails: hasTag(nextLabel, ...PERSON_DETAIL_TAGS),

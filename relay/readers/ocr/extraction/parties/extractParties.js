@@ -65,11 +65,24 @@ function createPartyNameField({ name, details }, deed) {
   return hasOtherPersons || name.length === 1 ? markUncertain(field) : field;
 }
 
-function createParties(group, { deed, isRoleUncertain, shareByPerson }) {
+function hasDescribedPerson({ persons }) {
+  return persons.some(({ details }) => readRelation(details) || readAddress(details));
+}
+
+/** Bare names under a role that also introduces described persons may be only a mention, as in an endorsement. */
+function isPossibleMention(group, partyGroups) {
+  const isDescribedSide = (other) => other.role === group.role && hasDescribedPerson(other);
+  return !group.ordinal && !hasDescribedPerson(group) && partyGroups.some(isDescribedSide);
+}
+
+function createParties(group, { deed, partyGroups, isRoleUncertain, shareByPerson }) {
   const persons = group.persons.filter(isPrincipal);
   const hasMixedDetails = persons.slice(1).some(isBesidePreviousName);
   const isListUncertain =
-    isRoleUncertain || hasSkippedListNumber(group.persons) || isRepresentativeFirst(group.persons);
+    isRoleUncertain ||
+    isPossibleMention(group, partyGroups) ||
+    hasSkippedListNumber(group.persons) ||
+    isRepresentativeFirst(group.persons);
   return persons.map((person, index) => {
     const isUncertain = isListUncertain || (index > 0 && !isListContinued(persons, index));
     const name = createPartyNameField(person, deed);
@@ -90,7 +103,7 @@ export function extractParties(deed, partyGroups) {
   const hasOneSide = new Set(partyGroups.map((group) => group.role)).size === 1;
   const isRoleUncertain = hasOneSide || partyGroups.some((group) => group.isRoleInferred);
   const principals = partyGroups.flatMap((group) => group.persons).filter(isPrincipal);
-  const context = { deed, isRoleUncertain, shareByPerson: readShares(principals, deed) };
+  const context = { deed, partyGroups, isRoleUncertain, shareByPerson: readShares(principals, deed) };
   const listParties = (role) =>
     partyGroups.filter((group) => group.role === role).flatMap((group) => createParties(group, context));
   return { donors: listParties('donor'), recipients: listParties('recipient') };

@@ -27,7 +27,8 @@ function isLivingPersonName(words) {
 
 /** The weaker the evidence around the words, the more of them must be known names. */
 function isPerson(words, context, isAfterPerson) {
-  if (context.isDetailOfOtherPerson || !isLivingPersonName(words) || words[0].key === ALIAS_KEY) return false;
+  if (context.isDetailOfOtherPerson || context.isPresenter) return false;
+  if (!isLivingPersonName(words) || words[0].key === ALIAS_KEY) return false;
 
   const knownWordCount = words.filter(isKnownNameWord).length;
   if (context.hasRelation) {

@@ -45,10 +45,20 @@ function isRepetition(row, earlierRows) {
   return !hasFact(row.facts, 'khatian') || equalRows.some((other) => !isInOtherKhatian(row, other));
 }
 
+/** True for "১ম পক্ষের মোট ৩০ শতক" after that party's plots. */
+function isAllotteeSubtotal({ facts, transferred }, plots) {
+  const isIdentified = [...SHARED_KINDS, 'dag'].some((kind) => hasFact(facts, kind));
+  if (!transferred?.isTotal || transferred.token.tableRow || isIdentified) return false;
+  const allotteeName = listFacts(facts, 'allottee')[0]?.field.text;
+  const allottedFacts = plots.filter((plot) => plot.transferred).flatMap((plot) => plot.facts);
+  return listFacts(allottedFacts, 'allottee').some(({ field }) => field.text === allotteeName);
+}
+
 /** Returns 'plot' for a row that describes land of its own, and otherwise what the row is. */
 function classifyRow(row, plots, isLastRow) {
   const { facts, transferred } = row;
   const previous = plots.at(-1);
+  if (isAllotteeSubtotal(row, plots)) return 'subtotal';
   if (hasFact(facts, 'allottee') || (!hasFact(facts, 'dag') && !isLastRow && isPlotItem(facts))) return 'plot';
   if (previous && !hasFact(facts, 'area') && facts.every(({ sentence }) => includesTag(sentence, 'verb'))) {
     return 'prose';
@@ -104,6 +114,7 @@ export function removeRepeatedRows(rows) {
       pendingFacts = [];
     }
     if (rowKind === 'otherSurvey') plots.at(-1).facts.push(...row.facts);
+    if (rowKind === 'subtotal') plots.at(-1).totals.push(...row.totals);
     if (rowKind === 'repetition') plots.at(-1).totals.push(...listRestatedTotals(row));
     if (rowKind === 'repetition' || rowKind === 'introduction') {
       pendingFacts = row.facts.filter((fact) => SHARED_KINDS.includes(fact.kind));
