@@ -19,10 +19,16 @@ test('prefers the one hypothesis that has the decimal point of the glyphs', asyn
   assert.equal(await recognizeText(glyphs, { fast: ['০৫২৫@95'], best: ['.০৫২৫@70'] }), '.০৫২৫?');
 });
 
-test('flags a number whose decimal point every model omitted', async () => {
+test('restores and flags a decimal point that every model omitted', async () => {
   const glyphs = [...createDigits(0, 2), createPoint(32), ...createDigits(38, 1)];
 
-  assert.equal(await recognizeText(glyphs, { fast: ['১২৮@96'], best: ['১২৮@96'] }), '১২৮?');
+  assert.equal(await recognizeText(glyphs, { fast: ['১২৮@96'], best: ['১২৮@96'] }), '১২.৮?');
+});
+
+test('accepts a kerned decimal point on which both models agree after a first pass without it', async () => {
+  const glyphs = [createGlyph(0, 22), createPoint(20), ...createDigits(25, 2)];
+
+  assert.equal(await recognizeText(glyphs, { fast: ['৮২৫@96', '৮.২৫@85'], best: ['৮.২৫@85'] }), '৮.২৫');
 });
 
 test('flags a number whose slash every model recognised as a digit', async () => {

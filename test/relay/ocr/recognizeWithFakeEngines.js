@@ -1,12 +1,5 @@
-import { getBoundingBox } from '../../../relay/readers/ocr/imaging/box.js';
-import { createPlane, fillBox } from '../../../relay/readers/ocr/imaging/plane.js';
 import { recognizeSegment } from '../../../relay/readers/ocr/recognition/recognizeSegment.js';
-
-function drawSegmentImage(glyphs) {
-  const plane = createPlane(getBoundingBox(glyphs).right, 60);
-  for (const glyph of glyphs) fillBox(plane, glyph, 255);
-  return { plane, letterHeight: 20, glyphs };
-}
+import { drawSegmentImage } from './syntheticGlyphs.js';
 
 /** The engine returns each of outputs in turn, and then repeats the last. */
 function createFakeEngine(outputs = ['@0']) {

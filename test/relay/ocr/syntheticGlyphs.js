@@ -1,4 +1,6 @@
 import { range } from 'd3-array';
+import { getBoundingBox } from '../../../relay/readers/ocr/imaging/box.js';
+import { createPlane, fillBox } from '../../../relay/readers/ocr/imaging/plane.js';
 import { createBox } from './syntheticPages.js';
 
 /** A narrower glyph is one solid stroke. A wider one fills a third of its box. */
@@ -17,4 +19,11 @@ export const createPoint = (left) => createGlyph(left, 4, { top: 36, height: 4 }
 
 export function createDigits(left, digitCount, overrides) {
   return range(digitCount).map((index) => createGlyph(left + 16 * index, 15, overrides));
+}
+
+/** Returns a SegmentImage on which each of glyphs is a solid box. */
+export function drawSegmentImage(glyphs) {
+  const plane = createPlane(getBoundingBox(glyphs).right, 60);
+  for (const glyph of glyphs) fillBox(plane, glyph, 255);
+  return { plane, letterHeight: 20, glyphs };
 }

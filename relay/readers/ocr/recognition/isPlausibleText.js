@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { DIGIT } from './digitPatterns.js';
+import { DIGIT, NUMBER } from './digitPatterns.js';
 import { hasNumberMismatch } from './hasNumberMismatch.js';
 import { hasWordMismatch } from './hasWordMismatch.js';
 
@@ -8,7 +8,6 @@ const MIN_REFERENCE_CONFIDENCE = 75;
 const MIN_REFERENCE_LENGTH = 3;
 const MAX_EDIT_DISTANCE_FRACTION = 0.7;
 
-const NUMBER = /^\P{L}*\p{Nd}\P{L}*$/u; // (১২.৫)
 const MIXED_SCRIPT_DIGITS = /\d.*[০-৯]|[০-৯].*\d/; // 8৭৩৬
 const SPURIOUS_SYMBOL = /[&!?_$»€£₹¢©@ৰ]/; // the ! of শাহিদ!
 

@@ -3,6 +3,7 @@ import { DIGIT } from './digitPatterns.js';
 import { isInLexicon } from './isInLexicon.js';
 import { isPlausibleText } from './isPlausibleText.js';
 import { measureDigitAgreement } from './measureDigitAgreement.js';
+import { repairNumber } from './repairNumber.js';
 import { selectBestHypothesis } from './selectBestHypothesis.js';
 import { selectVerificationPasses } from './selectVerificationPasses.js';
 
@@ -43,7 +44,7 @@ async function runVerificationPass({ modelName, scale }, word, segmentImage, eng
 
 /**
  * Recognises a first-pass word again, in isolation, until one text leads by stopMargin or no pass remains. Returns
- * `{ text, confidence, isUncertain }`, and for a verified number its `digitAgreement`.
+ * `{ text, confidence, isUncertain }`, and for a verified number its `digitAgreement`. A repaired number is uncertain.
  */
 export async function verifyWord(word, segmentImage, engines) {
   if (SERIAL_NUMBER.test(word.text)) return { text: word.text, confidence: word.confidence, isUncertain: true };
@@ -58,6 +59,7 @@ export async function verifyWord(word, segmentImage, engines) {
     hypotheses.push(await runVerificationPass(pass, word, segmentImage, engines));
   }
   const { text, confidence, margin } = selectBestHypothesis(hypotheses);
-  const isUncertain = margin < selectThresholds(hypotheses).certainMargin;
-  return { text, confidence, isUncertain, digitAgreement: measureDigitAgreement(text, hypotheses) };
+  const repairedText = repairNumber(text, word.glyphs, segmentImage);
+  const isUncertain = repairedText !== text || margin < selectThresholds(hypotheses).certainMargin;
+  return { text: repairedText, confidence, isUncertain, digitAgreement: measureDigitAgreement(text, hypotheses) };
 }
