@@ -1,3 +1,3 @@
-import { importSuites } from '../support/importSuites.js';
+import { importSuites } from '../../support/importSuites.js';
 
 await importSuites(import.meta.url);
