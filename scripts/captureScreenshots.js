@@ -2,6 +2,7 @@
 
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { resetApp } from './preview/pageActions.js';
 import { startPreviewStack } from './preview/startPreviewStack.js';
 import { CALCULATOR_SCENARIOS } from './screenshots/calculatorScenarios.js';
 import { GLOSSARY_SCENARIOS } from './screenshots/glossaryScenarios.js';
@@ -41,15 +42,6 @@ if (selectedScenarios.length === 0) throw new RangeError(`--filter ${options.fil
 const unknownVariant = options.variant.find((variantName) => !(variantName in VARIANTS));
 if (unknownVariant) throw new RangeError(`--variant ${unknownVariant} is not one of ${Object.keys(VARIANTS)}`);
 
-/** Starts the app afresh in the same page, which keeps the compiled bundle. */
-async function resetApp(page, parameters) {
-  const { origin } = new URL(page.url());
-  const session = await page.context().newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
-  await session.detach();
-  await page.goto(`${origin}/?${new URLSearchParams(parameters)}`);
-}
-
 async function runSteps(page, steps) {
   for (const runStep of steps) await runStep(page);
   // A screen's content follows its header in a deferred render, which ends before the page is idle.
@@ -62,8 +54,6 @@ async function runSteps(page, steps) {
 async function captureVariant(openApp, variantName) {
   const { viewport, fontScale, colorSchemes } = VARIANTS[variantName];
   const { page, consoleErrors } = await openApp({ viewport, deviceScaleFactor: 1.5 });
-  // Clearing the storage while the app is still opening it would log an error.
-  await page.getByRole('heading').first().waitFor();
 
   for (const { name, steps, parameters, isErrorExpected } of selectedScenarios) {
     const errors = [];

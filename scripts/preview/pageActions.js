@@ -1,6 +1,15 @@
 // Further than the width of a history row's delete action.
 const SWIPE_DISTANCE = 140;
 
+/** Starts the app afresh in the same page, which keeps the compiled bundle. */
+export async function resetApp(page, parameters) {
+  const { origin } = new URL(page.url());
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await session.detach();
+  await page.goto(`${origin}/?${new URLSearchParams(parameters)}`);
+}
+
 /** Presses the visible button with this exact name, or whose name matches this regular expression. */
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();

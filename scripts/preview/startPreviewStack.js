@@ -36,6 +36,7 @@ export async function startPreviewStack({ isProduction = false } = {}) {
     // Without this, saving a file would hot-reload the page in the middle of a run.
     await page.routeWebSocket('**', () => {});
     await page.goto(`${url}/?${query}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+    await page.getByRole('heading').first().waitFor({ timeout: FIRST_BUNDLE_TIMEOUT_MS });
     return { page, consoleErrors };
   }
 

@@ -19,8 +19,8 @@ function pressSignTile(page, sign) {
   return page.getByRole('radio').getByText(sign, { exact: true }).click();
 }
 
-test('reads the parties, dag, khatian and area of a three-page PDF', async (testContext) => {
-  const page = await openApp(testContext);
+test('reads the parties, dag, khatian and area of a three-page PDF', async () => {
+  const page = await openApp();
 
   await pickPdf(page);
   await pressButton(page, 'বিশ্লেষণ করুন');
@@ -35,8 +35,8 @@ test('reads the parties, dag, khatian and area of a three-page PDF', async (test
   );
 });
 
-test('a dag corrected at its highlight changes the summary, the claim check and the search', async (testContext) => {
-  const page = await openApp(testContext);
+test('a dag corrected at its highlight changes the summary, the claim check and the search', async () => {
+  const page = await openApp();
   await pickPhotos(page);
   await pressButton(page, 'বিশ্লেষণ করুন');
 
@@ -56,8 +56,8 @@ test('a dag corrected at its highlight changes the summary, the claim check and 
   await assertVisible(page, 'দাগ ৭০৭, বকুলটেক');
 });
 
-test('photos taken offline survive a restart and are analysed on Retry', async (testContext) => {
-  const page = await openApp(testContext, 'analyzer=deed&network=offline');
+test('photos taken offline survive a restart and are analysed on Retry', async () => {
+  const page = await openApp('analyzer=deed&network=offline');
   await pressButtons(page, 'দলিল বিশ্লেষণ', 'ছবি তুলুন', 'এই পাতার ছবি তুলুন');
   await waitForText(page, 'পাতা ২-এর ছবি');
   await pressButtons(page, 'ফিরে যান', 'বিশ্লেষণ করুন');
@@ -69,8 +69,8 @@ test('photos taken offline survive a restart and are analysed on Retry', async (
   await assertVisible(page, 'সহজ কথায়');
 });
 
-test('a buyer learns that the seller offers more land than the deed gives', async (testContext) => {
-  const page = await openApp(testContext, 'deed=complete');
+test('a buyer learns that the seller offers more land than the deed gives', async () => {
+  const page = await openApp('deed=complete');
   await pressButton(page, /বকুলটেক/);
 
   await checkClaim(page, { [SELLER_LABEL]: 'তৌহিদুল আলম', 'জমির পরিমাণ': '৬' }, 'কাঠা');
@@ -78,8 +78,8 @@ test('a buyer learns that the seller offers more land than the deed gives', asyn
   await assertVisible(page, '১টি তথ্য দলিলের সঙ্গে মেলেনি', '১.৯১৭ শতাংশ বেশি');
 });
 
-test("an heir turns a khatian's signs into land", async (testContext) => {
-  const page = await openApp(testContext);
+test("an heir turns a khatian's signs into land", async () => {
+  const page = await openApp();
   await pressButton(page, 'আনা-গন্ডা');
 
   await fillField(page, 'মোট জমি', '৭৪');
@@ -93,8 +93,8 @@ test("an heir turns a khatian's signs into land", async (testContext) => {
   await assertVisible(page, '২৪.৬৬৭');
 });
 
-test('a surveyor measures in feet and inches and sends the result', async (testContext) => {
-  const page = await openApp(testContext);
+test('a surveyor measures in feet and inches and sends the result', async () => {
+  const page = await openApp();
   await pressButtons(page, 'জমির মাপ', 'ফুট-ইঞ্চি');
   await fillField(page, 'দৈর্ঘ্য', '45');
   await fillField(page, 'দৈর্ঘ্য, ইঞ্চি', '6');
@@ -110,8 +110,8 @@ test('a surveyor measures in feet and inches and sends the result', async (testC
   assert.match(await sharedTextPromise, /১,৪০২\.৯১৭/);
 });
 
-test('a saved calculation reopens with the same values after a restart', async (testContext) => {
-  const page = await openApp(testContext);
+test('a saved calculation reopens with the same values after a restart', async () => {
+  const page = await openApp();
   await pressButton(page, 'একক রূপান্তর');
   await fillField(page, 'পরিমাণ', '33');
   await pressButtons(page, 'সংরক্ষণ', 'সংরক্ষণ করুন');
@@ -122,8 +122,8 @@ test('a saved calculation reopens with the same values after a restart', async (
   await assertVisible(page, '১৯.৯৬৫', '০.৯৯৮', '০.৩৩০');
 });
 
-test('a swiped record is deleted after confirmation', async (testContext) => {
-  const page = await openApp(testContext, 'history=sample');
+test('a swiped record is deleted after confirmation', async () => {
+  const page = await openApp('history=sample');
   await pressButtons(page, 'ইতিহাস', 'রূপান্তর');
   await page.getByRole('button', { name: 'মুছুন: উত্তর ভিটা' }).waitFor({ state: 'detached' });
 

@@ -1,20 +1,20 @@
 import assert from 'node:assert/strict';
-import { after } from 'node:test';
+import { after, afterEach } from 'node:test';
+import { resetApp } from '../../scripts/preview/pageActions.js';
 import { startPreviewStack } from '../../scripts/preview/startPreviewStack.js';
 
 // An analysis is slow while the other test suites share the processor.
 export const STEP_TIMEOUT_MS = 120_000;
 
 const stack = await startPreviewStack();
+const { page, consoleErrors } = await stack.openApp();
+page.setDefaultTimeout(STEP_TIMEOUT_MS);
+
+afterEach(() => assert.deepEqual(consoleErrors.splice(0), []));
 after(stack.stopStack);
 
-/** Returns a new page of the app. It closes after the test, which fails if the console logged an error. */
-export async function openApp(testContext, query) {
-  const { page, consoleErrors } = await stack.openApp({ query });
-  page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  testContext.after(async () => {
-    await page.close();
-    assert.deepEqual(consoleErrors, []);
-  });
+/** Returns the page, with the app freshly installed. query selects stand-ins, as in 'network=offline'. */
+export async function openApp(query = '') {
+  await resetApp(page, query);
   return page;
 }
