@@ -8,17 +8,20 @@ const FIRST_BUNDLE_TIMEOUT_MS = 900_000;
 const PRODUCTION_BUILD_RELAY_PORT = 8787;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-async function startServers(isProduction) {
+async function startServers({ isProduction = false, startBundler = startPreview }) {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, async stopServers() {} };
 
   const relay = await startDevRelay({ port: isProduction ? PRODUCTION_BUILD_RELAY_PORT : 0 });
-  const { url, stopPreview } = await startPreview({ port: await getPort(), relayUrl: relay.url, isProduction });
+  const { url, stopPreview } = await startBundler({ port: await getPort(), relayUrl: relay.url, isProduction });
   return { url, stopServers: () => Promise.all([stopPreview(), relay.app.close()]) };
 }
 
-/** Starts the relay, the preview and Chromium. With PREVIEW_URL set, it uses the servers of `npm run dev` instead. */
-export async function startPreviewStack({ isProduction = false } = {}) {
-  const [browser, { url, stopServers }] = await Promise.all([launchChromium(), startServers(isProduction)]);
+/**
+ * Starts the relay, the preview and Chromium. With PREVIEW_URL set, it uses the servers of `npm run dev` instead.
+ * @param {{ isProduction?: boolean, startBundler?: typeof startPreview }} serverOptions
+ */
+export async function startPreviewStack(serverOptions = {}) {
+  const [browser, { url, stopServers }] = await Promise.all([launchChromium(), startServers(serverOptions)]);
 
   /** Opens the app in a new phone-sized profile. query selects stand-ins, as in 'network=offline'. */
   async function openApp({ query = '', viewport = PHONE_VIEWPORT, ...contextOptions } = {}) {

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { resetApp } from '../../scripts/preview/pageActions.js';
 import { startPreviewStack } from '../../scripts/preview/startPreviewStack.js';
+import { startTestPreview } from './startTestPreview.js';
 
 // An analysis is slow while the other test suites share the processor.
 export const STEP_TIMEOUT_MS = 120_000;
 
-const stack = await startPreviewStack();
+const stack = await startPreviewStack({ startBundler: startTestPreview });
 const { page, consoleErrors } = await stack.openApp();
 page.setDefaultTimeout(STEP_TIMEOUT_MS);
 
