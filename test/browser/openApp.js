@@ -8,7 +8,8 @@ import { startTestPreview } from './startTestPreview.js';
 export const STEP_TIMEOUT_MS = 120_000;
 
 const stack = await startPreviewStack({ startBundler: startTestPreview });
-const { page, consoleErrors } = await stack.openApp();
+// Drawing the progress animation without a GPU would take the processor from the OCR reader.
+const { page, consoleErrors } = await stack.openApp({ reducedMotion: 'reduce' });
 page.setDefaultTimeout(STEP_TIMEOUT_MS);
 
 afterEach(() => assert.deepEqual(consoleErrors.splice(0), []));

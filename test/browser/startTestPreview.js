@@ -29,12 +29,13 @@ function omitNodeModules(build) {
   build.onLoad({ filter: NODE_MODULE_NAME, namespace: 'node' }, () => ({ contents: 'module.exports = {};' }));
 }
 
-/** The options repeat what Expo's Metro configuration does for the web. */
+/** Makes a production build. The options repeat what Expo's Metro configuration does for the web. */
 function bundlePreview(outputDirectory, relayUrl) {
   return esbuild.build({
     entryPoints: [path.join(import.meta.dirname, '../../dev/index.js')],
     outdir: outputDirectory,
     bundle: true,
+    minify: true,
     splitting: true,
     format: 'esm',
     jsx: 'automatic',
@@ -43,9 +44,9 @@ function bundlePreview(outputDirectory, relayUrl) {
     resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
     loader: { '.js': 'jsx', '.jpg': 'file', '.pdf': 'file', '.png': 'file', '.ttf': 'file' },
     define: {
-      __DEV__: 'true',
+      __DEV__: 'false',
       global: 'globalThis',
-      'process.env': JSON.stringify({ EXPO_OS: 'web', EXPO_PUBLIC_RELAY_URL: relayUrl }),
+      'process.env': JSON.stringify({ NODE_ENV: 'production', EXPO_OS: 'web', EXPO_PUBLIC_RELAY_URL: relayUrl }),
     },
     plugins: [
       { name: 'worklets', setup: compileWorklets },
